@@ -1,0 +1,51 @@
+import { existsSync, mkdirSync, mkdtempSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+async function readBytes(path, offset, byteCount) {
+    const handle = await fs.open(path);
+    try {
+        const { buffer, bytesRead } = await handle.read(new Uint8Array(byteCount), 0, byteCount, offset);
+        return buffer.subarray(0, bytesRead);
+    } finally {
+        await handle.close();
+    }
+}
+
+async function listFiles(directory) {
+    const entries = existsSync(directory) ? await fs.readdir(directory, { withFileTypes: true }) : [];
+    const describeFile = async ({ name }) => {
+        const { size, mtimeMs } = await fs.stat(join(directory, name));
+        return { name, sizeBytes: size, modifiedAt: mtimeMs };
+    };
+    return Promise.all(entries.filter(entry => entry.isFile()).map(describeFile));
+}
+
+/** Stores files in a new temporary directory. Like the native adapter, it creates no parent directory on write. */
+export function createFileSystem() {
+    const rootDirectory = mkdtempSync(join(tmpdir(), 'letterlock-device-'));
+    const documentDirectory = join(rootDirectory, 'documents');
+    const cacheDirectory = join(rootDirectory, 'cache');
+    mkdirSync(documentDirectory);
+    mkdirSync(cacheDirectory);
+
+    return {
+        rootDirectory,
+        documentDirectory,
+        cacheDirectory,
+        readText: path => fs.readFile(path, 'utf8'),
+        writeText: (path, text) => fs.writeFile(path, text),
+        readBytes,
+        appendBytes: (path, bytes) => fs.appendFile(path, bytes),
+        makeDirectory: path => fs.mkdir(path, { recursive: true }),
+        exists: async path => existsSync(path),
+        getSize: async path => (await fs.stat(path)).size,
+        touch: path => fs.utimes(path, Date.now() / 1000, Date.now() / 1000),
+        getUri: async path => pathToFileURL(path).href,
+        listFiles,
+        move: fs.rename,
+        remove: path => fs.rm(path, { recursive: true, force: true }),
+    };
+}

@@ -1,0 +1,5 @@
+import { createFileSystem } from './fileSystem';
+
+export function createDeviceServices() {
+    return { fileSystem: createFileSystem() };
+}
