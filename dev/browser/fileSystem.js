@@ -53,6 +53,11 @@ export function createFileSystem() {
         });
     }
 
+    async function importFile(objectUrl, targetPath) {
+        await writeBlob(targetPath, await (await fetch(objectUrl)).blob());
+        URL.revokeObjectURL(objectUrl);
+    }
+
     async function listFiles(directory) {
         const filesByName = new Map();
         // Parts are ordered by offset, so the last part of each file determines its entry.
@@ -101,6 +106,7 @@ export function createFileSystem() {
         getSize: async path => (await readBlob(path)).size,
         touch: path => appendBytes(path, new Uint8Array(0)),
         getUri,
+        importFile,
         listFiles,
         move,
         remove,

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, mkdtempSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 
 async function readBytes(path, offset, byteCount) {
     const handle = await fs.open(path);
@@ -31,8 +32,16 @@ export function createFileSystem() {
     mkdirSync(documentDirectory);
     mkdirSync(cacheDirectory);
 
+    /** Writes `bytes` outside the app's directories, as a system picker does, and returns the URI. */
+    async function createExternalFile(bytes) {
+        const path = join(rootDirectory, randomUUID());
+        await fs.writeFile(path, bytes);
+        return pathToFileURL(path).href;
+    }
+
     return {
         rootDirectory,
+        createExternalFile,
         documentDirectory,
         cacheDirectory,
         readText: path => fs.readFile(path, 'utf8'),
@@ -44,6 +53,7 @@ export function createFileSystem() {
         getSize: async path => (await fs.stat(path)).size,
         touch: path => fs.utimes(path, Date.now() / 1000, Date.now() / 1000),
         getUri: async path => pathToFileURL(path).href,
+        importFile: (uri, targetPath) => fs.rename(fileURLToPath(uri), targetPath),
         listFiles,
         move: fs.rename,
         remove: path => fs.rm(path, { recursive: true, force: true }),

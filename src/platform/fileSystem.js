@@ -1,7 +1,7 @@
 import * as NativeFileSystem from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
-import { convertPathToUri } from './fileUri';
+import { convertPathToUri, convertUriToPath } from './fileUri';
 
 async function remove(path) {
     // `unlink` is recursive, and rejects when `path` is missing.
@@ -14,6 +14,13 @@ async function move(sourcePath, targetPath) {
     // iOS refuses to replace an existing `targetPath`.
     await remove(targetPath);
     await NativeFileSystem.moveFile(sourcePath, targetPath);
+}
+
+/** A `content://` URI belongs to another app and is copied. A `file://` URI is a picker's private copy and is moved. */
+function importFile(uri, targetPath) {
+    return uri.startsWith('content://')
+        ? NativeFileSystem.copyFile(uri, targetPath)
+        : move(convertUriToPath(uri), targetPath);
 }
 
 async function readBytes(path, offset, byteCount) {
@@ -41,6 +48,7 @@ export function createFileSystem() {
         getSize: async path => (await NativeFileSystem.stat(path)).size,
         touch: path => NativeFileSystem.touch(path, new Date()),
         getUri: async path => convertPathToUri(path),
+        importFile,
         listFiles,
         move,
         remove,

@@ -1,0 +1,40 @@
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import Video from 'react-native-video';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+export default function MediaPlayer({
+    ref,
+    uri,
+    isPaused,
+    rate = 1,
+    hasControls = false,
+    style,
+    onLoad,
+    onProgress,
+    onEnd,
+    onError,
+}) {
+    const videoRef = useRef(null);
+    const source = useMemo(() => ({ uri }), [uri]);
+
+    useImperativeHandle(ref, () => ({ seek: positionMs => videoRef.current.seek(positionMs / 1000) }));
+
+    return (
+        <Video
+            ref={videoRef}
+            source={source}
+            paused={isPaused}
+            rate={rate}
+            controls={hasControls}
+            style={style}
+            resizeMode="contain"
+            ignoreSilentSwitch="ignore"
+            progressUpdateInterval={PROGRESS_INTERVAL_MS}
+            onLoad={({ duration }) => onLoad?.({ durationMs: duration * 1000 })}
+            onProgress={({ currentTime }) => onProgress?.({ positionMs: currentTime * 1000 })}
+            onEnd={onEnd}
+            onError={onError}
+        />
+    );
+}

@@ -1,0 +1,54 @@
+import { Platform } from 'react-native';
+import {
+    AudioModule,
+    getRecordingPermissionsAsync,
+    RecordingPresets,
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+} from 'expo-audio';
+
+import { getPermissionState } from './permissions';
+
+const SILENCE_DECIBELS = -60;
+const PRESET = RecordingPresets.HIGH_QUALITY;
+// The constructor takes the platform's options flattened into the common ones.
+const RECORDING_OPTIONS = {
+    extension: PRESET.extension,
+    sampleRate: PRESET.sampleRate,
+    numberOfChannels: 1,
+    bitRate: 64_000,
+    isMeteringEnabled: true,
+    ...PRESET[Platform.OS],
+};
+
+async function start() {
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+
+    function getLevel() {
+        const { metering = SILENCE_DECIBELS } = recorder.getStatus();
+        return Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
+    }
+
+    async function stop() {
+        // Stopping resets the duration.
+        const { durationMillis } = recorder.getStatus();
+        await recorder.stop();
+        const { uri } = recorder;
+        recorder.release();
+        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+        return { uri, fileName: 'voice.m4a', contentType: 'audio/mp4', durationMs: durationMillis };
+    }
+
+    return { getLevel, stop };
+}
+
+export function createAudioRecorder() {
+    return {
+        getPermission: async () => getPermissionState(await getRecordingPermissionsAsync()),
+        requestPermission: async () => ((await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied'),
+        start,
+    };
+}
