@@ -1,0 +1,5 @@
+export const accountFeature = {
+    syncHandlers: {
+        account: (session, transaction, { entity }) => entity && session.cache.set('account', entity),
+    },
+};

@@ -1,0 +1,41 @@
+import { accountFeature } from './account/feature';
+import { aliasesFeature } from './aliases/feature';
+import { billingFeature } from './billing/feature';
+import { chatFeature } from './chat/feature';
+import { composeFeature } from './compose/feature';
+import { contactsFeature } from './contacts/feature';
+import { filesFeature } from './files/feature';
+import { groupsFeature } from './groups/feature';
+import { mailFeature } from './mail/feature';
+import { mediaFeature } from './media/feature';
+import { notificationsFeature } from './notifications/feature';
+import { recordsFeature } from './records/feature';
+import { vaultFeature } from './vault/feature';
+
+/**
+ * What an area adds to a session. Every member is optional.
+ *
+ * @typedef {object} Feature
+ * @property {Object<string, import('./sync/sync').SyncHandler>} [syncHandlers] Keyed by `entityType`.
+ * @property {Object<string, import('./outbox/outbox').OutboxHandler>} [outboxHandlers] Keyed by entry `type`.
+ * @property {(session: object) => object} [extendSession] Returns in-memory state to add to the session's members.
+ * @property {(session: object) => Promise<void> | void} [start] Runs before the first render, so it awaits no request.
+ *     It stops its timers and subscriptions in `session.onClose`.
+ */
+
+/** @type {Feature[]} */
+export const features = [
+    accountFeature,
+    recordsFeature,
+    filesFeature,
+    aliasesFeature,
+    mailFeature,
+    composeFeature,
+    contactsFeature,
+    groupsFeature,
+    chatFeature,
+    mediaFeature,
+    notificationsFeature,
+    vaultFeature,
+    billingFeature,
+];

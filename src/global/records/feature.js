@@ -1,0 +1,68 @@
+import { Mutex } from 'async-mutex';
+
+import { putRecord } from '~/global/api/sync';
+import { CryptoError } from '~/global/crypto/errors';
+import { reportBackgroundError } from '~/global/logger';
+
+import { enqueueProvisionalRecords } from './records';
+
+async function storeRecord(transaction, { purpose, name, value }) {
+    await transaction.query('INSERT OR REPLACE INTO records VALUES (?, ?, ?, 0)', [purpose, name, JSON.stringify(value)]);
+    transaction.notify(purpose);
+}
+
+async function applyRecordChange({ cipher, keyring }, transaction, { entity }) {
+    // The app never deletes a record, so a deletion cannot remove a key pin.
+    if (!entity) {
+        return;
+    }
+    const { id, purpose, encContent } = entity;
+    try {
+        const { name, value } = cipher.openJson({ key: keyring.metadataKey, purpose, id, record: encContent });
+        await storeRecord(transaction, { purpose, name, value });
+    } catch (error) {
+        // A record that fails authentication leaves the stored value in place.
+        if (!(error instanceof CryptoError)) {
+            throw error;
+        }
+    }
+}
+
+function uploadRecord({ api, cipher, keyring }, { id, purpose, name, value }, { createOnly }) {
+    const encContent = cipher.sealJson({ key: keyring.metadataKey, purpose, id, content: { name, value } });
+    return putRecord(api, id, { purpose, encContent, createOnly });
+}
+
+function clearProvisionalFlag(transaction, { purpose, name }) {
+    return transaction.query('UPDATE records SET isProvisional = 0 WHERE purpose = ? AND name = ?', [purpose, name]);
+}
+
+function startProvisionalUploads(session) {
+    const mutex = new Mutex();
+
+    // During the initial sync, the server's copy of most provisional records is still to come.
+    function enqueueUploads() {
+        if (!session.sync.getProgress().isInitialSync && !session.signal.aborted) {
+            mutex.runExclusive(() => enqueueProvisionalRecords(session)).catch(reportBackgroundError);
+        }
+    }
+
+    session.events.on('sync:completed', enqueueUploads);
+    session.events.on('data:changed', topics => topics.includes('provisionalRecords') && enqueueUploads());
+    session.onClose(() => mutex.waitForUnlock());
+}
+
+export const recordsFeature = {
+    syncHandlers: { record: applyRecordChange },
+    outboxHandlers: {
+        'record.set': {
+            apply: (session, transaction, { payload }) => storeRecord(transaction, payload),
+            send: (session, { payload }) => uploadRecord(session, payload, { createOnly: false }),
+        },
+        'record.create': {
+            apply: (session, transaction, { payload }) => clearProvisionalFlag(transaction, payload),
+            send: (session, { payload }) => uploadRecord(session, payload, { createOnly: true }),
+        },
+    },
+    start: startProvisionalUploads,
+};

@@ -1,0 +1,123 @@
+import { fetchPublicKeys } from '~/global/api/accounts';
+import { AppError } from '~/global/errors';
+import { addProvisionalRecord, getRecord, setRecord } from '~/global/records/records';
+
+/**
+ * @typedef {object} KeyPin
+ * @property {string} publicKey
+ * @property {string} signingPublicKey
+ * @property {string[]} previousSigningKeys Keys that the user replaced. They still verify older messages.
+ * @property {boolean} isVerified Whether the user compared the safety number of the current keys.
+ */
+
+export const KEY_PIN_TOPIC = 'key-pin';
+
+function haveSameKeys(first, second) {
+    return first.publicKey === second.publicKey && first.signingPublicKey === second.signingPublicKey;
+}
+
+/** The domain alone decides, so a failed key lookup cannot downgrade a message to plaintext. */
+export function isInternalAddress({ mailDomain }, address) {
+    return address.toLowerCase().endsWith(`@${mailDomain}`);
+}
+
+/** @returns {Promise<KeyPin | null>} The account's own pin is derived from its seed. */
+export async function getKeyPin(session, address) {
+    if (address === session.address) {
+        const { publicKey, signingPublicKey } = session.keyring.identity;
+        return { publicKey, signingPublicKey, previousSigningKeys: [], isVerified: false };
+    }
+    return getRecord(session, KEY_PIN_TOPIC, address);
+}
+
+export function isPinnedSigningKey(pin, signingPublicKey) {
+    return pin !== null && [pin.signingPublicKey, ...pin.previousSigningKeys].includes(signingPublicKey);
+}
+
+/** Returns the keys that the server presented for `address` and that the user has not accepted, or null. */
+export async function getKeyChange(session, address) {
+    const keys = await session.database.queryOne('SELECT publicKey, signingPublicKey FROM keyChanges WHERE address = ?', [
+        address,
+    ]);
+    // Another device may have accepted the change.
+    return keys && !haveSameKeys(await getKeyPin(session, address), keys) ? keys : null;
+}
+
+async function compareWithPin(session, transaction, { address, publicKey, signingPublicKey }, matchesPin) {
+    const pin = await getKeyPin(session, address);
+    if (!pin) {
+        const value = { publicKey, signingPublicKey, previousSigningKeys: [], isVerified: false };
+        await addProvisionalRecord(transaction, { purpose: KEY_PIN_TOPIC, name: address, value });
+        return true;
+    }
+    if (matchesPin(pin)) {
+        return true;
+    }
+    if (address !== session.address) {
+        await transaction.query('INSERT OR REPLACE INTO keyChanges VALUES (?, ?, ?)', [
+            address,
+            publicKey,
+            signingPublicKey,
+        ]);
+        transaction.notify(KEY_PIN_TOPIC);
+    }
+    return false;
+}
+
+/**
+ * Checks the `{address, publicKey, signingPublicKey}` on a received message. Pins them on first use, records a key change
+ * on a mismatch, and returns whether they are trusted.
+ */
+export function observeSenderKeys(session, transaction, keys) {
+    return compareWithPin(session, transaction, keys, pin => isPinnedSigningKey(pin, keys.signingPublicKey));
+}
+
+/** Like `observeSenderKeys`, for keys that the server presents as current: a replaced key is not trusted. */
+export async function observeCurrentKeys(session, transaction, keys) {
+    const isTrusted = await compareWithPin(session, transaction, keys, pin => haveSameKeys(pin, keys));
+    if (isTrusted) {
+        const removedRows = await transaction.query('DELETE FROM keyChanges WHERE address = ? RETURNING address', [
+            keys.address,
+        ]);
+        if (removedRows.length > 0) {
+            transaction.notify(KEY_PIN_TOPIC);
+        }
+    }
+    return isTrusted;
+}
+
+/** Fetches the keys of `addresses` as a Map of address to `{publicKey, signingPublicKey, isTrusted}`, without unknown addresses. */
+export async function lookUpKeys(session, addresses) {
+    const { items } = await fetchPublicKeys(session.api, addresses);
+    return session.database.runTransaction(async transaction => {
+        const keysByAddress = new Map();
+        for (const keys of items.filter(item => addresses.includes(item.address))) {
+            keysByAddress.set(keys.address, { ...keys, isTrusted: await observeCurrentKeys(session, transaction, keys) });
+        }
+        return keysByAddress;
+    });
+}
+
+/** Builds the error that holds an outbox entry until the user accepts the new keys of `addresses`. */
+export function createKeyChangedError(addresses) {
+    return new AppError('key_changed', `Keys of ${addresses.length} addresses differ from their pins`, { addresses });
+}
+
+/** Pins the changed keys of `address`, and retries the outbox entries that the change held. */
+export async function acceptKeyChange(session, address) {
+    const keys = await getKeyChange(session, address);
+    if (keys) {
+        const pin = await getKeyPin(session, address);
+        const previousSigningKeys = [...pin.previousSigningKeys, pin.signingPublicKey];
+        await setRecord(session, KEY_PIN_TOPIC, address, { ...keys, previousSigningKeys, isVerified: false });
+    }
+    for (const entry of session.outbox.getEntries()) {
+        if (entry.error?.code === 'key_changed' && entry.error.details.addresses.includes(address)) {
+            await session.outbox.retry(entry.id);
+        }
+    }
+}
+
+export async function setKeyVerified(session, address, isVerified) {
+    await setRecord(session, KEY_PIN_TOPIC, address, { ...(await getKeyPin(session, address)), isVerified });
+}
