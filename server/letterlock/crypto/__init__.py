@@ -1,0 +1,1 @@
+"""The server's half of the wire formats. The app has the other half; both pass the same vectors."""
