@@ -1,0 +1,54 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '~/global/theme';
+
+import Button from './Button';
+import StateIcon from './StateIcon';
+import Text from './Text';
+
+/** Fills the space of the missing content, and scrolls when a small screen or large text needs it. */
+export default function EmptyState({ icon, tone, title, message, actionLabel, actionIcon, onAction, style, children }) {
+    return (
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, style]}
+        >
+            <StateIcon icon={icon} tone={tone} />
+            <View style={styles.texts}>
+                <Text variant="title" align="center" role="heading">
+                    {title}
+                </Text>
+                {Boolean(message) && (
+                    <Text color="onSurfaceVariant" align="center">
+                        {message}
+                    </Text>
+                )}
+            </View>
+            {Boolean(actionLabel) && onAction && (
+                <Button
+                    variant="secondary"
+                    icon={actionIcon}
+                    label={actionLabel}
+                    onPress={() => onAction()}
+                    style={styles.action}
+                />
+            )}
+            {children}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.lg,
+        paddingHorizontal: spacing.xl,
+        paddingTop: spacing.xl,
+        paddingBottom: sizes.fabClearance,
+    },
+    texts: { gap: spacing.sm, width: '100%', maxWidth: 320, marginVertical: spacing.xs },
+    action: { maxWidth: '100%', paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,51 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+
+import { radii, spacing } from '~/global/theme';
+import { SnackbarContext } from '~/hooks/useSnackbar';
+
+const DEFAULT_DURATION_MS = 5000;
+// Keeps the tab bar, a composer or a form's button usable while a snackbar shows.
+const BOTTOM_OFFSET = 72;
+
+/** Draws the app's one snackbar above `children`. Screens show it with `useSnackbar`. */
+export default function SnackbarProvider({ children }) {
+    const [snackbar, setSnackbar] = useState({ id: 0, isVisible: false });
+    const showSnackbar = useCallback(options => setSnackbar(({ id }) => ({ ...options, id: id + 1, isVisible: true })), []);
+    // An action may show the next snackbar before its own is dismissed, so only the dismissed `id` is hidden.
+    const hideSnackbar = id => setSnackbar(current => (current.id === id ? { ...current, isVisible: false } : current));
+
+    return (
+        <SnackbarContext value={showSnackbar}>
+            {children}
+            <TimedSnackbar key={snackbar.id} {...snackbar} onDismiss={() => hideSnackbar(snackbar.id)} />
+        </SnackbarContext>
+    );
+}
+
+function TimedSnackbar({ isVisible, message, onUndo, actionLabel, onAction, durationMs = DEFAULT_DURATION_MS, onDismiss }) {
+    const { t } = useTranslation();
+    const keyboardHeight = useKeyboardState(state => state.height);
+    const handleAction = onUndo ?? onAction;
+    const label = onUndo ? t('actions.undo') : actionLabel;
+
+    return (
+        <Snackbar
+            visible={isVisible}
+            duration={durationMs}
+            action={handleAction ? { label, onPress: () => handleAction() } : undefined}
+            onDismiss={onDismiss}
+            wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
+            style={styles.snackbar}
+        >
+            {message}
+        </Snackbar>
+    );
+}
+
+const styles = StyleSheet.create({
+    snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.field },
+});

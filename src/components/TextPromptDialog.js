@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+
+import Button from './Button';
+import Dialog from './Dialog';
+import PasswordField from './PasswordField';
+import TextField from './TextField';
+
+/** Asks for one value. It closes when `onSubmit` resolves; a rejection shows beside the field and keeps the input. */
+export default function TextPromptDialog({ isVisible, ...promptProps }) {
+    if (!isVisible) {
+        return null;
+    }
+    return (
+        <Portal>
+            <PromptForm {...promptProps} />
+        </Portal>
+    );
+}
+
+function PromptForm({
+    onClose,
+    onSubmit,
+    title,
+    message,
+    initialValue,
+    submitLabel,
+    area,
+    allowsEmpty = false,
+    isPassword = false,
+    ...fieldProps
+}) {
+    const { t } = useTranslation();
+    const [text, setText] = useState(initialValue ?? '');
+    const value = isPassword ? text : text.trim();
+    const canSubmit = allowsEmpty || value !== '';
+    const Field = isPassword ? PasswordField : TextField;
+    const submission = useAsyncAction(
+        async () => {
+            await onSubmit(value);
+            onClose();
+        },
+        { area },
+    );
+
+    function handleChangeText(nextText) {
+        setText(nextText);
+        submission.clearError();
+    }
+
+    return (
+        <Dialog
+            isVisible
+            onClose={onClose}
+            title={title}
+            message={message}
+            buttons={
+                <>
+                    <Button variant="text" label={t('actions.cancel')} onPress={() => onClose()} />
+                    <Button
+                        variant="text"
+                        label={submitLabel ?? t('actions.save')}
+                        disabled={!canSubmit}
+                        isBusy={submission.isBusy}
+                        onPress={submission.run}
+                    />
+                </>
+            }
+        >
+            <Field
+                autoFocus
+                value={text}
+                onChangeText={handleChangeText}
+                errorText={submission.errorText}
+                returnKeyType={fieldProps.multiline ? 'default' : 'done'}
+                onSubmitEditing={canSubmit && !fieldProps.multiline ? submission.run : undefined}
+                {...fieldProps}
+            />
+        </Dialog>
+    );
+}
