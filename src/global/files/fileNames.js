@@ -1,0 +1,31 @@
+// File systems allow 255 bytes; the remainder leaves room for the extension and a duplicate counter.
+const MAX_STEM_BYTES = 200;
+const DEFAULT_STEM = 'file';
+// Path separators, characters that Windows reserves, control characters, lone surrogates and bidirectional overrides.
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+
+export function splitFileName(fileName) {
+    const extension = fileName.match(/\.[a-z\d]{1,16}$/i)?.[0] ?? '';
+    return { stem: fileName.slice(0, fileName.length - extension.length), extension };
+}
+
+function countUtf8Bytes(text) {
+    return encodeURIComponent(text).replace(/%../g, '_').length;
+}
+
+function truncateToBytes(text, maxBytes) {
+    const characters = Array.from(text).slice(0, maxBytes);
+    while (countUtf8Bytes(characters.join('')) > maxBytes) {
+        characters.pop();
+    }
+    return characters.join('');
+}
+
+/** Reduces a sender-controlled `fileName` to one visible path segment that keeps its real extension. */
+export function sanitizeFileName(fileName) {
+    const visibleName = String(fileName ?? '')
+        .replace(UNSAFE_CHARACTERS, '_')
+        .trim();
+    const { stem, extension } = splitFileName(visibleName);
+    return (truncateToBytes(stem.replace(/^[.\s]+/, ''), MAX_STEM_BYTES) || DEFAULT_STEM) + extension;
+}

@@ -1,0 +1,35 @@
+import { AppError } from '~/global/errors';
+
+import { getFileKind } from './fileKinds';
+import { splitFileName } from './fileNames';
+import { getJpegDimensions, removeJpegMetadata } from './jpeg';
+import { createTemporaryFile, removeTemporaryFile } from './temporaryFiles';
+
+const PHOTO_OPTIONS = { maxDimension: 2560, quality: 0.85 };
+const THUMBNAIL_OPTIONS = { maxDimension: 320, quality: 0.6 };
+
+/** A GIF is excluded: it carries no EXIF, and encoding it as JPEG would drop its animation. */
+export function isPhoto(file) {
+    return getFileKind(file) === 'image' && file.contentType !== 'image/gif';
+}
+
+async function encodePhoto(session, { path, fileName }, options) {
+    const encodedBytes = await session.services.imageProcessor.encodeJpeg({ path, ...options }).catch(error => {
+        throw new AppError('photo_unreadable', error.message, { fileName });
+    });
+    // The native encoder copies the source's EXIF, GPS position included, into its output.
+    const bytes = removeJpegMetadata(encodedBytes);
+    const description = { fileName: `${splitFileName(fileName).stem}.jpg`, contentType: 'image/jpeg' };
+    return { ...(await createTemporaryFile(session, { ...description, bytes })), ...getJpegDimensions(bytes) };
+}
+
+/** Replaces the temporary `file` with an upright, compressed JPEG without metadata, and adds its `width` and `height`. */
+export async function preparePhoto(session, file, options) {
+    const photo = await encodePhoto(session, file, { ...PHOTO_OPTIONS, ...options });
+    await removeTemporaryFile(session, file);
+    return photo;
+}
+
+export function createThumbnail(session, file) {
+    return encodePhoto(session, file, THUMBNAIL_OPTIONS);
+}

@@ -1,0 +1,45 @@
+import { AppError } from '~/global/errors';
+
+import { checkFileSize } from './errors';
+import { MAX_FILE_BYTES } from './limits';
+import { adoptTemporaryFile, removeTemporaryFile } from './temporaryFiles';
+
+// The photo picker's value for an unlimited selection.
+const NO_LIMIT = 0;
+
+async function takePhoto({ camera, filePickers }) {
+    if ((await camera.requestPermission()) !== 'granted') {
+        throw new AppError('camera_denied', 'The camera permission is denied');
+    }
+    return filePickers.takePhoto();
+}
+
+const PICKERS = {
+    documents: ({ filePickers }, limit) => filePickers.pickDocuments({ limit }),
+    photos: ({ filePickers }, limit) => filePickers.pickPhotos({ limit }),
+    camera: takePhoto,
+};
+
+/**
+ * Opens the system picker for `source` and returns the selection as temporary files; empty if the user cancels.
+ *
+ * @param {'documents' | 'photos' | 'camera'} source
+ */
+export async function pickFiles(session, source, { limit = NO_LIMIT, maxSizeBytes = MAX_FILE_BYTES } = {}) {
+    const selection = await PICKERS[source](session.services, limit);
+    selection.forEach(selectedFile => checkFileSize(selectedFile, maxSizeBytes));
+
+    const files = [];
+    try {
+        // Document pickers and older Android photo pickers do not enforce `limit`.
+        for (const selectedFile of limit === NO_LIMIT ? selection : selection.slice(0, limit)) {
+            files.push(await adoptTemporaryFile(session, selectedFile));
+            // An Android document provider can omit the size.
+            checkFileSize(files.at(-1), maxSizeBytes);
+        }
+    } catch (error) {
+        await Promise.all(files.map(file => removeTemporaryFile(session, file)));
+        throw error;
+    }
+    return files;
+}

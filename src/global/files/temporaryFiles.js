@@ -1,0 +1,60 @@
+import { getFileDirectories } from './directories';
+import { convertFileError } from './errors';
+import { sanitizeFileName } from './fileNames';
+
+/**
+ * A plaintext file, alone in a directory of its own.
+ *
+ * @typedef {{path: string, fileName: string, contentType: string, sizeBytes: number}} TemporaryFile
+ */
+
+const DEFAULT_CONTENT_TYPE = 'application/octet-stream';
+
+export async function removeTemporaryFile(session, { path }) {
+    session.files.storageKeysByDecryptedPath.delete(path);
+    await session.services.fileSystem.remove(path.slice(0, path.lastIndexOf('/')));
+}
+
+/**
+ * Creates a file through `writeContent(path)`, and leaves nothing behind if that rejects.
+ *
+ * @returns {Promise<TemporaryFile>}
+ */
+export async function writeTemporaryFile(session, { fileName, contentType }, writeContent) {
+    const { fileSystem } = session.services;
+    const directory = `${getFileDirectories(session).temporary}/${session.cipher.createId()}`;
+    const safeFileName = sanitizeFileName(fileName);
+    const path = `${directory}/${safeFileName}`;
+    try {
+        await fileSystem.makeDirectory(directory);
+        await writeContent(path);
+        const sizeBytes = await fileSystem.getSize(path);
+        return { path, fileName: safeFileName, contentType: contentType || DEFAULT_CONTENT_TYPE, sizeBytes };
+    } catch (error) {
+        await fileSystem.remove(directory);
+        throw convertFileError(error);
+    }
+}
+
+export function createTemporaryFile(session, { bytes, ...description }) {
+    return writeTemporaryFile(session, description, path => session.services.fileSystem.appendBytes(path, bytes));
+}
+
+/** Takes ownership of the file that a picker, the camera or the recorder produced at `uri`. */
+export function adoptTemporaryFile(session, { uri, ...description }) {
+    return writeTemporaryFile(session, description, path => session.services.fileSystem.importFile(uri, path));
+}
+
+/** Removes every decrypted copy of the files in `storageKeys`. */
+export async function removeDecryptedCopies(session, storageKeys) {
+    for (const [path, storageKey] of session.files.storageKeysByDecryptedPath) {
+        if (storageKeys.includes(storageKey)) {
+            await removeTemporaryFile(session, { path });
+        }
+    }
+}
+
+export async function removeTemporaryFiles(session) {
+    session.files.storageKeysByDecryptedPath.clear();
+    await session.services.fileSystem.remove(getFileDirectories(session).temporary);
+}
