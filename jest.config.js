@@ -1,0 +1,94 @@
+// Packages that publish no CommonJS build.
+const ES_MODULE_PACKAGES = [
+    '@noble',
+    '@scure',
+    'dom-serializer',
+    'domelementtype',
+    'domhandler',
+    'domutils',
+    'entities',
+    'hpke',
+    'htmlparser2',
+    'qr',
+];
+// Packages whose React Native build is untranspiled.
+const REACT_NATIVE_PACKAGES = [
+    '@?expo[^/]*',
+    '@?react-native[^/]*',
+    '@gorhom',
+    '@likashefqet',
+    '@react-navigation',
+    '@shopify',
+    'immer',
+    'nanoid',
+    'react-redux',
+    'standard-navigation',
+];
+const REACT_DIRECTORIES = '{components,hooks,navigation,pages,platform,global/i18n,global/theme}';
+
+const sourceAlias = { '^~/(.*)$': '<rootDir>/src/$1' };
+const common = {
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/tests'],
+    moduleNameMapper: sourceAlias,
+};
+const realServer = {
+    globalSetup: '<rootDir>/tests/support/jest/globalSetup.js',
+    globalTeardown: '<rootDir>/tests/support/jest/globalTeardown.js',
+};
+
+function createIgnorePattern(transformedPackages) {
+    return `/node_modules/(?!(.*/node_modules/)?(${transformedPackages.join('|')})/)`;
+}
+
+const headless = {
+    ...common,
+    transform: {
+        '\\.js$': [
+            'babel-jest',
+            {
+                configFile: false,
+                plugins: ['@babel/plugin-transform-export-namespace-from', '@babel/plugin-transform-modules-commonjs'],
+            },
+        ],
+    },
+    transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)],
+};
+
+function createPhoneProject(platform) {
+    return {
+        ...common,
+
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: [`<rootDir>/src/${REACT_DIRECTORIES}/**/*.test.js`, '<rootDir>/tests/acceptance/**/*.test.js'],
+        resolver: 'react-native-reanimated/jest/resolver',
+        setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+        setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpPhone.js'],
+        moduleNameMapper: {
+            ...sourceAlias,
+            // The `react-native` export condition selects axios's XMLHttpRequest build, which Jest cannot run.
+            '^axios$': require.resolve('axios'),
+            '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+        },
+        transformIgnorePatterns: [
+            createIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+            '/node_modules/(@react-native/babel-[^/]+|react-native-worklets/plugin)/',
+        ],
+    };
+}
+
+module.exports = {
+    passWithNoTests: false,
+    testTimeout: 120_000,
+    workerIdleMemoryLimit: '1500MB',
+    projects: [
+        {
+            ...headless,
+            displayName: 'unit',
+            testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.js', `!<rootDir>/src/${REACT_DIRECTORIES}/**`],
+        },
+        { ...headless, displayName: 'integration', testMatch: ['<rootDir>/tests/integration/**/*.test.js'] },
+        createPhoneProject('android'),
+        createPhoneProject('ios'),
+    ],
+};
