@@ -1,0 +1,27 @@
+import { appState } from '~/platform/appState';
+
+import { noOpServices } from '../fakes/noOpServices';
+import { crypto } from './crypto';
+import { createDatabaseServices } from './database';
+import { createDeviceServices } from './deviceServices';
+import RichTextEditor from './RichTextEditor';
+import { createBrowserStore } from './storage';
+import { clipboard, linking, networkMonitor } from './system';
+
+export function createBrowserServices({ apiBaseUrl }) {
+    return {
+        ...noOpServices,
+        ...createDatabaseServices(),
+        ...createDeviceServices(),
+        apiBaseUrl,
+        appState,
+        clipboard,
+        crypto,
+        deviceName: 'Browser preview',
+        keyValueStore: createBrowserStore('key-value-store'),
+        linking,
+        networkMonitor,
+        RichTextEditor,
+        secureStore: createBrowserStore('secure-store'),
+    };
+}

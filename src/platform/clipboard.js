@@ -1,0 +1,6 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export const clipboard = {
+    getString: () => Clipboard.getString(),
+    setString: async text => Clipboard.setString(text),
+};

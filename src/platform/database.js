@@ -1,0 +1,22 @@
+import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import { isSQLCipher, open } from '@op-engineering/op-sqlite';
+
+const DATABASE_DIRECTORY = `${DocumentDirectoryPath}/database`;
+
+export async function openDatabase({ name, encryptionKey }) {
+    // A build without SQLCipher ignores `encryptionKey` and writes plaintext.
+    if (!isSQLCipher()) {
+        throw new Error('op-sqlite was built without SQLCipher: set "op-sqlite.sqlcipher" to true in package.json.');
+    }
+    await mkdir(DATABASE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+    const connection = open({ name, encryptionKey, location: DATABASE_DIRECTORY });
+    return {
+        execute: async (sql, params) => (await connection.execute(sql, params)).rows,
+        close: () => connection.closeAsync(),
+    };
+}
+
+export async function deleteDatabase(name) {
+    // SQLite reads no page until the first statement, so deleting needs no key.
+    open({ name, location: DATABASE_DIRECTORY }).delete();
+}

@@ -1,0 +1,6 @@
+import * as Haptics from 'expo-haptics';
+
+export const haptics = {
+    playImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+    playSelection: () => Haptics.selectionAsync(),
+};
