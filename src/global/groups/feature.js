@@ -1,1 +1,7 @@
-export const groupsFeature = {};
+import { requestOutboxHandlers } from '~/global/conversations/requests';
+import { applyConversationChange } from '~/global/conversations/syncHandler';
+
+export const groupsFeature = {
+    syncHandlers: { conversation: applyConversationChange },
+    outboxHandlers: requestOutboxHandlers,
+};
