@@ -1,0 +1,99 @@
+import { buildMatchExpression, foldText, splitSearchTerms } from '~/global/database/fullTextSearch';
+
+import { SHOWN_IN_THREAD } from './folders';
+import { addSecurity } from './security';
+
+const EXPORT_BATCH_SIZE = 20;
+const CORRESPONDENT_MESSAGE_COUNT = 100;
+
+function buildMessage(row) {
+    return {
+        id: row.id,
+        envelopeId: row.envelopeId,
+        threadId: row.threadId,
+        sortKey: row.sortKey,
+        folder: row.folder,
+        aliasId: row.aliasId,
+        deliveredTo: row.deliveredTo,
+        isOutgoing: row.deliveredTo === null,
+        isRead: row.isRead === 1,
+        isStarred: row.isStarred === 1,
+        receivedAt: row.receivedAt,
+        from: { name: row.fromName, address: row.fromAddress },
+        subject: row.subject,
+        preview: row.preview,
+        sizeBytes: row.sizeBytes,
+        spamReason: row.spamReason,
+        security: row.security,
+        isSenderVerified: row.isSenderVerified,
+        bcc: JSON.parse(row.bcc),
+        content: row.security === 'unreadable' ? null : JSON.parse(row.content),
+    };
+}
+
+async function queryMessages(session, clauses, parameters) {
+    const rows = await session.database.query(
+        `SELECT mail.*, bcc, content FROM mail JOIN mailContents USING (sortKey) ${clauses}`,
+        parameters,
+    );
+    return (await addSecurity(session, rows)).map(buildMessage);
+}
+
+export async function getMail(session, mailId) {
+    const [message] = await queryMessages(session, 'WHERE id = ?', [mailId]);
+    return message ?? null;
+}
+
+/** Returns the messages shown with `mailId`, oldest first. Mail that the user sent to themselves appears once. */
+export async function getThread(session, mailId) {
+    const messages = await queryMessages(
+        session,
+        `WHERE sortKey IN (SELECT other.sortKey FROM mail JOIN mail AS other ON ${SHOWN_IN_THREAD} WHERE mail.id = ?)
+        ORDER BY sortKey`,
+        [mailId],
+    );
+    const shownCopies = new Map();
+    for (const message of messages) {
+        const shownCopy = shownCopies.get(message.envelopeId);
+        if (!shownCopy || message.id === mailId || (shownCopy.isOutgoing && shownCopy.id !== mailId)) {
+            shownCopies.set(message.envelopeId, message);
+        }
+    }
+    return [...shownCopies.values()];
+}
+
+/** Yields every message, oldest first, and holds only one batch in memory. */
+export async function* iterateMail(session) {
+    let messages = [];
+    do {
+        const lastSortKey = messages.at(-1)?.sortKey ?? 0;
+        messages = await queryMessages(session, 'WHERE sortKey > ? ORDER BY sortKey LIMIT ?', [
+            lastSortKey,
+            EXPORT_BATCH_SIZE,
+        ]);
+        yield* messages;
+    } while (messages.length === EXPORT_BATCH_SIZE);
+}
+
+/** Returns the `{name, address}` of the people in recent mail who match `searchText`, most recent first. */
+export async function findCorrespondents(session, searchText) {
+    const expression = buildMatchExpression(searchText);
+    if (!expression) {
+        return [];
+    }
+    const rows = await session.database.query(
+        `SELECT mailContents.people FROM mailSearch
+        CROSS JOIN mail ON mail.sortKey = mailSearch.rowid JOIN mailContents USING (sortKey)
+        WHERE mailSearch MATCH ? AND folder != 'spam' ORDER BY mailSearch.rowid DESC LIMIT ?`,
+        [`people : (${expression})`, CORRESPONDENT_MESSAGE_COUNT],
+    );
+    const terms = splitSearchTerms(foldText(searchText));
+    const correspondents = new Map();
+    for (const { name, address } of rows.flatMap(row => JSON.parse(row.people))) {
+        const foldedText = foldText(`${name} ${address}`);
+        if (address && !correspondents.get(address)?.name && terms.every(term => foldedText.includes(term))) {
+            correspondents.set(address, { name, address });
+        }
+    }
+    return [...correspondents.values()];
+}

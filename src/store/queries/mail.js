@@ -1,0 +1,20 @@
+import { countUnreadMail, listThreads } from '~/global/mail/mailList';
+import { getMail, getThread } from '~/global/mail/messages';
+import { searchMail } from '~/global/mail/search';
+import { MAIL_TOPIC } from '~/global/mail/storage';
+import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
+
+import { defineSessionQuery, localQueries } from './baseQueries';
+
+const TOPICS = [MAIL_TOPIC, KEY_PIN_TOPIC];
+
+export const { useListThreadsQuery, useCountUnreadMailQuery, useSearchMailQuery, useGetMailQuery, useGetThreadQuery } =
+    localQueries.injectEndpoints({
+        endpoints: build => ({
+            listThreads: build.query(defineSessionQuery(listThreads, TOPICS)),
+            countUnreadMail: build.query(defineSessionQuery(countUnreadMail, [MAIL_TOPIC])),
+            searchMail: build.query(defineSessionQuery(searchMail, TOPICS)),
+            getMail: build.query(defineSessionQuery(getMail, TOPICS)),
+            getThread: build.query(defineSessionQuery(getThread, TOPICS)),
+        }),
+    });
