@@ -48,7 +48,7 @@ function rewriteAtRule(tokens, index) {
     // Mail with its own colours is always drawn on a light card, where its dark-mode rules would be unreadable.
     const isForDarkMode = tokens.slice(index, preludeEndIndex).some(token => token.text.toLowerCase() === 'dark');
     if (ALLOWED_AT_RULES.has(name) && !isForDarkMode) {
-        return { text: tokens[index].text, lastIndex: index };
+        return { text: `@${name}`, lastIndex: index };
     }
     return { text: ' ', lastIndex: findClosingIndex(tokens, preludeEndIndex) };
 }
@@ -56,7 +56,7 @@ function rewriteAtRule(tokens, index) {
 function rewriteFunction(tokens, index, resolveImage) {
     const name = ident.decode(tokens[index].text.slice(0, -1)).toLowerCase();
     if (ALLOWED_FUNCTION.test(name)) {
-        return { text: tokens[index].text, lastIndex: index };
+        return { text: `${name}(`, lastIndex: index };
     }
     const lastIndex = findClosingIndex(tokens, index);
     const urlToken = name === 'url' && tokens.slice(index, lastIndex).find(token => token.type === tokenTypes.String);
