@@ -19,8 +19,10 @@ const MENTION_INDICATORS = [];
  *
  * `ref` exposes `focus()`, `toggleFormat(format)`, `getSelection()` (`{start, end, text}`) and `setLink(selection, url)`.
  */
-export default function RichTextEditor({ ref, initialHtml, colors, onChangeHtml, onChangeFormats, ...inputProps }) {
+export default function RichTextEditor({ ref, initialHtml, colors, onChangeHtml, onChangeFormats, onFocus, ...inputProps }) {
     const inputRef = useRef(null);
+    // The native view also reports `defaultValue`, reformatted, as a change. Only a focused field can hold an edit.
+    const wasFocusedRef = useRef(false);
     const selectionRef = useRef({ start: 0, end: 0, text: '' });
     // The native view resets its content when `defaultValue` changes, and parses it only inside an `<html>` element.
     const [defaultValue] = useState(initialHtml ? `<html>${initialHtml}</html>` : undefined);
@@ -54,7 +56,11 @@ export default function RichTextEditor({ ref, initialHtml, colors, onChangeHtml,
             placeholderTextColor={colors.onSurfaceVariant}
             mentionIndicators={MENTION_INDICATORS}
             scrollEnabled={false}
-            onChangeHtml={({ nativeEvent }) => onChangeHtml(nativeEvent.value)}
+            onFocus={() => {
+                wasFocusedRef.current = true;
+                onFocus();
+            }}
+            onChangeHtml={({ nativeEvent }) => wasFocusedRef.current && onChangeHtml(nativeEvent.value)}
             onChangeState={({ nativeEvent }) => onChangeFormats(FORMATS.filter(format => nativeEvent[format].isActive))}
             onChangeSelection={({ nativeEvent: { start, end, text } }) => {
                 selectionRef.current = { start, end, text };

@@ -1,3 +1,5 @@
+export const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'];
+
 const MAX_ADDRESS_LENGTH = 254;
 const LOCAL_PART_PATTERN = /^[^\s"(),.:;<>@[\\\]]+(\.[^\s"(),.:;<>@[\\\]]+)*$/;
 const DOMAIN_LABEL_PATTERN = /^(?!-)[a-z0-9\u00a1-\uffff-]{1,63}(?<!-)$/;
@@ -10,12 +12,9 @@ export function isValidAddress(address) {
     }
     const [localPart, domain] = parts;
     const labels = domain.split('.');
-    return LOCAL_PART_PATTERN.test(localPart) && labels.length > 1 && labels.every(label => DOMAIN_LABEL_PATTERN.test(label));
-}
-
-/** The domain alone decides, so that a failed key lookup cannot downgrade a send to plaintext. */
-export function isInternalAddress(address, mailDomain) {
-    return address.endsWith(`@${mailDomain}`);
+    return (
+        LOCAL_PART_PATTERN.test(localPart) && labels.length > 1 && labels.every(label => DOMAIN_LABEL_PATTERN.test(label))
+    );
 }
 
 /** Returns the address of the mailbox that receives mail for `address`: `robin+shop@…` gives `robin@…`. */

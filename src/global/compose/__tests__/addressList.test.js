@@ -77,12 +77,19 @@ describe('isValidAddress', () => {
         expect(isValidAddress(address)).toBe(true);
     });
 
-    test.each(['', 'a', 'a@b', '@example.com', 'a@@example.com', 'a..b@example.com', 'a b@example.com', 'a@-x.com', 'a\0@x.com'])(
-        'rejects %j',
-        address => {
-            expect(isValidAddress(address)).toBe(false);
-        },
-    );
+    test.each([
+        '',
+        'a',
+        'a@b',
+        '@example.com',
+        'a@@example.com',
+        'a..b@example.com',
+        'a b@example.com',
+        'a@-x.com',
+        'a\0@x.com',
+    ])('rejects %j', address => {
+        expect(isValidAddress(address)).toBe(false);
+    });
 });
 
 describe('isAddressInputComplete', () => {

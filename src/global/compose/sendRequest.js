@@ -1,0 +1,104 @@
+import { postMail } from '~/global/api/compose';
+import { AppError } from '~/global/errors';
+import { createKeyChangedError, isInternalAddress, lookUpKeys } from '~/global/trust/keyPins';
+
+import { getMissingAttachments, releaseAttachments, uploadAttachment } from './attachments';
+import { pinDraftId } from './draftRequests';
+import { discardReplaceableSaves } from './drafts';
+import { deduplicateRecipients, listRecipients, removeAddressTag } from './recipients';
+
+const ACCEPTED_STATUSES = ['delivered', 'queued'];
+
+export function listRefusedResults(results) {
+    return results.filter(result => !ACCEPTED_STATUSES.includes(result.status));
+}
+
+function listAddresses(recipients) {
+    return recipients.map(recipient => recipient.address);
+}
+
+/**
+ * Returns `{address, publicKey}` for each internal recipient that exists. Keys are looked up without the address's tag,
+ * so that a tag cannot bypass the pin.
+ */
+async function fetchRecipientKeys(session, draft) {
+    const addresses = listAddresses(listRecipients(draft)).filter(address => isInternalAddress(session, address));
+    if (addresses.length === 0) {
+        return [];
+    }
+    const keysByAddress = await lookUpKeys(session, [...new Set(addresses.map(removeAddressTag))]);
+    const untrustedKeys = [...keysByAddress.values()].filter(keys => !keys.isTrusted);
+    if (untrustedKeys.length > 0) {
+        throw createKeyChangedError(listAddresses(untrustedKeys));
+    }
+    return addresses
+        .map(address => ({ address, publicKey: keysByAddress.get(removeAddressTag(address))?.publicKey }))
+        .filter(({ publicKey }) => publicKey);
+}
+
+async function buildSendRequest(session, { draft, content, envelopeId, sessionKey }) {
+    const { cipher, keyring } = session;
+    const identity = draft.alias ? keyring.getAliasIdentity(draft.alias.id) : keyring.identity;
+    const key = cipher.decodeBase64(sessionKey);
+    const wrapSessionKey = publicKey => cipher.wrapKey({ publicKey, purpose: 'mail', id: envelopeId, key });
+    const bcc = deduplicateRecipients(draft.bcc);
+
+    const recipientKeys = [];
+    for (const { address, publicKey } of await fetchRecipientKeys(session, draft)) {
+        recipientKeys.push({ address, encSessionKey: await wrapSessionKey(publicKey) });
+    }
+    return {
+        envelopeId,
+        fromAddr: content.from.address,
+        toAddrs: listAddresses(content.to),
+        ccAddrs: listAddresses(content.cc),
+        bccAddrs: listAddresses(bcc),
+        subject: content.subject,
+        encBody: cipher.sealEnvelope({ purpose: 'mail', content, identity, envelopeId, sessionKey: key }).encBody,
+        encSessionKey: await wrapSessionKey(identity.publicKey),
+        encBcc:
+            bcc.length > 0
+                ? cipher.sealJson({ key: keyring.metadataKey, purpose: 'mail-bcc', id: envelopeId, content: bcc })
+                : null,
+        recipientKeys,
+        sessionKey: content.plaintextCopySent ? sessionKey : null,
+        attachments: content.attachments.map(({ storageKey, fileName }) => ({
+            storageKey,
+            encName: cipher.sealJson({ key, purpose: 'attachment-name', id: storageKey, content: fileName }),
+        })),
+    };
+}
+
+async function postMailWithAttachments(session, request, attachments, signal) {
+    try {
+        return await postMail(session.api, request, signal);
+    } catch (error) {
+        if (error.code !== 'media_not_found') {
+            throw error;
+        }
+        for (const attachment of getMissingAttachments(attachments, error)) {
+            await uploadAttachment(session, attachment, signal);
+        }
+        return postMail(session.api, request, signal);
+    }
+}
+
+/** Sends a SEND_MAIL entry. If only some recipients accept it, the entry stays in the outbox as `recipients_refused`. */
+export async function sendMailEntry(session, entry, { signal, savePayload }) {
+    const { content, handle } = entry.payload;
+    const draftId = await pinDraftId(session, entry, savePayload);
+    const request = { id: entry.id, draftId, ...(await buildSendRequest(session, entry.payload)) };
+    const { results } = await postMailWithAttachments(session, request, content.attachments, signal);
+
+    await releaseAttachments(session, content.attachments);
+    if (handle) {
+        await discardReplaceableSaves(session, handle);
+    }
+    await session.sync.fetchChanges();
+
+    const refusedResults = listRefusedResults(results);
+    if (refusedResults.length > 0) {
+        const message = `${refusedResults.length} of ${results.length} recipients refused the mail`;
+        throw new AppError('recipients_refused', message, { results });
+    }
+}
