@@ -1,0 +1,27 @@
+import { useController } from 'react-hook-form';
+
+import TextField from './TextField';
+
+/** Binds `component` to the React Hook Form field `name`. `errorText` shows while the field's own `rules` pass. */
+export default function FormField({ component: Field = TextField, control, name, rules, errorText, ...fieldProps }) {
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState,
+    } = useController({ control, name, rules });
+
+    return (
+        <Field
+            ref={ref}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            errorText={fieldState.error?.message ?? errorText}
+            {...fieldProps}
+        />
+    );
+}
+
+/** Returns the props that make the keyboard's return key move to the field `nextName` of `form`. */
+export function getNextFieldProps(form, nextName) {
+    return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) };
+}

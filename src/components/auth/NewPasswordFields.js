@@ -1,0 +1,45 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import FormField, { getNextFieldProps } from '~/components/FormField';
+import PasswordField from '~/components/PasswordField';
+import StrengthMeter from '~/components/StrengthMeter';
+import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '~/global/security/credentialRules';
+
+/** The fields `password` and `confirmation` of `form`, with the strength meter. */
+export default function NewPasswordFields({ form, username, label, confirmationLabel, onSubmit }) {
+    const { t } = useTranslation('auth');
+    const [password, confirmation] = useWatch({ control: form.control, name: ['password', 'confirmation'] });
+    const lengthRequirement = t('fields.passwordLength', { count: MIN_PASSWORD_LENGTH });
+
+    return (
+        <>
+            <FormField
+                component={PasswordField}
+                control={form.control}
+                name="password"
+                rules={{
+                    validate: value => isPasswordLongEnough(value) || lengthRequirement,
+                    deps: confirmation ? 'confirmation' : undefined,
+                }}
+                isNew
+                label={label}
+                helperText={isPasswordLongEnough(password) ? undefined : lengthRequirement}
+                passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
+                {...getNextFieldProps(form, 'confirmation')}
+            >
+                <StrengthMeter password={password} userInputs={[username]} />
+            </FormField>
+            <FormField
+                component={PasswordField}
+                control={form.control}
+                name="confirmation"
+                rules={{ validate: (value, values) => value === values.password || t('fields.passwordMismatch') }}
+                isNew
+                label={confirmationLabel}
+                returnKeyType="done"
+                onSubmitEditing={onSubmit}
+            />
+        </>
+    );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '~/components/Banner';
+import Button from '~/components/Button';
+import Card from '~/components/Card';
+import FormScreen from '~/components/FormScreen';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+import { useCopyText } from '~/hooks/useCopyText';
+
+const MIN_THREE_COLUMN_WIDTH = 380;
+
+/** The step that shows a new recovery code. `screenProps` go to its `FormScreen`. */
+export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps }) {
+    const { t } = useTranslation('auth');
+    const copyText = useCopyText();
+    const { width, fontScale } = useWindowDimensions();
+    const cellStyle = [styles.cell, width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideCell];
+
+    return (
+        <FormScreen
+            title={t('recoveryCode.title')}
+            description={t('recoveryCode.description')}
+            footer={<Button label={t('recoveryCode.continue')} onPress={onContinue} />}
+            {...screenProps}
+        >
+            <View style={styles.code}>
+                <Card style={styles.grid}>
+                    {words.map((word, index) => (
+                        <View
+                            key={index}
+                            accessible
+                            aria-label={t('recoveryCode.word', { position: index + 1, word })}
+                            style={cellStyle}
+                        >
+                            <Text variant="caption" color="onSurfaceVariant" align="right" style={styles.position}>
+                                {index + 1}
+                            </Text>
+                            <Text weight="medium">{word}</Text>
+                        </View>
+                    ))}
+                </Card>
+                <Button
+                    variant="text"
+                    icon="content-copy"
+                    label={t('actions.copy')}
+                    onPress={() => copyText(words.join(' '), t('recoveryCode.copied'))}
+                    style={styles.copyButton}
+                />
+                <Banner isInline tone="warning" icon="alert-outline" message={t('recoveryCode.warning')} />
+            </View>
+        </FormScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    code: { gap: spacing.xs },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
+    cell: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '33.3%', paddingVertical: 7 },
+    wideCell: { minWidth: '50%' },
+    position: { minWidth: 16 },
+    copyButton: { alignSelf: 'center' },
+});

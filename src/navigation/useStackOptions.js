@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { motion } from '~/global/theme';
+
+const TRANSITION = { animation: 'timing', config: { duration: motion.standard } };
+
+/** Returns the screen options of both stacks. Each screen draws its own header. */
+export function useStackOptions() {
+    const isMotionReduced = useReducedMotion();
+
+    return {
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'slide_from_right',
+        transitionSpec: { open: TRANSITION, close: TRANSITION },
+        cardStyle: styles.card,
+    };
+}
+
+const styles = StyleSheet.create({
+    card: { flex: 1 },
+});

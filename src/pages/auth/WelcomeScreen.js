@@ -1,0 +1,70 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import Button from '~/components/Button';
+import FeatureRow from '~/components/FeatureRow';
+import FormScreen from '~/components/FormScreen';
+import Logo from '~/components/Logo';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+import { selectEndReason } from '~/store/reducers/session';
+
+const MIN_SPACIOUS_HEIGHT = 740;
+const FEATURE_ICONS = { mail: 'email-lock-outline', chats: 'message-lock-outline', aliases: 'shield-account-outline' };
+
+export default function WelcomeScreen({ navigation }) {
+    const { t } = useTranslation('auth');
+    const endReason = useSelector(selectEndReason);
+    const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_HEIGHT;
+    const headlineStyle = isSpacious && styles.largeHeadline;
+
+    return (
+        <FormScreen
+            header={
+                endReason === 'signedOutRemotely' && (
+                    <Banner tone="warning" icon="logout" message={t('welcome.signedOutRemotely')} />
+                )
+            }
+            footer={
+                <View style={styles.buttons}>
+                    <Button label={t('welcome.signUp')} onPress={() => navigation.navigate('SignUp')} />
+                    <Button variant="secondary" label={t('signIn.action')} onPress={() => navigation.navigate('SignIn')} />
+                </View>
+            }
+        >
+            <View style={[styles.content, isSpacious && styles.spaciousContent]}>
+                <Logo size={isSpacious ? 76 : 48} />
+                <View style={styles.introduction}>
+                    <Text variant="display" role="heading" style={headlineStyle}>
+                        {t('welcome.headline')}
+                        <Text variant="display" color="primary" style={headlineStyle}>
+                            {t('welcome.headlineAccent')}
+                        </Text>
+                    </Text>
+                    <Text color="onSurfaceVariant">{t('welcome.description')}</Text>
+                </View>
+                <View style={styles.features}>
+                    {Object.entries(FEATURE_ICONS).map(([name, icon]) => (
+                        <FeatureRow
+                            key={name}
+                            icon={icon}
+                            title={t(`welcome.${name}.title`)}
+                            description={t(`welcome.${name}.description`)}
+                        />
+                    ))}
+                </View>
+            </View>
+        </FormScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.sm },
+    spaciousContent: { gap: 28 },
+    introduction: { gap: spacing.md },
+    largeHeadline: { fontSize: 36, lineHeight: 42, letterSpacing: -0.9 },
+    features: { gap: spacing.lg },
+    buttons: { gap: spacing.md },
+});
