@@ -12,6 +12,7 @@ export function buildListRow(row) {
         subject: row.subject,
         preview: row.preview,
         time: row.receivedAt,
+        isOutgoing: row.deliveredTo === null,
         isUnread: row.isRead === 0,
         isStarred: row.isStarred === 1,
         hasAttachments: row.hasAttachments === 1,

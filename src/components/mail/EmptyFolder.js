@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Button from '~/components/Button';
+import EmptyState from '~/components/EmptyState';
+import { useCopyText } from '~/hooks/useCopyText';
+import { selectAddress } from '~/store/reducers/session';
+
+import { FOLDER_ICONS } from './folderIcons';
+
+export default function EmptyFolder({ folder, alias, onShowInbox }) {
+    const { t } = useTranslation('mail');
+    const navigation = useNavigation();
+    const copyText = useCopyText();
+    const mainAddress = useSelector(selectAddress);
+    const textKey = `empty.${alias ? 'alias' : folder}`;
+    const texts = { title: t(`${textKey}.title`), message: t(`${textKey}.message`) };
+
+    if (folder === 'inbox') {
+        const address = alias?.address ?? mainAddress;
+        return (
+            <EmptyState icon="email-open-outline" {...texts}>
+                <Button
+                    variant="secondary"
+                    size="small"
+                    label={address}
+                    trailingIcon="content-copy"
+                    onPress={() => copyText(address, t('drawer.addressCopied'))}
+                    style={styles.address}
+                />
+            </EmptyState>
+        );
+    }
+    const action =
+        folder === 'sent'
+            ? { actionLabel: t('empty.writeMail'), onAction: () => navigation.navigate('Compose') }
+            : { actionLabel: t('empty.showInbox'), onAction: onShowInbox };
+    return <EmptyState icon={FOLDER_ICONS[folder]} {...texts} {...action} />;
+}
+
+const styles = StyleSheet.create({
+    address: { maxWidth: '100%' },
+});

@@ -1,0 +1,121 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Avatar from '~/components/Avatar';
+import Badge from '~/components/Badge';
+import HighlightedText from '~/components/HighlightedText';
+import Icon from '~/components/Icon';
+import Text from '~/components/Text';
+import Touchable from '~/components/Touchable';
+import { formatListTime } from '~/global/i18n/formatters';
+import { makeStyles, radii, sizes, spacing } from '~/global/theme';
+
+import SecurityIcon from './SecurityIcon';
+
+function getRowTexts(t, row) {
+    return {
+        title: row.title || t('row.noSender'),
+        subject: row.subject || t('row.noSubject'),
+        preview: row.security === 'unreadable' ? t('row.unreadablePreview') : row.preview,
+        time: formatListTime(row.time),
+    };
+}
+
+function getAccessibleName(t, row, tagLabel) {
+    const { title, subject, preview, time } = getRowTexts(t, row);
+    return [
+        row.isUnread && t('row.unread'),
+        title,
+        subject,
+        time,
+        row.messageCount > 1 && t('row.messageCount', { count: row.messageCount }),
+        row.security && t(`security.${row.security}`),
+        row.hasAttachments && t('row.hasAttachments'),
+        row.isStarred && t('row.starred'),
+        tagLabel,
+        preview,
+    ]
+        .filter(Boolean)
+        .join(', ');
+}
+
+/** One mail, thread or draft in a list. `tagLabel` names its alias or folder. */
+export default function MailRow({ row, tagLabel, searchText, isSelected = false, onPress, onLongPress, ...touchableProps }) {
+    const { t } = useTranslation('mail');
+    const styles = useStyles();
+    const { title, subject, preview, time } = getRowTexts(t, row);
+    const weight = row.isUnread ? 'semibold' : 'regular';
+    const lineProps = { searchText, numberOfLines: 1 };
+
+    return (
+        <Touchable
+            label={getAccessibleName(t, row, tagLabel)}
+            aria-selected={isSelected}
+            onPress={() => onPress(row)}
+            onLongPress={onLongPress && (() => onLongPress(row))}
+            style={[styles.row, isSelected && styles.selectedRow]}
+            {...touchableProps}
+        >
+            {isSelected ? (
+                <View style={styles.selectionMark}>
+                    <Icon name="check" color="onPrimary" />
+                </View>
+            ) : (
+                <Avatar address={row.avatarAddress} name={row.title.split(', ')[0]} />
+            )}
+            <View style={styles.lines}>
+                <View style={styles.line}>
+                    <HighlightedText text={title} weight={weight} style={styles.title} {...lineProps} />
+                    {row.messageCount > 1 && (
+                        <Text variant="secondary" weight="medium" color="onSurfaceVariant">
+                            {row.messageCount}
+                        </Text>
+                    )}
+                    {row.security && <SecurityIcon security={row.security} />}
+                    <Text
+                        variant="caption"
+                        weight={weight}
+                        color={row.isUnread ? 'primary' : 'onSurfaceVariant'}
+                        style={styles.time}
+                    >
+                        {time}
+                    </Text>
+                    {row.isUnread && <View style={styles.unreadDot} />}
+                </View>
+                <HighlightedText text={subject} variant="secondary" weight={weight} {...lineProps} />
+                <View style={styles.line}>
+                    <HighlightedText
+                        text={preview}
+                        variant="secondary"
+                        color="onSurfaceVariant"
+                        style={styles.preview}
+                        {...lineProps}
+                    />
+                    {Boolean(tagLabel) && <Badge label={tagLabel} style={styles.tag} />}
+                    {row.hasAttachments && <Icon name="paperclip" size={16} />}
+                    {row.isStarred && <Icon name="star" size={18} color="warning" />}
+                </View>
+            </View>
+        </Touchable>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+    selectedRow: { backgroundColor: colors.primaryContainer },
+    selectionMark: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: sizes.mailAvatar,
+        height: sizes.mailAvatar,
+        borderRadius: radii.full,
+        backgroundColor: colors.primary,
+    },
+    lines: { flex: 1 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 23 },
+    title: { flexShrink: 1 },
+    time: { flexShrink: 0, marginLeft: 'auto' },
+    unreadDot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.primary },
+    preview: { flex: 1 },
+    tag: { maxWidth: '40%', paddingVertical: 3 },
+}));

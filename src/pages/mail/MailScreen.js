@@ -1,0 +1,131 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import DraftList from '~/components/compose/DraftList';
+import OutboxBanner from '~/components/compose/OutboxBanner';
+import ConnectionBanner from '~/components/ConnectionBanner';
+import ErrorState from '~/components/ErrorState';
+import Fab from '~/components/Fab';
+import Header from '~/components/Header';
+import EmptyFolder from '~/components/mail/EmptyFolder';
+import FolderTabs from '~/components/mail/FolderTabs';
+import MailList from '~/components/mail/MailList';
+import SelectionHeader from '~/components/mail/SelectionHeader';
+import SyncProgress from '~/components/mail/SyncProgress';
+import { useMailActions } from '~/components/mail/useMailActions';
+import { useRowSelection } from '~/components/mail/useRowSelection';
+import PlanBanner from '~/components/PlanBanner';
+import Screen from '~/components/Screen';
+import SkeletonRows from '~/components/SkeletonRows';
+import { isPurgedFolder } from '~/global/mail/folders';
+import { usePageLimit } from '~/hooks/usePageLimit';
+import { getListedMailIds } from '~/store/actions/mail';
+import { useGetSyncProgressQuery } from '~/store/queries/account';
+import { useGetAliasesQuery } from '~/store/queries/aliases';
+import { useListThreadsQuery } from '~/store/queries/mail';
+
+export default function MailScreen({ navigation, route }) {
+    const { t } = useTranslation('mail');
+    const dispatch = useDispatch();
+    const mailActions = useMailActions();
+    const { data: aliases = [] } = useGetAliasesQuery();
+    const { data: syncProgress } = useGetSyncProgressQuery();
+    const [selectedFolder, setSelectedFolder] = useState('inbox');
+    const alias = aliases.find(({ id }) => id === route.params?.aliasId);
+    const aliasId = alias?.id;
+    const folder = alias ? 'inbox' : selectedFolder;
+
+    const listKey = aliasId ?? folder;
+    const { limit, isFirstPage, loadNextPage } = usePageLimit(listKey);
+    const query = useListThreadsQuery({ folder, aliasId, limit });
+    // `data` keeps the previous result, which suits a further page but not another folder.
+    const page = isFirstPage ? query.currentData : query.data;
+    const rows = page?.rows ?? [];
+    const selection = useRowSelection(rows);
+    const getMailIds = useCallback(rowIds => dispatch(getListedMailIds(rowIds, aliasId)), [dispatch, aliasId]);
+
+    function showList(nextFolder, nextAliasId = null) {
+        selection.clear();
+        setSelectedFolder(nextFolder);
+        navigation.setParams({ aliasId: nextAliasId });
+    }
+
+    function getAliasLabel(row) {
+        const rowAlias = aliases.find(({ id }) => id === row.aliasId);
+        return row.aliasId && (rowAlias?.label || t('aliasFilter.chip'));
+    }
+
+    function renderContent() {
+        if (folder === 'drafts') {
+            return <DraftList />;
+        }
+        if (query.error) {
+            return <ErrorState error={query.error} onRetry={query.refetch} />;
+        }
+        if (!page || !syncProgress) {
+            return null;
+        }
+        if (rows.length === 0) {
+            return syncProgress.isInitialSync ? (
+                <SkeletonRows lineCount={3} />
+            ) : (
+                <EmptyFolder folder={folder} alias={alias} onShowInbox={() => showList('inbox')} />
+            );
+        }
+        return (
+            <MailList
+                key={listKey}
+                rows={rows}
+                selection={selection}
+                getMailIds={getMailIds}
+                getTagLabel={getAliasLabel}
+                onEndReached={() => loadNextPage(rows.length)}
+            />
+        );
+    }
+
+    return (
+        <Screen isTab>
+            {selection.isActive ? (
+                <SelectionHeader selection={selection} getMailIds={getMailIds} />
+            ) : (
+                <Header
+                    leading="menu"
+                    title={t('title')}
+                    actions={[
+                        {
+                            icon: 'magnify',
+                            label: t('search.placeholder'),
+                            onPress: () => navigation.navigate('MailSearch'),
+                        },
+                    ]}
+                />
+            )}
+            <FolderTabs
+                folder={folder}
+                aliases={aliases}
+                selectedAlias={alias}
+                onFolderChange={nextFolder => showList(nextFolder)}
+                onAliasChange={nextAliasId => showList('inbox', nextAliasId)}
+            />
+            <ConnectionBanner offlineMessage={t('offline')} />
+            <PlanBanner showsTrial={folder === 'inbox'} />
+            <OutboxBanner />
+            <SyncProgress />
+            {isPurgedFolder(folder) && rows.length > 0 && (
+                <Banner
+                    icon="delete-clock-outline"
+                    message={t('purge.notice')}
+                    actionLabel={t('purge.action', { folder: t(`folders.${folder}`) })}
+                    onAction={() => mailActions.emptyFolder(folder)}
+                />
+            )}
+            {renderContent()}
+            {!selection.isActive && (
+                <Fab icon="pencil-outline" label={t('compose')} onPress={() => navigation.navigate('Compose')} />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import ChipRow from '~/components/ChipRow';
+import ConnectionBanner from '~/components/ConnectionBanner';
+import EmptyState from '~/components/EmptyState';
+import ErrorState from '~/components/ErrorState';
+import MailList from '~/components/mail/MailList';
+import SelectionHeader from '~/components/mail/SelectionHeader';
+import SyncProgress from '~/components/mail/SyncProgress';
+import { useRowSelection } from '~/components/mail/useRowSelection';
+import Screen from '~/components/Screen';
+import SearchHeader from '~/components/SearchHeader';
+import Text from '~/components/Text';
+import { SEARCH_FILTERS } from '~/global/mail/search';
+import { spacing } from '~/global/theme';
+import { useDebouncedValue } from '~/hooks/useDebouncedValue';
+import { usePageLimit } from '~/hooks/usePageLimit';
+import { useSearchMailQuery } from '~/store/queries/mail';
+
+const SEARCH_DELAY_MS = 120;
+
+// A search result is one message, where a folder's row is a thread.
+const getMailIds = rowIds => rowIds;
+
+export default function MailSearchScreen({ navigation }) {
+    const { t } = useTranslation('mail');
+    const [inputText, setInputText] = useState('');
+    const [filter, setFilter] = useState('all');
+    const searchText = useDebouncedValue(inputText.trim(), SEARCH_DELAY_MS);
+    const { limit, loadNextPage } = usePageLimit(`${filter}/${searchText}`);
+    const { data: page, currentData: currentPage, error, refetch } = useSearchMailQuery({ searchText, filter, limit });
+    const rows = page?.rows ?? [];
+    const selection = useRowSelection(rows);
+
+    function renderContent() {
+        if (error) {
+            return <ErrorState error={error} onRetry={refetch} />;
+        }
+        if (!searchText && filter === 'all') {
+            return <EmptyState icon="magnify" title={t('search.start.title')} message={t('search.start.message')} />;
+        }
+        if (rows.length === 0) {
+            const action =
+                filter === 'all'
+                    ? { actionLabel: t('actions.clearSearch'), onAction: () => setInputText('') }
+                    : { actionLabel: t('search.clearFilter'), onAction: () => setFilter('all') };
+            return (
+                currentPage && (
+                    <EmptyState
+                        icon="email-search-outline"
+                        title={t('search.noResults.title')}
+                        message={t('search.noResults.message')}
+                        {...action}
+                    />
+                )
+            );
+        }
+        return (
+            <>
+                <Text
+                    variant="caption"
+                    weight="semibold"
+                    color="onSurfaceVariant"
+                    aria-live="polite"
+                    style={styles.resultCount}
+                >
+                    {t(page.hasMore ? 'search.partialResultCount' : 'search.resultCount', { count: rows.length })}
+                </Text>
+                <MailList
+                    key={`${filter}/${searchText}`}
+                    rows={rows}
+                    selection={selection}
+                    searchText={searchText}
+                    getMailIds={getMailIds}
+                    getTagLabel={row => (row.folder === 'inbox' ? null : t(`folders.${row.folder}`))}
+                    onEndReached={() => loadNextPage(rows.length)}
+                />
+            </>
+        );
+    }
+
+    return (
+        <Screen avoidsKeyboard>
+            {selection.isActive ? (
+                <SelectionHeader selection={selection} getMailIds={getMailIds} />
+            ) : (
+                <SearchHeader
+                    value={inputText}
+                    placeholder={t('search.placeholder')}
+                    onChangeText={setInputText}
+                    onClose={navigation.goBack}
+                />
+            )}
+            <ConnectionBanner offlineMessage={t('offline')} />
+            <ChipRow
+                options={SEARCH_FILTERS.map(value => ({ value, label: t(`search.filters.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
+            />
+            <SyncProgress />
+            {renderContent()}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    resultCount: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});
