@@ -19,7 +19,6 @@ const COLOR_DECLARATION = /(?:^|[\s;{])(?:color|background(?:-color|-image)?)\s*
 function createImageResolver({ remoteImages, inlineImages }) {
     const remoteUrls = new Set();
     const trackerUrls = new Set();
-    const contentIds = new Set();
     let inlinedCharacterCount = 0;
 
     function findDataUri(source, attributes) {
@@ -28,7 +27,6 @@ function createImageResolver({ remoteImages, inlineImages }) {
             case 'embedded':
                 return source;
             case 'inline':
-                contentIds.add(image.contentId);
                 return inlineImages.get(image.contentId);
             case 'remote':
                 (isTrackingPixel(image.url, attributes) ? trackerUrls : remoteUrls).add(image.url);
@@ -47,7 +45,6 @@ function createImageResolver({ remoteImages, inlineImages }) {
         listReferences: () => ({
             remoteImageUrls: [...remoteUrls].filter(url => !trackerUrls.has(url)),
             trackerCount: trackerUrls.size,
-            contentIds: [...contentIds],
         }),
     };
 }
@@ -140,7 +137,7 @@ function formatBodyAttributes(attributes) {
  * the data URIs in `remoteImages` (a Map by URL) and `inlineImages` (a Map by Content-ID).
  *
  * @param options.appearance `{themeColors, lightColors, fontScale}`; mail with its own colours gets `lightColors`.
- * @returns `{documentHtml, hasOwnColors, remoteImageUrls, trackerCount, contentIds}`
+ * @returns `{documentHtml, hasOwnColors, remoteImageUrls, trackerCount}`
  */
 export function renderMailDocument(html, { appearance, remoteImages = new Map(), inlineImages = new Map() }) {
     const { resolveImage, listReferences } = createImageResolver({ remoteImages, inlineImages });

@@ -106,7 +106,9 @@ describe('tracking pixels', () => {
 
 describe('cid images', () => {
     test('a percent-encoded Content-ID is decoded', () => {
-        expect(renderHtml('<img src="cid:logo%40example.com">').contentIds).toEqual(['logo@example.com']);
+        const inlineImages = new Map([['logo@example.com', DATA_URI]]);
+
+        expect(renderHtml('<img src="cid:logo%40example.com">', { inlineImages }).documentHtml).toContain(DATA_URI);
     });
 
     test('a loaded attachment is inlined', () => {
