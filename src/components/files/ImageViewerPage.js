@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import Button from '~/components/Button';
+import Icon from '~/components/Icon';
+import ProgressBar from '~/components/ProgressBar';
+import Spinner from '~/components/Spinner';
+import Text from '~/components/Text';
+import { getErrorText } from '~/global/i18n/errorText';
+import { spacing } from '~/global/theme';
+import { cancelTransfer } from '~/store/actions/files';
+
+import { useDecryptedUri } from './useDecryptedUri';
+import { useFileTransfer } from './useFileTransfer';
+
+function ImageFailure({ message, onRetry }) {
+    const { t } = useTranslation('files');
+
+    return (
+        <View style={styles.status}>
+            <Icon name="image-off-outline" size={40} color="onMedia" />
+            <Text color="onMedia" align="center">
+                {message}
+            </Text>
+            {onRetry && <Button size="small" label={t('actions.retry')} onPress={onRetry} />}
+        </View>
+    );
+}
+
+function ImageProgress({ storageKey }) {
+    const { t } = useTranslation('files');
+    const dispatch = useDispatch();
+    const transfer = useFileTransfer(storageKey);
+
+    if (transfer?.direction !== 'download') {
+        return (
+            <View style={styles.status}>
+                <Spinner color="onMedia" />
+            </View>
+        );
+    }
+    const label = t('transfer.download', { percent: Math.round(transfer.progress * 100) });
+    return (
+        <View style={styles.status}>
+            <Text color="onMedia">{label}</Text>
+            <ProgressBar progress={transfer.progress} label={label} style={styles.progressBar} />
+            <Button
+                size="small"
+                variant="secondary"
+                label={t('actions.cancel')}
+                onPress={() => dispatch(cancelTransfer(storageKey))}
+            />
+        </View>
+    );
+}
+
+export default function ImageViewerPage({ file }) {
+    const { t } = useTranslation('files');
+    const { uri, error, retry } = useDecryptedUri(file);
+    const [isUndecodable, setIsUndecodable] = useState(false);
+
+    if (error) {
+        return (
+            <ImageFailure message={getErrorText(error, 'files')} onRetry={error.code === 'media_expired' ? null : retry} />
+        );
+    }
+    if (isUndecodable) {
+        return <ImageFailure message={t('viewer.undecodable')} />;
+    }
+    if (!uri) {
+        return <ImageProgress storageKey={file.storageKey} />;
+    }
+    return (
+        <Zoomable isDoubleTapEnabled>
+            <Image
+                accessible
+                accessibilityLabel={file.fileName}
+                source={{ uri }}
+                // The image cache would keep a plaintext copy on disk.
+                cachePolicy="none"
+                contentFit="contain"
+                allowDownscaling={false}
+                onError={() => setIsUndecodable(true)}
+                style={styles.image}
+            />
+        </Zoomable>
+    );
+}
+
+const styles = StyleSheet.create({
+    status: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+    progressBar: { width: 200 },
+    image: { flex: 1 },
+});

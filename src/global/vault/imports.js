@@ -1,0 +1,55 @@
+import { copyFile, encryptFile } from '~/global/files/encryption';
+import { pickFiles } from '~/global/files/picking';
+import { removeTemporaryFile } from '~/global/files/temporaryFiles';
+
+import { enqueueImport } from './changes';
+import { openVaultKey } from './passwords';
+import { getOpenKey, getVaultStatus, VAULT_TOPIC } from './state';
+
+/** Adds the user's selection from the picker for `source`, byte for byte. */
+export async function importPickedFiles(session, source) {
+    // The picker can keep the app in the background until the vault locks, which must not lose the selection.
+    const openKey = getOpenKey(session);
+    const files = await pickFiles(session, source);
+    try {
+        for (const file of files) {
+            await enqueueImport(session, openKey, await encryptFile(session, file));
+        }
+    } finally {
+        await Promise.all(files.map(file => removeTemporaryFile(session, file)));
+    }
+}
+
+function setFileAwaitingPassword(session, reference) {
+    session.vault.fileAwaitingPassword = reference;
+    session.notify(VAULT_TOPIC);
+}
+
+export function getFileNameAwaitingPassword(session) {
+    return session.vault.fileAwaitingPassword?.fileName ?? null;
+}
+
+/**
+ * Copies a mail or chat file into an unlocked vault, and resolves to the vault's status. With a locked vault the file waits
+ * for `completeSaveToVault` or `cancelSaveToVault`.
+ */
+export async function saveToVault(session, reference) {
+    const status = await getVaultStatus(session);
+    if (status === 'unlocked') {
+        await enqueueImport(session, getOpenKey(session), await copyFile(session, reference));
+    } else if (status === 'locked') {
+        setFileAwaitingPassword(session, reference);
+    }
+    return status;
+}
+
+export function cancelSaveToVault(session) {
+    setFileAwaitingPassword(session, null);
+}
+
+/** Saves the waiting file. The vault stays locked. */
+export async function completeSaveToVault(session, password) {
+    const reference = session.vault.fileAwaitingPassword;
+    await enqueueImport(session, await openVaultKey(session, password), await copyFile(session, reference));
+    setFileAwaitingPassword(session, null);
+}

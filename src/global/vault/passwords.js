@@ -1,0 +1,97 @@
+import { fetchVault, postVaultErasure, putVaultKey } from '~/global/api/vault';
+import { CURRENT_KDF_VERSION } from '~/global/crypto/cipher';
+import { DecryptionError } from '~/global/crypto/errors';
+import { AppError } from '~/global/errors';
+
+import { findWrappedKey, VAULT_TOPIC } from './state';
+
+const MIN_PASSWORD_LENGTH = 10;
+
+/** Returns the plaintext, or null if `options.key` does not open the record. */
+function tryOpenRecord(cipher, options) {
+    try {
+        return cipher.openRecord(options);
+    } catch (error) {
+        if (error instanceof DecryptionError) {
+            return null;
+        }
+        throw error;
+    }
+}
+
+function deriveWrapKey({ cipher, keyring, username }, password, { salt, kdfVersion }) {
+    return cipher.deriveVaultWrapKey({ username, password, kdfSalt: salt, kdfVersion, accountSeed: keyring.accountSeed });
+}
+
+async function deriveAccountKeys({ api, cipher, username }, password) {
+    const { kdfSalt, kdfVersion, encPrivKeyPwd } = (await fetchVault(api)).accountKey;
+    return { ...(await cipher.derivePasswordKeys({ username, password, kdfSalt, kdfVersion })), encPrivKeyPwd };
+}
+
+/** Compares on the device, because a verifier of `password` would let the server guess the vault password offline. */
+async function checkNewPassword(session, password) {
+    if (Array.from(password).length < MIN_PASSWORD_LENGTH) {
+        throw new AppError('vault_password_too_short', `password has fewer than ${MIN_PASSWORD_LENGTH} characters`, {
+            minLength: MIN_PASSWORD_LENGTH,
+        });
+    }
+    const { wrapKey, encPrivKeyPwd } = await deriveAccountKeys(session, password);
+    if (
+        tryOpenRecord(session.cipher, { key: wrapKey, purpose: 'account-seed', id: session.username, record: encPrivKeyPwd })
+    ) {
+        throw new AppError('vault_password_reused', 'password equals the account password');
+    }
+}
+
+async function uploadWrappedKey(session, { id, key }, password) {
+    const { cipher } = session;
+    const parameters = { salt: cipher.createSalt(), kdfVersion: CURRENT_KDF_VERSION };
+    const wrapKey = await deriveWrapKey(session, password, parameters);
+    const encVaultKey = cipher.sealRecord({ key: wrapKey, purpose: 'vault-key', id, plaintext: key });
+    await putVaultKey(session.api, { id, ...parameters, encVaultKey });
+    await session.sync.fetchChanges();
+}
+
+function setOpenKey(session, openKey) {
+    session.vault.openKey = openKey;
+    session.notify(VAULT_TOPIC);
+}
+
+/**
+ * Unwraps the vault key without unlocking the vault. It needs no network.
+ *
+ * @returns {Promise<import('./state').OpenVaultKey>}
+ */
+export async function openVaultKey(session, password) {
+    const { id, encVaultKey, ...parameters } = await findWrappedKey(session);
+    const wrapKey = await deriveWrapKey(session, password, parameters);
+    const key = tryOpenRecord(session.cipher, { key: wrapKey, purpose: 'vault-key', id, record: encVaultKey });
+    if (!key) {
+        throw new AppError('wrong_vault_password', 'password does not open encVaultKey');
+    }
+    return { id, key };
+}
+
+export async function unlockVault(session, password) {
+    setOpenKey(session, await openVaultKey(session, password));
+}
+
+export async function createVault(session, password) {
+    await checkNewPassword(session, password);
+    const openKey = { id: session.cipher.createId(), key: session.cipher.createKey() };
+    await uploadWrappedKey(session, openKey, password);
+    setOpenKey(session, openKey);
+}
+
+/** Wraps the same key under `newPassword`, so no item is encrypted again. */
+export async function changeVaultPassword(session, { currentPassword, newPassword }) {
+    const openKey = await openVaultKey(session, currentPassword);
+    await checkNewPassword(session, newPassword);
+    await uploadWrappedKey(session, openKey, newPassword);
+}
+
+export async function eraseVault(session, accountPassword) {
+    const { authVerifier } = await deriveAccountKeys(session, accountPassword);
+    await postVaultErasure(session.api, authVerifier);
+    await session.sync.fetchChanges();
+}
