@@ -4,6 +4,7 @@ import { noOpServices } from '../fakes/noOpServices';
 import { crypto } from './crypto';
 import { createDatabaseServices } from './database';
 import { createDeviceServices } from './deviceServices';
+import { HtmlView } from './HtmlView';
 import RichTextEditor from './RichTextEditor';
 import { createBrowserStore } from './storage';
 import { clipboard, linking, networkMonitor } from './system';
@@ -18,6 +19,7 @@ export function createBrowserServices({ apiBaseUrl }) {
         clipboard,
         crypto,
         deviceName: 'Browser preview',
+        HtmlView,
         keyValueStore: createBrowserStore('key-value-store'),
         linking,
         networkMonitor,

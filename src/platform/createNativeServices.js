@@ -7,6 +7,7 @@ import { crypto } from './crypto';
 import { deleteDatabase, openDatabase } from './database';
 import { createDeviceServices } from './deviceServices';
 import { haptics } from './haptics';
+import { HtmlView } from './HtmlView';
 import { keyValueStore } from './keyValueStore';
 import { linking } from './linking';
 import { createNetworkMonitor } from './networkMonitor';
@@ -26,6 +27,7 @@ export function createNativeServices({ apiBaseUrl }) {
         // The server sees this value, so it is the model and not the name that the user gave the phone.
         deviceName: modelName ?? osName,
         haptics,
+        HtmlView,
         keyValueStore,
         linking,
         networkMonitor: createNetworkMonitor(),

@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import App from '../../App';
+import { createBrowserServices } from './createBrowserServices';
+
+async function startPreview() {
+    // `apiBaseUrl` is read at run time, so that one export works with a server on any port.
+    const response = await fetch('/settings.json');
+    const services = createBrowserServices(await response.json());
+    // Lets Playwright and the browser console control the stand-ins.
+    window.services = services;
+    registerRootComponent(() => <App services={services} />);
+}
+
+startPreview();
