@@ -32,6 +32,7 @@ const common = {
     moduleNameMapper: sourceAlias,
 };
 const realServer = {
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/registerCleanup.js'],
     globalSetup: '<rootDir>/tests/support/jest/globalSetup.js',
     globalTeardown: '<rootDir>/tests/support/jest/globalTeardown.js',
 };
@@ -47,7 +48,11 @@ const headless = {
             'babel-jest',
             {
                 configFile: false,
-                plugins: ['@babel/plugin-transform-export-namespace-from', '@babel/plugin-transform-modules-commonjs'],
+                plugins: [
+                    '@babel/plugin-transform-export-namespace-from',
+                    '@babel/plugin-transform-dynamic-import',
+                    '@babel/plugin-transform-modules-commonjs',
+                ],
             },
         ],
     },
@@ -57,13 +62,13 @@ const headless = {
 function createPhoneProject(platform) {
     return {
         ...common,
-
+        ...realServer,
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: [`<rootDir>/src/${REACT_DIRECTORIES}/**/*.test.js`, '<rootDir>/tests/acceptance/**/*.test.js'],
         resolver: 'react-native-reanimated/jest/resolver',
         setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-        setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpPhone.js'],
+        setupFilesAfterEnv: [...realServer.setupFilesAfterEnv, '<rootDir>/tests/support/jest/setUpPhone.js'],
         moduleNameMapper: {
             ...sourceAlias,
             // The `react-native` export condition selects axios's XMLHttpRequest build, which Jest cannot run.
@@ -87,7 +92,7 @@ module.exports = {
             displayName: 'unit',
             testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.js', `!<rootDir>/src/${REACT_DIRECTORIES}/**`],
         },
-        { ...headless, displayName: 'integration', testMatch: ['<rootDir>/tests/integration/**/*.test.js'] },
+        { ...headless, ...realServer, displayName: 'integration', testMatch: ['<rootDir>/tests/integration/**/*.test.js'] },
         createPhoneProject('android'),
         createPhoneProject('ios'),
     ],

@@ -1,0 +1,42 @@
+import path from 'node:path';
+import { test } from '@playwright/test';
+
+import { PROJECT_DIRECTORY } from '../../../dev/environment/settings';
+
+// The last entries are the defaults, so a capture leaves the page as it found it.
+const VIEWPORTS = [
+    { width: 320, height: 640 },
+    { width: 390, height: 844 },
+];
+const COLOR_SCHEMES = ['light', 'dark'];
+// Bounds the wait on a screen with an endless animation.
+const MAX_CAPTURE_COUNT = 8;
+
+function waitForNextPaint() {
+    return new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
+/** Captures until two consecutive images are equal, which means that transitions have ended. */
+async function saveStableScreenshot(page, filePath) {
+    let previousImage;
+    for (let captureIndex = 0; captureIndex < MAX_CAPTURE_COUNT; captureIndex += 1) {
+        await page.evaluate(waitForNextPaint);
+        const image = await page.screenshot({ path: filePath, animations: 'disabled' });
+        if (previousImage?.equals(image)) {
+            return;
+        }
+        previousImage = image;
+    }
+}
+
+/** Saves `screenshots/<spec file name>/<name>-<theme>-<width>.png` in both themes and sizes. */
+export async function captureScreen(page, name) {
+    const directory = path.join(PROJECT_DIRECTORY, 'screenshots', path.basename(test.info().file, '.spec.js'));
+    for (const viewport of VIEWPORTS) {
+        await page.setViewportSize(viewport);
+        for (const colorScheme of COLOR_SCHEMES) {
+            await page.emulateMedia({ colorScheme });
+            await saveStableScreenshot(page, path.join(directory, `${name}-${colorScheme}-${viewport.width}.png`));
+        }
+    }
+}
