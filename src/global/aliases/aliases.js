@@ -14,7 +14,7 @@ import { decryptAlias, getCachedAliases, sealLabel, updateCachedAliases } from '
  * @property {number} receivedCount
  * @property {string | null} disablesAt When an active alias is disabled automatically.
  * @property {string} createdAt
- * @property {boolean} isQueued Whether an edit is waiting in the outbox.
+ * @property {boolean} isQueued Whether an edit is waiting for a connection.
  */
 
 export const MAX_LABEL_LENGTH = 60;
@@ -44,13 +44,14 @@ function applyAutoDisable(alias) {
  */
 export async function getAliases(session) {
     const entries = session.outbox.getEntries().filter(entry => entry.type.startsWith('alias.') && entry.state !== 'failed');
+    const isOffline = session.connection.getStatus() !== 'connected';
     const aliases = (await getCachedAliases(session)).flatMap(alias => {
         const aliasEntries = entries.filter(entry => entry.payload.aliasId === alias.id);
         if (aliasEntries.some(entry => entry.type === 'alias.delete')) {
             return [];
         }
         const editedAlias = Object.assign({}, alias, ...aliasEntries.map(entry => entry.payload.changes));
-        return [{ ...applyAutoDisable(editedAlias), isQueued: aliasEntries.length > 0 }];
+        return [{ ...applyAutoDisable(editedAlias), isQueued: isOffline && aliasEntries.length > 0 }];
     });
     return aliases.sort((first, second) => compareAsc(first.createdAt, second.createdAt));
 }
@@ -93,6 +94,11 @@ export function setAliasActive(session, aliasId, isActive) {
         aliasId,
         changes: { state: isActive ? 'active' : 'disabled', disablesAt: null },
     });
+}
+
+/** Undoes `setAliasActive`, given the alias as it was before. */
+export function restoreAliasState(session, { id, state, disablesAt }) {
+    return enqueueAliasEntry(session, 'alias.update', { aliasId: id, changes: { state, disablesAt } });
 }
 
 /** `autoDisable` is one of AUTO_DISABLE_OPTIONS, counted from now. */

@@ -1,1 +1,5 @@
-export const aliasesRoutes = {};
+import AliasesScreen from '~/pages/aliases/AliasesScreen';
+
+export const aliasesRoutes = {
+    tab: { name: 'Aliases', component: AliasesScreen },
+};

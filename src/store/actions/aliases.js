@@ -7,3 +7,4 @@ export const setAliasLabel = createSessionThunk(aliases.setAliasLabel);
 export const setAliasActive = createSessionThunk(aliases.setAliasActive);
 export const setAliasAutoDisable = createSessionThunk(aliases.setAliasAutoDisable);
 export const deleteAlias = createSessionThunk(aliases.deleteAlias);
+export const restoreAliasState = createSessionThunk(aliases.restoreAliasState);

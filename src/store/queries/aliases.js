@@ -5,6 +5,6 @@ import { defineSessionQuery, localQueries } from './baseQueries';
 
 export const { useGetAliasesQuery } = localQueries.injectEndpoints({
     endpoints: build => ({
-        getAliases: build.query(defineSessionQuery(getAliases, [ALIASES_TOPIC, 'outbox'])),
+        getAliases: build.query(defineSessionQuery(getAliases, [ALIASES_TOPIC, 'outbox', 'connection'])),
     }),
 });
