@@ -1,0 +1,109 @@
+import { storeMail } from '../../../../tests/support/mailEntities';
+import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
+import { countUnreadMail, getListedMailIds, listThreads } from '../mailList';
+import { getThread } from '../messages';
+
+let session;
+
+beforeEach(async () => {
+    session = await openOfflineSession();
+});
+
+afterEach(closeOfflineSessions);
+
+const ROOT = { messageId: 'root@example.com' };
+const REPLY = { messageId: 'reply@example.com', references: ['root@example.com'] };
+
+async function getThreadIds(mailId) {
+    return (await getThread(session, mailId)).map(message => message.id);
+}
+
+async function listInbox(options) {
+    const { rows } = await listThreads(session, { folder: 'inbox', limit: 50, ...options });
+    return rows;
+}
+
+test('a thread is one row that shows its latest message', async () => {
+    await storeMail(session, { content: ROOT });
+    const replyId = await storeMail(session, { content: REPLY });
+
+    expect(await listInbox()).toMatchObject([{ id: replyId, messageCount: 2 }]);
+});
+
+test('the same subject alone does not make a thread', async () => {
+    await storeMail(session);
+    await storeMail(session);
+
+    expect(await listInbox()).toHaveLength(2);
+});
+
+test('a reply that syncs before its parent joins the same thread', async () => {
+    const replyId = await storeMail(session, { content: REPLY, receivedAt: '2027-01-02T00:00:00Z' });
+    const rootId = await storeMail(session, { content: ROOT, receivedAt: '2027-01-01T00:00:00Z' });
+
+    expect(await getThreadIds(replyId)).toEqual([rootId, replyId]);
+});
+
+test('a message that links two threads merges them', async () => {
+    await storeMail(session, { content: ROOT });
+    await storeMail(session, { content: { messageId: 'last@example.com', inReplyTo: REPLY.messageId } });
+
+    await storeMail(session, { content: REPLY });
+
+    expect(await listInbox()).toMatchObject([{ messageCount: 3 }]);
+});
+
+test("a thread includes the user's own replies", async () => {
+    const rootId = await storeMail(session, { content: ROOT });
+    const sender = { address: session.address, identity: session.keyring.identity };
+    const sentId = await storeMail(session, { sender, content: REPLY, folder: 'sent', deliveredTo: null });
+
+    expect(await getThreadIds(rootId)).toEqual([rootId, sentId]);
+});
+
+test.each(['trash', 'spam'])('a thread leaves out its messages in %s', async folder => {
+    const rootId = await storeMail(session, { content: ROOT });
+    await storeMail(session, { content: REPLY, folder });
+
+    expect(await getThreadIds(rootId)).toEqual([rootId]);
+});
+
+test('a thread is unread while an earlier message is', async () => {
+    await storeMail(session, { content: ROOT, read: false });
+    await storeMail(session, { content: REPLY, read: true });
+
+    expect(await listInbox()).toMatchObject([{ isUnread: true }]);
+});
+
+test('a row stands for the messages of its thread in its folder', async () => {
+    await storeMail(session, { content: ROOT, folder: 'archive' });
+    const firstId = await storeMail(session, { content: REPLY });
+    const secondId = await storeMail(session, { content: { inReplyTo: ROOT.messageId } });
+
+    expect(await getListedMailIds(session, [secondId])).toEqual([firstId, secondId]);
+});
+
+test('the alias filter lists a thread whose latest message went to another address', async () => {
+    const aliasId = session.cipher.createId();
+    const aliasMailId = await storeMail(session, { content: ROOT, aliasId });
+    await storeMail(session, { content: REPLY });
+
+    expect(await listInbox({ aliasId })).toMatchObject([{ id: aliasMailId }]);
+});
+
+test('a page reports whether more threads follow', async () => {
+    await storeMail(session);
+    await storeMail(session);
+
+    const pages = await Promise.all([1, 2].map(limit => listThreads(session, { folder: 'inbox', limit })));
+
+    expect(pages.map(page => page.hasMore)).toEqual([true, false]);
+});
+
+test('unread mail is counted by folder', async () => {
+    await storeMail(session);
+    await storeMail(session, { read: true });
+    await storeMail(session, { folder: 'spam' });
+
+    expect(await countUnreadMail(session)).toEqual({ inbox: 1, spam: 1 });
+});

@@ -1,0 +1,70 @@
+import { getMail } from '~/global/mail/messages';
+
+import { storeMail } from '../../../../tests/support/mailEntities';
+import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
+import { loadCredentials } from '../accountStorage';
+import { restoreSession, startSession } from '../authentication';
+import { getSessionHolder } from '../sessionHolder';
+
+let session;
+
+beforeEach(async () => {
+    session = await openOfflineSession();
+});
+
+afterEach(closeOfflineSessions);
+
+async function findMailAfterSignIn(mailId) {
+    const account = { id: session.accountId, username: session.username, address: session.address };
+    const nextSession = await startSession(session.services, {
+        token: 'new',
+        account,
+        accountSeed: session.keyring.accountSeed,
+    });
+    const mail = await getMail(nextSession, mailId);
+    await nextSession.close();
+    return mail;
+}
+
+test('an expired session keeps its mail for the next sign-in', async () => {
+    const mailId = await storeMail(session);
+
+    await session.end('expired');
+
+    expect(await findMailAfterSignIn(mailId)).not.toBeNull();
+});
+
+test('signing out erases the mail', async () => {
+    const mailId = await storeMail(session);
+
+    await session.end('signedOut');
+
+    expect(await findMailAfterSignIn(mailId)).toBeNull();
+});
+
+test('a secure store read error erases nothing', async () => {
+    await session.close();
+    jest.spyOn(session.services.secureStore, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked'));
+
+    await expect(restoreSession(session.services)).rejects.toThrow('Keychain is locked');
+
+    expect(await loadCredentials(session.services)).toMatchObject({ username: 'robin' });
+});
+
+test('credentials that outlived an uninstallation are erased', async () => {
+    await session.close();
+    await session.services.keyValueStore.clear();
+
+    await restoreSession(session.services);
+
+    expect(await loadCredentials(session.services)).toBeNull();
+});
+
+test('the screens and the background task share one session', async () => {
+    await session.close();
+
+    const sessions = await Promise.all([1, 2].map(() => getSessionHolder(session.services).loadSession()));
+    await sessions[0].close();
+
+    expect(sessions[1]).toBe(sessions[0]);
+});
