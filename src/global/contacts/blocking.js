@@ -1,12 +1,17 @@
 import { deleteBlockedAddress, putBlockedAddress } from '~/global/api/contacts';
 
 import { CONTACT_TOPIC, enqueueAddressChange } from './contacts';
+import { requireOtherAddress } from './typedAddress';
 
 const PURPOSE = 'blocked-address';
 
 /** Later mail from `address` goes to Spam, and its chat messages are not delivered. */
 export async function blockAddress(session, address) {
     await enqueueAddressChange(session, { type: 'address.block', purpose: PURPOSE, address });
+}
+
+export async function blockTypedAddress(session, addressText) {
+    await blockAddress(session, requireOtherAddress(session, addressText));
 }
 
 export async function unblockAddress(session, address) {

@@ -3,6 +3,8 @@ import { CryptoError } from '~/global/crypto/errors';
 import { AppError, isTransientError } from '~/global/errors';
 import { getKeyPin, isInternalAddress, lookUpKeys } from '~/global/trust/keyPins';
 
+import { requireOtherAddress } from './typedAddress';
+
 export const CONTACT_TOPIC = 'contacts';
 export const MAX_CONTACT_NAME_LENGTH = 80;
 
@@ -37,10 +39,11 @@ async function isUnknownAddress(session, address) {
     }
 }
 
-/** Like `saveContact`, for an address that the user typed: refuses their own, and an internal one that does not exist. */
-export async function addContact(session, { address, name }) {
-    if (address === session.address) {
-        throw new AppError('own_address', 'address belongs to this account');
+/** Like `saveContact`, for an address that the user typed: refuses a duplicate, and an internal one that does not exist. */
+export async function addContact(session, { addressText, name }) {
+    const address = requireOtherAddress(session, addressText);
+    if (await session.database.queryOne('SELECT id FROM contacts WHERE address = ?', [address])) {
+        throw new AppError('contact_exists', 'address is already a contact');
     }
     if (await isUnknownAddress(session, address)) {
         throw new AppError('unknown_address', 'No account has this address');

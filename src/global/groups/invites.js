@@ -11,7 +11,7 @@ const GROUP_KEY_PURPOSE = 'invite-group-key';
 const LINK_PURPOSE = 'invite-link';
 
 /** Returns the group's active invite link, or null. Admins share the link as a record under the group key. */
-export async function getInviteLink(session, conversationId) {
+async function getInviteLink(session, conversationId) {
     const { invite, groupKey } = await loadVerifiedGroup(session, conversationId);
     if (!invite) {
         return null;
@@ -20,7 +20,7 @@ export async function getInviteLink(session, conversationId) {
 }
 
 /** Resolves to a new invite link, or to the one that another admin created first. */
-export async function createInviteLink(session, conversationId) {
+async function createInviteLink(session, conversationId) {
     const { api, cipher } = session;
     const { publicUrl } = await fetchConfig(api);
     await changeGroup(session, async () => {
@@ -37,6 +37,10 @@ export async function createInviteLink(session, conversationId) {
         });
     });
     return getInviteLink(session, conversationId);
+}
+
+export async function getOrCreateInviteLink(session, conversationId) {
+    return (await getInviteLink(session, conversationId)) ?? createInviteLink(session, conversationId);
 }
 
 export async function revokeInviteLink(session, conversationId) {

@@ -10,6 +10,7 @@ export const saveContact = createSessionThunk(contacts.saveContact);
 export const removeContact = createSessionThunk(contacts.removeContact);
 
 export const blockAddress = createSessionThunk(blocking.blockAddress);
+export const blockTypedAddress = createSessionThunk(blocking.blockTypedAddress);
 export const unblockAddress = createSessionThunk(blocking.unblockAddress);
 
 export const updatePrivacySettings = createSessionThunk(privacy.updatePrivacySettings);

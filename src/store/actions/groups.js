@@ -17,7 +17,6 @@ export const promoteMember = createSessionThunk(groups.promoteMember);
 export const setJoinPolicy = createSessionThunk(groups.setJoinPolicy);
 export const leaveGroup = createSessionThunk(groups.leaveGroup);
 
-export const getInviteLink = createSessionThunk(invites.getInviteLink);
-export const createInviteLink = createSessionThunk(invites.createInviteLink);
+export const getOrCreateInviteLink = createSessionThunk(invites.getOrCreateInviteLink);
 export const revokeInviteLink = createSessionThunk(invites.revokeInviteLink);
 export const joinGroup = createSessionThunk(invites.joinGroup);

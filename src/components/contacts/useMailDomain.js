@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectAddress } from '~/store/reducers/session';
+
+export function useMailDomain() {
+    return useSelector(selectAddress)?.split('@')[1];
+}

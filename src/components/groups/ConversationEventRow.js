@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '~/components/Button';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+
+import { getEventText, hasTruncatedNames } from './conversationText';
+
+/** A membership or name change in a chat's timeline. */
+export default function ConversationEventRow({ event }) {
+    const { t } = useTranslation('groups');
+    // The list recycles rows, so the state names the event that it belongs to.
+    const [expandedEventId, setExpandedEventId] = useState(null);
+    const isComplete = expandedEventId === event.id || !hasTruncatedNames(event.people);
+
+    return (
+        <View style={styles.row}>
+            <Text variant="caption" color="onSurfaceVariant" align="center">
+                {getEventText(t, event, { isComplete })}
+            </Text>
+            {!isComplete && (
+                <Button
+                    variant="text"
+                    size="small"
+                    label={t('events.showEveryone')}
+                    onPress={() => setExpandedEventId(event.id)}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { alignItems: 'center', paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Button from '~/components/Button';
+import ProfileHeading from '~/components/contacts/ProfileHeading';
+import Header from '~/components/Header';
+import QrCodeCard from '~/components/QrCodeCard';
+import Screen from '~/components/Screen';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useCopyText } from '~/hooks/useCopyText';
+import { useServices } from '~/hooks/useServices';
+import { useGetOwnContactCodeQuery } from '~/store/queries/contacts';
+import { selectAddress, selectPreferences, selectUsername } from '~/store/reducers/session';
+
+export default function MyCodeScreen({ navigation }) {
+    const { t } = useTranslation('contacts');
+    const { sharing } = useServices();
+    const copyText = useCopyText();
+    const address = useSelector(selectAddress);
+    const username = useSelector(selectUsername);
+    const { displayName } = useSelector(selectPreferences);
+    const { data: contactCode } = useGetOwnContactCodeQuery();
+    const addressSharing = useAsyncAction(() => sharing.shareText(address), { showsSnackbar: true });
+
+    return (
+        <Screen>
+            <Header
+                title={t('myCode.title')}
+                actions={[{ icon: 'share-variant-outline', label: t('myCode.share'), onPress: addressSharing.run }]}
+            />
+            <ScrollView contentContainerStyle={styles.content}>
+                <ProfileHeading
+                    avatar={
+                        contactCode && <QrCodeCard value={contactCode} label={t('myCode.codeLabel')} style={styles.code} />
+                    }
+                    title={displayName || username}
+                    subtitle={address}
+                />
+                <Text variant="secondary" color="onSurfaceVariant" align="center">
+                    {t('myCode.explanation')}
+                </Text>
+            </ScrollView>
+            <View style={styles.footer}>
+                <Button icon="qrcode-scan" label={t('scan.action')} onPress={() => navigation.navigate('ScanCode')} />
+                <Button
+                    variant="text"
+                    label={t('details.copy')}
+                    onPress={() => copyText(address, t('drawer.addressCopied'))}
+                />
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingHorizontal: spacing.xl },
+    code: { marginBottom: spacing.sm },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import BottomSheet from '~/components/BottomSheet';
+import Button from '~/components/Button';
+import CodeScanner from '~/components/contacts/CodeScanner';
+import LinkForm from '~/components/contacts/LinkForm';
+import { useCameraPermission } from '~/components/contacts/useCameraPermission';
+import FormScreen from '~/components/FormScreen';
+import Header from '~/components/Header';
+import Screen from '~/components/Screen';
+import { parseContactCode } from '~/global/contacts/codes';
+import { AppError } from '~/global/errors';
+import { isInviteLink } from '~/global/groups/inviteLink';
+import { spacing } from '~/global/theme';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useDisclosure } from '~/hooks/useDisclosure';
+import { useServices } from '~/hooks/useServices';
+import { useSnackbar } from '~/hooks/useSnackbar';
+import { addContactFromCode } from '~/store/actions/contacts';
+
+/** Opens a group invite or a contact code, from the camera or from pasted text. */
+export default function ScanCodeScreen({ navigation }) {
+    const { t } = useTranslation('contacts');
+    const dispatch = useDispatch();
+    const showSnackbar = useSnackbar();
+    const { linking } = useServices();
+    const permission = useCameraPermission();
+    const linkSheet = useDisclosure();
+    const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+    async function openCode(text, { isScanned }) {
+        if (isInviteLink(text)) {
+            navigation.replace('JoinGroup', { link: text });
+        } else if (parseContactCode(text)) {
+            const address = await dispatch(addContactFromCode(text, { isScanned }));
+            showSnackbar({ message: t(isScanned ? 'scan.addedAndVerified' : 'scan.added') });
+            navigation.replace('Contact', { address });
+        } else {
+            throw new AppError('unrecognized_code', 'text is neither an invite link nor a contact code');
+        }
+    }
+
+    const scan = useAsyncAction(text => openCode(text, { isScanned: true }), { area: 'contacts' });
+    const header = <Header title={t('scan.title')} />;
+    const linkForm = <LinkForm onSubmit={text => openCode(text, { isScanned: false })} />;
+
+    if (permission === 'denied') {
+        return (
+            <FormScreen header={header} title={t('scan.deniedTitle')} description={t('scan.deniedMessage')}>
+                {linkForm}
+                <Button variant="text" label={t('actions.openSettings')} onPress={() => linking.openSettings()} />
+            </FormScreen>
+        );
+    }
+    if (hasCameraFailed) {
+        return (
+            <FormScreen header={header} title={t('scan.failedTitle')} description={t('scan.failedMessage')}>
+                {linkForm}
+                <Button variant="text" label={t('scan.retryCamera')} onPress={() => setHasCameraFailed(false)} />
+            </FormScreen>
+        );
+    }
+    return (
+        <Screen>
+            {header}
+            <View style={styles.content}>
+                {permission === 'granted' && (
+                    <CodeScanner
+                        hint={t('scan.hint')}
+                        isBusy={scan.isBusy}
+                        onScan={scan.run}
+                        onError={() => setHasCameraFailed(true)}
+                    />
+                )}
+                {scan.error && <Banner isInline tone="error" icon="alert-circle-outline" message={scan.errorText} />}
+                <Button variant="secondary" icon="link-variant" label={t('scan.enterLink')} onPress={linkSheet.open} />
+            </View>
+            <BottomSheet isVisible={linkSheet.isVisible} onClose={linkSheet.close} title={t('scan.linkTitle')}>
+                {linkForm}
+            </BottomSheet>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1, justifyContent: 'flex-end', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import ConnectionBanner from '~/components/ConnectionBanner';
+import PersonRow from '~/components/contacts/PersonRow';
+import CandidateList from '~/components/groups/CandidateList';
+import Header from '~/components/Header';
+import IconTile from '~/components/IconTile';
+import ListRow from '~/components/ListRow';
+import Screen from '~/components/Screen';
+import SearchField from '~/components/SearchField';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { startDirectChat } from '~/store/actions/groups';
+
+export default function NewChatScreen({ navigation }) {
+    const { t } = useTranslation('groups');
+    const dispatch = useDispatch();
+    const [searchText, setSearchText] = useState('');
+    const [selectedAddress, setSelectedAddress] = useState(null);
+    const chatStart = useAsyncAction(
+        async ({ address }) => {
+            setSelectedAddress(address);
+            navigation.replace('Chat', { conversationId: await dispatch(startDirectChat(address)) });
+        },
+        { area: 'contacts' },
+    );
+
+    function handleSearchChange(text) {
+        setSearchText(text);
+        chatStart.clearError();
+    }
+
+    return (
+        <Screen avoidsKeyboard>
+            <Header title={t('newChat.title')} />
+            <ConnectionBanner offlineMessage={t('newChat.offline')} />
+            <SearchField
+                value={searchText}
+                onChangeText={handleSearchChange}
+                placeholder={t('candidates.search')}
+                keyboardType="email-address"
+                style={styles.search}
+            />
+            {chatStart.error && (
+                <Banner tone="error" icon="alert-circle-outline" message={chatStart.errorText} detail={selectedAddress} />
+            )}
+            {!searchText && (
+                <>
+                    <ListRow
+                        leading={<IconTile icon="account-multiple-plus-outline" size={40} />}
+                        title={t('newGroup.title')}
+                        onPress={() => navigation.navigate('NewGroup')}
+                    />
+                    <ListRow
+                        leading={<IconTile icon="qrcode-scan" size={40} />}
+                        title={t('newChat.scan')}
+                        onPress={() => navigation.navigate('ScanCode')}
+                    />
+                    <Text
+                        variant="secondary"
+                        weight="semibold"
+                        color="onSurfaceVariant"
+                        role="heading"
+                        style={styles.heading}
+                    >
+                        {t('contacts:list.title')}
+                    </Text>
+                </>
+            )}
+            <CandidateList
+                searchText={searchText}
+                renderPerson={person => (
+                    <PersonRow
+                        person={person}
+                        isBusy={chatStart.isBusy && person.address === selectedAddress}
+                        onPress={chatStart.run}
+                    />
+                )}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+    heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '~/components/Button';
+import ConnectionBanner from '~/components/ConnectionBanner';
+import FieldMessage from '~/components/FieldMessage';
+import MemberPicker from '~/components/groups/MemberPicker';
+import RefusalDialog from '~/components/groups/RefusalDialog';
+import { showChat } from '~/components/groups/showChat';
+import Header from '~/components/Header';
+import Screen from '~/components/Screen';
+import TextField from '~/components/TextField';
+import { MAX_GROUP_NAME_LENGTH } from '~/global/groups/groups';
+import { spacing } from '~/global/theme';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { createConversationId, createGroup } from '~/store/actions/groups';
+import { selectAddress } from '~/store/reducers/session';
+
+export default function NewGroupScreen({ navigation }) {
+    const { t } = useTranslation('groups');
+    const dispatch = useDispatch();
+    const confirm = useConfirm();
+    const ownAddress = useSelector(selectAddress);
+    const [name, setName] = useState('');
+    const [isNameMissing, setIsNameMissing] = useState(false);
+    const [selectedPeople, setSelectedPeople] = useState([]);
+    const [refusals, setRefusals] = useState([]);
+    // Every attempt uses one id, so retrying after a lost response creates no second group.
+    const conversationIdRef = useRef(null);
+    const showGroupChat = () => showChat(navigation, conversationIdRef.current);
+
+    const creation = useAsyncAction(
+        async () => {
+            conversationIdRef.current ??= dispatch(createConversationId());
+            const addresses = selectedPeople.map(person => person.address);
+            const result = await dispatch(createGroup({ conversationId: conversationIdRef.current, name, addresses }));
+            setRefusals(result.refusals);
+            if (result.refusals.length === 0) {
+                showGroupChat();
+            }
+        },
+        { area: 'groups' },
+    );
+
+    usePreventRemove(name.trim() !== '' || selectedPeople.length > 0, async ({ data: { action } }) => {
+        const isOpeningChat = action.type === 'RESET';
+        const question = {
+            title: t('newGroup.discardTitle'),
+            message: t('newGroup.discardMessage'),
+            confirmLabel: t('actions.discard'),
+        };
+        if (isOpeningChat || (await confirm(question))) {
+            navigation.dispatch(action);
+        }
+    });
+
+    function handleNameChange(text) {
+        setName(text);
+        setIsNameMissing(false);
+    }
+
+    return (
+        <Screen avoidsKeyboard>
+            <Header title={t('newGroup.title')} subtitle={t('picker.selectedCount', { count: selectedPeople.length })} />
+            <ConnectionBanner offlineMessage={t('offline')} />
+            <TextField
+                label={t('nameField.label')}
+                placeholder={t('nameField.placeholder')}
+                value={name}
+                onChangeText={handleNameChange}
+                errorText={isNameMissing ? t('nameField.missing') : null}
+                maxLength={MAX_GROUP_NAME_LENGTH}
+                autoCapitalize="sentences"
+                autoComplete="off"
+                returnKeyType="done"
+                style={styles.nameField}
+            />
+            <MemberPicker selectedPeople={selectedPeople} onChange={setSelectedPeople} memberAddresses={[ownAddress]} />
+            <View style={styles.footer}>
+                <FieldMessage errorText={creation.errorText} />
+                <Button
+                    label={t('newGroup.submit')}
+                    isBusy={creation.isBusy}
+                    onPress={() => (name.trim() ? creation.run() : setIsNameMissing(true))}
+                />
+            </View>
+            {refusals.length > 0 && (
+                <RefusalDialog refusals={refusals} selectedPeople={selectedPeople} onClose={showGroupChat} />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    nameField: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
