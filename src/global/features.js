@@ -8,6 +8,7 @@ import { filesFeature } from './files/feature';
 import { groupsFeature } from './groups/feature';
 import { mailFeature } from './mail/feature';
 import { mediaFeature } from './media/feature';
+import { messageFeature } from './message/feature';
 import { notificationsFeature } from './notifications/feature';
 import { recordsFeature } from './records/feature';
 import { vaultFeature } from './vault/feature';
@@ -30,6 +31,7 @@ export const features = [
     filesFeature,
     aliasesFeature,
     mailFeature,
+    messageFeature,
     composeFeature,
     contactsFeature,
     groupsFeature,
