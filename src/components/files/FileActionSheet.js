@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionSheet from '~/components/ActionSheet';
 import { useSaveToVault } from '~/components/vault/useSaveToVault';
-import { sanitizeFileName } from '~/global/files/fileNames';
+import { getSafeFileName } from '~/global/files/fileNames';
 import { formatBytes } from '~/global/i18n/formatters';
 
 /** The actions for a received file. `fileActions` is the result of `useFileActions`. */
@@ -14,7 +14,7 @@ export default function FileActionSheet({ file, fileActions, isVisible, onClose,
         <ActionSheet
             isVisible={isVisible}
             onClose={onClose}
-            title={sanitizeFileName(file.fileName)}
+            title={getSafeFileName(file)}
             description={formatBytes(file.sizeBytes)}
             actions={[
                 { icon: 'eye-outline', label: t('open'), onPress: onOpen },

@@ -7,7 +7,7 @@ import IconButton from '~/components/IconButton';
 import IconTile from '~/components/IconTile';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { sanitizeFileName } from '~/global/files/fileNames';
+import { getSafeFileName } from '~/global/files/fileNames';
 import { formatBytes } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { cancelTransfer } from '~/store/actions/files';
@@ -21,7 +21,7 @@ export default function FileRow({ file, detail, isBusy = false, onPress, onRemov
     const { t } = useTranslation('files');
     const dispatch = useDispatch();
     const transfer = useFileTransfer(file.storageKey);
-    const fileName = sanitizeFileName(file.fileName);
+    const fileName = getSafeFileName(file);
 
     function getButtonProps() {
         if (onRemove) {

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '~/components/IconButton';
 import Text from '~/components/Text';
 import { useSaveToVault } from '~/components/vault/useSaveToVault';
-import { sanitizeFileName } from '~/global/files/fileNames';
+import { getSafeFileName } from '~/global/files/fileNames';
 import { makeStyles, sizes, spacing } from '~/global/theme';
 import { useBackHandler } from '~/hooks/useBackHandler';
 
@@ -78,7 +78,7 @@ export default function ImageViewer({ files, initialIndex = 0, title, hasActions
                     <IconButton icon="close" color="onMedia" label={t('actions.close')} onPress={() => onClose()} />
                     <View style={styles.titles}>
                         <Text weight="semibold" color="onMedia" numberOfLines={1} ellipsizeMode="middle">
-                            {title ?? sanitizeFileName(files[index].fileName)}
+                            {title ?? getSafeFileName(files[index])}
                         </Text>
                         {files.length > 1 && (
                             <Text variant="caption" color="onMedia">

@@ -3,6 +3,19 @@ const MAX_STEM_BYTES = 200;
 const DEFAULT_STEM = 'file';
 // Path separators, characters that Windows reserves, control characters, lone surrogates and bidirectional overrides.
 const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+const EXTENSIONS_BY_CONTENT_TYPE = new Map([
+    ['application/pdf', '.pdf'],
+    ['image/gif', '.gif'],
+    ['image/jpeg', '.jpg'],
+    ['image/png', '.png'],
+    ['image/webp', '.webp'],
+    ['message/delivery-status', '.txt'],
+    ['message/rfc822', '.eml'],
+    ['text/calendar', '.ics'],
+    ['text/html', '.html'],
+    ['text/plain', '.txt'],
+    ['text/vcard', '.vcf'],
+]);
 
 export function splitFileName(fileName) {
     const extension = fileName.match(/\.[a-z\d]{1,16}$/i)?.[0] ?? '';
@@ -23,9 +36,12 @@ function truncateToBytes(text, maxBytes) {
 
 /** Reduces a sender-controlled `fileName` to one visible path segment that keeps its real extension. */
 export function sanitizeFileName(fileName) {
-    const visibleName = String(fileName ?? '')
-        .replace(UNSAFE_CHARACTERS, '_')
-        .trim();
+    const visibleName = String(fileName).replace(UNSAFE_CHARACTERS, '_').trim();
     const { stem, extension } = splitFileName(visibleName);
     return (truncateToBytes(stem.replace(/^[.\s]+/, ''), MAX_STEM_BYTES) || DEFAULT_STEM) + extension;
+}
+
+/** Returns the name under which a file is shown and saved. An unnamed mail part gets one from its `contentType`. */
+export function getSafeFileName({ fileName, contentType }) {
+    return fileName ? sanitizeFileName(fileName) : DEFAULT_STEM + (EXTENSIONS_BY_CONTENT_TYPE.get(contentType) ?? '');
 }

@@ -1,6 +1,6 @@
 import { getFileDirectories } from './directories';
 import { convertFileError } from './errors';
-import { sanitizeFileName } from './fileNames';
+import { getSafeFileName } from './fileNames';
 
 /**
  * A plaintext file, alone in a directory of its own.
@@ -23,7 +23,7 @@ export async function removeTemporaryFile(session, { path }) {
 export async function writeTemporaryFile(session, { fileName, contentType }, writeContent) {
     const { fileSystem } = session.services;
     const directory = `${getFileDirectories(session).temporary}/${session.cipher.createId()}`;
-    const safeFileName = sanitizeFileName(fileName);
+    const safeFileName = getSafeFileName({ fileName, contentType });
     const path = `${directory}/${safeFileName}`;
     try {
         await fileSystem.makeDirectory(directory);

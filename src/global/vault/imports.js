@@ -1,4 +1,5 @@
 import { copyFile, encryptFile } from '~/global/files/encryption';
+import { getSafeFileName } from '~/global/files/fileNames';
 import { pickFiles } from '~/global/files/picking';
 import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 
@@ -26,7 +27,8 @@ function setFileAwaitingPassword(session, reference) {
 }
 
 export function getFileNameAwaitingPassword(session) {
-    return session.vault.fileAwaitingPassword?.fileName ?? null;
+    const { fileAwaitingPassword } = session.vault;
+    return fileAwaitingPassword && getSafeFileName(fileAwaitingPassword);
 }
 
 /**

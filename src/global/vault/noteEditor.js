@@ -26,39 +26,39 @@ async function saveRevision(session, savedNote, { title, text }) {
 
 /**
  * Opens the note with `itemId`, or a new one, for editing with autosave. An unchanged note is never written.
- * `onSaveResult(error)` follows each save, with null for a success.
+ * A save never rejects: `onSaveResult({draft, error})` reports its outcome.
  */
 export async function openNoteEditor(session, { itemId, onSaveResult = () => {} } = {}) {
     const { vault } = session;
     let savedNote = itemId
         ? await getEditableItem(session, itemId)
         : { id: session.cipher.createId(), revisionId: null, title: '', text: '' };
-    let draft = { title: savedNote.title, text: savedNote.text };
+    let draft = savedNote;
     let autosaveTimer = null;
 
-    async function saveIfChanged() {
-        if (draft.title !== savedNote.title || draft.text !== savedNote.text) {
-            savedNote = await saveRevision(session, savedNote, draft);
+    async function saveDraft() {
+        const submittedDraft = draft;
+        try {
+            if (submittedDraft.title !== savedNote.title || submittedDraft.text !== savedNote.text) {
+                savedNote = await saveRevision(session, savedNote, submittedDraft);
+            }
+            onSaveResult({ draft: submittedDraft, error: null });
+        } catch (error) {
+            onSaveResult({ draft: submittedDraft, error });
         }
     }
 
-    /** Resolves to whether the draft is stored. */
-    async function save() {
+    function save() {
         clearTimeout(autosaveTimer);
         autosaveTimer = null;
-        try {
-            await vault.mutex.runExclusive(saveIfChanged);
-            onSaveResult(null);
-            return true;
-        } catch (error) {
-            onSaveResult(error);
-            return false;
-        }
+        return vault.mutex.runExclusive(saveDraft);
     }
 
+    /** Returns the new draft. */
     function update(fields) {
         draft = { ...draft, ...fields };
         autosaveTimer ??= setTimeout(save, AUTOSAVE_DELAY_MS);
+        return draft;
     }
 
     async function remove() {

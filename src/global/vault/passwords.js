@@ -5,8 +5,6 @@ import { AppError } from '~/global/errors';
 
 import { findWrappedKey, VAULT_TOPIC } from './state';
 
-const MIN_PASSWORD_LENGTH = 10;
-
 /** Returns the plaintext, or null if `options.key` does not open the record. */
 function tryOpenRecord(cipher, options) {
     try {
@@ -30,11 +28,6 @@ async function deriveAccountKeys({ api, cipher, username }, password) {
 
 /** Compares on the device, because a verifier of `password` would let the server guess the vault password offline. */
 async function checkNewPassword(session, password) {
-    if (Array.from(password).length < MIN_PASSWORD_LENGTH) {
-        throw new AppError('vault_password_too_short', `password has fewer than ${MIN_PASSWORD_LENGTH} characters`, {
-            minLength: MIN_PASSWORD_LENGTH,
-        });
-    }
     const { wrapKey, encPrivKeyPwd } = await deriveAccountKeys(session, password);
     if (
         tryOpenRecord(session.cipher, { key: wrapKey, purpose: 'account-seed', id: session.username, record: encPrivKeyPwd })

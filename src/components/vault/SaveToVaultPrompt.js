@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import TextPromptDialog from '~/components/TextPromptDialog';
+import { useSnackbar } from '~/hooks/useSnackbar';
+import { cancelSaveToVault, completeSaveToVault } from '~/store/actions/vault';
+import { useGetFileNameAwaitingPasswordQuery } from '~/store/queries/vault';
+
+/** Asks for the vault password, over any screen, while a file waits to be saved to the locked vault. */
+export default function SaveToVaultPrompt() {
+    const { t } = useTranslation('vault');
+    const dispatch = useDispatch();
+    const showSnackbar = useSnackbar();
+    const { data: fileName } = useGetFileNameAwaitingPasswordQuery();
+
+    async function saveFile(password) {
+        await dispatch(completeSaveToVault(password));
+        showSnackbar({ message: t('saveToVault.saved') });
+    }
+
+    return (
+        <TextPromptDialog
+            isPassword
+            isVisible={Boolean(fileName)}
+            area="vault"
+            title={t('saveToVault.title')}
+            message={t('saveToVault.message', { fileName })}
+            label={t('password')}
+            onSubmit={saveFile}
+            onClose={() => dispatch(cancelSaveToVault())}
+        />
+    );
+}
