@@ -23,7 +23,7 @@ export default function NewPasswordFields({ form, username, label, confirmationL
                     deps: confirmation ? 'confirmation' : undefined,
                 }}
                 isNew
-                label={label}
+                label={label ?? t('fields.newPassword')}
                 helperText={isPasswordLongEnough(password) ? undefined : lengthRequirement}
                 passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
                 {...getNextFieldProps(form, 'confirmation')}
@@ -36,7 +36,7 @@ export default function NewPasswordFields({ form, username, label, confirmationL
                 name="confirmation"
                 rules={{ validate: (value, values) => value === values.password || t('fields.passwordMismatch') }}
                 isNew
-                label={confirmationLabel}
+                label={confirmationLabel ?? t('fields.confirmNewPassword')}
                 returnKeyType="done"
                 onSubmitEditing={onSubmit}
             />

@@ -1,4 +1,5 @@
 import { createContext, useContext, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 const AuthFlowContext = createContext(null);
 
@@ -12,4 +13,18 @@ export function AuthFlowProvider({ children }) {
 
 export function useAuthFlow() {
     return useContext(AuthFlowContext);
+}
+
+/** Returns an error handler that opens the TOTP step with the accepted `factors` on `totp_required`, and rethrows any other error. */
+export function useTotpRedirect() {
+    const navigation = useNavigation();
+    const { updateFlow } = useAuthFlow();
+
+    return function redirectIfTotpRequired(error, factors) {
+        if (error.code !== 'totp_required') {
+            throw error;
+        }
+        updateFlow({ factors });
+        navigation.navigate('Totp');
+    };
 }

@@ -1,8 +1,10 @@
-import { postLogin, postLogout, postPrelogin, postSignup } from '~/global/api/accounts';
+import { postLogin, postLogout, postSignup } from '~/global/api/accounts';
 import { createApiClient } from '~/global/api/client';
-import { createCipher, CURRENT_KDF_VERSION } from '~/global/crypto/cipher';
+import { postTotpLogin, postTotpReset } from '~/global/api/security';
+import { createCipher } from '~/global/crypto/cipher';
 import { isTransientError } from '~/global/errors';
 import { reportBackgroundError } from '~/global/logger';
+import { buildPasswordFields, buildRecoveryFields, fetchPasswordKeys, openAccountSeed } from '~/global/security/credentials';
 
 import { eraseAccountData, loadCredentials, saveCredentials } from './accountStorage';
 import { getCacheKey } from './cache';
@@ -33,36 +35,38 @@ export async function startSession(services, { token, account, accountSeed }) {
     return openSession(services, credentials, account);
 }
 
-/** Resolves to the session. `username` is already normalized. */
-export async function signIn(services, { username, password }) {
+function submitFactors({ api, cipher }, request, { totpCode, recoveryWords }) {
+    if (recoveryWords) {
+        return postTotpReset(api, {
+            ...request,
+            recoveryVerifier: cipher.deriveRecoveryKeys(recoveryWords).recoveryVerifier,
+        });
+    }
+    return totpCode ? postTotpLogin(api, { ...request, totpCode }) : postLogin(api, request);
+}
+
+/**
+ * Resolves to the session. `username` is already normalized. With TOTP on it rejects with `totp_required` unless
+ * `secondFactor` holds a `totpCode`, or `recoveryWords`, which turn TOTP off.
+ */
+export async function signIn(services, { username, password, cancelDeletion, ...secondFactor }) {
     const cipher = createCipher(services.crypto);
     const api = createPublicApi(services);
-    const { kdfSalt, kdfVersion } = await postPrelogin(api, username);
-    const { authVerifier, wrapKey } = await cipher.derivePasswordKeys({ username, password, kdfSalt, kdfVersion });
-    const { token, account, encPrivKeyPwd } = await postLogin(api, {
-        username,
-        authVerifier,
-        deviceName: services.deviceName,
-    });
-    const accountSeed = cipher.openRecord({ key: wrapKey, purpose: 'account-seed', id: username, record: encPrivKeyPwd });
+    const { authVerifier, wrapKey } = await fetchPasswordKeys({ api, cipher, username }, password);
+    const request = { username, authVerifier, cancelDeletion, deviceName: services.deviceName };
+    const { token, account, encPrivKeyPwd } = await submitFactors({ api, cipher }, request, secondFactor);
+    const accountSeed = openAccountSeed(cipher, { username, wrapKey, record: encPrivKeyPwd });
     return startSession(services, { token, account, accountSeed });
 }
 
 async function buildSignupRequest(cipher, { username, password, recoveryWords, accountSeed }) {
-    const kdfParameters = { kdfSalt: cipher.createSalt(), kdfVersion: CURRENT_KDF_VERSION };
-    const passwordKeys = await cipher.derivePasswordKeys({ username, password, ...kdfParameters });
-    const recoveryKeys = cipher.deriveRecoveryKeys(recoveryWords);
     const { publicKey, signingPublicKey } = cipher.createKeyring(accountSeed).identity;
-    const sealSeed = key => cipher.sealRecord({ key, purpose: 'account-seed', id: username, plaintext: accountSeed });
     return {
         username,
-        ...kdfParameters,
-        authVerifier: passwordKeys.authVerifier,
-        recoveryVerifier: recoveryKeys.recoveryVerifier,
         publicKey,
         signingPublicKey,
-        encPrivKeyPwd: sealSeed(passwordKeys.wrapKey),
-        encPrivKeyRecovery: sealSeed(recoveryKeys.wrapKey),
+        ...(await buildPasswordFields(cipher, { username, password, accountSeed })),
+        ...buildRecoveryFields(cipher, { username, recoveryWords, accountSeed }),
     };
 }
 

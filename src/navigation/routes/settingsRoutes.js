@@ -1,1 +1,9 @@
-export const settingsRoutes = {};
+import ServerVisibilityScreen from '~/pages/settings/ServerVisibilityScreen';
+import SettingsScreen from '~/pages/settings/SettingsScreen';
+
+export const settingsRoutes = {
+    screens: [
+        { name: 'Settings', component: SettingsScreen },
+        { name: 'ServerVisibility', component: ServerVisibilityScreen },
+    ],
+};

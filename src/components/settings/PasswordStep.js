@@ -1,0 +1,33 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import CurrentPasswordField from '~/components/auth/CurrentPasswordField';
+import Button from '~/components/Button';
+import FormScreen from '~/components/FormScreen';
+import Header from '~/components/Header';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+
+/** The first step of a security change: asks for the account password and awaits `onSubmit(password)`. */
+export default function PasswordStep({ onSubmit, children, ...screenProps }) {
+    const { t } = useTranslation();
+    const form = useForm({ defaultValues: { password: '' } });
+    const submission = useAsyncAction(({ password }) => onSubmit(password));
+    const submit = form.handleSubmit(submission.run);
+
+    return (
+        <FormScreen
+            header={<Header />}
+            footer={<Button label={t('actions.continue')} isBusy={submission.isBusy} onPress={submit} />}
+            {...screenProps}
+        >
+            {children}
+            <CurrentPasswordField
+                control={form.control}
+                name="password"
+                errorText={submission.errorText}
+                onChange={submission.clearError}
+                onSubmitEditing={submit}
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,85 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useAuthFlow } from '~/components/auth/authFlow';
+import TotpCodeField from '~/components/auth/TotpCodeField';
+import { useDispatchSignIn } from '~/components/auth/useDispatchSignIn';
+import Banner from '~/components/Banner';
+import Button from '~/components/Button';
+import FormScreen from '~/components/FormScreen';
+import Header from '~/components/Header';
+import { formatDuration } from '~/global/i18n/formatters';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useCountdown } from '~/hooks/useCountdown';
+import { startRecovery } from '~/store/actions/security';
+import { signIn } from '~/store/actions/session';
+
+/** The second factor, after either the password or the recovery code. */
+export default function TotpScreen({ navigation }) {
+    const { t } = useTranslation('security');
+    const dispatch = useDispatch();
+    const dispatchSignIn = useDispatchSignIn();
+    const { flow, updateFlow } = useAuthFlow();
+    const lockout = useCountdown();
+    const isLocked = lockout.secondsLeft > 0;
+    const hasPassword = 'password' in flow.factors;
+    const form = useForm({ defaultValues: { totpCode: '' } });
+
+    async function submitFactors(factors) {
+        if (hasPassword) {
+            await dispatchSignIn(signIn, factors);
+        } else {
+            updateFlow({ recovery: await dispatch(startRecovery(factors)) });
+            navigation.replace('ResetPassword');
+        }
+    }
+
+    function handleRefusal(error) {
+        if (error.code === 'totp_locked') {
+            form.reset();
+            lockout.start(error.details.retryAfterSeconds);
+            return;
+        }
+        if (error.code === 'wrong_totp_code') {
+            form.reset();
+        }
+        throw error;
+    }
+
+    const verification = useAsyncAction(({ totpCode }) => submitFactors({ ...flow.factors, totpCode }).catch(handleRefusal));
+    const submit = form.handleSubmit(verification.run);
+
+    return (
+        <FormScreen
+            header={<Header />}
+            title={t('totpStep.title')}
+            description={t('totpStep.description')}
+            footer={
+                <Button label={t('actions.continue')} isBusy={verification.isBusy} disabled={isLocked} onPress={submit} />
+            }
+        >
+            <TotpCodeField
+                form={form}
+                autoFocus
+                readOnly={isLocked}
+                errorText={verification.errorText}
+                onComplete={submit}
+            />
+            {isLocked && (
+                <Banner
+                    isInline
+                    tone="error"
+                    icon="lock-clock"
+                    message={t('totpStep.locked')}
+                    detail={t('totpStep.timeLeft', { timeLeft: formatDuration(lockout.secondsLeft) })}
+                />
+            )}
+            <Button
+                variant="text"
+                label={t('totpStep.lostAuthenticator')}
+                onPress={() => navigation.navigate(hasPassword ? 'LostAuthenticator' : 'LostAccess')}
+            />
+        </FormScreen>
+    );
+}

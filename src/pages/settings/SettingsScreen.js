@@ -1,0 +1,38 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Header from '~/components/Header';
+import Screen from '~/components/Screen';
+import AccountSection from '~/components/settings/AccountSection';
+import AppearanceSection from '~/components/settings/AppearanceSection';
+import ChatPrivacySection from '~/components/settings/ChatPrivacySection';
+import LocalMediaSection from '~/components/settings/LocalMediaSection';
+import MailSection from '~/components/settings/MailSection';
+import NotificationsSection from '~/components/settings/NotificationsSection';
+import SecuritySection from '~/components/settings/SecuritySection';
+import StorageCard from '~/components/StorageCard';
+import { spacing } from '~/global/theme';
+
+export default function SettingsScreen() {
+    const { t } = useTranslation('settings');
+
+    return (
+        <Screen>
+            <Header title={t('title')} />
+            <ScrollView contentContainerStyle={styles.content}>
+                <StorageCard />
+                <SecuritySection />
+                <ChatPrivacySection />
+                <AppearanceSection />
+                <MailSection />
+                <NotificationsSection />
+                <LocalMediaSection />
+                <AccountSection />
+            </ScrollView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: 20, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+});
