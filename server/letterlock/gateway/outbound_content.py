@@ -1,0 +1,52 @@
+"""The fields of the mail content JSON that go into an outbound message."""
+
+import re
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from letterlock.gateway.mime.headers import replace_control_characters
+from letterlock.schemas import Schema, Secret
+
+MAX_ADDRESS_LENGTH = 254
+ASCII_ADDRESS = re.compile(r"[\w!#$%&'*+/=?^`{|}~.-]+@[a-z0-9-]+(\.[a-z0-9-]+)+", re.ASCII | re.IGNORECASE)
+
+
+def encode_address(address: str) -> str | None:
+    """Return `address` in ASCII with an IDNA domain, or None if it cannot be written safely in a command or header."""
+    local_part, _, domain = address.rpartition("@")
+    try:
+        ascii_address = f"{local_part}@{domain.encode('idna').decode()}"
+    except UnicodeError:
+        return None
+    return ascii_address if ASCII_ADDRESS.fullmatch(ascii_address) else None
+
+
+HeaderText = Annotated[str, AfterValidator(replace_control_characters)]
+
+
+class OutboundMailbox(Schema):
+    name: HeaderText | None = None
+    address: str = Field(max_length=MAX_ADDRESS_LENGTH)
+
+
+class OutboundAttachment(Schema):
+    file_name: HeaderText | None = None
+    content_type: str | None = None
+    content_id: str | None = None
+    storage_key: UUID
+    file_key: Secret
+
+
+class OutboundContent(Schema):
+    author: OutboundMailbox | None = Field(None, alias="from")
+    to: list[OutboundMailbox] = Field([], max_length=100)
+    cc: list[OutboundMailbox] = Field([], max_length=100)
+    subject: HeaderText = ""
+    message_id: str | None = None
+    in_reply_to: str | None = None
+    references: list[str] = Field([])
+    text: str | None = None
+    html: str | None = None
+    attachments: list[OutboundAttachment] = Field([])

@@ -1,0 +1,13 @@
+"""Every SMTP reply of the gateway's own. None includes anything from the message or from an exception."""
+
+ACCEPTED = "250 2.0.0 OK"
+START_DATA = "354 End data with <CR><LF>.<CR><LF>"
+TOO_MANY_CONNECTIONS = "421 4.7.0 Too many connections, try again later"
+INTERNAL_FAULT = "451 4.3.0 Temporary failure, try again later"
+INSUFFICIENT_MEMORY = "452 4.3.1 Server busy, try again later"
+TOO_MANY_RECIPIENTS = "452 4.5.3 Too many recipients"
+RECIPIENT_REQUIRED = "503 5.5.1 Need RCPT command"
+UNKNOWN_RECIPIENT = "550 5.1.1 No such address"
+RELAYING_DENIED = "550 5.7.1 Relaying denied"
+STORAGE_FULL = "552 5.2.2 Storage full"
+MESSAGE_TOO_LARGE = "552 5.3.4 Message too large"
