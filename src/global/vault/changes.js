@@ -3,7 +3,7 @@ import { splitFileName } from '~/global/files/fileNames';
 import { deleteLocalFile } from '~/global/files/localFiles';
 
 import { getVaultEntries, listVaultItems, sealItem } from './items';
-import { getOpenKey } from './state';
+import { requireOpenKey } from './state';
 
 const CONFLICT_CODES = ['revision_conflict', 'entity_deleted'];
 
@@ -33,7 +33,7 @@ export async function enqueueRevision(session, item, { revisionId, baseRevisionI
     const entries = getItemEntries(session, item.id).filter(entry => entry.type === 'vault.save');
     const [firstReplacedEntry] = entries.filter(entry => isUnsent(entry) || isFailed(entry));
     const payload = {
-        ...sealItem(session, getOpenKey(session), item),
+        ...sealItem(session, requireOpenKey(session), item),
         revisionId,
         baseRevisionId: firstReplacedEntry ? firstReplacedEntry.payload.baseRevisionId : baseRevisionId,
     };

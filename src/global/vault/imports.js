@@ -5,12 +5,12 @@ import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 
 import { enqueueImport } from './changes';
 import { openVaultKey } from './passwords';
-import { getOpenKey, getVaultStatus, VAULT_TOPIC } from './state';
+import { getVaultStatus, requireOpenKey, VAULT_TOPIC } from './state';
 
 /** Adds the user's selection from the picker for `source`, byte for byte. */
 export async function importPickedFiles(session, source) {
     // The picker can keep the app in the background until the vault locks, which must not lose the selection.
-    const openKey = getOpenKey(session);
+    const openKey = requireOpenKey(session);
     const files = await pickFiles(session, source);
     try {
         for (const file of files) {
@@ -38,7 +38,7 @@ export function getFileNameAwaitingPassword(session) {
 export async function saveToVault(session, reference) {
     const status = await getVaultStatus(session);
     if (status === 'unlocked') {
-        await enqueueImport(session, getOpenKey(session), await copyFile(session, reference));
+        await enqueueImport(session, requireOpenKey(session), await copyFile(session, reference));
     } else if (status === 'locked') {
         setFileAwaitingPassword(session, reference);
     }

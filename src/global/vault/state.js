@@ -19,7 +19,7 @@ export function createVaultState() {
     };
 }
 
-export function getOpenKey(session) {
+export function requireOpenKey(session) {
     if (!session.vault.openKey) {
         throw new AppError('vault_locked', 'The vault is locked');
     }

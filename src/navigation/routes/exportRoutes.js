@@ -1,1 +1,3 @@
-export const exportRoutes = {};
+import ExportScreen from '~/pages/export/ExportScreen';
+
+export const exportRoutes = { screens: [{ name: 'Export', component: ExportScreen }] };

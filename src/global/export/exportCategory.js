@@ -1,0 +1,24 @@
+import { removeTemporaryFile } from '~/global/files/temporaryFiles';
+
+import { exportAliases } from './aliases';
+import { exportContacts } from './contacts';
+import { exportMail } from './mail';
+import { exportVault } from './vault';
+
+const EXPORTERS = { mail: exportMail, contacts: exportContacts, aliases: exportAliases, vault: exportVault };
+
+/**
+ * Writes one category of the account's data as plaintext temporary files, which the caller removes. `files` is empty if the
+ * category holds nothing, and `skippedCount` counts what could not be decrypted.
+ *
+ * @param {keyof EXPORTERS} category
+ * @returns {Promise<{files: import('~/global/files/temporaryFiles').TemporaryFile[], skippedCount: number}>}
+ */
+export async function exportCategory(session, category, { signal, onProgress = () => {} } = {}) {
+    if (session.sync.getProgress().isInitialSync) {
+        await session.sync.fetchChanges();
+    }
+    const { files, skippedCount } = await EXPORTERS[category](session, { signal, onProgress });
+    await Promise.all(files.filter(file => file.sizeBytes === 0).map(file => removeTemporaryFile(session, file)));
+    return { files: files.filter(file => file.sizeBytes > 0), skippedCount };
+}

@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '~/components/Banner';
+import ConnectionBanner from '~/components/ConnectionBanner';
+import ExportCard from '~/components/export/ExportCard';
+import LockedVaultCard from '~/components/export/LockedVaultCard';
+import Header from '~/components/Header';
+import Screen from '~/components/Screen';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+import { useGetVaultStatusQuery } from '~/store/queries/vault';
+
+export default function ExportScreen() {
+    const { t } = useTranslation('export');
+    const { data: vaultStatus } = useGetVaultStatusQuery();
+
+    return (
+        <Screen>
+            <Header title={t('title')} />
+            <ConnectionBanner offlineMessage={t('offline')} />
+            <ScrollView contentContainerStyle={styles.content}>
+                <Banner
+                    isInline
+                    tone="warning"
+                    icon="lock-open-variant-outline"
+                    message={t('warning')}
+                    detail={t('warningDetail')}
+                />
+                <ExportCard category="mail" />
+                <ExportCard category="contacts" />
+                <ExportCard category="aliases" />
+                {vaultStatus === 'unlocked' && <ExportCard category="vault" />}
+                {vaultStatus === 'locked' && <LockedVaultCard />}
+                <Text variant="secondary" color="onSurfaceVariant" style={styles.footer}>
+                    {t('footer')}
+                </Text>
+            </ScrollView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+    footer: { paddingHorizontal: spacing.xs },
+});
