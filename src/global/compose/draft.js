@@ -1,4 +1,4 @@
-import { parseAddressList } from './addressList';
+import { isAddressInputComplete, parseAddressList } from './addressList';
 import { convertTextToEditorHtml, sanitizeEditorHtml } from './editorHtml';
 import { deduplicateRecipients, listRecipients, RECIPIENT_FIELDS } from './recipients';
 
@@ -51,6 +51,22 @@ export function addRecipients(draft, field, recipients) {
 export function commitTypedText(draft, field) {
     const text = draft.typedText[field];
     return text ? addRecipients(draft, field, parseAddressList(text)) : draft;
+}
+
+/** Stores the text of a recipient field, and turns it into recipients once a separator or a paste completes it. */
+export function setTypedText(draft, field, text) {
+    const nextDraft = { ...draft, typedText: { ...draft.typedText, [field]: text } };
+    return isAddressInputComplete(draft.typedText[field], text) ? commitTypedText(nextDraft, field) : nextDraft;
+}
+
+export function removeRecipient(draft, field, { address }) {
+    return { ...draft, [field]: draft[field].filter(recipient => recipient.address !== address) };
+}
+
+/** Turns `recipient` back into the field's typed text. */
+export function editRecipient(draft, field, recipient) {
+    const nextDraft = removeRecipient(commitTypedText(draft, field), field, recipient);
+    return { ...nextDraft, typedText: { ...nextDraft.typedText, [field]: recipient.address } };
 }
 
 export function commitAllTypedText(draft) {

@@ -2,6 +2,7 @@ import { CryptoError } from '~/global/crypto/errors';
 
 import { releaseAttachments } from './attachments';
 import { createDraft, listAttachments } from './draft';
+import { sanitizeEditorHtml } from './editorHtml';
 
 /**
  * The `drafts` table mirrors the server. Edits that the server has not stored yet are outbox entries, which readers lay
@@ -106,7 +107,7 @@ export async function saveDraft(session, baseHandle, draft) {
         type: SAVE_DRAFT,
         queue: getDraftQueue(handle),
         replaceKey: handle.branchId,
-        payload: { draft, handle, baseRevisionId },
+        payload: { draft: { ...draft, bodyHtml: sanitizeEditorHtml(draft.bodyHtml) }, handle, baseRevisionId },
     });
     await Promise.all(replacedEntries.filter(entry => entry.error).map(entry => session.outbox.discard(entry.id)));
     return handle;

@@ -42,3 +42,7 @@ export function deduplicateRecipients(recipients) {
 export function listRecipients({ to, cc, bcc }) {
     return deduplicateRecipients([...to, ...cc, ...bcc]);
 }
+
+export function formatRecipientNames(recipients) {
+    return recipients.map(({ name, address }) => name || address).join(', ');
+}

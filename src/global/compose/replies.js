@@ -1,6 +1,7 @@
 import { convertHtmlToText } from '~/global/html/plainText';
 import { sanitizeQuotedHtml } from '~/global/html/sanitizer';
 import { getContentHtml } from '~/global/html/textToHtml';
+import { splitAttachments } from '~/global/message/messageDetails';
 
 import { createDraft } from './draft';
 import { convertEditorHtmlToMailHtml, convertTextToEditorHtml } from './editorHtml';
@@ -11,7 +12,7 @@ const REPLY_PREFIX = /^(re|aw|sv)\s*:/i;
 const FORWARD_PREFIX = /^fwd?\s*:/i;
 
 /** The SMTP envelope decides, because Bcc and list mail do not name the alias in a header. */
-export function getMailAlias({ aliasId, isOutgoing, from, deliveredTo }) {
+function getMailAlias({ aliasId, isOutgoing, from, deliveredTo }) {
     return aliasId ? { id: aliasId, address: removeAddressTag(isOutgoing ? from.address : deliveredTo) } : null;
 }
 
@@ -30,7 +31,7 @@ function getQuotedBody(content) {
     return {
         html,
         text: content.text?.trim() || convertHtmlToText(html),
-        attachments: content.attachments.filter(({ contentId }) => contentId && html.includes(`cid:${contentId}`)),
+        attachments: splitAttachments({ html, attachments: content.attachments }).inlineImages,
     };
 }
 

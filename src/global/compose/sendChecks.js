@@ -1,3 +1,5 @@
+import { getPlanStatus } from '~/global/account/planStatus';
+import { getAliases } from '~/global/aliases/aliases';
 import { AppError } from '~/global/errors';
 
 import { listAttachments } from './draft';
@@ -6,6 +8,12 @@ import { formatRecipient, isValidAddress, listRecipients } from './recipients';
 export const MAX_ATTACHMENT_BYTES = 25 * 2 ** 20;
 export const MAX_RECIPIENT_COUNT = 100;
 export const MAX_SUBJECT_LENGTH = 998;
+
+const ERROR_CODES_BY_PLAN_WARNING = { expired: 'subscription_needed', full: 'storage_full' };
+
+export function isPlanError(error) {
+    return Object.values(ERROR_CODES_BY_PLAN_WARNING).includes(error.code);
+}
 
 export function getTotalBytes(files) {
     return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
@@ -33,6 +41,21 @@ export function validateDraft(draft) {
     }
     if (getTotalBytes(listAttachments(draft)) > MAX_ATTACHMENT_BYTES) {
         throw new AppError('attachments_too_large', `Attachments exceed ${MAX_ATTACHMENT_BYTES} bytes`);
+    }
+}
+
+export function isAliasActive(aliases, { id }) {
+    return aliases.some(alias => alias.id === id && alias.state === 'active');
+}
+
+/** Throws if the plan or the alias, as this device knows them, cannot send `draft`. The server checks both again. */
+export async function validateSender(session, draft) {
+    const { warning } = getPlanStatus(await session.cache.get('account'), Date.now());
+    if (warning in ERROR_CODES_BY_PLAN_WARNING) {
+        throw new AppError(ERROR_CODES_BY_PLAN_WARNING[warning], `Plan is ${warning}`);
+    }
+    if (draft.alias && !isAliasActive(await getAliases(session), draft.alias)) {
+        throw new AppError('sender_not_allowed', `Alias ${draft.alias.id} is disabled or deleted`);
     }
 }
 

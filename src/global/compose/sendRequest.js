@@ -1,11 +1,12 @@
 import { postMail } from '~/global/api/compose';
 import { AppError } from '~/global/errors';
-import { createKeyChangedError, isInternalAddress, lookUpKeys } from '~/global/trust/keyPins';
+import { createKeyChangedError } from '~/global/trust/keyPins';
 
 import { getMissingAttachments, releaseAttachments, uploadAttachment } from './attachments';
 import { pinDraftId } from './draftRequests';
 import { discardReplaceableSaves } from './drafts';
-import { deduplicateRecipients, listRecipients, removeAddressTag } from './recipients';
+import { lookUpRecipients } from './recipientLookup';
+import { deduplicateRecipients, listRecipients } from './recipients';
 
 const ACCEPTED_STATUSES = ['delivered', 'queued'];
 
@@ -17,23 +18,14 @@ function listAddresses(recipients) {
     return recipients.map(recipient => recipient.address);
 }
 
-/**
- * Returns `{address, publicKey}` for each internal recipient that exists. Keys are looked up without the address's tag,
- * so that a tag cannot bypass the pin.
- */
-async function fetchRecipientKeys(session, draft) {
-    const addresses = listAddresses(listRecipients(draft)).filter(address => isInternalAddress(session, address));
-    if (addresses.length === 0) {
-        return [];
-    }
-    const keysByAddress = await lookUpKeys(session, [...new Set(addresses.map(removeAddressTag))]);
-    const untrustedKeys = [...keysByAddress.values()].filter(keys => !keys.isTrusted);
+/** Returns `{address, keys}` for each internal recipient that exists. The server reports the others as unknown. */
+async function fetchTrustedRecipients(session, draft) {
+    const recipients = (await lookUpRecipients(session, listAddresses(listRecipients(draft)))).filter(({ keys }) => keys);
+    const untrustedKeys = recipients.map(({ keys }) => keys).filter(keys => !keys.isTrusted);
     if (untrustedKeys.length > 0) {
         throw createKeyChangedError(listAddresses(untrustedKeys));
     }
-    return addresses
-        .map(address => ({ address, publicKey: keysByAddress.get(removeAddressTag(address))?.publicKey }))
-        .filter(({ publicKey }) => publicKey);
+    return recipients;
 }
 
 async function buildSendRequest(session, { draft, content, envelopeId, sessionKey }) {
@@ -44,8 +36,8 @@ async function buildSendRequest(session, { draft, content, envelopeId, sessionKe
     const bcc = deduplicateRecipients(draft.bcc);
 
     const recipientKeys = [];
-    for (const { address, publicKey } of await fetchRecipientKeys(session, draft)) {
-        recipientKeys.push({ address, encSessionKey: await wrapSessionKey(publicKey) });
+    for (const { address, keys } of await fetchTrustedRecipients(session, draft)) {
+        recipientKeys.push({ address, encSessionKey: await wrapSessionKey(keys.publicKey) });
     }
     return {
         envelopeId,

@@ -1,13 +1,16 @@
+import { getAliases } from '~/global/aliases/aliases';
+import { AppError } from '~/global/errors';
 import { getPreferences } from '~/global/records/preferences';
 import { isInternalAddress } from '~/global/trust/keyPins';
 
 import { buildMailContent } from './content';
 import { createDraft } from './draft';
 import { getDraftQueue, SEND_MAIL } from './drafts';
-import { listRecipients } from './recipients';
+import { parseMailto } from './mailto';
+import { listRecipients, removeAddressTag } from './recipients';
 import { validateDraft } from './sendChecks';
 
-export const UNDO_SEND_DELAY_MS = 5000;
+const DEFAULT_UNSUBSCRIBE_SUBJECT = 'Unsubscribe';
 
 /**
  * Queues a mail and resolves to the id of its outbox entry, which is also the id of its Sent row.
@@ -35,7 +38,19 @@ export async function sendMail(session, fields, { handle = null, delayMs = 0, se
     });
 }
 
-/** Cancels a send that the server cannot have received. Resolves to whether it was in time. */
-export function undoSend(session, entryId) {
-    return session.outbox.cancel(entryId);
+/** Queues the request that a `List-Unsubscribe` mailto link describes, from the address that received the list's mail. */
+export async function sendMailto(session, { mailto, fromAddress }) {
+    const { to, subject, text } = parseMailto(mailto);
+    const address = removeAddressTag(fromAddress);
+    const alias = (await getAliases(session)).find(candidate => candidate.address === address);
+    if (address !== session.address && alias?.state !== 'active') {
+        throw new AppError('sender_not_allowed', 'fromAddress is neither the main address nor an active alias');
+    }
+    return sendMail(session, {
+        alias: alias ? { id: alias.id, address } : null,
+        to,
+        subject: subject || DEFAULT_UNSUBSCRIBE_SUBJECT,
+        text,
+        includesSignature: false,
+    });
 }

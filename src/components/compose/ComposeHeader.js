@@ -1,0 +1,112 @@
+import { memo, useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import ActionSheet from '~/components/ActionSheet';
+import Banner from '~/components/Banner';
+import Button from '~/components/Button';
+import FileSourceSheet from '~/components/files/FileSourceSheet';
+import Header from '~/components/Header';
+import { isPlanError } from '~/global/compose/sendChecks';
+import { AppError } from '~/global/errors';
+import { formatBytes } from '~/global/i18n/formatters';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useDisclosure } from '~/hooks/useDisclosure';
+
+import { useSendAction } from './useSendAction';
+
+function createRefusedFilesError([firstFile, ...otherFiles]) {
+    const details = { count: otherFiles.length + 1, fileName: firstFile.fileName, size: formatBytes(firstFile.sizeBytes) };
+    return new AppError('files_refused', `${details.count} files exceed the attachment limit`, details);
+}
+
+/** The actions of the Compose screen, and the banner that explains why the last one was refused. */
+function ComposeHeader({ editor, isReply, hasQuote, saveStatus }) {
+    const { t } = useTranslation('compose');
+    const navigation = useNavigation();
+    const fileSheet = useDisclosure();
+    const closeSheet = useDisclosure();
+    const sending = useSendAction(editor);
+    const attaching = useAsyncAction(attachFiles, { area: 'compose' });
+    const discarding = useAsyncAction(discardDraft, { area: 'compose', showsSnackbar: true });
+    const titleWithoutReply = hasQuote ? t('titles.forward') : t('titles.new');
+    const needsPlan = Boolean(sending.error) && isPlanError(sending.error);
+    const clearSendError = sending.clearError;
+
+    // An edit can correct every refusal but that of the plan.
+    useEffect(() => (needsPlan ? undefined : editor.subscribeToEdits(clearSendError)), [editor, needsPlan, clearSendError]);
+
+    async function attachFiles(temporaryFiles) {
+        const refusedFiles = await editor.addFiles(temporaryFiles);
+        if (refusedFiles.length > 0) {
+            throw createRefusedFilesError(refusedFiles);
+        }
+    }
+
+    async function discardDraft() {
+        await editor.discard();
+        navigation.goBack();
+    }
+
+    return (
+        <>
+            <Header
+                leading="close"
+                onLeadingPress={() => (editor.hasContent() ? closeSheet.open() : navigation.goBack())}
+                title={isReply ? t('titles.reply') : titleWithoutReply}
+                subtitle={saveStatus === 'new' ? undefined : t(`saveStatus.${saveStatus}`)}
+                actions={[{ icon: 'paperclip', label: t('attach'), isBusy: attaching.isBusy, onPress: fileSheet.open }]}
+                trailing={
+                    <Button
+                        size="small"
+                        label={t('send')}
+                        trailingIcon="send"
+                        isBusy={sending.isBusy}
+                        onPress={sending.run}
+                    />
+                }
+            />
+            {sending.error && (
+                <Banner
+                    tone="error"
+                    icon="alert-circle-outline"
+                    message={sending.errorText}
+                    detail={needsPlan ? t('draftKept') : undefined}
+                    actionLabel={needsPlan ? t('actions.seePlans') : undefined}
+                    onAction={() => navigation.navigate('Subscription')}
+                />
+            )}
+            {attaching.error && (
+                <Banner
+                    tone="error"
+                    icon="paperclip"
+                    message={attaching.errorText}
+                    actionLabel={t('actions.dismiss')}
+                    onAction={attaching.clearError}
+                />
+            )}
+            <FileSourceSheet
+                isVisible={fileSheet.isVisible}
+                title={t('attach')}
+                onDismiss={fileSheet.close}
+                onPick={attaching.run}
+            />
+            <ActionSheet
+                isVisible={closeSheet.isVisible}
+                onClose={closeSheet.close}
+                actions={[
+                    { icon: 'content-save-outline', label: t('closeSheet.keep'), onPress: () => navigation.goBack() },
+                    {
+                        icon: 'delete-outline',
+                        label: t('closeSheet.delete'),
+                        description: t('drafts.deleteMessage'),
+                        isDestructive: true,
+                        onPress: discarding.run,
+                    },
+                ]}
+            />
+        </>
+    );
+}
+
+export default memo(ComposeHeader);

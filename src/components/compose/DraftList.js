@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import EmptyState from '~/components/EmptyState';
+import ErrorState from '~/components/ErrorState';
+import MailRow from '~/components/mail/MailRow';
+import SwipeableRow, { getSwipeAccessibilityProps } from '~/components/SwipeableRow';
+import { formatRecipientNames } from '~/global/compose/recipients';
+import { sizes } from '~/global/theme';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { deleteSavedDraft } from '~/store/actions/compose';
+import { refreshConnection } from '~/store/actions/session';
+import { useListDraftsQuery } from '~/store/queries/compose';
+
+export default function DraftList() {
+    const { t } = useTranslation('compose');
+    const dispatch = useDispatch();
+    const { data: rows, error, refetch } = useListDraftsQuery();
+    const refresh = useAsyncAction(() => dispatch(refreshConnection()));
+
+    if (error) {
+        return <ErrorState error={error} onRetry={refetch} />;
+    }
+    if (rows?.length === 0) {
+        return <EmptyState icon="file-edit-outline" title={t('drafts.empty.title')} message={t('drafts.empty.message')} />;
+    }
+    return (
+        <FlashList
+            data={rows}
+            keyExtractor={row => row.id}
+            renderItem={({ item: row }) => <DraftRow row={row} />}
+            refreshing={refresh.isBusy}
+            onRefresh={refresh.run}
+            contentContainerStyle={styles.content}
+        />
+    );
+}
+
+const DraftRow = memo(function DraftRow({ row }) {
+    const { t } = useTranslation('compose');
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+
+    async function deleteDraft() {
+        if (
+            await confirm({
+                title: t('drafts.deleteTitle'),
+                message: t('drafts.deleteMessage'),
+                confirmLabel: t('actions.delete'),
+            })
+        ) {
+            await dispatch(deleteSavedDraft(row.id));
+        }
+    }
+    const deletion = useAsyncAction(deleteDraft, { area: 'compose', showsSnackbar: true });
+    const deleteAction = { icon: 'delete-outline', label: t('actions.delete'), tone: 'error', onTrigger: deletion.run };
+
+    return (
+        <SwipeableRow swipeLeftAction={deleteAction}>
+            <MailRow
+                row={{
+                    ...row,
+                    title: formatRecipientNames(row.recipients) || t('drafts.noRecipient'),
+                    avatarAddress: row.recipients[0]?.address ?? '',
+                }}
+                onPress={() => navigation.navigate('Compose', { draftId: row.id })}
+                onLongPress={deletion.run}
+                {...getSwipeAccessibilityProps([deleteAction])}
+            />
+        </SwipeableRow>
+    );
+});
+
+const styles = StyleSheet.create({
+    content: { paddingBottom: sizes.fabClearance },
+});

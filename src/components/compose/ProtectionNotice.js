@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Badge from '~/components/Badge';
+import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
+import { SECURITY_APPEARANCES } from '~/components/mail/SecurityIcon';
+import Text from '~/components/Text';
+import { commitAllTypedText } from '~/global/compose/draft';
+import { isValidAddress, listRecipients, removeAddressTag } from '~/global/compose/recipients';
+import { spacing } from '~/global/theme';
+
+/** Shows how the mail would be protected if it were sent now, so an address that is still being typed counts too. */
+function ProtectionNotice({ getRecipientStatus, ...recipientFields }) {
+    const { t } = useTranslation('compose');
+    const addresses = listRecipients(commitAllTypedText(recipientFields))
+        .map(recipient => recipient.address)
+        .filter(isValidAddress);
+    if (addresses.length === 0) {
+        return null;
+    }
+    const externalCount = addresses.filter(address => getRecipientStatus(address) === 'external').length;
+    const security = externalCount > 0 ? 'standard' : 'endToEnd';
+    const { icon, tone } = SECURITY_APPEARANCES[security];
+
+    return (
+        <View style={styles.notice}>
+            <View style={styles.row}>
+                <Badge icon={icon} tone={tone} label={t(`mail:security.${security}`)} />
+                <Text variant="caption" color="onSurfaceVariant" aria-live="polite" style={styles.explanation}>
+                    {t(`protection.${security}`, { count: externalCount })}
+                </Text>
+            </View>
+            <KeyChangeNotice addresses={[...new Set(addresses.map(removeAddressTag))]} />
+        </View>
+    );
+}
+
+export default memo(ProtectionNotice);
+
+const styles = StyleSheet.create({
+    notice: { gap: spacing.sm, paddingTop: 14 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg },
+    explanation: { flex: 1 },
+});

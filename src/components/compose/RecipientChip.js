@@ -1,0 +1,79 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ActionSheet from '~/components/ActionSheet';
+import Icon from '~/components/Icon';
+import Text from '~/components/Text';
+import Touchable from '~/components/Touchable';
+import { makeStyles, radii, sizes, spacing } from '~/global/theme';
+import { useCopyText } from '~/hooks/useCopyText';
+import { useDisclosure } from '~/hooks/useDisclosure';
+
+const CHIP_HEIGHT = 36;
+const VERTICAL_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
+const STATUS_ICONS = {
+    internal: { name: 'lock', color: 'primary' },
+    external: { name: 'lock-open-variant-outline', color: 'warning' },
+    unknown: { name: 'account-question-outline', color: 'error' },
+    invalid: { name: 'alert-circle-outline', color: 'error' },
+};
+
+function RecipientChip({ recipient, status, onEdit, onRemove }) {
+    const { t } = useTranslation('compose');
+    const styles = useStyles();
+    const sheet = useDisclosure();
+    const copyText = useCopyText();
+    const title = recipient.name || recipient.address;
+    const hasError = STATUS_ICONS[status].color === 'error';
+
+    return (
+        <>
+            <Touchable
+                label={`${title}, ${t(`recipientStatus.${status}`)}`}
+                hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
+                onPress={sheet.open}
+                style={[styles.chip, hasError && styles.errorChip]}
+            >
+                <Icon size={16} {...STATUS_ICONS[status]} />
+                <Text
+                    variant="secondary"
+                    weight="medium"
+                    color={hasError ? 'error' : 'onSurface'}
+                    numberOfLines={1}
+                    style={styles.title}
+                >
+                    {title}
+                </Text>
+            </Touchable>
+            <ActionSheet
+                isVisible={sheet.isVisible}
+                onClose={sheet.close}
+                title={recipient.address}
+                description={t(`recipientStatus.${status}`)}
+                actions={[
+                    { icon: 'pencil-outline', label: t('actions.edit'), onPress: () => onEdit(recipient) },
+                    { icon: 'content-copy', label: t('copyAddress'), onPress: () => copyText(recipient.address) },
+                    { icon: 'close', label: t('actions.remove'), isDestructive: true, onPress: () => onRemove(recipient) },
+                ]}
+            />
+        </>
+    );
+}
+
+export default memo(RecipientChip);
+
+const useStyles = makeStyles(({ colors }) => ({
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        maxWidth: '100%',
+        minHeight: CHIP_HEIGHT,
+        marginVertical: spacing.xs,
+        paddingHorizontal: spacing.md,
+        borderRadius: radii.full,
+        backgroundColor: colors.surface,
+    },
+    errorChip: { backgroundColor: colors.errorContainer },
+    title: { flexShrink: 1 },
+}));

@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+
+import { useMailDomain } from '~/components/contacts/useMailDomain';
+import { getRecipientStatus } from '~/global/compose/recipientLookup';
+import { listRecipients } from '~/global/compose/recipients';
+import { useFindUnknownAddressesQuery } from '~/store/queries/compose';
+
+const NO_ADDRESSES = [];
+
+/** Returns a function from an address to its status. Without a connection no address is unknown; the send checks again. */
+export function useRecipientStatus(draft) {
+    const mailDomain = useMailDomain();
+    const addresses = listRecipients(draft).map(recipient => recipient.address);
+    const { data: unknownAddresses = NO_ADDRESSES } = useFindUnknownAddressesQuery(addresses);
+
+    return useCallback(
+        address => getRecipientStatus(address, { mailDomain, unknownAddresses }),
+        [mailDomain, unknownAddresses],
+    );
+}

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '~/hooks/useConfirm';
+import { useSnackbar } from '~/hooks/useSnackbar';
+
+const RETRY_SNACKBAR_DURATION_MS = 60000;
+
+/** Saves the draft when the screen closes, by whatever gesture. After a failed save, closing needs a confirmation. */
+export function useSaveOnLeave(editor, saveStatus) {
+    const { t } = useTranslation('compose');
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const showSnackbar = useSnackbar();
+    const hasSaveFailed = saveStatus === 'failed';
+
+    useEffect(() => {
+        async function saveDraft() {
+            try {
+                if (await editor.save()) {
+                    showSnackbar({ message: t('savedToDrafts') });
+                }
+            } catch {
+                showSnackbar({
+                    message: t('errors.draft_not_saved'),
+                    durationMs: RETRY_SNACKBAR_DURATION_MS,
+                    actionLabel: t('actions.retry'),
+                    onAction: saveDraft,
+                });
+            }
+        }
+        return hasSaveFailed ? undefined : navigation.addListener('beforeRemove', saveDraft);
+    }, [editor, hasSaveFailed, navigation, showSnackbar, t]);
+
+    usePreventRemove(hasSaveFailed, async ({ data }) => {
+        const isConfirmed = await confirm({
+            title: t('leaveUnsaved.title'),
+            message: t('errors.draft_not_saved'),
+            confirmLabel: t('leaveUnsaved.confirm'),
+            cancelLabel: t('keepEditing'),
+        });
+        if (isConfirmed) {
+            navigation.dispatch(data.action);
+        }
+    });
+}

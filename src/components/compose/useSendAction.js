@@ -1,0 +1,60 @@
+import { Keyboard } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { UNDO_SEND_DELAY_MS } from '~/global/compose/draftEditor';
+import { getErrorText } from '~/global/i18n/errorText';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useSnackbar } from '~/hooks/useSnackbar';
+import { undoSend } from '~/store/actions/compose';
+import { useGetConnectionStatusQuery } from '~/store/queries/account';
+import { selectAddress } from '~/store/reducers/session';
+
+/** Returns the `useAsyncAction` that checks the draft, queues it, closes the screen and offers Undo. */
+export function useSendAction(editor) {
+    const { t } = useTranslation('compose');
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const showSnackbar = useSnackbar();
+    const mainAddress = useSelector(selectAddress);
+    const { data: connectionStatus } = useGetConnectionStatusQuery();
+
+    function confirmWarnings({ mainAddressLeak, isEmpty }) {
+        const labels = { confirmLabel: t('sendAnyway'), cancelLabel: t('keepEditing') };
+        if (mainAddressLeak) {
+            const message = t(`mainAddressLeak.${mainAddressLeak}`, { address: mainAddress });
+            return confirm({ ...labels, title: t('mainAddressLeak.title'), message });
+        }
+        return (
+            !isEmpty ||
+            confirm({ ...labels, title: t('emptyMail.title'), message: t('emptyMail.message'), isDestructive: false })
+        );
+    }
+
+    async function reopenDraft(entryId) {
+        try {
+            navigation.navigate('Compose', { draftId: await dispatch(undoSend(entryId)) });
+        } catch (error) {
+            showSnackbar({ message: getErrorText(error, 'compose') });
+        }
+    }
+
+    async function sendDraft() {
+        if (!(await confirmWarnings(await editor.checkDraft()))) {
+            return;
+        }
+        const entryId = await editor.send();
+        Keyboard.dismiss();
+        navigation.goBack();
+        showSnackbar({
+            message: t(connectionStatus === 'connected' ? 'sendingSoon' : 'sendingLater'),
+            durationMs: UNDO_SEND_DELAY_MS,
+            onUndo: () => reopenDraft(entryId),
+        });
+    }
+
+    return useAsyncAction(sendDraft, { area: 'compose' });
+}

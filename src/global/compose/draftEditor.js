@@ -1,0 +1,157 @@
+import { Mutex } from 'async-mutex';
+import mitt from 'mitt';
+
+import { AppError } from '~/global/errors';
+import { reportBackgroundError } from '~/global/logger';
+
+import { prepareAttachments, releaseAttachments } from './attachments';
+import { commitAllTypedText, isBlankDraft, listAttachments } from './draft';
+import { createDraftHandle, discardDraft, saveDraft } from './drafts';
+import { findMainAddressLeak, getTotalBytes, MAX_ATTACHMENT_BYTES, validateDraft, validateSender } from './sendChecks';
+import { sendMail } from './sending';
+
+export const AUTOSAVE_DELAY_MS = 5000;
+export const UNDO_SEND_DELAY_MS = 5000;
+
+/**
+ * Holds the draft that one Compose screen edits. It saves `AUTOSAVE_DELAY_MS` after the first unsaved change, when the app
+ * leaves the foreground, and on `close`.
+ *
+ * Its state is `{draft, saveStatus}`, where `saveStatus` is `new` (nothing stored), `saved` or `failed`.
+ */
+export function createDraftEditor(session, { draft, handle: initialHandle = createDraftHandle(session) }) {
+    const events = mitt();
+    const mutex = new Mutex();
+    let handle = initialHandle;
+    let state = { draft, saveStatus: handle.revisionId ? 'saved' : 'new' };
+    let savedDraft = draft;
+    let isSentOrDiscarded = false;
+    let autosaveTimer = null;
+
+    const saveInBackground = () => save().catch(reportBackgroundError);
+    const unsubscribeFromAppState = session.services.appState.subscribe(
+        appState => appState !== 'active' && saveInBackground(),
+    );
+
+    function setState(fields) {
+        state = { ...state, ...fields };
+        events.emit('change');
+    }
+
+    function addListener(eventName, listener) {
+        events.on(eventName, listener);
+        return () => events.off(eventName, listener);
+    }
+
+    /** Replaces the draft with `getNextDraft(draft)`. */
+    function updateDraft(getNextDraft) {
+        const nextDraft = getNextDraft(state.draft);
+        if (nextDraft !== state.draft) {
+            setState({ draft: nextDraft });
+            events.emit('edit');
+            autosaveTimer ??= setTimeout(saveInBackground, AUTOSAVE_DELAY_MS);
+        }
+    }
+
+    function setFields(fields) {
+        if (Object.entries(fields).some(([name, value]) => state.draft[name] !== value)) {
+            updateDraft(currentDraft => ({ ...currentDraft, ...fields }));
+        }
+    }
+
+    /** Takes ownership of `temporaryFiles`, and resolves to those that exceed the size limit. */
+    async function addFiles(temporaryFiles) {
+        const availableBytes = MAX_ATTACHMENT_BYTES - getTotalBytes(listAttachments(state.draft));
+        const { attachments, refusedFiles } = await prepareAttachments(session, temporaryFiles, availableBytes);
+        if (attachments.length > 0) {
+            setFields({ attachments: [...state.draft.attachments, ...attachments] });
+        }
+        return refusedFiles;
+    }
+
+    function removeAttachment(attachment) {
+        setFields({ attachments: state.draft.attachments.filter(other => other !== attachment) });
+        releaseAttachments(session, [attachment]).catch(reportBackgroundError);
+    }
+
+    async function storeRevision(currentDraft) {
+        try {
+            handle = await saveDraft(session, handle, currentDraft);
+        } catch (error) {
+            setState({ saveStatus: 'failed' });
+            throw new AppError('draft_not_saved', error.message);
+        }
+        setState({ saveStatus: 'saved' });
+    }
+
+    /** Resolves to whether this editor has stored a revision. A draft that the user has emptied is deleted. */
+    async function saveChanges() {
+        clearTimeout(autosaveTimer);
+        autosaveTimer = null;
+        const currentDraft = state.draft;
+        if (isSentOrDiscarded) {
+            return false;
+        }
+        if (currentDraft !== savedDraft && isBlankDraft(currentDraft)) {
+            await discardDraft(session, handle, currentDraft);
+            handle = createDraftHandle(session);
+            setState({ saveStatus: 'new' });
+        } else if (currentDraft !== savedDraft) {
+            await storeRevision(currentDraft);
+        }
+        savedDraft = currentDraft;
+        return state.saveStatus === 'saved' && handle !== initialHandle;
+    }
+
+    function save() {
+        return mutex.runExclusive(saveChanges);
+    }
+
+    /** Throws if the draft cannot be sent. Otherwise resolves to `{mainAddressLeak, isEmpty}`, which the user must confirm. */
+    async function checkDraft() {
+        updateDraft(commitAllTypedText);
+        validateDraft(state.draft);
+        await validateSender(session, state.draft);
+        return {
+            mainAddressLeak: findMainAddressLeak(state.draft, session.address),
+            isEmpty: isBlankDraft({ ...state.draft, to: [], cc: [], bcc: [] }),
+        };
+    }
+
+    /** Resolves to the id of the outbox entry. The draft is saved first, so that it remains after Undo or a refusal. */
+    async function sendDraft({ delayMs = UNDO_SEND_DELAY_MS } = {}) {
+        const finalDraft = commitAllTypedText(state.draft);
+        await storeRevision(finalDraft);
+        const entryId = await sendMail(session, finalDraft, { handle, delayMs });
+        isSentOrDiscarded = true;
+        return entryId;
+    }
+
+    async function deleteDraft() {
+        await discardDraft(session, handle, state.draft);
+        isSentOrDiscarded = true;
+    }
+
+    function close() {
+        unsubscribeFromAppState();
+        return save();
+    }
+
+    return {
+        getState: () => state,
+        subscribe: listener => addListener('change', listener),
+        subscribeToEdits: listener => addListener('edit', listener),
+        /** Whether closing leaves a draft behind. An untouched reply does not. */
+        hasContent: () => (state.saveStatus !== 'new' || state.draft !== savedDraft) && !isBlankDraft(state.draft),
+        updateDraft,
+        setFields,
+        removeAttachment,
+        checkDraft,
+        save,
+        close,
+        // The mutex makes a send or a close wait for files that are still being encrypted.
+        addFiles: temporaryFiles => mutex.runExclusive(() => addFiles(temporaryFiles)),
+        send: options => mutex.runExclusive(() => sendDraft(options)),
+        discard: () => mutex.runExclusive(deleteDraft),
+    };
+}

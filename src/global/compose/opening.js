@@ -1,0 +1,57 @@
+import { getAliases } from '~/global/aliases/aliases';
+import { AppError } from '~/global/errors';
+import { getMail } from '~/global/mail/messages';
+
+import { createDraft } from './draft';
+import { createDraftEditor } from './draftEditor';
+import { getSavedDraft, resolveDraftId, SEND_MAIL } from './drafts';
+import { parseMailto } from './mailto';
+import { createForwardDraft, createReplyDraft } from './replies';
+
+/** Editing a draft replaces its refused send, which could otherwise be retried and deliver the mail twice. */
+async function discardRefusedSends(session, draftId) {
+    for (const { id, type, error, payload } of session.outbox.getEntries()) {
+        if (type === SEND_MAIL && error && payload.handle && (await resolveDraftId(session, payload.handle)) === draftId) {
+            await session.outbox.discard(id);
+        }
+    }
+}
+
+async function loadSavedDraft(session, draftId) {
+    const savedDraft = await getSavedDraft(session, draftId);
+    if (!savedDraft?.draft) {
+        throw new AppError(savedDraft ? 'draft_unreadable' : 'draft_not_found', `Cannot open draft ${draftId}`);
+    }
+    await discardRefusedSends(session, draftId);
+    return savedDraft;
+}
+
+async function loadOriginalMail(session, mailId) {
+    const mail = await getMail(session, mailId);
+    if (!mail?.content) {
+        throw new AppError('not_found', `Mail ${mailId} is deleted or unreadable`);
+    }
+    return mail;
+}
+
+async function createInitialDraft(session, { replyToMailId, replyAll, forwardMailId, mailto }, translate) {
+    if (replyToMailId) {
+        const ownAddresses = [session.address, ...(await getAliases(session)).map(alias => alias.address)];
+        return createReplyDraft(await loadOriginalMail(session, replyToMailId), { replyAll, ownAddresses, translate });
+    }
+    if (forwardMailId) {
+        return createForwardDraft(await loadOriginalMail(session, forwardMailId), { translate });
+    }
+    return createDraft({ ...(mailto && parseMailto(mailto)) });
+}
+
+/**
+ * Opens an editor for `source`, which holds `draftId`, `replyToMailId` with `replyAll`, `forwardMailId`, `mailto`, or
+ * nothing for a new mail. `translate` looks up a string of the `compose` namespace.
+ */
+export async function openDraftEditor(session, source, translate) {
+    if (source.draftId) {
+        return createDraftEditor(session, await loadSavedDraft(session, source.draftId));
+    }
+    return createDraftEditor(session, { draft: await createInitialDraft(session, source, translate) });
+}

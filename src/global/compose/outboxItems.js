@@ -1,0 +1,65 @@
+import { SEND_MAIL } from './drafts';
+import { discardMail, isPartlyDelivered } from './queuedMail';
+import { listRecipients } from './recipients';
+import { listRefusedResults } from './sendRequest';
+
+/**
+ * An outbox entry as the user sees it.
+ *
+ * @typedef {object} OutboxItem
+ * @property {string} id
+ * @property {string} kind `outgoingMail`, `chatMessage`, or the part of the entry's type before the dot.
+ * @property {'queued' | 'sending' | 'failed' | 'partlyDelivered'} state
+ * @property {boolean} wasAttempted
+ * @property {number} createdAt
+ * @property {object | null} error
+ * @property {string} [conversationId] Of a chat message. Its text is left out, because the messenger can be locked.
+ * @property {{subject: string, recipients: object[], refusedRecipients: object[], storageKeys: string[]}} [mail]
+ */
+
+const SEND_CHAT_MESSAGE = 'chat.send';
+
+function describeMail({ payload: { draft, content }, error }) {
+    const recipients = listRecipients(draft);
+    return {
+        subject: content.subject,
+        recipients,
+        storageKeys: content.attachments.map(attachment => attachment.storageKey),
+        refusedRecipients: listRefusedResults(error?.details.results ?? []).map(result => ({
+            ...recipients.find(recipient => recipient.address === result.address),
+            ...result,
+        })),
+    };
+}
+
+function describeEntry(entry) {
+    const { id, type, wasAttempted, createdAt, error } = entry;
+    const item = { id, wasAttempted, createdAt, error, state: isPartlyDelivered(entry) ? 'partlyDelivered' : entry.state };
+    if (type === SEND_MAIL) {
+        return { ...item, kind: 'outgoingMail', mail: describeMail(entry) };
+    }
+    if (type === SEND_CHAT_MESSAGE) {
+        return { ...item, kind: 'chatMessage', conversationId: entry.payload.conversationId };
+    }
+    return { ...item, kind: type.split('.')[0] };
+}
+
+/**
+ * Lists mail, chat messages and whatever has failed, newest first. Other entries are only counted.
+ *
+ * @returns {{items: OutboxItem[], pendingChangeCount: number}}
+ */
+export function getOutboxItems(session) {
+    const allItems = session.outbox.getEntries().map(describeEntry);
+    const items = allItems.filter(item => item.mail || item.conversationId || item.error).reverse();
+    return { items, pendingChangeCount: allItems.length - items.length };
+}
+
+export async function retryOutboxItem(session, itemId) {
+    await session.outbox.retry(itemId);
+    await session.connection.refresh();
+}
+
+export function discardOutboxItem(session, { id, mail }) {
+    return mail ? discardMail(session, id) : session.outbox.discard(id);
+}

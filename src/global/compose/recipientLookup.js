@@ -1,0 +1,43 @@
+import { filterPeople, getContacts } from '~/global/contacts/people';
+import { findCorrespondents } from '~/global/mail/messages';
+import { isInternalAddress, lookUpKeys } from '~/global/trust/keyPins';
+
+import { deduplicateRecipients, isValidAddress, removeAddressTag } from './recipients';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+/** Returns matching contacts, then matching people from past mail. It searches only the device. */
+export async function suggestRecipients(session, { text, excludedAddresses }) {
+    const candidates = [...filterPeople(await getContacts(session), text), ...(await findCorrespondents(session, text))];
+    return deduplicateRecipients(candidates.map(({ name, address }) => ({ name, address: address.toLowerCase() })))
+        .filter(({ address }) => isValidAddress(address) && !excludedAddresses.includes(address))
+        .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/**
+ * Returns `{address, keys}` for each internal one of `addresses`; `keys` is undefined if the address does not exist.
+ * Keys are looked up without the address's tag, so that a tag cannot bypass the pin.
+ */
+export async function lookUpRecipients(session, addresses) {
+    const internalAddresses = addresses.filter(address => isValidAddress(address) && isInternalAddress(session, address));
+    if (internalAddresses.length === 0) {
+        return [];
+    }
+    const keysByAddress = await lookUpKeys(session, [...new Set(internalAddresses.map(removeAddressTag))]);
+    return internalAddresses.map(address => ({ address, keys: keysByAddress.get(removeAddressTag(address)) }));
+}
+
+export async function findUnknownAddresses(session, addresses) {
+    return (await lookUpRecipients(session, addresses)).filter(({ keys }) => !keys).map(({ address }) => address);
+}
+
+/** @returns {'invalid' | 'external' | 'unknown' | 'internal'} */
+export function getRecipientStatus(address, { mailDomain, unknownAddresses }) {
+    if (!isValidAddress(address)) {
+        return 'invalid';
+    }
+    if (!isInternalAddress({ mailDomain }, address)) {
+        return 'external';
+    }
+    return unknownAddresses.includes(address) ? 'unknown' : 'internal';
+}
