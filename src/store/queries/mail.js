@@ -8,13 +8,15 @@ import { defineSessionQuery, localQueries } from './baseQueries';
 
 const TOPICS = [MAIL_TOPIC, KEY_PIN_TOPIC];
 
+export const mailQueries = localQueries.injectEndpoints({
+    endpoints: build => ({
+        listThreads: build.query(defineSessionQuery(listThreads, TOPICS)),
+        countUnreadMail: build.query(defineSessionQuery(countUnreadMail, [MAIL_TOPIC])),
+        searchMail: build.query(defineSessionQuery(searchMail, TOPICS)),
+        getMail: build.query(defineSessionQuery(getMail, TOPICS)),
+        getThread: build.query(defineSessionQuery(getThread, TOPICS)),
+    }),
+});
+
 export const { useListThreadsQuery, useCountUnreadMailQuery, useSearchMailQuery, useGetMailQuery, useGetThreadQuery } =
-    localQueries.injectEndpoints({
-        endpoints: build => ({
-            listThreads: build.query(defineSessionQuery(listThreads, TOPICS)),
-            countUnreadMail: build.query(defineSessionQuery(countUnreadMail, [MAIL_TOPIC])),
-            searchMail: build.query(defineSessionQuery(searchMail, TOPICS)),
-            getMail: build.query(defineSessionQuery(getMail, TOPICS)),
-            getThread: build.query(defineSessionQuery(getThread, TOPICS)),
-        }),
-    });
+    mailQueries;
