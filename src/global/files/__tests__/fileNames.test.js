@@ -1,0 +1,25 @@
+import { getSafeFileName, sanitizeFileName } from '../fileNames';
+
+test.each([
+    ['../../databases/letterlock.db', '_.._databases_letterlock.db'],
+    ['C:\\Windows\\evil.exe', 'C__Windows_evil.exe'],
+    ['..', 'file'],
+    ['.pdf', 'file.pdf'],
+    ['line\nbreak\0.txt', 'line_break_.txt'],
+    ['invoice\u202efdp.exe', 'invoice_fdp.exe'],
+    ['lone\ud83d.txt', 'lone_.txt'],
+])('the hostile name %j becomes %j', (fileName, expectedName) => {
+    expect(sanitizeFileName(fileName)).toBe(expectedName);
+});
+
+test.each(['Résumé (final) #2 100%.pdf', '契約書.docx', '🏔️ ridge.jpg'])('the name %s is unchanged', fileName => {
+    expect(sanitizeFileName(fileName)).toBe(fileName);
+});
+
+test('a long name is cut between characters and keeps its extension', () => {
+    expect(sanitizeFileName(`${'契'.repeat(300)}.pdf`)).toBe(`${'契'.repeat(66)}.pdf`);
+});
+
+test('an unnamed part is named after its content type', () => {
+    expect(getSafeFileName({ fileName: null, contentType: 'text/calendar' })).toBe('file.ics');
+});
