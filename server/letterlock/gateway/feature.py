@@ -1,0 +1,3 @@
+from letterlock.feature import Feature
+
+feature = Feature()

@@ -1,0 +1,27 @@
+"""gunicorn settings of `letterlock api`. The master process imports this module, so it must not import the application."""
+
+from typing import Any
+
+import gevent
+
+SHUTDOWN_POLL_SECONDS = 0.25
+
+worker_class = "gevent"
+worker_connections = 10_000
+graceful_timeout = 30
+keepalive = 5
+control_socket_disable = True
+# gunicorn's warnings about malformed requests quote the client's IP address.
+loglevel = "error"
+
+
+def post_worker_init(worker: Any) -> None:
+    gevent.spawn(_close_sockets_on_shutdown, worker)
+
+
+def _close_sockets_on_shutdown(worker: Any) -> None:
+    """A WebSocket never finishes by itself, so it would hold a stopping worker for the whole `graceful_timeout`."""
+    while worker.alive:
+        gevent.sleep(SHUTDOWN_POLL_SECONDS)
+    # Closing the transport, unlike a Socket.IO disconnect, makes clients reconnect automatically.
+    worker.wsgi.extensions["socketio"].server.eio.disconnect()

@@ -1,0 +1,18 @@
+"""Collaborators that differ between production, development and tests. An entry point builds them."""
+
+from dataclasses import dataclass
+
+from letterlock.config import Settings
+from letterlock.storage.factory import create_object_store
+from letterlock.storage.object_store import ObjectStore
+
+
+@dataclass(frozen=True)
+class Services:
+    object_store: ObjectStore
+
+
+def create_services(settings: Settings) -> Services:
+    return Services(
+        object_store=create_object_store(settings.storage_url),
+    )

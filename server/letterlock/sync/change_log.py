@@ -1,0 +1,119 @@
+"""Writes the per-account change log, and emits each change to the account's devices after the commit."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import cached_property, partial
+from typing import Any
+from uuid import UUID
+
+import orjson
+from sqlalchemy import text
+
+from letterlock.database import db, run_after_commit
+from letterlock.realtime import emit_to_accounts
+from letterlock.schemas import Schema
+from letterlock.sync.models import ChangeLogEntry
+from letterlock.sync.schemas import ChangeEvent
+from letterlock.units import KIB
+
+CHANGE_EVENT = "sync:change"
+SYNC_REQUIRED_EVENT = "sync:required"
+MAX_EVENT_ENTITY_BYTES = 256 * KIB
+MAX_EVENTS_PER_ACCOUNT = 20
+
+# Locks the accounts in id order, advances each one's sequence number by its change count, and upserts the entries.
+RECORD_CHANGES = text("""
+    WITH input AS (
+        SELECT *, count(*) OVER (PARTITION BY account_id ORDER BY index DESC) - 1 AS later_change_count
+        FROM unnest(
+            CAST(:account_ids AS uuid[]), CAST(:entity_types AS text[]), CAST(:entity_ids AS uuid[]), CAST(:sizes AS int[])
+        ) WITH ORDINALITY AS change (account_id, entity_type, entity_id, size_bytes, index)
+    ), locked AS (
+        SELECT id FROM accounts WHERE id = ANY(CAST(:account_ids AS uuid[])) ORDER BY id FOR NO KEY UPDATE
+    ), advanced AS (
+        UPDATE accounts
+        SET sequence_number = sequence_number + cardinality(array_positions(CAST(:account_ids AS uuid[]), accounts.id))
+        FROM locked WHERE accounts.id = locked.id
+        RETURNING accounts.id, sync_epoch, sequence_number
+    ), logged AS (
+        INSERT INTO change_log (account_id, entity_type, entity_id, size_bytes, sequence_number)
+        SELECT account_id, entity_type, entity_id, size_bytes, sequence_number - later_change_count
+        FROM input JOIN advanced ON advanced.id = input.account_id
+        ON CONFLICT (account_id, entity_type, entity_id)
+        DO UPDATE SET sequence_number = excluded.sequence_number, size_bytes = excluded.size_bytes
+    )
+    SELECT id, sync_epoch, sequence_number FROM advanced
+""")
+
+
+@dataclass(frozen=True)
+class UnloadedEntity:
+    """Stands in for an entity that is too costly to load for an event. Devices fetch it through `/sync`."""
+
+    size_bytes: int
+
+
+@dataclass(frozen=True)
+class Change:
+    account_id: UUID
+    entity_type: str
+    entity_id: UUID
+    # None records a deletion.
+    entity: Schema | UnloadedEntity | None
+    event_name: str = CHANGE_EVENT
+
+    @cached_property
+    def serialized_entity(self) -> dict[str, Any] | None:
+        return self.entity.model_dump(mode="json") if isinstance(self.entity, Schema) else None
+
+    @cached_property
+    def size_bytes(self) -> int:
+        if isinstance(self.entity, UnloadedEntity):
+            return self.entity.size_bytes
+        return len(orjson.dumps(self.serialized_entity))
+
+    @property
+    def fits_in_event(self) -> bool:
+        return not isinstance(self.entity, UnloadedEntity) and self.size_bytes <= MAX_EVENT_ENTITY_BYTES
+
+
+def record_changes(changes: Iterable[Change]) -> None:
+    """Log `changes` in the caller's transaction with one statement. The last change of an entity wins.
+
+    The statement locks the accounts. A transaction that has already locked some of them must have locked them all.
+    """
+    latest_changes = {(change.account_id, change.entity_type, change.entity_id): change for change in changes}.values()
+    if not latest_changes:
+        return
+    parameters = {
+        "account_ids": [change.account_id for change in latest_changes],
+        "entity_types": [change.entity_type for change in latest_changes],
+        "entity_ids": [change.entity_id for change in latest_changes],
+        "sizes": [change.size_bytes for change in latest_changes],
+    }
+    changes_by_account = defaultdict(list)
+    for change in latest_changes:
+        changes_by_account[change.account_id].append(change)
+    for account_id, sync_epoch, sequence_number in db.session.execute(RECORD_CHANGES, parameters):
+        run_after_commit(partial(_emit_changes, account_id, changes_by_account[account_id], sync_epoch, sequence_number))
+
+
+def is_entity_logged(account_id: UUID, entity_type: str, entity_id: UUID) -> bool:
+    """An id that is logged but has no row belongs to a deleted entity, which must not be created again."""
+    return db.session.get(ChangeLogEntry, (account_id, entity_type, entity_id)) is not None
+
+
+def _emit_changes(account_id: UUID, changes: list[Change], sync_epoch: UUID, last_sequence_number: int) -> None:
+    if len(changes) > MAX_EVENTS_PER_ACCOUNT or not all(change.fits_in_event for change in changes):
+        emit_to_accounts([account_id], SYNC_REQUIRED_EVENT)
+        return
+    for sequence_number, change in enumerate(changes, start=last_sequence_number - len(changes) + 1):
+        event = ChangeEvent(
+            sync_epoch=sync_epoch,
+            sequence_number=sequence_number,
+            entity_type=change.entity_type,
+            entity_id=change.entity_id,
+            entity=change.serialized_entity,
+        )
+        emit_to_accounts([account_id], change.event_name, event)
