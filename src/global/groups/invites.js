@@ -52,8 +52,8 @@ export async function revokeInviteLink(session, conversationId) {
 
 async function openInvite({ api, cipher }, link) {
     const { token, secret } = parseInviteLink(link);
-    const preview = await fetchInvitePreview(api, token);
     try {
+        const preview = await fetchInvitePreview(api, token);
         const key = deriveInviteKey(cipher, secret);
         const groupKey = cipher.openRecord({
             key,
@@ -68,7 +68,8 @@ async function openInvite({ api, cipher }, link) {
             name: readGroupName(cipher, preview.conversationId, preview.profile, groupKey),
         };
     } catch (error) {
-        throw error instanceof CryptoError ? new AppError('invite_malformed', 'secret does not open the invite') : error;
+        const isMalformed = error instanceof CryptoError || error.code === 'not_found';
+        throw isMalformed ? new AppError('invite_malformed', 'token is unknown, or secret does not open the invite') : error;
     }
 }
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import Button from '~/components/Button';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import FieldMessage from '~/components/FieldMessage';
 import MemberPicker from '~/components/groups/MemberPicker';
 import RefusalDialog from '~/components/groups/RefusalDialog';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
+import SubmitButton from '~/components/SubmitButton';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { addMembers } from '~/store/actions/groups';
@@ -45,11 +45,11 @@ export default function AddMembersScreen({ navigation, route }) {
                 memberAddresses={group?.members.map(member => member.address) ?? []}
             />
             <View style={styles.footer}>
-                <FieldMessage errorText={addition.errorText} helperText={t('addMembers.historyNote')} />
-                <Button
+                <FieldMessage helperText={t('addMembers.historyNote')} />
+                <SubmitButton
                     label={t('addMembers.submit')}
                     disabled={selectedPeople.length === 0}
-                    isBusy={addition.isBusy}
+                    action={addition}
                     onPress={addition.run}
                 />
             </View>

@@ -2,11 +2,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import Button from '~/components/Button';
 import ProfileHeading, { PROFILE_AVATAR_SIZE } from '~/components/contacts/ProfileHeading';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
-import FieldMessage from '~/components/FieldMessage';
 import ConversationAvatar from '~/components/groups/ConversationAvatar';
 import { showChat } from '~/components/groups/showChat';
 import Header from '~/components/Header';
@@ -14,6 +12,7 @@ import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
+import SubmitButton from '~/components/SubmitButton';
 import { MAX_MEMBER_COUNT } from '~/global/groups/groups';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -91,8 +90,7 @@ function Invitation({ link, navigation }) {
                 </ListSection>
             </ScrollView>
             <View style={styles.footer}>
-                <FieldMessage errorText={join.errorText} />
-                <Button label={t(preview.isMember ? 'join.open' : 'join.submit')} isBusy={join.isBusy} onPress={join.run} />
+                <SubmitButton label={t(preview.isMember ? 'join.open' : 'join.submit')} action={join} onPress={join.run} />
             </View>
         </>
     );

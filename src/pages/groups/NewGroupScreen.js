@@ -4,14 +4,13 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import Button from '~/components/Button';
 import ConnectionBanner from '~/components/ConnectionBanner';
-import FieldMessage from '~/components/FieldMessage';
 import MemberPicker from '~/components/groups/MemberPicker';
 import RefusalDialog from '~/components/groups/RefusalDialog';
 import { showChat } from '~/components/groups/showChat';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
+import SubmitButton from '~/components/SubmitButton';
 import TextField from '~/components/TextField';
 import { MAX_GROUP_NAME_LENGTH } from '~/global/groups/groups';
 import { spacing } from '~/global/theme';
@@ -81,10 +80,9 @@ export default function NewGroupScreen({ navigation }) {
             />
             <MemberPicker selectedPeople={selectedPeople} onChange={setSelectedPeople} memberAddresses={[ownAddress]} />
             <View style={styles.footer}>
-                <FieldMessage errorText={creation.errorText} />
-                <Button
+                <SubmitButton
                     label={t('newGroup.submit')}
-                    isBusy={creation.isBusy}
+                    action={creation}
                     onPress={() => (name.trim() ? creation.run() : setIsNameMissing(true))}
                 />
             </View>
