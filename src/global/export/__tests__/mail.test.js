@@ -9,6 +9,8 @@ import { exportCategory } from '../exportCategory';
 let session;
 beforeEach(async () => {
     session = await openOfflineSession();
+    // An export first completes the initial sync, and this session has no server.
+    jest.spyOn(session.sync, 'fetchChanges').mockResolvedValue();
 });
 afterEach(closeOfflineSessions);
 
