@@ -1,4 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../environment/createMetroConfig');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '../..')] };
+module.exports = createMetroConfig(__dirname);
