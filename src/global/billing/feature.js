@@ -1,1 +1,6 @@
-export const billingFeature = {};
+import { createBillingService, storeSubscriptionChange } from './billingService';
+
+export const billingFeature = {
+    syncHandlers: { subscription: storeSubscriptionChange },
+    extendSession: session => ({ billing: createBillingService(session) }),
+};

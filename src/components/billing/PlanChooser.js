@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '~/components/Banner';
+import PlanBadge from '~/components/PlanBadge';
+import Text from '~/components/Text';
+import { formatBytes, formatDate } from '~/global/i18n/formatters';
+import { spacing } from '~/global/theme';
+
+import PeriodPicker from './PeriodPicker';
+import PurchaseFooter from './PurchaseFooter';
+import SizePicker from './SizePicker';
+
+const BYTES_PER_GB = 2 ** 30;
+const DEFAULT_SELECTION = { gb: 5, months: 12 };
+
+/** `status` comes from `usePlanStatus`. `subscription` is null for an account that has never paid. */
+export default function PlanChooser({ catalogue, status, subscription, onPurchased }) {
+    const { t } = useTranslation('billing');
+    const [{ gb, months }, setSelection] = useState(subscription ?? DEFAULT_SELECTION);
+    const productsOfSize = catalogue.items.filter(product => product.gb === gb);
+    const productsOfPeriod = catalogue.items.filter(product => product.months === months);
+    const selectedProduct = productsOfSize.find(product => product.months === months);
+    const currentGb = status.state === 'paid' ? subscription?.gb : undefined;
+    const { usedBytes } = status.account;
+
+    return (
+        <>
+            <ScrollView contentContainerStyle={styles.content}>
+                <View style={styles.introduction}>
+                    <PlanBadge status={status} style={styles.badge} />
+                    <Text variant="display" role="heading">
+                        {currentGb ? t('currentPlan.title', { gb: currentGb }) : t('headline')}
+                    </Text>
+                    <Text color="onSurfaceVariant">
+                        {t(`description.${status.state}`, { date: formatDate(status.endsAt) })}
+                    </Text>
+                </View>
+                <PeriodPicker products={productsOfSize} selectedProduct={selectedProduct} onSelect={setSelection} />
+                <SizePicker
+                    products={productsOfPeriod}
+                    selectedProduct={selectedProduct}
+                    currency={catalogue.currency}
+                    currentGb={currentGb}
+                    onSelect={setSelection}
+                />
+                {usedBytes >= gb * BYTES_PER_GB && (
+                    <Banner
+                        isInline
+                        tone="warning"
+                        icon="database-alert-outline"
+                        message={t('tooSmall', { used: formatBytes(usedBytes), gb })}
+                    />
+                )}
+                {currentGb !== undefined && (
+                    <Text variant="secondary" color="onSurfaceVariant" align="center">
+                        {t(currentGb === gb ? 'currentPlan.extension' : 'currentPlan.conversion', { currentGb, gb })}
+                    </Text>
+                )}
+            </ScrollView>
+            <PurchaseFooter
+                product={selectedProduct}
+                catalogue={catalogue}
+                isExtension={currentGb === gb}
+                onPurchased={onPurchased}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+    introduction: { gap: spacing.md },
+    badge: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Icon from '~/components/Icon';
+import Text from '~/components/Text';
+import Touchable from '~/components/Touchable';
+import { makeStyles, radii, spacing } from '~/global/theme';
+
+import { formatPrice } from './billingText';
+
+/** One card for each of `products`, which share a period. `currentGb` is the size of the running plan, if any. */
+export default function SizePicker({ products, selectedProduct, currency, currentGb, onSelect }) {
+    const { t } = useTranslation('billing');
+    const styles = useStyles();
+
+    return (
+        <View role="radiogroup" aria-label={t('size.label')} style={styles.cards}>
+            {products.map(product => {
+                const isSelected = product === selectedProduct;
+                const size = t('size.gb', { gb: product.gb });
+                const price = formatPrice(product.priceCents, currency);
+                return (
+                    <Touchable
+                        key={product.gb}
+                        role="radio"
+                        label={`${size}, ${price}`}
+                        aria-checked={isSelected}
+                        onPress={() => onSelect(product)}
+                        style={[styles.card, isSelected && styles.selectedCard]}
+                    >
+                        <Icon
+                            name={isSelected ? 'check-circle' : 'circle-outline'}
+                            color={isSelected ? 'primary' : 'onSurfaceVariant'}
+                        />
+                        <View style={styles.size}>
+                            <Text variant="title">{size}</Text>
+                            {product.gb === currentGb && (
+                                <Text variant="caption" weight="semibold" color="primary">
+                                    {t('size.current')}
+                                </Text>
+                            )}
+                        </View>
+                        <View style={styles.prices}>
+                            <Text weight="semibold" align="right">
+                                {price}
+                            </Text>
+                            <Text variant="caption" color="onSurfaceVariant" align="right">
+                                {t('size.monthlyPrice', { price: formatPrice(product.monthlyPriceCents, currency) })}
+                            </Text>
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    cards: { gap: spacing.md },
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        minHeight: 70,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+        borderWidth: 2,
+        borderColor: colors.surface,
+        borderRadius: radii.card,
+        backgroundColor: colors.surface,
+    },
+    selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+    size: { flexGrow: 1, flexShrink: 1 },
+    prices: { flexShrink: 1 },
+}));

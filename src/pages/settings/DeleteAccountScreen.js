@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import FeatureRow from '~/components/FeatureRow';
+import FormScreen from '~/components/FormScreen';
+import Header from '~/components/Header';
+import SubmitButton from '~/components/SubmitButton';
+import TextField from '~/components/TextField';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { deleteAccount } from '~/store/actions/billing';
+import { selectUsername } from '~/store/reducers/session';
+
+const CONSEQUENCES = [
+    { name: 'data', icon: 'delete-forever-outline', tone: 'error' },
+    { name: 'addresses', icon: 'email-off-outline', tone: 'warning' },
+    { name: 'cancellation', icon: 'history', tone: 'neutral' },
+];
+
+export default function DeleteAccountScreen({ navigation }) {
+    const { t } = useTranslation('billing');
+    const dispatch = useDispatch();
+    const username = useSelector(selectUsername);
+    const [enteredUsername, setEnteredUsername] = useState('');
+    const prompt = { promptMessage: t('deleteAccount.prompt'), cancelLabel: t('actions.cancel') };
+    const deletion = useAsyncAction(() => dispatch(deleteAccount({ username: enteredUsername, prompt })), {
+        area: 'billing',
+    });
+
+    return (
+        <FormScreen
+            header={<Header title={t('deleteAccount.title')} />}
+            footer={
+                <SubmitButton
+                    variant="danger"
+                    label={t('deleteAccount.submit')}
+                    action={deletion}
+                    disabled={enteredUsername.trim().toLowerCase() !== username}
+                    onPress={deletion.run}
+                />
+            }
+        >
+            {CONSEQUENCES.map(({ name, ...appearance }) => (
+                <FeatureRow
+                    key={name}
+                    {...appearance}
+                    title={t(`deleteAccount.${name}.title`)}
+                    description={t(`deleteAccount.${name}.description`)}
+                />
+            ))}
+            <Banner
+                isInline
+                icon="tray-arrow-down"
+                message={t('deleteAccount.export')}
+                onPress={() => navigation.navigate('Export')}
+            />
+            <TextField
+                label={t('deleteAccount.usernameLabel')}
+                helperText={t('deleteAccount.usernameHint', { username })}
+                value={enteredUsername}
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                returnKeyType="done"
+                onChangeText={setEnteredUsername}
+            />
+        </FormScreen>
+    );
+}
