@@ -2,4 +2,4 @@ from pydantic import BaseModel
 
 
 class VaultSettings(BaseModel):
-    pass
+    rate_limit_erase_vault: str = "10/hour"
