@@ -44,6 +44,8 @@ class Account(Base):
     enc_priv_key_recovery: Mapped[bytes]
     totp_secret_enc: Mapped[bytes | None]
     totp_enabled: Mapped[bool] = mapped_column(default=False)
+    # The time step of the last accepted TOTP code. Only a later step is accepted, so no code works twice.
+    totp_last_step: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
     # The plan as last assigned. `plans.get_plan` applies the clock to it.
     plan: Mapped[Plan]

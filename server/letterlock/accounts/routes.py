@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint, EmptySchema
 
-from letterlock.accounts import service
+from letterlock.accounts import service, sign_in
 from letterlock.accounts.authentication import get_caller
 from letterlock.accounts.schemas import (
     AccountEntity,
@@ -50,7 +50,7 @@ def get_kdf_parameters(body: PreloginRequest) -> PreloginResponse:
 @blueprint.input(LoginRequest, arg_name="body")
 @blueprint.output(LoginResponse)
 def log_in(body: LoginRequest) -> LoginResponse:
-    return service.log_in(body)
+    return sign_in.log_in(body)
 
 
 @blueprint.post("/auth/logout")

@@ -77,10 +77,14 @@ class PreloginResponse(Schema):
     kdf_version: int
 
 
-class LoginRequest(Schema):
+class SessionOptions(Schema):
+    device_name: DeviceName | None = None
+    cancel_deletion: bool = False
+
+
+class LoginRequest(SessionOptions):
     username: EnteredUsername
     auth_verifier: Secret
-    device_name: DeviceName | None = None
 
 
 class LoginResponse(Schema):

@@ -1,27 +1,23 @@
-"""Sign-up, sign-in and key lookup."""
+"""Sign-up, KDF parameters, sign-out and key lookup."""
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from letterlock.accounts.addresses import resolve_addresses
 from letterlock.accounts.changes import build_account_change, build_account_entity
-from letterlock.accounts.errors import UsernameTakenError, WrongCredentialsError
-from letterlock.accounts.locking import lock_account
+from letterlock.accounts.credentials import find_account
+from letterlock.accounts.errors import UsernameTakenError
 from letterlock.accounts.models import Account, AccountSession, Plan, RevocationReason
 from letterlock.accounts.plans import TRIAL_DURATION, TRIAL_QUOTA_BYTES
 from letterlock.accounts.schemas import (
     AccountEntity,
     AddressKeys,
-    LoginRequest,
-    LoginResponse,
     PreloginResponse,
     SignupRequest,
     SignupResponse,
 )
 from letterlock.accounts.sessions import create_session, revoke_sessions
 from letterlock.accounts.usernames import is_username_available, normalize_username
-from letterlock.accounts.verifiers import hash_verifier, is_verifier_correct
+from letterlock.accounts.verifiers import hash_verifier
 from letterlock.clock import get_current_time
 from letterlock.database import db, transaction
 from letterlock.errors import ConflictError
@@ -57,29 +53,9 @@ def get_kdf_parameters(entered_username: str) -> PreloginResponse:
     return PreloginResponse(kdf_salt=fake_salt, kdf_version=CURRENT_KDF_VERSION)
 
 
-def log_in(login: LoginRequest) -> LoginResponse:
-    account = find_account(login.username)
-    verifier_hash = account.auth_verifier if account else None
-    if not is_verifier_correct(verifier_hash, login.auth_verifier) or account is None:
-        raise WrongCredentialsError
-    with transaction():
-        account = lock_account(account.id)
-        # The password can have changed while its hash was being checked.
-        if account.auth_verifier != verifier_hash or account.disabled_at:
-            raise WrongCredentialsError
-        token = create_session(account.id, login.device_name)
-    return LoginResponse(token=token, enc_priv_key_pwd=account.enc_priv_key_pwd, account=build_account_entity(account))
-
-
 def log_out(session_id: UUID) -> None:
     with transaction():
         revoke_sessions(RevocationReason.LOGGED_OUT, AccountSession.id == session_id)
-
-
-def find_account(entered_username: str) -> Account | None:
-    """Uses a transaction of its own, so that no connection is held during the Argon2 check that follows."""
-    with transaction():
-        return db.session.scalar(select(Account).where(Account.username == normalize_username(entered_username)))
 
 
 def get_account(account_id: UUID) -> AccountEntity:

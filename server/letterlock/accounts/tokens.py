@@ -8,19 +8,20 @@ from letterlock.errors import UnauthenticatedError
 from letterlock.server_keys import derive_server_key
 
 ALGORITHM = "HS256"
+KEY_LABEL = "session-token"
 
 
 def encode_session_token(session_id: UUID) -> str:
-    return jwt.encode({"sid": str(session_id)}, _load_key(), ALGORITHM)
+    return jwt.encode({"sid": str(session_id)}, load_token_key(KEY_LABEL), ALGORITHM)
 
 
 def decode_session_token(token: str) -> UUID:
     try:
-        claims = jwt.decode(token, _load_key(), [ALGORITHM])
+        claims = jwt.decode(token, load_token_key(KEY_LABEL), [ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
     return UUID(claims["sid"])
 
 
-def _load_key() -> jwt.Key:
-    return jwt.Key.load(derive_server_key("session-token"), ALGORITHM)
+def load_token_key(label: str) -> jwt.Key:
+    return jwt.Key.load(derive_server_key(label), ALGORITHM)

@@ -2,4 +2,5 @@ from pydantic import BaseModel
 
 
 class SecuritySettings(BaseModel):
-    pass
+    rate_limit_recovery: str = "10/minute;50/hour"
+    rate_limit_password_check: str = "10/minute;50/hour"
