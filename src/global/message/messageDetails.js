@@ -1,8 +1,6 @@
-const FORWARD_SUBJECT = /^\s*fwd?:/i;
+import { formatRecipient } from '~/global/compose/recipients';
 
-export function formatMailbox({ name, address }) {
-    return name ? `${name} <${address}>` : address;
-}
+const FORWARD_SUBJECT = /^\s*fwd?:/i;
 
 /** Splits attachments into `inlineImages`, which the HTML body shows, and the `files` to list below it. */
 export function splitAttachments({ html, attachments = [] }) {
@@ -26,17 +24,17 @@ export function listHeaders({ content, bcc }) {
     if (content.headers.length > 0) {
         return content.headers;
     }
-    const formatMailboxes = mailboxes => mailboxes.map(formatMailbox).join(', ');
+    const formatRecipients = recipients => recipients.map(formatRecipient).join(', ');
     const formatIds = ids =>
         ids
             .filter(Boolean)
             .map(id => `<${id}>`)
             .join(' ');
     return [
-        ['From', formatMailbox(content.from)],
-        ['To', formatMailboxes(content.to)],
-        ['Cc', formatMailboxes(content.cc)],
-        ['Bcc', formatMailboxes(bcc)],
+        ['From', formatRecipient(content.from)],
+        ['To', formatRecipients(content.to)],
+        ['Cc', formatRecipients(content.cc)],
+        ['Bcc', formatRecipients(bcc)],
         ['Subject', content.subject],
         ['Date', new Date(content.sentAt).toUTCString()],
         ['Message-ID', formatIds([content.messageId])],

@@ -1,1 +1,5 @@
-export const messageRoutes = {};
+import MessageScreen from '~/pages/mail/MessageScreen';
+
+export const messageRoutes = {
+    screens: [{ name: 'Message', component: MessageScreen }],
+};

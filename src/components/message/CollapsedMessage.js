@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import Avatar from '~/components/Avatar';
+import Icon from '~/components/Icon';
+import SecurityIcon from '~/components/mail/SecurityIcon';
+import Text from '~/components/Text';
+import Touchable from '~/components/Touchable';
+import { formatListTime } from '~/global/i18n/formatters';
+import { spacing } from '~/global/theme';
+
+import { useSenderName } from './useSenderName';
+
+export default function CollapsedMessage({ message, onPress }) {
+    const senderName = useSenderName(message);
+
+    return (
+        <Touchable aria-expanded={false} onPress={onPress} style={styles.row}>
+            <Avatar address={message.from.address} name={message.from.name} />
+            <View style={styles.texts}>
+                <View style={styles.line}>
+                    <Text weight="medium" numberOfLines={1} style={styles.name}>
+                        {senderName}
+                    </Text>
+                    <SecurityIcon security={message.security} size={14} />
+                    <Text variant="caption" color="onSurfaceVariant" style={styles.time}>
+                        {formatListTime(message.receivedAt)}
+                    </Text>
+                </View>
+                <View style={styles.line}>
+                    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.texts}>
+                        {message.preview}
+                    </Text>
+                    {message.content?.attachments.length > 0 && <Icon name="paperclip" size={16} />}
+                </View>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+    texts: { flex: 1 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    name: { flexShrink: 1 },
+    time: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xs },
+});

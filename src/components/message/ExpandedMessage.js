@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '~/components/Banner';
+import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
+import AttachmentList from '~/components/files/AttachmentList';
+import Text from '~/components/Text';
+import { isForward, splitAttachments } from '~/global/message/messageDetails';
+import { spacing } from '~/global/theme';
+
+import MailBody from './MailBody';
+import MessageBadges from './MessageBadges';
+import MessageHeader from './MessageHeader';
+import UnsubscribeNotice from './UnsubscribeNotice';
+
+function MessageContent({ message }) {
+    const { t } = useTranslation('message');
+    const { content } = message;
+
+    if (!content) {
+        return (
+            <Banner
+                isInline
+                tone="error"
+                icon="alert-circle-outline"
+                message={t('unreadableTitle')}
+                detail={t('security.unreadable')}
+            />
+        );
+    }
+    return (
+        <>
+            <UnsubscribeNotice message={message} />
+            {content.html || content.text.trim() ? (
+                <MailBody content={content} canLoadRemoteImages isHistoryCollapsible={!isForward(message)} />
+            ) : (
+                <Text color="onSurfaceVariant">{t('body.empty')}</Text>
+            )}
+            <AttachmentList files={splitAttachments(content).files} />
+        </>
+    );
+}
+
+export default function ExpandedMessage({ message, hasBadges, onMenuPress }) {
+    const { t } = useTranslation('message');
+    const { from, spamReason } = message;
+
+    return (
+        <View style={styles.container}>
+            <MessageHeader message={message} onMenuPress={onMenuPress} />
+            {hasBadges && <MessageBadges message={message} />}
+            {message.security === 'keyChanged' && <KeyChangeNotice addresses={[from.address]} isInline />}
+            {spamReason && message.folder === 'spam' && (
+                <Banner
+                    isInline
+                    tone="warning"
+                    icon="alert-octagon-outline"
+                    message={t(`spam.${spamReason}.title`)}
+                    detail={t(`spam.${spamReason}.detail`, { domain: from.address.split('@').at(-1) })}
+                />
+            )}
+            <MessageContent message={message} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.lg },
+});

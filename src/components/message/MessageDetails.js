@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import Card from '~/components/Card';
+import Icon from '~/components/Icon';
+import { SECURITY_APPEARANCES } from '~/components/mail/SecurityIcon';
+import Text from '~/components/Text';
+import { formatDateTime } from '~/global/i18n/formatters';
+import { spacing, tones } from '~/global/theme';
+
+function DetailRow({ label, children }) {
+    return (
+        <View style={styles.row}>
+            <Text variant="secondary" color="onSurfaceVariant" style={styles.label}>
+                {label}
+            </Text>
+            <View style={styles.value}>{children}</View>
+        </View>
+    );
+}
+
+function MailboxRow({ label, mailboxes }) {
+    if (!mailboxes?.length) {
+        return null;
+    }
+    return (
+        <DetailRow label={label}>
+            {mailboxes.map(({ name, address }, index) => (
+                <View key={index}>
+                    {Boolean(name) && <Text variant="secondary">{name}</Text>}
+                    <Text variant="secondary" color={name ? 'onSurfaceVariant' : 'onSurface'} selectable>
+                        {address}
+                    </Text>
+                </View>
+            ))}
+        </DetailRow>
+    );
+}
+
+function SecurityNote({ icon, tone, text }) {
+    return (
+        <View style={styles.row}>
+            <Icon name={icon} size={16} color={tones[tone].foreground} />
+            <Text variant="caption" color="onSurfaceVariant" style={styles.value}>
+                {text}
+            </Text>
+        </View>
+    );
+}
+
+export default function MessageDetails({ message }) {
+    const { t } = useTranslation('message');
+    const { content, deliveredTo, security } = message;
+    const isNamedRecipient = content && [...content.to, ...content.cc].some(({ address }) => address === deliveredTo);
+    const isDomainConfirmed = content?.authentication?.dmarc === 'pass';
+
+    return (
+        <Card style={styles.card}>
+            <MailboxRow label={t('details.from')} mailboxes={[message.from]} />
+            <MailboxRow label={t('details.replyTo')} mailboxes={content?.replyTo} />
+            <MailboxRow label={t('details.to')} mailboxes={content?.to} />
+            <MailboxRow label={t('details.cc')} mailboxes={content?.cc} />
+            <MailboxRow label={t('details.bcc')} mailboxes={message.bcc} />
+            {!message.isOutgoing && !isNamedRecipient && (
+                <MailboxRow label={t('details.deliveredTo')} mailboxes={[{ address: deliveredTo }]} />
+            )}
+            <DetailRow label={t('details.date')}>
+                <Text variant="secondary">{formatDateTime(content?.sentAt ?? message.receivedAt)}</Text>
+            </DetailRow>
+            <Divider style={styles.divider} />
+            <SecurityNote {...SECURITY_APPEARANCES[security]} text={t(`security.${security}`)} />
+            {message.isSenderVerified && (
+                <SecurityNote icon="check-decagram" tone="accent" text={t('details.senderVerified')} />
+            )}
+            {isDomainConfirmed && (
+                <SecurityNote icon="check-circle-outline" tone="accent" text={t('details.domainConfirmed')} />
+            )}
+            {content?.authentication && !isDomainConfirmed && (
+                <SecurityNote icon="help-circle-outline" tone="neutral" text={t('details.domainUnconfirmed')} />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.sm },
+    row: { flexDirection: 'row', gap: spacing.sm },
+    label: { width: '22%' },
+    value: { flex: 1, gap: spacing.xs },
+    divider: { marginVertical: spacing.xs },
+});

@@ -1,0 +1,101 @@
+import { Fragment, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import Chip from '~/components/Chip';
+import Text from '~/components/Text';
+import { spacing } from '~/global/theme';
+
+import CollapsedMessage from './CollapsedMessage';
+import ExpandedMessage from './ExpandedMessage';
+import MessageBadges from './MessageBadges';
+
+const MIN_HIDDEN_COUNT = 2;
+
+/** Read messages start collapsed, except the one that was opened and the latest. */
+function listInitiallyCollapsedIds(messages, openedMailId) {
+    return messages
+        .slice(0, -1)
+        .filter(message => message.isRead && message.id !== openedMailId)
+        .map(message => message.id);
+}
+
+/** Hides the middle of the leading collapsed messages, so the first expanded one is on screen without scrolling. */
+function listInitiallyHiddenIds(messages, collapsedIds) {
+    const firstExpandedIndex = messages.findIndex(message => !collapsedIds.includes(message.id));
+    const middleIds = collapsedIds.slice(0, firstExpandedIndex).slice(1, -1);
+    return middleIds.length >= MIN_HIDDEN_COUNT ? middleIds : [];
+}
+
+/** Shows `messages`, oldest first. A message that arrives later is expanded. */
+export default function Thread({ messages, openedMailId, onMenuPress }) {
+    const { t } = useTranslation('message');
+    const [collapsedIds, setCollapsedIds] = useState(() => listInitiallyCollapsedIds(messages, openedMailId));
+    const [hiddenIds, setHiddenIds] = useState(() => listInitiallyHiddenIds(messages, collapsedIds));
+    const [firstMessage] = messages;
+    // One badge under the subject would overstate the protection of a thread whose messages differ.
+    const hasSharedBadges = messages.every(
+        ({ security, aliasId }) => security === firstMessage.security && aliasId === firstMessage.aliasId,
+    );
+
+    function renderSeparator(index) {
+        if (index === 1 && hiddenIds.length > 0) {
+            return (
+                <View style={styles.hiddenMessages}>
+                    <Divider style={styles.line} />
+                    <Chip
+                        icon="unfold-more-horizontal"
+                        label={t('earlierMessages', { count: hiddenIds.length })}
+                        onPress={() => setHiddenIds([])}
+                    />
+                    <Divider style={styles.line} />
+                </View>
+            );
+        }
+        return index > 0 && <Divider />;
+    }
+
+    function renderMessage(message) {
+        if (collapsedIds.includes(message.id)) {
+            return (
+                <CollapsedMessage
+                    message={message}
+                    onPress={() => setCollapsedIds(collapsedIds.filter(id => id !== message.id))}
+                />
+            );
+        }
+        return (
+            <ExpandedMessage
+                message={message}
+                hasBadges={!hasSharedBadges}
+                onMenuPress={messages.length > 1 ? () => onMenuPress(message) : null}
+            />
+        );
+    }
+
+    return (
+        <ScrollView>
+            <View style={styles.heading}>
+                <Text variant="title" role="heading" selectable>
+                    {firstMessage.subject || t('noSubject')}
+                </Text>
+                {hasSharedBadges && <MessageBadges message={firstMessage} />}
+            </View>
+            {messages
+                .filter(message => !hiddenIds.includes(message.id))
+                .map((message, index) => (
+                    <Fragment key={message.id}>
+                        {renderSeparator(index)}
+                        {renderMessage(message)}
+                    </Fragment>
+                ))}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: 2 },
+    hiddenMessages: { flexDirection: 'row', alignItems: 'center' },
+    line: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useMailActions } from '~/components/mail/useMailActions';
+
+/** Actions on the messages in the folder of `openedMessage`, so archiving a thread leaves the user's replies in Sent. */
+export function useThreadActions(messages, openedMessage) {
+    const navigation = useNavigation();
+    const mailActions = useMailActions();
+    const mailIds = messages.filter(message => message.folder === openedMessage.folder).map(message => message.id);
+    const starredIds = messages.filter(message => message.isStarred).map(message => message.id);
+    const isStarred = starredIds.length > 0;
+
+    async function closeAfter(action) {
+        // A second press can finish after the screen has begun to close.
+        if ((await action) && navigation.isFocused()) {
+            navigation.goBack();
+        }
+    }
+
+    function removeMessage(mailId) {
+        // The route's message decides which thread is shown, and the deleted one is about to leave it.
+        if (mailId === openedMessage.id) {
+            const otherMessages = messages.filter(message => message.id !== mailId);
+            const nextMessage = otherMessages.findLast(message => mailIds.includes(message.id)) ?? otherMessages.at(-1);
+            navigation.setParams({ mailId: nextMessage.id });
+        }
+        return mailActions.remove([mailId]);
+    }
+
+    return {
+        isStarred,
+        toggleStar: () => mailActions.setStarred(isStarred ? starredIds : mailIds.slice(-1), !isStarred),
+        moveTo: folder => closeAfter(mailActions.moveTo(mailIds, folder)),
+        removeThread: () => closeAfter(mailActions.remove(mailIds)),
+        markUnread: () => closeAfter(mailActions.setRead(mailIds.slice(-1), false)),
+        removeMessage,
+    };
+}

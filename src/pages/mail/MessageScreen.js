@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConnectionBanner from '~/components/ConnectionBanner';
+import EmptyState from '~/components/EmptyState';
+import ErrorState from '~/components/ErrorState';
+import Header from '~/components/Header';
+import MessageMenu from '~/components/message/MessageMenu';
+import ReplyBar from '~/components/message/ReplyBar';
+import Thread from '~/components/message/Thread';
+import { useMarkAsRead } from '~/components/message/useMarkAsRead';
+import { useThreadActions } from '~/components/message/useThreadActions';
+import Screen from '~/components/Screen';
+import SkeletonRows from '~/components/SkeletonRows';
+import { useDisclosure } from '~/hooks/useDisclosure';
+import { useGetThreadQuery } from '~/store/queries/mail';
+
+function getPrimaryMove({ folder, isOutgoing }) {
+    if (folder === 'inbox' || folder === 'sent') {
+        return { icon: 'archive-outline', labelKey: 'commands.archive', folder: 'archive' };
+    }
+    if (isOutgoing) {
+        return { icon: 'send-outline', labelKey: 'commands.moveToSent', folder: 'sent' };
+    }
+    return {
+        icon: 'inbox-arrow-down-outline',
+        labelKey: folder === 'spam' ? 'commands.notSpam' : 'commands.moveToInbox',
+        folder: 'inbox',
+    };
+}
+
+function LoadedMessageScreen({ messages, openedMessage }) {
+    const { t } = useTranslation('message');
+    const threadActions = useThreadActions(messages, openedMessage);
+    const menu = useDisclosure();
+    // Null while the menu is for the whole thread.
+    const [menuMessage, setMenuMessage] = useState(null);
+    const primaryMove = getPrimaryMove(openedMessage);
+    const replyTarget = messages.findLast(message => message.content);
+    useMarkAsRead(messages);
+
+    function openMenu(message) {
+        setMenuMessage(message);
+        menu.open();
+    }
+
+    const starAppearance = threadActions.isStarred
+        ? { icon: 'star', color: 'warning', label: t('commands.unstar') }
+        : { icon: 'star-outline', label: t('commands.star') };
+    const headerActions = [
+        { icon: primaryMove.icon, label: t(primaryMove.labelKey), onPress: () => threadActions.moveTo(primaryMove.folder) },
+        { icon: 'trash-can-outline', label: t('actions.delete'), onPress: threadActions.removeThread },
+        { ...starAppearance, onPress: threadActions.toggleStar },
+        { icon: 'dots-vertical', label: t('actions.more'), onPress: () => openMenu(null) },
+    ];
+
+    return (
+        <Screen>
+            <Header actions={headerActions} />
+            <ConnectionBanner offlineMessage={t('offline')} />
+            <Thread
+                key={openedMessage.threadId}
+                messages={messages}
+                openedMailId={openedMessage.id}
+                onMenuPress={openMenu}
+            />
+            {replyTarget && <ReplyBar message={replyTarget} />}
+            <MessageMenu
+                message={menuMessage ?? openedMessage}
+                isForThread={!menuMessage}
+                threadActions={threadActions}
+                isVisible={menu.isVisible}
+                onClose={menu.close}
+            />
+        </Screen>
+    );
+}
+
+export default function MessageScreen({ route, navigation }) {
+    const { t } = useTranslation('message');
+    const { data: messages, currentData, error, refetch } = useGetThreadQuery(route.params.mailId);
+    const openedMessage = messages?.find(message => message.id === route.params.mailId);
+
+    if (openedMessage) {
+        return <LoadedMessageScreen messages={messages} openedMessage={openedMessage} />;
+    }
+    return (
+        <Screen>
+            <Header />
+            {error && <ErrorState error={error} onRetry={refetch} />}
+            {!error && !currentData && <SkeletonRows rowCount={1} />}
+            {!error && currentData && (
+                <EmptyState
+                    icon="email-remove-outline"
+                    title={t('missing.title')}
+                    message={t('missing.message')}
+                    actionLabel={t('missing.action')}
+                    onAction={navigation.goBack}
+                />
+            )}
+        </Screen>
+    );
+}
