@@ -10,6 +10,7 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev import commands
+from dev.receipts import FakeReceiptVerifier
 from letterlock.app import create_app
 from letterlock.config import Settings
 from letterlock.logs import configure_logging
@@ -41,6 +42,7 @@ def create_development_services(settings: Settings) -> Services:
     """The production services, with a fake in place of each one that would leave this machine."""
     return replace(
         create_services(settings),
+        receipt_verifier=FakeReceiptVerifier(),
     )
 
 

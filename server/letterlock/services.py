@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from letterlock.billing.prepaid_codes import PrepaidCodeVerifier
+from letterlock.billing.receipts import ReceiptVerifier
 from letterlock.config import Settings
 from letterlock.storage.factory import create_object_store
 from letterlock.storage.object_store import ObjectStore
@@ -10,9 +12,11 @@ from letterlock.storage.object_store import ObjectStore
 @dataclass(frozen=True)
 class Services:
     object_store: ObjectStore
+    receipt_verifier: ReceiptVerifier
 
 
 def create_services(settings: Settings) -> Services:
     return Services(
         object_store=create_object_store(settings.storage_url),
+        receipt_verifier=PrepaidCodeVerifier(),
     )

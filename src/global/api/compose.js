@@ -11,7 +11,7 @@ export function postMail(api, request, signal) {
     return api.post('/mail/send', request, { signal, timeout: BODY_UPLOAD_TIMEOUT_MS });
 }
 
-/** @param {Schemas['SaveDraftRequest']} request */
+/** @param {Schemas['PutDraftRequest']} request */
 export function putDraft(api, draftId, request, signal) {
     return api.put(`/drafts/${draftId}`, request, { signal, timeout: BODY_UPLOAD_TIMEOUT_MS });
 }
