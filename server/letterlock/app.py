@@ -49,7 +49,7 @@ FEATURES = (
 
 
 def create_app(settings: Settings, services: Services) -> APIFlask:
-    app = APIFlask(__name__, title="Letterlock", version="1", enable_openapi=False, static_folder=None)
+    app = APIFlask(__name__, title="Letterlock", version="1", enable_openapi=False, static_folder=None)  # type: ignore[arg-type]
     init_context(app, settings, services)
     init_database(app, settings)
     init_http_api(app, settings)

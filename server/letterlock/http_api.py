@@ -7,9 +7,8 @@ from typing import Any
 
 import orjson
 from apiflask import APIFlask, HTTPError
-from flask import Response, g, request
+from flask import Response, g, make_response, request
 from flask.json.provider import JSONProvider
-from flask.typing import ResponseReturnValue
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from letterlock.config import Settings
@@ -76,12 +75,12 @@ def _log_request(response: Response) -> Response:
     return response
 
 
-def _handle_http_error(error: HTTPError) -> ResponseReturnValue:
+def _handle_http_error(error: HTTPError) -> Response:
     code = ERROR_CODES_BY_STATUS.get(error.status_code, "bad_request")
     body = ErrorBody(code=code, message=str(error.message), details=error.detail)
-    return body.model_dump(mode="json"), error.status_code, error.headers
+    return make_response(body.model_dump(mode="json"), error.status_code, error.headers)
 
 
-def _handle_exception(exception: Exception) -> ResponseReturnValue:
+def _handle_exception(exception: Exception) -> Response:
     error = translate_exception(exception)
-    return error.build_body(), error.status
+    return make_response(error.build_body(), error.status)

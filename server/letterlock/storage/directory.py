@@ -1,9 +1,9 @@
 import os
 import shutil
-import tempfile
 from collections.abc import Iterator
 from pathlib import Path
 from typing import IO
+from uuid import uuid4
 
 from letterlock.storage.object_store import ObjectNotFoundError
 
@@ -18,16 +18,16 @@ class DirectoryObjectStore:
 
     def put(self, key: str, stream: IO[bytes]) -> None:
         path = self._root_directory / key
-        partial_directory = self._get_partial_directory(key)
-        partial_directory.mkdir(parents=True, exist_ok=True)
+        path.parent.mkdir(parents=True, exist_ok=True)
+        partial_path = path.with_name(f"{path.name}.{uuid4().hex}{PARTIAL_SUFFIX}")
         try:
-            with tempfile.NamedTemporaryFile(dir=partial_directory, delete=False) as partial_file:
+            with partial_path.open("wb") as partial_file:
                 shutil.copyfileobj(stream, partial_file)
                 partial_file.flush()
                 os.fsync(partial_file.fileno())
-            Path(partial_file.name).replace(path)
+            partial_path.replace(path)
         finally:
-            shutil.rmtree(partial_directory, ignore_errors=True)
+            partial_path.unlink(missing_ok=True)
         _sync_directory(path.parent)
 
     def open(self, key: str) -> IO[bytes]:
@@ -37,17 +37,16 @@ class DirectoryObjectStore:
             raise ObjectNotFoundError(key) from error
 
     def delete(self, key: str) -> None:
-        (self._root_directory / key).unlink(missing_ok=True)
+        path = self._root_directory / key
+        path.unlink(missing_ok=True)
         # A process that was killed during `put` leaves its partial file behind.
-        shutil.rmtree(self._get_partial_directory(key), ignore_errors=True)
+        for partial_path in path.parent.glob(f"{path.name}.*{PARTIAL_SUFFIX}"):
+            partial_path.unlink(missing_ok=True)
 
     def list_keys(self, prefix: str) -> Iterator[str]:
-        for directory, _, file_names in os.walk(self._root_directory / prefix):
-            if not directory.endswith(PARTIAL_SUFFIX):
-                yield from (Path(directory, name).relative_to(self._root_directory).as_posix() for name in file_names)
-
-    def _get_partial_directory(self, key: str) -> Path:
-        return self._root_directory / (key + PARTIAL_SUFFIX)
+        for path in (self._root_directory / prefix).rglob("*"):
+            if path.is_file() and path.suffix != PARTIAL_SUFFIX:
+                yield path.relative_to(self._root_directory).as_posix()
 
 
 def _sync_directory(directory: Path) -> None:

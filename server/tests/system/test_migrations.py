@@ -1,0 +1,58 @@
+import secrets
+from uuid import uuid4
+
+import alembic.command
+import pytest
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from sqlalchemy import NullPool, create_engine, inspect, text
+
+from dev.databases import create_database, drop_database
+from letterlock.database import Base, build_database_url, db
+from letterlock.system.migration import build_alembic_config, migrate_database
+
+INSERT_FIRST_SCHEMA_ROWS = text("""
+    WITH account AS (
+        INSERT INTO accounts (
+            id, username, created_at, auth_verifier, recovery_verifier, kdf_salt, kdf_version, public_key,
+            signing_public_key, enc_priv_key_pwd, enc_priv_key_recovery, totp_enabled, plan, trial_ends_at,
+            quota_bytes, used_bytes, vault_bytes, sync_epoch, sequence_number
+        ) VALUES (:id, 'maya', now(), '', '', '', 1, '', '', 'seed', '', false, 'trial', now(), 1, 0, 0, :id, 0)
+    )
+    INSERT INTO mail_messages (
+        id, account_id, folder, read, starred, from_addr, to_addrs, cc_addrs, subject, sent_at, received_at,
+        origin, envelope_id, enc_body, enc_session_key, size_bytes
+    ) VALUES (:id, :id, 'inbox', false, false, '', '{}', '{}', '', now(), now(), 'external', :id, 'body', '', 4)
+""")
+
+
+@pytest.fixture
+def empty_database(settings):
+    url = build_database_url(settings.database_url).set(database=f"letterlock_test_{secrets.token_hex(6)}")
+    create_database(url.render_as_string(hide_password=False))
+    yield create_engine(url, poolclass=NullPool)
+    drop_database(url.render_as_string(hide_password=False))
+
+
+def test_head_revision_equals_the_models(app_context):
+    assert compare_metadata(MigrationContext.configure(db.session.connection()), Base.metadata) == []
+
+
+def test_data_survives_every_later_migration(empty_database):
+    migrate_database(empty_database, "0001")
+    with empty_database.begin() as connection:
+        connection.execute(INSERT_FIRST_SCHEMA_ROWS, {"id": uuid4()})
+
+    migrate_database(empty_database)
+
+    with empty_database.connect() as connection:
+        rows = connection.execute(text("SELECT enc_priv_key_pwd, enc_body FROM accounts, mail_messages")).all()
+    assert rows == [(b"seed", b"body")]
+
+
+def test_downgrade_drops_every_table(empty_database):
+    migrate_database(empty_database)
+
+    alembic.command.downgrade(build_alembic_config(empty_database), "base")
+
+    assert inspect(empty_database).get_table_names() == ["alembic_version"]
