@@ -1,0 +1,1 @@
+"""The messenger: conversations, groups, invites, and the messages in them."""

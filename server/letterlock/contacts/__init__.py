@@ -1,0 +1,1 @@
+"""Contacts, blocked addresses, and the privacy settings that refer to them."""
