@@ -1,5 +1,6 @@
 import { appState } from '~/platform/appState';
 
+import { createFakeBilling } from '../fakes/billing';
 import { noOpServices } from '../fakes/noOpServices';
 import { crypto } from './crypto';
 import { createDatabaseServices } from './database';
@@ -16,6 +17,7 @@ export function createBrowserServices({ apiBaseUrl }) {
         ...createDeviceServices(),
         apiBaseUrl,
         appState,
+        billing: createFakeBilling(),
         clipboard,
         crypto,
         deviceName: 'Browser preview',

@@ -1,3 +1,4 @@
+import { createFakeBilling } from './billing';
 import { crypto } from './crypto';
 import { createDatabaseServices } from './database';
 import { createDeviceServices } from './deviceServices';
@@ -16,6 +17,7 @@ export function createNodeServices({ apiBaseUrl, databaseDirectory, deviceName =
         ...createDeviceServices(),
         apiBaseUrl,
         appState: createAppState(),
+        billing: createFakeBilling(),
         clipboard: createClipboard(),
         crypto,
         deviceName,

@@ -1,3 +1,4 @@
+import { DevSettings } from 'react-native';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
@@ -6,11 +7,23 @@ import { createNativeServices } from '~/platform/createNativeServices';
 import { runBackgroundSync } from '~/store/backgroundSync';
 
 import App from '../../App';
+import { BILLING_OUTCOMES, createFakeBilling } from '../fakes/billing';
+import SelfTestModal from './selfTest/SelfTestModal';
 
 // The development API runs on the same computer as Metro.
 const { extra, hostUri } = Constants.expoConfig;
 const { hostname } = new URL(`http://${hostUri}`);
-const services = createNativeServices({ apiBaseUrl: `http://${hostname}:${extra.apiPort}` });
+const billing = createFakeBilling();
+const services = { ...createNativeServices({ apiBaseUrl: `http://${hostname}:${extra.apiPort}` }), billing };
+
+for (const outcome of BILLING_OUTCOMES) {
+    DevSettings.addMenuItem(`Purchase outcome: ${outcome}`, () => billing.setOutcome(outcome));
+}
 
 defineBackgroundTask(() => runBackgroundSync(services));
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+    <>
+        <App services={services} />
+        <SelfTestModal services={services} />
+    </>
+));

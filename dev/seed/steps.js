@@ -1,4 +1,5 @@
 import { seedAliases } from './aliases';
+import { seedBilling } from './billing';
 import { seedChat } from './chat';
 import { seedCompose } from './compose';
 import { seedContacts } from './contacts';
@@ -10,6 +11,7 @@ import { seedVault } from './vault';
 
 /** Run in this order. Each receives the open sessions, keyed like `SEED_USERNAMES`. */
 export const SEED_STEPS = [
+    seedBilling,
     seedAliases,
     seedContacts,
     seedMail,

@@ -1,5 +1,7 @@
 import { modelName, osName } from 'expo-device';
 
+import { prepaidCodeBilling } from '~/global/billing/prepaidCodes';
+
 import { appState } from './appState';
 import { backgroundTasks } from './backgroundTasks';
 import { clipboard } from './clipboard';
@@ -21,6 +23,7 @@ export function createNativeServices({ apiBaseUrl }) {
         apiBaseUrl,
         appState,
         backgroundTasks,
+        billing: prepaidCodeBilling,
         clipboard,
         crypto,
         deleteDatabase,
