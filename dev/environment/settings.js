@@ -23,7 +23,8 @@ const DEFAULT_SETTINGS = {
 /** Returns the environment for child processes. `process.env` overrides `.env`, which overrides the defaults. */
 export function loadSettings() {
     const fileSettings = existsSync(ENV_FILE_PATH) ? parseEnv(readFileSync(ENV_FILE_PATH, 'utf8')) : {};
-    return { ...DEFAULT_SETTINGS, ...fileSettings, ...process.env };
+    // Container images often disable Python's bytecode cache, which adds seconds to the start of every server process.
+    return { ...DEFAULT_SETTINGS, ...fileSettings, ...process.env, PYTHONDONTWRITEBYTECODE: '' };
 }
 
 export function getApiBaseUrl(settings = loadSettings()) {

@@ -2,6 +2,13 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
 
+function createDatabase(filePath) {
+    const database = new Database(filePath);
+    // node-sqlite3-wasm otherwise creates and removes a lock directory around every statement.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    return database;
+}
+
 function createConnection(database) {
     let isOpen = true;
     return {
@@ -33,7 +40,7 @@ export function createDatabaseServices(directory) {
     return {
         async openDatabase({ name, encryptionKey }) {
             if (!entries.has(name)) {
-                entries.set(name, { encryptionKey, database: new Database(directory && path.join(directory, name)) });
+                entries.set(name, { encryptionKey, database: createDatabase(directory && path.join(directory, name)) });
             }
             const entry = entries.get(name);
             if (entry.encryptionKey !== encryptionKey) {
