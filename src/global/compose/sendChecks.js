@@ -6,9 +6,10 @@ import { listAttachments } from './draft';
 import { formatRecipient, isValidAddress, listRecipients } from './recipients';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 2 ** 20;
-export const MAX_RECIPIENT_COUNT = 100;
 export const MAX_SUBJECT_LENGTH = 998;
 
+const MAX_ATTACHMENT_COUNT = 100;
+const MAX_RECIPIENT_COUNT = 100;
 const ERROR_CODES_BY_PLAN_WARNING = { expired: 'subscription_needed', full: 'storage_full' };
 
 export function isPlanError(error) {
@@ -39,7 +40,13 @@ export function validateDraft(draft) {
             limit: MAX_SUBJECT_LENGTH,
         });
     }
-    if (getTotalBytes(listAttachments(draft)) > MAX_ATTACHMENT_BYTES) {
+    const attachments = listAttachments(draft);
+    if (attachments.length > MAX_ATTACHMENT_COUNT) {
+        throw new AppError('too_many_attachments', `Draft has ${attachments.length} attachments`, {
+            limit: MAX_ATTACHMENT_COUNT,
+        });
+    }
+    if (getTotalBytes(attachments) > MAX_ATTACHMENT_BYTES) {
         throw new AppError('attachments_too_large', `Attachments exceed ${MAX_ATTACHMENT_BYTES} bytes`);
     }
 }

@@ -1,0 +1,56 @@
+import { deleteAccount } from '~/global/billing/accountDeletion';
+
+import { signInDevice, signUpDevice } from '../../support/devices';
+
+let device;
+
+beforeEach(async () => {
+    device = await signUpDevice();
+});
+
+describe('BillingService', () => {
+    test('a purchase updates the plan on the device', async () => {
+        await device.session.billing.purchase('5gb-6m');
+
+        expect(await device.session.cache.get('account')).toMatchObject({ plan: 'paid', quotaBytes: 5 * 2 ** 30 });
+    });
+
+    test('another device is notified of the entitlement', async () => {
+        const otherDevice = await signInDevice(device);
+        const entitlement = new Promise(resolve => otherDevice.session.billing.onEntitlementChange(resolve));
+
+        await device.session.billing.purchase('1gb-1m');
+
+        expect(await entitlement).toMatchObject({ productId: '1gb-1m', state: 'active' });
+    });
+
+    test('restore returns the purchase on a new device', async () => {
+        const subscription = await device.session.billing.purchase('20gb-12m');
+        const newDevice = await signInDevice(device);
+
+        expect(await newDevice.session.billing.restore()).toEqual(subscription);
+    });
+
+    test('restore returns null for an account that has never paid', async () => {
+        expect(await device.session.billing.restore()).toBeNull();
+    });
+});
+
+describe('deleteAccount', () => {
+    test('erases the device', async () => {
+        await deleteAccount(device.session, { username: device.username });
+
+        expect(await device.services.secureStore.getItem('credentials')).toBeNull();
+        expect(await device.services.keyValueStore.getAllKeys()).toEqual([]);
+    });
+
+    test('keeps the account when the biometric check fails', async () => {
+        device.services.biometrics.setResult(false);
+
+        await expect(deleteAccount(device.session, { username: device.username })).rejects.toMatchObject({
+            code: 'deletion_not_confirmed',
+        });
+
+        expect(await device.session.api.get('/account')).toMatchObject({ username: device.username });
+    });
+});
