@@ -1,4 +1,4 @@
-import { getKeyPin, isPinnedSigningKey } from '~/global/trust/keyPins';
+import { getKeyPins, isPinnedSigningKey } from '~/global/trust/keyPins';
 
 /**
  * Adds `security` and `isSenderVerified` to mail rows. They are decided on each read, because a pin can change, or sync
@@ -6,9 +6,7 @@ import { getKeyPin, isPinnedSigningKey } from '~/global/trust/keyPins';
  */
 export async function addSecurity(session, rows) {
     const addresses = new Set(rows.filter(row => row.senderSigningKey).map(row => row.fromAddress));
-    const pins = new Map(
-        await Promise.all([...addresses].map(async address => [address, await getKeyPin(session, address)])),
-    );
+    const pins = await getKeyPins(session, [...addresses]);
     return rows.map(row => {
         if (!row.senderSigningKey) {
             return { ...row, security: row.protection, isSenderVerified: false };

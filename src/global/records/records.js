@@ -7,15 +7,18 @@ function getRecordId({ cipher, keyring }, { purpose, name }) {
     return cipher.deriveId(keyring.metadataKey, `${purpose}/${name}`);
 }
 
-export async function getRecord({ database }, purpose, name) {
-    const row = await database.queryOne('SELECT value FROM records WHERE purpose = ? AND name = ?', [purpose, name]);
-    return row && JSON.parse(row.value);
+/** Returns the values of `purpose`, keyed by name: all of them, or only those in `names`. */
+export async function getRecords({ database }, purpose, names) {
+    const rows = await database.query(
+        `SELECT name, value FROM records WHERE purpose = ? ${names ? 'AND name IN (SELECT value FROM json_each(?))' : ''}`,
+        names ? [purpose, JSON.stringify(names)] : [purpose],
+    );
+    return Object.fromEntries(rows.map(row => [row.name, JSON.parse(row.value)]));
 }
 
-/** Returns every value of `purpose`, keyed by name. */
-export async function getRecords({ database }, purpose) {
-    const rows = await database.query('SELECT name, value FROM records WHERE purpose = ?', [purpose]);
-    return Object.fromEntries(rows.map(row => [row.name, JSON.parse(row.value)]));
+export async function getRecord(session, purpose, name) {
+    const [value] = Object.values(await getRecords(session, purpose, [name]));
+    return value ?? null;
 }
 
 /** Writes the record on every device. The last write wins. */

@@ -1,6 +1,6 @@
 import { fetchPublicKeys } from '~/global/api/accounts';
 import { AppError } from '~/global/errors';
-import { addProvisionalRecord, getRecord, setRecord } from '~/global/records/records';
+import { addProvisionalRecord, getRecords, setRecord } from '~/global/records/records';
 
 /**
  * @typedef {object} KeyPin
@@ -21,13 +21,16 @@ export function isInternalAddress({ mailDomain }, address) {
     return address.toLowerCase().endsWith(`@${mailDomain}`);
 }
 
-/** @returns {Promise<KeyPin | null>} The account's own pin is derived from its seed. */
+/** @returns {Promise<Map<string, KeyPin | null>>} The account's own pin is derived from its seed. */
+export async function getKeyPins(session, addresses) {
+    const { publicKey, signingPublicKey } = session.keyring.identity;
+    const pins = new Map(Object.entries(await getRecords(session, KEY_PIN_TOPIC, addresses)));
+    pins.set(session.address, { publicKey, signingPublicKey, previousSigningKeys: [], isVerified: false });
+    return new Map(addresses.map(address => [address, pins.get(address) ?? null]));
+}
+
 export async function getKeyPin(session, address) {
-    if (address === session.address) {
-        const { publicKey, signingPublicKey } = session.keyring.identity;
-        return { publicKey, signingPublicKey, previousSigningKeys: [], isVerified: false };
-    }
-    return getRecord(session, KEY_PIN_TOPIC, address);
+    return (await getKeyPins(session, [address])).get(address);
 }
 
 export function isPinnedSigningKey(pin, signingPublicKey) {
