@@ -2,13 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from letterlock.accounts.changes import build_account_change
-from letterlock.accounts.errors import WrongCredentialsError
+from letterlock.accounts.credentials import verify_password
 from letterlock.accounts.locking import lock_account
 from letterlock.accounts.models import Account
-from letterlock.accounts.verifiers import is_verifier_correct
 from letterlock.database import db, transaction
 from letterlock.sync.change_log import Change, is_entity_logged, record_changes
 from letterlock.vault.errors import VaultErasedError, VaultExistsError
@@ -42,10 +41,7 @@ def put_key(account_id: UUID, key: VaultKeyEntity) -> VaultKeyEntity:
 
 
 def erase_vault(account_id: UUID, auth_verifier: bytes) -> None:
-    verifier_hash = db.session.scalar(select(Account.auth_verifier).where(Account.id == account_id))
-    if not is_verifier_correct(verifier_hash, auth_verifier):
-        raise WrongCredentialsError
-
+    verify_password(account_id, auth_verifier)
     with transaction():
         account = lock_account(account_id)
         key_id = db.session.scalar(delete(VaultKey).where(VaultKey.account_id == account_id).returning(VaultKey.id))

@@ -33,7 +33,7 @@ def test_erasure_with_a_wrong_verifier_is_refused(api):
 
     response = erase_vault(api, auth_verifier=b"x" * 32)
 
-    assert response.json["code"] == "wrong_credentials"
+    assert response.json["code"] == "wrong_password"
     assert api.get("/vault").json["key"] is not None
 
 

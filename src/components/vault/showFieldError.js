@@ -3,7 +3,7 @@ import { getErrorText } from '~/global/i18n/errorText';
 const FIELD_NAMES_BY_ERROR_CODE = {
     vault_password_reused: 'password',
     wrong_vault_password: 'currentPassword',
-    wrong_credentials: 'accountPassword',
+    wrong_password: 'accountPassword',
 };
 
 /** Shows `error` beside the field of `form` that caused it, and rethrows any other error. */

@@ -1,0 +1,25 @@
+import { SEED_VAULT_PASSWORD } from '../../dev/seed/vault';
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
+import { KEY_DERIVATION_TIMEOUT_MS, submitVaultPassword } from '../support/playwright/vault';
+
+test('export', async ({ page }) => {
+    await openSignedInApp(page);
+    await page.getByRole('button', { name: 'Open menu' }).click();
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Export my data' }).click();
+    await expect(page.getByText('Exported files are not encrypted')).toBeVisible();
+    await captureScreen(page, 'start');
+
+    await page.getByRole('button', { name: 'Export Mail' }).click();
+    await expect(page.getByText('letterlock-mail.mbox')).toBeVisible();
+    await page.getByRole('button', { name: 'Unlock Vault' }).click();
+    await submitVaultPassword(page, SEED_VAULT_PASSWORD);
+    const heldDownload = new Promise(resolve => page.route('**/media/*', resolve));
+    await page.getByRole('button', { name: 'Export Vault' }).click({ timeout: KEY_DERIVATION_TIMEOUT_MS });
+    await expect(page.getByText('Exporting')).toBeVisible();
+    await captureScreen(page, 'progress');
+
+    await (await heldDownload).abort();
+    await expect(page.getByRole('button', { name: 'Retry Vault' })).toBeVisible();
+    await captureScreen(page, 'error');
+});
