@@ -9,10 +9,12 @@ const USERNAME_PATTERN = /^@?([a-z0-9.]{3,32})$/;
 export function parseTypedAddress(text, mailDomain) {
     const username = USERNAME_PATTERN.exec(text.trim().toLowerCase())?.[1];
     const [recipient, ...otherRecipients] = parseAddressList(username ? `${username}@${mailDomain}` : text);
-    if (!recipient || otherRecipients.length > 0 || !isValidAddress(recipient.address)) {
+    if (!recipient || otherRecipients.length > 0) {
         return null;
     }
-    return isInternalAddress({ mailDomain }, recipient.address) ? removeAddressTag(recipient.address) : recipient.address;
+    const isInternal = isInternalAddress({ mailDomain }, recipient.address);
+    const address = isInternal ? removeAddressTag(recipient.address) : recipient.address;
+    return isValidAddress(address) ? address : null;
 }
 
 /** Like `parseTypedAddress`, but throws unless `text` holds someone else's address. */
