@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, any_, bindparam, exists, null, or_, select, union_all
+from sqlalchemy import Executable, Text, any_, bindparam, exists, null, or_, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from letterlock.accounts.models import Account, ReservedLocalPart
@@ -23,7 +23,7 @@ OWNER_COLUMNS = (
     *PLAN_COLUMNS,
 )
 
-SELECT_MAILBOXES = union_all(
+SELECT_MAILBOXES: Executable = union_all(
     select(
         Alias.id.label("alias_id"),
         Alias.address.label("alias_address"),

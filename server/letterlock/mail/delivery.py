@@ -14,6 +14,7 @@ from letterlock.accounts.models import Account
 from letterlock.aliases.changes import build_alias_change
 from letterlock.aliases.models import Alias
 from letterlock.clock import get_current_time
+from letterlock.contacts.blocking import get_blocking_account_ids
 from letterlock.database import db
 from letterlock.mail.attachments import AttachedFile, build_attachments, compute_message_size
 from letterlock.mail.changes import MAIL_ENTITY_TYPE
@@ -55,7 +56,10 @@ def build_sent_copy(content: MailContent, sender: Mailbox, mail_id: UUID, enc_se
 
 
 def build_received_copies(content: MailContent, recipients: Sequence[Recipient]) -> list[MailMessage]:
-    blocking_account_ids: set[UUID] = set()
+    account_ids = {recipient.mailbox.account_id for recipient in recipients}
+    # `from_addr` can carry a +tag, which must not let an internal sender evade a block.
+    sender_address = content.sender.address if content.sender else content.from_addr
+    blocking_account_ids = get_blocking_account_ids(account_ids, sender_address)
     messages = []
     for recipient in recipients:
         message = _build_copy(content, recipient.mailbox, uuid4(), recipient.enc_session_key)

@@ -76,7 +76,8 @@ class SocketClient:
         return self._disconnected.wait(TIMEOUT_SECONDS)
 
     def close(self):
-        self._client.disconnect()
+        # websocket-client waits up to 3 s for a close frame that its reader thread can already have consumed.
+        threading.Thread(target=self._client.disconnect, daemon=True).start()
 
     def _connect(self, server_url, token):
         handshake_errors = queue.Queue()
