@@ -6,6 +6,7 @@ import { runScript, waitForPort } from '../dev/environment/processes';
 import { runPythonModule, SERVER_DIRECTORY } from '../dev/environment/server';
 import { getApiBaseUrl, getMetroArguments, getPreviewUrl, loadSettings } from '../dev/environment/settings';
 import { SEED_PASSWORD, SEED_USERNAMES } from '../dev/seed/accounts';
+import { SEED_VAULT_PASSWORD } from '../dev/seed/vault';
 import { runMain } from './runMain';
 
 function defineProcesses(settings) {
@@ -63,7 +64,8 @@ function printSummary(processes) {
         .filter(({ address }) => address)
         .map(({ name, address }) => `  ${name.padEnd(9)}${address}`);
     const loginLine = `  ${'logins'.padEnd(9)}${Object.values(SEED_USERNAMES).join(', ')} (password: ${SEED_PASSWORD})`;
-    console.log(['', 'Letterlock is running. Ctrl-C stops it.', ...addressLines, loginLine, ''].join('\n'));
+    const vaultLine = `  ${'vault'.padEnd(9)}${SEED_USERNAMES.robin} (password: ${SEED_VAULT_PASSWORD})`;
+    console.log(['', 'Letterlock is running. Ctrl-C stops it.', ...addressLines, loginLine, vaultLine, ''].join('\n'));
 }
 
 runMain(async () => {
