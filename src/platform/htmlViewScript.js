@@ -1,9 +1,20 @@
 /**
- * The only script that runs beside a mail; the host injects it, so the document's policy does not apply to it. It scales wide
+ * The only script that runs beside a mail; the host injects it, so the document's policy does not apply to it. It fits wide
  * content to the view and calls `postEvent` with `{height}` or `{href}`. It is a string because Hermes keeps no function source.
  */
 export const HTML_VIEW_SCRIPT = `
     const { body, documentElement } = document;
+
+    // Reflowing keeps the text at full size. If it is not enough, it is undone and the mail is scaled as designed.
+    function reflowWideElements(viewWidth) {
+        const undoReflow = () => body.querySelectorAll('[data-fluid]').forEach(element => element.removeAttribute('data-fluid'));
+        undoReflow();
+        const wideElements = [...body.querySelectorAll('table, div, img')].filter(element => element.offsetWidth > viewWidth);
+        wideElements.forEach(element => element.setAttribute('data-fluid', ''));
+        if (body.scrollWidth > viewWidth) {
+            undoReflow();
+        }
+    }
 
     function fitContent() {
         const viewWidth = documentElement.clientWidth;
@@ -11,6 +22,7 @@ export const HTML_VIEW_SCRIPT = `
             return;
         }
         body.style.setProperty('width', viewWidth + 'px', 'important');
+        reflowWideElements(viewWidth);
         const contentWidth = Math.max(body.scrollWidth, viewWidth);
         const scale = viewWidth / contentWidth;
         body.style.setProperty('width', contentWidth + 'px', 'important');

@@ -16,7 +16,7 @@ export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, has
             font: ${16 * fontScale}px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif;
             overflow-wrap: break-word;
         }
-        a { color: ${colors.primary}; }
+        a { color: ${colors.primary}; overflow-wrap: anywhere; }
         p, ul, ol { margin: 0 0 12px; }
         ul, ol { padding-inline-start: 24px; }
         :where(body > :last-child) { margin-bottom: 0; }
@@ -55,4 +55,6 @@ export const LAYOUT_STYLE_SHEET = `
     html, body { height: auto !important; min-height: 0 !important; margin: 0 !important; }
     html { padding: 0 !important; overflow: hidden !important; -webkit-text-size-adjust: 100%; }
     body { display: flow-root !important; box-sizing: border-box !important; transform-origin: 0 0; }
-    body { position: absolute !important; top: 0; left: 0; width: 100%; }`;
+    body { position: absolute !important; top: 0; left: 0; width: 100%; }
+    [data-fluid] { box-sizing: border-box; width: 100% !important; min-width: 0 !important; }
+    img[data-fluid] { height: auto !important; }`;

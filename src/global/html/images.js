@@ -32,5 +32,7 @@ export function readImageSize(attributes) {
 export function isTrackingPixel(url, attributes) {
     const dimensions = Object.values(readImageSize(attributes)).filter(dimension => dimension !== null);
     const isTiny = dimensions.length > 0 && (dimensions.includes(0) || Math.max(...dimensions) <= MAX_PIXEL_DIMENSION);
-    return isTiny || HIDDEN_STYLE.test(attributes.style ?? '') || TRACKING_PATH.test(url);
+    // Responsive mail hides sized images that a media query then shows.
+    const isHidden = dimensions.length === 0 && HIDDEN_STYLE.test(attributes.style ?? '');
+    return isTiny || isHidden || TRACKING_PATH.test(url);
 }
