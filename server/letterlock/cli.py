@@ -47,7 +47,7 @@ def create_cli(app_factory_path: str) -> FlaskGroup:
     @cli.command("beat")
     def run_beat() -> None:
         """Schedule the periodic tasks. Run exactly one."""
-        # The in-memory scheduler writes no state file; no interval is long enough to need one.
+        # Every task is due at start, so the scheduler needs no state file.
         current_app.extensions["celery"].start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])
 
     return cli

@@ -65,6 +65,9 @@ class SocketClient:
         expire_loaded_rows()
         return acknowledgement
 
+    def emit(self, event_name, payload):
+        self._client.emit(event_name, payload)
+
     def wait_for_event(self, event_name):
         """Return the payload of the next event named `event_name`, and discard the events before it."""
         while True:

@@ -1,0 +1,3 @@
+from letterlock.cli import main
+
+main()
