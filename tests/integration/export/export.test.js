@@ -9,7 +9,7 @@ import { lockVault } from '~/global/vault/locking';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { computeSha256, exportAndParse } from '../../support/exports';
 import { queryServerDatabase, sendExternalMail } from '../../support/server';
-import { importFile, signUpVaultDevice, writeNote } from '../../support/vault';
+import { FAST_SCRYPT, importFile, signUpVaultDevice, writeNote } from '../../support/vault';
 
 test('an expired account exports mail with an attachment that it never downloaded', async () => {
     const device = await signUpDevice();
@@ -47,7 +47,7 @@ test('an alias label with quotes and commas is read back from the CSV', async ()
 });
 
 test('the vault archive holds every note and file under a distinct, safe name', async () => {
-    const { session } = await signUpVaultDevice();
+    const { session } = await signUpVaultDevice(FAST_SCRYPT);
     const bytes = randomBytes(2.5 * 2 ** 20);
     await importFile(session, { fileName: '契約書.pdf', bytes });
     await writeNote(session, { title: '../Codes', text: '4821' });
@@ -61,7 +61,7 @@ test('the vault archive holds every note and file under a distinct, safe name', 
 });
 
 test('a locked vault cannot be exported', async () => {
-    const { session } = await signUpVaultDevice();
+    const { session } = await signUpVaultDevice(FAST_SCRYPT);
     await lockVault(session);
 
     await expect(exportCategory(session, 'vault')).rejects.toMatchObject({ code: 'vault_locked' });

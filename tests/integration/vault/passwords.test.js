@@ -3,9 +3,9 @@ import { lockVault } from '~/global/vault/locking';
 import { changeVaultPassword, createVault, eraseVault, unlockVault } from '~/global/vault/passwords';
 import { getVaultStatus } from '~/global/vault/state';
 
-import { signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
+import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { queryServerDatabase } from '../../support/server';
-import { signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../../support/vault';
+import { FAST_SCRYPT, signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../../support/vault';
 
 const NEW_PASSWORD = 'copper-meadow-drum-17';
 
@@ -21,7 +21,7 @@ test('the account password is refused as the vault password', async () => {
 });
 
 test('the vault unlocks offline', async () => {
-    const device = await signUpVaultDevice();
+    const device = await signUpVaultDevice(FAST_SCRYPT);
     device.goOffline();
     await device.restart();
 
@@ -31,19 +31,18 @@ test('the vault unlocks offline', async () => {
 });
 
 test('a changed password opens the existing notes on a new device', async () => {
-    const device = await signUpVaultDevice();
+    const device = await signUpVaultDevice(FAST_SCRYPT);
     await writeNote(device.session, { title: 'Door code' });
     await synchronizeDevices(device);
 
     await changeVaultPassword(device.session, { currentPassword: VAULT_PASSWORD, newPassword: NEW_PASSWORD });
 
-    const { session } = await signInDevice(device);
-    await unlockVault(session, NEW_PASSWORD);
+    const { session } = await signInVaultDevice(device, NEW_PASSWORD);
     expect(await listVaultItems(session)).toMatchObject([{ title: 'Door code' }]);
 });
 
 test('the previous password is refused after a change', async () => {
-    const { session } = await signUpVaultDevice();
+    const { session } = await signUpVaultDevice(FAST_SCRYPT);
     await changeVaultPassword(session, { currentPassword: VAULT_PASSWORD, newPassword: NEW_PASSWORD });
     await lockVault(session);
 
@@ -51,13 +50,13 @@ test('the previous password is refused after a change', async () => {
 });
 
 test('erasing needs the account password', async () => {
-    const { session } = await signUpVaultDevice();
+    const { session } = await signUpVaultDevice(FAST_SCRYPT);
 
     await expect(eraseVault(session, VAULT_PASSWORD)).rejects.toMatchObject({ code: 'wrong_password' });
 });
 
 test('a note queued under an erased vault never reaches the new vault', async () => {
-    const device = await signUpVaultDevice();
+    const device = await signUpVaultDevice(FAST_SCRYPT);
     const offlineDevice = await signInVaultDevice(device);
     offlineDevice.goOffline();
     await writeNote(offlineDevice.session, { title: 'Stale' });
