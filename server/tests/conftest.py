@@ -2,13 +2,12 @@
 
 import secrets
 import threading
-from contextlib import contextmanager
 from dataclasses import replace
 
 import hypothesis
 import pytest
 from celery import Task
-from sqlalchemy import event, make_url, text
+from sqlalchemy import make_url, text
 from werkzeug.serving import make_server
 
 from dev.databases import create_database, delete_redis_keys, drop_database
@@ -21,6 +20,7 @@ from letterlock.system.migration import migrate_database
 from tests.factories import AccountFactory, create_token
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.events import PublishedEvent
+from tests.support.queries import collect_statements
 
 hypothesis.settings.register_profile(
     "seeded", derandomize=True, database=None, deadline=None, suppress_health_check=list(hypothesis.HealthCheck)
@@ -153,18 +153,4 @@ def queued_tasks(app_context, monkeypatch):
 @pytest.fixture
 def count_queries(app_context):
     """`with count_queries() as statements:` collects the SQL statements that run inside the block."""
-
-    @contextmanager
-    def collect_statements():
-        statements = []
-
-        def record_statement(_connection, _cursor, statement, *_details):
-            statements.append(statement)
-
-        event.listen(db.engine, "before_cursor_execute", record_statement)
-        try:
-            yield statements
-        finally:
-            event.remove(db.engine, "before_cursor_execute", record_statement)
-
     return collect_statements

@@ -9,6 +9,7 @@ import sys
 import time
 from contextlib import suppress
 from pathlib import Path
+from types import SimpleNamespace
 
 import requests
 from sqlalchemy import NullPool, create_engine, make_url, text
@@ -60,6 +61,10 @@ class ServerProcess:
         if self.process.poll() is None:
             os.killpg(self.process.pid, signal.SIGKILL)
             self.process.wait()
+
+    def restart(self):
+        self.kill()
+        self.start()
 
     def wait_until(self, condition, description):
         wait_until(lambda: self.process.poll() is not None or condition(), description)
@@ -133,6 +138,12 @@ class Deployment:
         with self._engine.connect() as connection:
             result = connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else []
+
+    def get_database_parameters(self):
+        """Return what libpq resolved the database URL to. `host` is a directory for a Unix socket."""
+        with self._engine.connect() as connection:
+            info = connection.connection.driver_connection.info
+            return SimpleNamespace(host=info.host, port=info.port, user=info.user, password=info.password)
 
     def read_logs(self):
         return "".join(process.log_path.read_text() for process in self._processes)

@@ -22,9 +22,9 @@ class RemoteAccount:
         self.id = response.json()["account"]["id"]
         self.address = response.json()["account"]["address"]
 
-    def send_request(self, method, path, api_url=None, headers=None, **options):
+    def send_request(self, method, path, api_url=None, **options):
         """Return the response, or raise `requests.HTTPError` for an error status."""
-        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
+        headers = {"Authorization": f"Bearer {self.token}"}
         response = requests.request(
             method, (api_url or self.api_url) + path, headers=headers, timeout=TIMEOUT_SECONDS, **options
         )
@@ -35,6 +35,9 @@ class RemoteAccount:
         self.send_request(
             "POST", "/media", api_url, data={"storageKey": storage_key, "purpose": "mail"}, files={"file": content}
         )
+
+    def start_chat(self, peer):
+        return self.send_request("POST", "/conversations", json={"address": peer.address}).json()["id"]
 
     def build_external_mail(self, to_address, subject, text):
         """A body for `POST /mail/send` with real ciphertext, because the server opens it for the relay."""
