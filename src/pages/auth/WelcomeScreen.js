@@ -12,6 +12,7 @@ import { spacing } from '~/global/theme';
 import { selectEndReason } from '~/store/reducers/session';
 
 const MIN_SPACIOUS_HEIGHT = 740;
+const END_REASON_ICONS = { signedOutRemotely: 'logout', accountDeleted: 'trash-can-outline' };
 const FEATURE_ICONS = { mail: 'email-lock-outline', chats: 'message-lock-outline', aliases: 'shield-account-outline' };
 
 export default function WelcomeScreen({ navigation }) {
@@ -23,8 +24,8 @@ export default function WelcomeScreen({ navigation }) {
     return (
         <FormScreen
             header={
-                endReason === 'signedOutRemotely' && (
-                    <Banner tone="warning" icon="logout" message={t('welcome.signedOutRemotely')} />
+                END_REASON_ICONS[endReason] && (
+                    <Banner tone="warning" icon={END_REASON_ICONS[endReason]} message={t(`welcome.${endReason}`)} />
                 )
             }
             footer={

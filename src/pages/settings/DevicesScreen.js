@@ -10,7 +10,7 @@ import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
-import { formatDateTime } from '~/global/i18n/formatters';
+import { formatDate, formatTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
@@ -64,6 +64,11 @@ function DeviceRow({ device, onSignedOut }) {
     const confirm = useConfirm();
     const showSnackbar = useSnackbar();
     const name = device.deviceName || t('devices.unnamed');
+    const signInText = t('devices.signedInAt', { date: formatDate(device.createdAt) });
+    const lastSeenText = t('devices.lastSeenAt', {
+        date: formatDate(device.lastSeenAt),
+        time: formatTime(device.lastSeenAt),
+    });
 
     const signOut = useAsyncAction(
         async () => {
@@ -80,7 +85,7 @@ function DeviceRow({ device, onSignedOut }) {
         <ListRow
             leading={<IconTile icon="cellphone" tone={device.isCurrent ? 'accent' : 'neutral'} />}
             title={name}
-            subtitle={t('devices.signedInAt', { time: formatDateTime(device.createdAt) })}
+            subtitle={device.isCurrent ? signInText : `${signInText}\n${lastSeenText}`}
             trailing={
                 !device.isCurrent && (
                     <IconButton

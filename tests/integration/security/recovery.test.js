@@ -1,0 +1,70 @@
+import { createAlias, getAliases } from '~/global/aliases/aliases';
+import { sendMail } from '~/global/compose/sending';
+import { listThreads } from '~/global/mail/mailList';
+import { changePassword, replaceRecoveryCode, verifyPassword } from '~/global/security/accountSecurity';
+import { resetPassword, startRecovery } from '~/global/security/recovery';
+import { getSessionHolder } from '~/global/session/sessionHolder';
+
+import { setUpAuthenticator } from '../../support/authenticator';
+import { createDevice, signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
+
+const NEW_PASSWORD = 'a brand new password';
+
+async function recoverOnDevice(device, { username, recoveryWords, totpCode }) {
+    const recovery = await startRecovery(device.services, { username, recoveryWords, totpCode });
+    getSessionHolder(device.services).setSession(await resetPassword(device.services, { recovery, password: NEW_PASSWORD }));
+    await device.waitUntilConnected();
+    return device.session;
+}
+
+test('mail to the account and to an alias decrypts after a password change and a recovery', async () => {
+    const [sender, owner] = await Promise.all([signUpDevice(), signUpDevice()]);
+    await createAlias(owner.session);
+    const [alias] = await getAliases(owner.session);
+    await sendMail(sender.session, { to: [{ address: owner.address }], subject: 'First', text: 'To the account' });
+    await sendMail(sender.session, { to: [{ address: alias.address }], subject: 'Second', text: 'To the alias' });
+    await synchronizeDevices(sender);
+    await changePassword(owner.session, { currentPassword: owner.password, newPassword: 'a forgotten password' });
+
+    const session = await recoverOnDevice(await createDevice(), owner);
+
+    const { rows } = await listThreads(session, { folder: 'inbox', limit: 10 });
+    expect(rows.map(row => row.preview).sort()).toEqual(['To the account', 'To the alias']);
+});
+
+test('the password set by a recovery signs in', async () => {
+    const owner = await signUpDevice();
+    await recoverOnDevice(await createDevice(), owner);
+
+    const device = await signInDevice({ username: owner.username, password: NEW_PASSWORD });
+
+    expect(device.accountId).toBe(owner.accountId);
+});
+
+test('a recovery completes when its response is lost', async () => {
+    const [owner, device] = await Promise.all([signUpDevice(), createDevice()]);
+    device.network.loseNextResponse('POST /auth/recover/password');
+
+    const session = await recoverOnDevice(device, owner);
+
+    expect(session.accountId).toBe(owner.accountId);
+});
+
+test('the recovery code and a TOTP code reset the password', async () => {
+    const owner = await signUpDevice();
+    const authenticator = await setUpAuthenticator(owner);
+
+    const session = await recoverOnDevice(await createDevice(), { ...owner, totpCode: authenticator.generate() });
+
+    expect(session.accountId).toBe(owner.accountId);
+});
+
+test('a new recovery code recovers the same keys', async () => {
+    const { session: firstSession, username, password } = await signUpDevice();
+    const recoveryWords = firstSession.cipher.createRecoveryCode();
+    await replaceRecoveryCode(firstSession, { authVerifier: await verifyPassword(firstSession, password), recoveryWords });
+
+    const session = await recoverOnDevice(await createDevice(), { username, recoveryWords });
+
+    expect(session.keyring.identity.publicKey).toBe(firstSession.keyring.identity.publicKey);
+});

@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen } from './captureScreen';
+
+export function clickButton(page, name) {
+    return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function fillFields(page, textByLabel) {
+    for (const [name, text] of Object.entries(textByLabel)) {
+        await page.getByRole('textbox', { name, exact: true }).fill(text);
+    }
+}
+
+/** Captures the screen as `name` once `text` is visible. */
+export async function captureText(page, text, name) {
+    await expect(page.getByText(text, { exact: true }).last()).toBeVisible();
+    await captureScreen(page, name);
+}
+
+/** Reads the displayed recovery code, moves on to its check, and fills in the three words. */
+export async function passRecoveryCheck(page) {
+    const cellTexts = await page.getByLabel(/^\d+\. [a-z]+$/).allTextContents();
+    await clickButton(page, 'I wrote it down');
+    const fields = page.getByLabel(/^Word \d+$/);
+    await expect(fields).toHaveCount(3);
+    for (const field of await fields.all()) {
+        const position = Number((await field.getAttribute('aria-label')).split(' ')[1]);
+        await field.fill(cellTexts[position - 1].replace(/^\d+/, ''));
+    }
+}
