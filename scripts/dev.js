@@ -35,6 +35,8 @@ function defineProcesses(settings) {
             name: 'preview',
             address: getPreviewUrl(settings),
             command: `${expoStart} dev/browser --host localhost --port ${PREVIEW_PORT}`,
+            // Skips downloading React Native DevTools, which a browser does not use.
+            env: { EXPO_UNSTABLE_HEADLESS: '1' },
         },
     ];
 }

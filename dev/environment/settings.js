@@ -18,6 +18,8 @@ const DEFAULT_SETTINGS = {
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_TYPESCRIPT_SETUP: '1',
     EXPO_OFFLINE: '1',
+    // Otherwise Metro announces itself on the local network, even when it listens on loopback.
+    EXPO_UNSTABLE_BONJOUR: '0',
 };
 
 /** Returns the environment for child processes. `process.env` overrides `.env`, which overrides the defaults. */
