@@ -43,7 +43,8 @@ def report_capture(account_id: UUID, report: CaptureReport) -> None:
         if not message.view_once and not message.expires_after_sec:
             raise ValidationFailedError("messageId is neither a view-once nor a timed message.")
         notice_id = derive_child_id(message.id, account_id)
-        if message.sender_id is None or message.sender_id == account_id or db.session.get(CaptureNotice, notice_id):
+        is_reported = db.session.get(CaptureNotice, notice_id) is not None
+        if is_reported or message.sender_id is None or message.sender_id == account_id:
             return
         notice = CaptureNotice(id=notice_id, message_id=message.id, account_id=account_id, captured_at=get_current_time())
         db.session.add(notice)

@@ -9,14 +9,18 @@ import {
 } from '~/global/contacts/verification';
 import { acceptKeyChange } from '~/global/trust/keyPins';
 
-import { signInDevice, synchronizeDevices } from '../../support/devices';
-import { replaceServerKeys, signUpDevices } from '../../support/groups';
+import { signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
+import { replaceServerKeys } from '../../support/groups';
 
 let robin;
 let mara;
 
+beforeAll(async () => {
+    robin = await signUpDevice();
+});
+
 beforeEach(async () => {
-    [robin, mara] = await signUpDevices(2);
+    mara = await signUpDevice();
 });
 
 async function scanSafetyCodeOfMara() {

@@ -22,8 +22,11 @@ let member;
 let outsider;
 let groupId;
 
-beforeEach(async () => {
+beforeAll(async () => {
     [admin, member, outsider] = await signUpDevices(3);
+});
+
+beforeEach(async () => {
     groupId = await createTestGroup(admin, member);
 });
 
@@ -60,35 +63,43 @@ async function substituteProfile(author, signedFields = {}) {
 }
 
 describe('a replaced key', () => {
+    let target;
+
+    beforeEach(async () => {
+        [target] = await signUpDevices(1);
+    });
+
     test('holds encryption to the group', async () => {
-        await replaceServerKeys(member);
+        await addMembers(admin.session, groupId, [target.address]);
+        await replaceServerKeys(target);
         await republishGroup(admin, groupId);
 
         await expect(wrapKeyForGroup(admin.session.cipher.createKey())).rejects.toMatchObject({
             code: 'key_changed',
-            details: { addresses: [member.address] },
+            details: { addresses: [target.address] },
         });
     });
 
     test('is used once the user accepts it', async () => {
         const { cipher } = admin.session;
         const key = cipher.createKey();
-        const identity = await replaceServerKeys(member);
+        await addMembers(admin.session, groupId, [target.address]);
+        const identity = await replaceServerKeys(target);
         await republishGroup(admin, groupId);
 
-        await acceptKeyChange(admin.session, member.address);
+        await acceptKeyChange(admin.session, target.address);
 
-        const wrappedKey = (await wrapKeyForGroup(key))[member.accountId];
+        const wrappedKey = (await wrapKeyForGroup(key))[target.accountId];
         expect(await cipher.unwrapKey({ ...WRAP_CONTEXT, identity, wrappedKey })).toEqual(key);
     });
 
     test('does not receive the group key of a new member', async () => {
-        await lookUpKeys(admin.session, [outsider.address]);
-        await replaceServerKeys(outsider);
+        await lookUpKeys(admin.session, [target.address]);
+        await replaceServerKeys(target);
 
-        const refusals = await addMembers(admin.session, groupId, [outsider.address]);
+        const refusals = await addMembers(admin.session, groupId, [target.address]);
 
-        expect(refusals).toEqual([{ address: outsider.address, code: 'key_changed' }]);
+        expect(refusals).toEqual([{ address: target.address, code: 'key_changed' }]);
     });
 });
 
