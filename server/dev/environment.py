@@ -10,7 +10,10 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev import commands
+from dev.dkim_key import ensure_dkim_key
+from dev.http_transport import FakeHttpTransport
 from dev.receipts import FakeReceiptVerifier
+from dev.resolver import create_development_resolver
 from letterlock.app import create_app
 from letterlock.config import Settings
 from letterlock.logs import configure_logging
@@ -28,6 +31,8 @@ DEFAULT_SETTINGS: dict[str, Any] = {
     "redis_namespace": "letterlock_dev",
     "storage_url": (DATA_DIRECTORY / "objects").as_uri(),
     "log_level": "WARNING",
+    "smtp_relay_url": f"smtp+plain://127.0.0.1:{os.environ.get('SINK_PORT') or 2526}",
+    "dkim_key_path": ensure_dkim_key(DATA_DIRECTORY / "dkim.pem"),
     **{name: LENIENT_RATE_LIMIT for name in Settings.model_fields if name.startswith("rate_limit_")},
 }
 
@@ -43,6 +48,8 @@ def create_development_services(settings: Settings) -> Services:
     return replace(
         create_services(settings),
         receipt_verifier=FakeReceiptVerifier(),
+        resolver=create_development_resolver(),
+        http_transport=FakeHttpTransport(),
     )
 
 

@@ -1,5 +1,6 @@
 """An SMTP server that stands in for the relay and writes each message to a file."""
 
+import os
 import socket
 import time
 from pathlib import Path
@@ -9,6 +10,7 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 from letterlock.gateway import replies
 from letterlock.gateway.listener import SmtpListener
 
+DEFAULT_DIRECTORY = Path(__file__).resolve().parents[2] / ".data/sink"
 # Recipients with these local parts are refused, to try out bounces and retries.
 REFUSALS = {"unknown": "550 5.1.1 No such user here", "busy": "450 4.2.1 Mailbox busy"}
 
@@ -34,7 +36,11 @@ class SinkHandler:
         return replies.ACCEPTED
 
 
-def run_sink(host: str, port: int, output_directory: Path) -> None:
+def run_sink(port: int, output_directory: Path) -> None:
     output_directory.mkdir(parents=True, exist_ok=True)
     listener = SmtpListener(SinkHandler(output_directory), hostname="sink.letterlock.test")
-    listener.serve_until_signal(socket.create_server((host, port)))
+    listener.serve_until_signal(socket.create_server(("127.0.0.1", port)))
+
+
+if __name__ == "__main__":
+    run_sink(int(os.environ.get("SINK_PORT") or 2526), Path(os.environ.get("SINK_DIRECTORY") or DEFAULT_DIRECTORY))

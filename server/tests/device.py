@@ -6,6 +6,7 @@ import unicodedata
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
 from cryptography.hazmat.primitives.asymmetric.x25519 import X25519PrivateKey
 
+from letterlock.crypto.envelopes import open_signed_record
 from letterlock.crypto.keys import FORMAT_VERSION, HPKE_SUITE, create_key, derive_key
 from letterlock.crypto.records import build_context, open_record, seal_record
 
@@ -30,6 +31,11 @@ class Identity:
 
     def seal_signed_record(self, key, context, content):
         return seal_record(key, context, self._signing_key.sign(context + b"\x00" + content) + content)
+
+    def open_own_signed_record(self, key, context, record):
+        signature, content = open_signed_record(key, context, record)
+        self._signing_key.public_key().verify(signature, context + b"\x00" + content)
+        return content
 
 
 def derive_password_keys(username, password, kdf_salt):

@@ -1,10 +1,2 @@
-class CryptoError(Exception):
-    """A ciphertext or signature was rejected."""
-
-
-class DecryptionError(CryptoError):
+class DecryptionError(Exception):
     """The ciphertext is malformed, or does not authenticate under the given key and context."""
-
-
-class SignatureError(CryptoError):
-    """The signature does not verify under the given signing key and context."""

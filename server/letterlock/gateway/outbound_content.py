@@ -7,9 +7,9 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from letterlock.gateway.mime.headers import replace_control_characters
-from letterlock.schemas import Schema, Secret
+from letterlock.mail.schemas import MAX_ATTACHMENT_COUNT, MAX_RECIPIENT_COUNT, MAX_SUBJECT_LENGTH
+from letterlock.schemas import MAX_ADDRESS_LENGTH, Schema, Secret
 
-MAX_ADDRESS_LENGTH = 254
 ASCII_ADDRESS = re.compile(r"[\w!#$%&'*+/=?^`{|}~.-]+@[a-z0-9-]+(\.[a-z0-9-]+)+", re.ASCII | re.IGNORECASE)
 
 
@@ -41,12 +41,12 @@ class OutboundAttachment(Schema):
 
 class OutboundContent(Schema):
     author: OutboundMailbox | None = Field(None, alias="from")
-    to: list[OutboundMailbox] = Field([], max_length=100)
-    cc: list[OutboundMailbox] = Field([], max_length=100)
-    subject: HeaderText = ""
-    message_id: str | None = None
+    to: list[OutboundMailbox] = Field([], max_length=MAX_RECIPIENT_COUNT)
+    cc: list[OutboundMailbox] = Field([], max_length=MAX_RECIPIENT_COUNT)
+    subject: HeaderText = Field("", max_length=MAX_SUBJECT_LENGTH)
+    message_id: HeaderText | None = None
     in_reply_to: str | None = None
     references: list[str] = Field([])
     text: str | None = None
     html: str | None = None
-    attachments: list[OutboundAttachment] = Field([])
+    attachments: list[OutboundAttachment] = Field([], max_length=MAX_ATTACHMENT_COUNT)

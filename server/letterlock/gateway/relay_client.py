@@ -44,7 +44,9 @@ def _send_message(
     host, port = url.hostname or "", url.port or DEFAULT_PORTS[url.scheme]
     client: smtplib.SMTP
     if url.scheme == "smtps":
-        client = smtplib.SMTP_SSL(host, port, helo_name, timeout=SOCKET_TIMEOUT_SECONDS, context=ssl.create_default_context())
+        client = smtplib.SMTP_SSL(
+            host, port, helo_name, timeout=SOCKET_TIMEOUT_SECONDS, context=ssl.create_default_context()
+        )
     else:
         client = smtplib.SMTP(host, port, helo_name, timeout=SOCKET_TIMEOUT_SECONDS)
     with closing(client):

@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Protocol
 
 import dns.exception
@@ -21,9 +22,11 @@ class Resolver(Protocol):
 class SystemResolver:
     """Queries the name servers of the host, with a cache that honours TTLs."""
 
-    def __init__(self) -> None:
-        self._resolver = dns.resolver.Resolver()
-        self._resolver.cache = dns.resolver.LRUCache(max_size=10_000)
+    @cached_property
+    def _resolver(self) -> dns.resolver.Resolver:
+        resolver = dns.resolver.Resolver()
+        resolver.cache = dns.resolver.LRUCache(max_size=10_000)
+        return resolver
 
     def resolve(self, name: str, record_type: str) -> list[str]:
         try:

@@ -4,16 +4,9 @@ from base64 import b64encode
 
 import dkim
 from cryptography.hazmat.primitives import serialization
-from cryptography.hazmat.primitives.asymmetric import rsa
 
 SIGNED_HEADERS = ["from", "to", "cc", "reply-to", "subject", "date", "message-id", "in-reply-to", "references"]
 SIGNED_CONTENT_HEADERS = ["mime-version", "content-type", "content-transfer-encoding"]
-
-
-def generate_dkim_key() -> bytes:
-    return rsa.generate_private_key(public_exponent=65537, key_size=2048).private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
 
 
 def sign_message(message: bytes, domain: str, selector: str, private_key_pem: bytes) -> bytes:

@@ -12,6 +12,7 @@ from letterlock.accounts.plans import has_capacity, require_capacity
 from letterlock.clock import get_current_time
 from letterlock.database import db, transaction
 from letterlock.errors import ValidationFailedError
+from letterlock.gateway.outbound import queue_outbound_mail, spool_outbound_mail
 from letterlock.mail.attachments import lock_attached_files
 from letterlock.mail.changes import MAIL_ENTITY_TYPE, is_selected
 from letterlock.mail.delivery import MailContent, Recipient, build_received_copies, build_sent_copy, store_copies
@@ -28,6 +29,7 @@ def send_mail(account_id: UUID, mail: SendMailRequest) -> SendMailResponse:
     external_addresses = [address for address in mail.recipients if not is_internal_address(address)]
     if bool(external_addresses) != bool(mail.session_key):
         raise ValidationFailedError("sessionKey must be present if, and only if, a recipient is external.")
+    outbound_id = spool_outbound_mail(account_id, mail, mail.session_key) if mail.session_key else None
 
     with transaction():
         mailboxes = resolve_addresses([mail.from_addr, *mail.recipients])
@@ -43,6 +45,8 @@ def send_mail(account_id: UUID, mail: SendMailRequest) -> SendMailResponse:
         recipients = _match_recipients(mail, mailboxes)
         results = _decide_results(mail, recipients, accounts)
         _store_mail(mail, sender, recipients, results, accounts)
+        if outbound_id:
+            queue_outbound_mail(outbound_id, accounts[account_id], sender, mail, external_addresses)
     return SendMailResponse(id=mail.id, results=results)
 
 

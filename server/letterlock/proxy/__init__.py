@@ -1,0 +1,1 @@
+"""Requests that the server makes for the app, so that a sender never sees the reader's IP address."""

@@ -1,5 +1,7 @@
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 
 class ProxySettings(BaseModel):
-    pass
+    proxy_timeout_seconds: float = Field(default=10, gt=0)
+    rate_limit_proxy: str = "600/minute"
+    rate_limit_unsubscribe: str = "60/hour"

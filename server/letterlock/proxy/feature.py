@@ -1,3 +1,4 @@
 from letterlock.feature import Feature
+from letterlock.proxy import routes
 
-feature = Feature()
+feature = Feature(blueprint=routes.blueprint)

@@ -1,8 +1,8 @@
 import pytest
-from cryptography.exceptions import InvalidTag
+from cryptography.exceptions import InvalidSignature, InvalidTag
 
-from letterlock.crypto.envelopes import open_signed_record, seal_envelope
-from letterlock.crypto.errors import DecryptionError, SignatureError
+from letterlock.crypto.envelopes import seal_envelope
+from letterlock.crypto.errors import DecryptionError
 from letterlock.crypto.files import CHUNK_SIZE_BYTES, decrypt_file, encrypt_file
 from letterlock.crypto.keys import validate_public_key, validate_signing_public_key
 from letterlock.crypto.records import TAG_SIZE_BYTES, build_context, open_record, seal_record
@@ -43,23 +43,26 @@ def test_record_shorter_than_its_header_is_rejected():
 def test_record_from_another_signer_is_rejected():
     record = Identity().seal_signed_record(KEY, CONTEXT, b"content")
 
-    with pytest.raises(SignatureError):
-        open_signed_record(KEY, CONTEXT, record, Identity().signing_public_key)
+    with pytest.raises(InvalidSignature):
+        Identity().open_own_signed_record(KEY, CONTEXT, record)
 
 
 def test_envelope_opens_for_its_reader():
     reader = Identity()
 
-    envelope = seal_envelope(reader.public_key, "inbound-mail", b"content")
+    envelope = seal_envelope([reader.public_key], "inbound-mail", b"content")
 
-    assert reader.open_envelope("inbound-mail", **vars(envelope)) == b"content"
+    assert (
+        reader.open_envelope("inbound-mail", envelope.envelope_id, envelope.enc_body, *envelope.enc_session_keys)
+        == b"content"
+    )
 
 
 def test_envelope_does_not_open_for_another_reader():
-    envelope = seal_envelope(Identity().public_key, "inbound-mail", b"content")
+    envelope = seal_envelope([Identity().public_key], "inbound-mail", b"content")
 
     with pytest.raises(InvalidTag):
-        Identity().open_envelope("inbound-mail", **vars(envelope))
+        Identity().open_envelope("inbound-mail", envelope.envelope_id, envelope.enc_body, *envelope.enc_session_keys)
 
 
 @pytest.mark.parametrize("size_bytes", [0, 1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1])

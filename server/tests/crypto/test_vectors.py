@@ -5,7 +5,6 @@ from pathlib import Path
 
 import pytest
 
-from letterlock.crypto.envelopes import open_signed_record
 from letterlock.crypto.files import encrypt_file
 from letterlock.crypto.keys import derive_key
 from letterlock.crypto.records import build_context, open_record
@@ -52,7 +51,7 @@ def test_signed_envelope_opens():
     context = build_context("mail", envelope["envelopeId"])
     session_key = IDENTITY.unwrap_key(context, b64decode(envelope["encSessionKey"]))
 
-    content = open_signed_record(session_key, context, b64decode(envelope["encBody"]), IDENTITY.signing_public_key)
+    content = IDENTITY.open_own_signed_record(session_key, context, b64decode(envelope["encBody"]))
 
     assert content.decode() == envelope["content"]
 

@@ -1,9 +1,10 @@
 import dkim
 import pytest
 
+from dev.dkim_key import generate_dkim_key
 from dev.resolver import FakeResolver
 from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
-from letterlock.gateway.signing import build_dkim_record, generate_dkim_key, sign_message
+from letterlock.gateway.signing import build_dkim_record, sign_message
 from tests.gateway.messages import build_part, parse_bytes
 
 CLIENT_IP = "192.0.2.10"

@@ -139,7 +139,9 @@ def test_oversized_text_becomes_an_attachment():
         pytest.param(build_part("Content-Transfer-Encoding: base64", body="Not base64!"), id="invalid base64"),
         pytest.param(build_part("Content-Transfer-Encoding: base64", body="SGk=\r\nFooter"), id="text after base64"),
         pytest.param(build_part("Content-Transfer-Encoding: x-uuencode"), id="unsupported transfer encoding"),
-        pytest.param(build_part("Content-Type: text/plain; charset=utf-8", body="äöü".encode() + b"\xff"), id="invalid byte"),
+        pytest.param(
+            build_part("Content-Type: text/plain; charset=utf-8", body="äöü".encode() + b"\xff"), id="invalid byte"
+        ),
         pytest.param(build_multipart("mixed", *[build_part()] * (MAX_PART_COUNT + 1)), id="too many parts"),
         pytest.param(build_nested_message(MAX_NESTING_DEPTH + 1), id="nested too deeply"),
     ],

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from letterlock.gateway.mime.headers import Mailbox
+from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import Unsubscribe
 from tests.gateway.messages import RECEIVED_AT, parse_lines
 
@@ -46,7 +46,7 @@ def test_raw_8bit_subject_uses_the_charset_of_the_body():
     ],
 )
 def test_address_list_is_parsed(value, expected_mailboxes):
-    assert parse_lines(f"To: {value}").to == [Mailbox(*mailbox) for mailbox in expected_mailboxes]
+    assert parse_lines(f"To: {value}").to == [NamedAddress(*mailbox) for mailbox in expected_mailboxes]
 
 
 def test_missing_headers_get_empty_values():

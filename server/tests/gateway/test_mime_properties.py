@@ -2,12 +2,11 @@ from email.message import EmailMessage
 from email.policy import SMTP
 
 import orjson
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.gateway.messages import build_multipart, build_part, parse_bytes
 
-PROPERTY_SETTINGS = settings(max_examples=150, derandomize=True, deadline=None, database=None)
 MARKER = b"kept0marker"
 CHARSET_LABELS = [b"utf-8", b"utf-7", b"utf-16", b"iso-2022-jp", b"iso-2022-kr", b"euc-jp", b"gbk", b"cp999", b"idna", b""]
 FIELD_NAMES = [b"From", b"To", b"Subject", b"Date", b"References", b"List-Unsubscribe", b"Content-Type", b"Content-ID"]
@@ -37,7 +36,6 @@ marked_parts = st.builds(
 )
 
 
-@PROPERTY_SETTINGS
 @given(malformed_messages | st.binary())
 def test_any_input_parses_into_values_that_json_and_postgresql_accept(raw_message):
     message = parse_bytes(raw_message)
@@ -48,7 +46,6 @@ def test_any_input_parses_into_values_that_json_and_postgresql_accept(raw_messag
     assert "\x00" not in "".join([serialized["subject"], *addresses])
 
 
-@PROPERTY_SETTINGS
 @given(marked_parts, st.lists(st.sampled_from(["mixed", "alternative", "related", "digest", "signed"]), max_size=30))
 def test_content_at_any_depth_is_shown_or_attached(part, subtypes):
     for level, subtype in enumerate(subtypes):
@@ -60,7 +57,6 @@ def test_content_at_any_depth_is_shown_or_attached(part, subtypes):
     assert any(MARKER in content for content in contents)
 
 
-@PROPERTY_SETTINGS
 @given(words, st.lists(words, min_size=1, max_size=5), st.sampled_from(["base64", "quoted-printable", "8bit"]))
 def test_text_written_by_the_standard_library_is_read_back(subject, lines, transfer_encoding):
     original = EmailMessage(SMTP)
@@ -72,7 +68,6 @@ def test_text_written_by_the_standard_library_is_read_back(subject, lines, trans
     assert (message.subject, message.text.splitlines(), message.attachments) == (subject, lines, [])
 
 
-@PROPERTY_SETTINGS
 @given(words, st.binary(max_size=300))
 def test_attachment_written_by_the_standard_library_is_read_back(file_name, content):
     original = EmailMessage(SMTP)

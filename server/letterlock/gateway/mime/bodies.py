@@ -50,7 +50,7 @@ class BodyReader:
 
     def _read_multipart(self, multipart: Part, content_type: str, depth: int) -> Body:
         default_type = "message/rfc822" if content_type == "multipart/digest" else "text/plain"
-        bodies = []
+        bodies: list[Body] = []
         for child in split_multipart(multipart):
             self._part_count += 1
             if self._part_count > MAX_PART_COUNT or depth >= MAX_NESTING_DEPTH:

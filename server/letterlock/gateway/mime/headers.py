@@ -26,7 +26,7 @@ ADDRESS_TOKEN = re.compile(
 
 
 @dataclass(frozen=True)
-class Mailbox:
+class NamedAddress:
     name: str
     address: str
 
@@ -86,7 +86,7 @@ def _join_sections(sections: list[tuple[int, bool, bytes]]) -> bytes:
     return decode_text(b"".join(chunks), label.decode("ascii", "replace")).encode()
 
 
-def parse_mailboxes(value: str) -> list[Mailbox]:
+def parse_address_list(value: str) -> list[NamedAddress]:
     """Return the mailboxes of an address list, with groups flattened."""
     entries: list[list[re.Match[str]]] = [[]]
     for token in ADDRESS_TOKEN.finditer(value):
@@ -94,16 +94,16 @@ def parse_mailboxes(value: str) -> list[Mailbox]:
             entries.append([])
         else:
             entries[-1].append(token)
-    return [mailbox for tokens in entries if (mailbox := _build_mailbox(tokens))]
+    return [mailbox for tokens in entries if (mailbox := _build_named_address(tokens))]
 
 
-def _build_mailbox(tokens: list[re.Match[str]]) -> Mailbox | None:
+def _build_named_address(tokens: list[re.Match[str]]) -> NamedAddress | None:
     comment = " ".join(token["comment"] for token in tokens if token["comment"])
     phrase_tokens = [token for token in tokens if token["word"] or token["quoted"]]
     if angle_addresses := [token["angle_address"] for token in tokens if token["angle_address"]]:
         phrase = "".join(token["word"] or re.sub(r"\\(.)", r"\1", token["quoted"]) for token in phrase_tokens)
-        return Mailbox(decode_encoded_words(phrase.strip() or comment), replace_control_characters(angle_addresses[-1]))
+        return NamedAddress(decode_encoded_words(phrase.strip() or comment), replace_control_characters(angle_addresses[-1]))
     words = replace_control_characters("".join(token[0] for token in phrase_tokens)).split()
     if not words or "@" not in words[-1]:
         return None
-    return Mailbox(decode_encoded_words(" ".join(words[:-1]) or comment), words[-1])
+    return NamedAddress(decode_encoded_words(" ".join(words[:-1]) or comment), words[-1])

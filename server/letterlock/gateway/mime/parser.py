@@ -1,15 +1,16 @@
 """Conversion of a received message into the fields of the mail content JSON."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.utils import parsedate_to_datetime
 
 from letterlock.gateway.mime.bodies import BodyReader, ParsedAttachment
-from letterlock.gateway.mime.headers import Mailbox, decode_encoded_words, decode_raw_value, parse_mailboxes
+from letterlock.gateway.mime.headers import NamedAddress, decode_encoded_words, decode_raw_value, parse_address_list
 from letterlock.gateway.mime.parts import parse_part
+from letterlock.mail.schemas import MAX_SUBJECT_LENGTH
 
-MAX_SUBJECT_LENGTH = 998
 ANGLE_BRACKETED = re.compile(r"<([^<>]+)>")
 
 
@@ -22,21 +23,22 @@ class Unsubscribe:
 
 @dataclass(frozen=True)
 class ParsedMessage:
-    authors: list[Mailbox]
-    to: list[Mailbox]
-    cc: list[Mailbox]
-    reply_to: list[Mailbox]
+    authors: list[NamedAddress]
+    to: list[NamedAddress]
     subject: str
     sent_at: datetime
     message_id: str | None
     in_reply_to: str | None
-    references: list[str]
     text: str
-    html: str | None
-    attachments: list[ParsedAttachment]
-    headers: list[tuple[str, str]]
-    unsubscribe: Unsubscribe | None
-    delivery_status: str
+    html: str | None = None
+    cc: Sequence[NamedAddress] = ()
+    reply_to: Sequence[NamedAddress] = ()
+    references: Sequence[str] = ()
+    attachments: Sequence[ParsedAttachment] = ()
+    headers: Sequence[tuple[str, str]] = ()
+    unsubscribe: Unsubscribe | None = None
+    # The machine-readable part of a bounce.
+    delivery_status: str = ""
 
 
 def parse_message(message: bytes, received_at: datetime) -> ParsedMessage:
@@ -48,10 +50,10 @@ def parse_message(message: bytes, received_at: datetime) -> ParsedMessage:
     headers = [(name, decode_raw_value(value, reader.charset)) for name, value in root.fields]
     first_values = {name.lower(): value for name, value in reversed(headers)}
     return ParsedMessage(
-        authors=_collect_mailboxes(headers, "from"),
-        to=_collect_mailboxes(headers, "to"),
-        cc=_collect_mailboxes(headers, "cc"),
-        reply_to=_collect_mailboxes(headers, "reply-to"),
+        authors=_collect_addresses(headers, "from"),
+        to=_collect_addresses(headers, "to"),
+        cc=_collect_addresses(headers, "cc"),
+        reply_to=_collect_addresses(headers, "reply-to"),
         subject=decode_encoded_words(first_values.get("subject", ""))[:MAX_SUBJECT_LENGTH],
         sent_at=_parse_date(first_values.get("date", "")) or received_at,
         message_id=next(iter(_parse_message_ids(first_values.get("message-id", ""))), None),
@@ -66,8 +68,8 @@ def parse_message(message: bytes, received_at: datetime) -> ParsedMessage:
     )
 
 
-def _collect_mailboxes(headers: list[tuple[str, str]], lowercase_name: str) -> list[Mailbox]:
-    return [mailbox for name, value in headers if name.lower() == lowercase_name for mailbox in parse_mailboxes(value)]
+def _collect_addresses(headers: list[tuple[str, str]], lowercase_name: str) -> list[NamedAddress]:
+    return [mailbox for name, value in headers if name.lower() == lowercase_name for mailbox in parse_address_list(value)]
 
 
 def _parse_date(value: str) -> datetime | None:

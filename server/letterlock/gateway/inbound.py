@@ -1,0 +1,63 @@
+"""What the gateway does for RCPT and DATA. Both functions block, and need an application context."""
+
+from dataclasses import dataclass, replace
+
+from letterlock.accounts.addresses import Mailbox, build_address, is_internal_address, resolve_addresses
+from letterlock.clock import get_current_time
+from letterlock.context import get_services, get_settings
+from letterlock.database import transaction
+from letterlock.gateway import replies
+from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
+from letterlock.gateway.bounces import find_outbound_mail, parse_failed_recipients, store_failure_notice
+from letterlock.gateway.encryption import store_encrypted_attachment, store_encrypted_message
+from letterlock.gateway.mime.headers import NamedAddress
+from letterlock.gateway.mime.parser import parse_message
+from letterlock.gateway.models import OutboundMail
+
+OPERATOR_LOCAL_PARTS = ("postmaster", "abuse")
+
+
+class RecipientRefusedError(Exception):
+    """The message is the SMTP reply."""
+
+
+@dataclass(frozen=True)
+class Destination:
+    mailbox: Mailbox
+    # Set if the recipient address is the return path of this mail.
+    returned_mail: OutboundMail | None
+
+
+def resolve_recipient(address: str) -> Destination:
+    # RFC 5321 requires "postmaster" to work without a domain.
+    if address.lower() in ("postmaster", *map(build_address, OPERATOR_LOCAL_PARTS)):
+        address = build_address(get_settings().postmaster_username or "postmaster")
+    if not is_internal_address(address):
+        raise RecipientRefusedError(replies.RELAYING_DENIED)
+    returned_mail = find_outbound_mail(address)
+    mailbox_address = returned_mail.from_addr if returned_mail else address
+    mailbox = resolve_addresses([mailbox_address]).get(mailbox_address)
+    if mailbox is None:
+        raise RecipientRefusedError(replies.UNKNOWN_RECIPIENT)
+    if not mailbox.has_capacity:
+        raise RecipientRefusedError(replies.STORAGE_FULL)
+    return Destination(mailbox, returned_mail)
+
+
+def receive_message(sender: SmtpSender, destinations: list[Destination], raw_message: bytes) -> None:
+    """Encrypt `raw_message` and commit it for all `destinations`, or for none."""
+    message = parse_message(raw_message, get_current_time())
+    returned_mail = destinations[0].returned_mail if len(destinations) == 1 else None
+    if returned_mail and (reasons := parse_failed_recipients(message.delivery_status)):
+        with transaction():
+            store_failure_notice(returned_mail, reasons)
+        return
+
+    if not message.authors:
+        message = replace(message, authors=[NamedAddress("", sender.mail_from)])
+    author_addresses = [author.address for author in message.authors]
+    resolver = get_services().resolver
+    authentication = authenticate_sender(resolver, sender, raw_message, author_addresses, get_settings().mail_domain)
+    attachments = [store_encrypted_attachment(attachment) for attachment in message.attachments]
+    with transaction():
+        store_encrypted_message(message, authentication, attachments, [destination.mailbox for destination in destinations])
