@@ -75,7 +75,7 @@ export default function AliasCard({ alias, onMenuPress }) {
 const styles = StyleSheet.create({
     card: { marginBottom: 10 },
     copyArea: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm, borderRadius: radii.card },
-    label: { marginRight: sizes.touchTarget + spacing.sm },
+    label: { marginRight: sizes.touchTarget + spacing.sm, textAlign: 'left' },
     addressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     address: { flexShrink: 1 },
     switch: { position: 'absolute', top: spacing.xs, right: spacing.md },

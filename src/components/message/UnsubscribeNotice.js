@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import { parseMailto } from '~/global/compose/mailto';
 import { removeAddressTag } from '~/global/compose/recipients';
-import { buildUnsubscribeMail, getSubscriptionName, getUnsubscribeMethod } from '~/global/message/unsubscribe';
+import { getSubscriptionName, getUnsubscribeMethod } from '~/global/message/unsubscribe';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { requestUnsubscribe } from '~/store/actions/message';
@@ -28,10 +29,13 @@ export default function UnsubscribeNotice({ message }) {
     const { data: state = 'subscribed' } = useGetUnsubscribeStateQuery(getSubscriptionName(message), { skip: !method });
 
     function confirmRequest() {
-        const recipient = method === 'mailto' ? buildUnsubscribeMail(message).to[0]?.address : null;
+        const recipients = method === 'mailto' ? parseMailto(message.content.unsubscribe.mailto).to : [];
         return confirm({
             title: t('unsubscribe.title', { sender: message.from.name || message.from.address }),
-            message: t(`unsubscribe.${method}`, { address: removeAddressTag(message.deliveredTo), recipient }),
+            message: t(`unsubscribe.${method}`, {
+                address: removeAddressTag(message.deliveredTo),
+                recipients: recipients.map(({ address }) => address).join(', '),
+            }),
             confirmLabel: t('unsubscribe.action'),
             isDestructive: false,
         });

@@ -1,6 +1,4 @@
-import { parseMailto } from '~/global/compose/mailto';
-import { getMailAlias } from '~/global/compose/replies';
-import { sendMail } from '~/global/compose/sending';
+import { sendMailto } from '~/global/compose/sending';
 import { getRecord, setRecord } from '~/global/records/records';
 
 import { UNSUBSCRIPTION_PURPOSE } from './feature';
@@ -22,16 +20,8 @@ export function getUnsubscribeMethod({ content, folder }) {
     return content.unsubscribe.mailto ? 'mailto' : 'link';
 }
 
-/** The sender writes the URL, so it is limited to one recipient, whom the user confirms. */
-export function buildUnsubscribeMail(message) {
-    const { to, subject, text } = parseMailto(message.content.unsubscribe.mailto);
-    return {
-        to: to.slice(0, 1),
-        subject: subject || 'Unsubscribe',
-        text,
-        alias: getMailAlias(message),
-        includesSignature: false,
-    };
+function getEntryId({ cipher, keyring }, subscriptionName) {
+    return cipher.deriveId(keyring.metadataKey, `unsubscribe-entry/${subscriptionName}`);
 }
 
 /** Queues the request of the method 'oneClick' or 'mailto'. */
@@ -47,13 +37,9 @@ export async function requestUnsubscribe(session, message) {
             payload,
         });
     } else {
-        await sendMail(session, buildUnsubscribeMail(message));
+        await sendMailto(session, { mailto: message.content.unsubscribe.mailto, fromAddress: message.deliveredTo });
         await setRecord(session, UNSUBSCRIPTION_PURPOSE, subscriptionName, true);
     }
-}
-
-function getEntryId({ cipher, keyring }, subscriptionName) {
-    return cipher.deriveId(keyring.metadataKey, `unsubscribe-entry/${subscriptionName}`);
 }
 
 /** @returns {Promise<'subscribed' | 'queued' | 'failed' | 'requested'>} */
