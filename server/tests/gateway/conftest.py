@@ -10,6 +10,8 @@ import trustme
 
 from letterlock.gateway.handler import GatewayHandler
 from letterlock.gateway.listener import SmtpListener
+from letterlock.gateway.tasks import queue_due_mail, relay_mail
+from tests.gateway.relay_server import RecordingRelay
 from tests.gateway.users import User
 from tests.support.clients import TIMEOUT_SECONDS
 
@@ -72,3 +74,24 @@ def smtp_client(connect_smtp):
 @pytest.fixture
 def user(sign_in):
     return User(sign_in)
+
+
+@pytest.fixture
+def relay(start_smtp_server, override_settings):
+    relay = RecordingRelay()
+    override_settings(smtp_relay_url=f"smtp+plain://127.0.0.1:{start_smtp_server(relay)}")
+    return relay
+
+
+@pytest.fixture
+def run_due_tasks(app, queued_tasks):
+    """Discards the published tasks, as a Redis restart would, then runs the periodic job and the tasks that it queues."""
+
+    def run_tasks():
+        queued_tasks.clear()
+        with app.app_context():
+            queue_due_mail.run()
+            for _task_name, arguments in queued_tasks:
+                relay_mail.run(*arguments)
+
+    return run_tasks
