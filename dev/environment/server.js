@@ -70,11 +70,11 @@ export async function startTemporaryServer() {
     }
 
     try {
-        for (const command of ['api', 'worker']) {
+        for (const command of ['api', 'gateway', 'sink', 'worker']) {
             const child = startPythonModule(['dev', command], { env: settings, stdio: ['ignore', logFile.fd, logFile.fd] });
             processes.push({ command, child, exit: once(child, 'exit') });
         }
-        const listening = Promise.all(['API_PORT'].map(portName => waitForPort(settings.DEV_HOST, settings[portName])));
+        const listening = Promise.all(PORT_NAMES.map(portName => waitForPort(settings.DEV_HOST, settings[portName])));
         await Promise.race([listening, ...processes.map(failOnExit)]);
     } catch (error) {
         await stopServer();
