@@ -1,0 +1,85 @@
+export const DISPLAY_NAMES = { robin: 'Robin Vale', mara: 'Mara Okafor', jonas: 'Jonas Lind' };
+
+/** Robin's mail, oldest first. An entry has either a seeded `sender` and `recipient`, or an external `from`. */
+export const MAILBOX = [
+    {
+        ageHours: 1010.4,
+        sender: 'jonas',
+        recipient: 'robin',
+        subject: 'Cabin in March',
+        text: 'The one above the lake was free after all. I paid the deposit, so it is ours from the 12th to the 15th.',
+        state: { read: true, folder: 'archive' },
+    },
+    {
+        ageHours: 671.7,
+        from: 'Lettings Office <office@lettings.example>',
+        subject: 'Deposit received',
+        text: 'Dear Robin,\n\nWe have registered your deposit with the scheme. Your reference is LT-20931.\n\nLettings Office',
+        state: { read: true, folder: 'archive' },
+    },
+    {
+        ageHours: 200.2,
+        from: 'Canal Street Gym <hello@canalgym.example>',
+        subject: 'Holiday opening hours',
+        text: 'We close at four on public holidays. Classes run as usual from Monday.',
+        state: { read: true, folder: 'trash' },
+    },
+    {
+        ageHours: 149.5,
+        from: '佐藤 美咲 <misaki@example.org>',
+        subject: '東京の写真',
+        text: '先日はありがとうございました。東京で撮った写真は来週お送りします。',
+    },
+    {
+        ageHours: 122.9,
+        from: 'City Library <loans@library.example>',
+        subject: 'Your reservation is ready',
+        text: 'Collect it within two weeks from the desk on the ground floor. Bring your library card.',
+    },
+    {
+        ageHours: 75.3,
+        from: 'Account Security <alerts@bank.example>',
+        subject: 'Confirm your details now',
+        text: 'Your account will be closed unless you confirm your details at https://bank.example.net/confirm today.',
+        state: { read: false },
+    },
+    {
+        ageHours: 51.6,
+        from: 'Priya Raman <priya@example.com>',
+        subject: 'Dinner on the 21st?',
+        text: 'We could try the new place by the canal. They only take bookings a week ahead, so let me know soon.\n\nPriya',
+    },
+    {
+        ageHours: 30.8,
+        sender: 'mara',
+        recipient: 'robin',
+        subject: 'Lease, final version',
+        text: 'Hi Robin,\n\nThe agent has sent the lease. Could you read clause 7 before I sign?\n\nMara',
+    },
+    {
+        ageHours: 28.1,
+        sender: 'robin',
+        recipient: 'mara',
+        isReply: true,
+        subject: 'Re: Lease, final version',
+        text: 'It gives them 60 days to pay us back. Ask for 14, and I am happy with the rest.',
+    },
+    {
+        ageHours: 24.4,
+        sender: 'jonas',
+        recipient: 'robin',
+        subject: 'Photos from the ridge',
+        text: 'The one at sunrise came out best, I think.',
+        files: [{ fileName: 'sunrise.jpg' }, { fileName: 'north-ridge.jpg' }],
+        state: { read: true, starred: true },
+    },
+    {
+        ageHours: 0.3,
+        sender: 'jonas',
+        recipient: 'robin',
+        subject: 'Kit list for Saturday',
+        text: 'Rain is forecast after two, so we should start early. The list is attached.',
+        files: [{ fileName: 'kit-list.txt', text: 'Map\nWaterproofs\nFlask\nHead torch\n' }],
+        state: { read: false },
+    },
+];
