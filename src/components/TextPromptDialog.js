@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
 
 import Button from './Button';
 import Dialog from './Dialog';
@@ -34,6 +35,7 @@ function PromptForm({
     ...fieldProps
 }) {
     const { t } = useTranslation();
+    const confirm = useConfirm();
     const [text, setText] = useState(initialValue ?? '');
     const value = isPassword ? text : text.trim();
     const canSubmit = allowsEmpty || value !== '';
@@ -46,6 +48,14 @@ function PromptForm({
         { area },
     );
 
+    // A tap outside the dialog or Android's Back may be meant only to hide the keyboard.
+    async function handleDismiss() {
+        const hasUnsavedText = !isPassword && text !== (initialValue ?? '');
+        if (!hasUnsavedText || (await confirm(t('discardText', { returnObjects: true })))) {
+            onClose();
+        }
+    }
+
     function handleChangeText(nextText) {
         setText(nextText);
         submission.clearError();
@@ -54,7 +64,7 @@ function PromptForm({
     return (
         <Dialog
             isVisible
-            onClose={onClose}
+            onClose={handleDismiss}
             title={title}
             message={message}
             buttons={

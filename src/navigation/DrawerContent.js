@@ -62,7 +62,7 @@ export default function DrawerContent({ navigation }) {
                 title={t('signOut.action')}
                 hasChevron={false}
                 isBusy={signOut.isBusy}
-                onPress={signOut.run}
+                onPress={signOut.confirmSignOut}
                 style={[styles.entry, styles.signOut]}
             />
         </ScrollView>

@@ -80,7 +80,14 @@ function TabButton({ tab: { name, useBadgeCount = () => 0 }, isSelected, onPress
 
 const useStyles = makeStyles(({ colors }) => ({
     bar: { flexDirection: 'row', backgroundColor: colors.surface },
-    tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10, paddingBottom: spacing.sm },
+    tab: {
+        flex: 1,
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingTop: 10,
+        paddingBottom: spacing.sm,
+        borderRadius: radii.card,
+    },
     iconArea: { alignItems: 'center', justifyContent: 'center', width: 60, height: 32 },
     indicator: { position: 'absolute', inset: 0, borderRadius: radii.card, backgroundColor: colors.primaryContainer },
     badge: { position: 'absolute', top: -5, left: 35 },

@@ -19,12 +19,7 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
     const cellStyle = [styles.cell, width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideCell];
 
     return (
-        <FormScreen
-            title={t('recoveryCode.title')}
-            description={t('recoveryCode.description')}
-            footer={<Button label={t('recoveryCode.continue')} onPress={onContinue} />}
-            {...screenProps}
-        >
+        <FormScreen title={t('recoveryCode.title')} description={t('recoveryCode.description')} {...screenProps}>
             <View style={styles.code}>
                 <Card style={styles.grid}>
                     {words.map((word, index) => (
@@ -50,6 +45,8 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
                 />
                 <Banner isInline tone="warning" icon="alert-outline" message={t('recoveryCode.warning')} />
             </View>
+            {/* Not in the footer: on a small screen the user must scroll past every word to reach it. */}
+            <Button label={t('recoveryCode.continue')} onPress={onContinue} style={styles.continueButton} />
         </FormScreen>
     );
 }
@@ -61,4 +58,5 @@ const styles = StyleSheet.create({
     wideCell: { minWidth: '50%' },
     position: { minWidth: 16 },
     copyButton: { alignSelf: 'center' },
+    continueButton: { marginTop: 'auto' },
 });

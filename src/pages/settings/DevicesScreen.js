@@ -72,14 +72,18 @@ function DeviceRow({ device, onSignedOut }) {
 
     const signOut = useAsyncAction(
         async () => {
-            if (await confirm(t('devices.confirmation', { name, returnObjects: true }))) {
-                await dispatch(signOutDevice(device.id));
-                await onSignedOut();
-                showSnackbar({ message: t('devices.done', { name }) });
-            }
+            await dispatch(signOutDevice(device.id));
+            await onSignedOut();
+            showSnackbar({ message: t('devices.done', { name }) });
         },
         { showsSnackbar: true },
     );
+
+    async function confirmSignOut() {
+        if (await confirm(t('devices.confirmation', { name, returnObjects: true }))) {
+            await signOut.run();
+        }
+    }
 
     return (
         <ListRow
@@ -93,7 +97,7 @@ function DeviceRow({ device, onSignedOut }) {
                         color="error"
                         label={t('devices.signOut', { name })}
                         isBusy={signOut.isBusy}
-                        onPress={signOut.run}
+                        onPress={confirmSignOut}
                         style={styles.signOutButton}
                     />
                 )

@@ -1,0 +1,135 @@
+import { BackHandler, Platform } from 'react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { AppError } from '~/global/errors';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { ServicesContext } from '~/hooks/useServices';
+import { useSnackbar } from '~/hooks/useSnackbar';
+import { createStore } from '~/store/createStore';
+
+import Button from '../Button';
+import InterfaceProviders from '../InterfaceProviders';
+import OptionRow from '../OptionRow';
+import SubmitButton from '../SubmitButton';
+import SwipeableRow, { getSwipeAccessibilityProps } from '../SwipeableRow';
+import Text from '../Text';
+import TextPromptDialog from '../TextPromptDialog';
+
+async function renderComponent(element) {
+    const services = {};
+    await render(
+        <ServicesContext value={services}>
+            <StoreProvider store={createStore(services)}>
+                <InterfaceProviders>
+                    <Portal.Host>{element}</Portal.Host>
+                </InterfaceProviders>
+            </StoreProvider>
+        </ServicesContext>,
+    );
+}
+
+async function pressButton(name) {
+    await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function SaveButton({ onSave }) {
+    const action = useAsyncAction(onSave);
+    return <SubmitButton label="Save" action={action} onPress={() => void action.run()} />;
+}
+
+function DeleteButton({ onUndo }) {
+    const showSnackbar = useSnackbar();
+    return <Button label="Delete" onPress={() => showSnackbar({ message: 'Deleted', onUndo })} />;
+}
+
+test('a busy button ignores further presses', async () => {
+    const onSave = jest.fn(() => new Promise(() => {}));
+    await renderComponent(<SaveButton onSave={onSave} />);
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    expect(onSave).toHaveBeenCalledTimes(1);
+});
+
+test('a snackbar offers Undo', async () => {
+    const onUndo = jest.fn();
+    await renderComponent(<DeleteButton onUndo={onUndo} />);
+
+    await pressButton('Delete');
+    await pressButton('Undo');
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('an option row reports the option chosen in its sheet', async () => {
+    const onChange = jest.fn();
+    await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} onChange={onChange} />);
+
+    await pressButton('Theme');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+    expect(onChange).toHaveBeenCalledWith('dark');
+});
+
+test('Android Back closes a sheet', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />);
+    await pressButton('Theme');
+    await screen.findByRole('radio');
+    platform.restore();
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    await act(handleBackPress);
+
+    expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('a prompt keeps its text and shows the error when saving fails', async () => {
+    const onSubmit = () => Promise.reject(new AppError('storage_full', 'Quota exceeded'));
+    await renderComponent(<TextPromptDialog isVisible title="Rename" label="Name" onSubmit={onSubmit} />);
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Lease');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Storage full');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lease');
+});
+
+test('a prompt asks before a tap outside discards its text', async () => {
+    await renderComponent(<TextPromptDialog isVisible title="Rename" label="Name" />);
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Lease');
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a swipe action is also an accessibility action', async () => {
+    const action = { icon: 'delete', label: 'Delete', onTrigger: jest.fn() };
+    await renderComponent(
+        <SwipeableRow swipeLeftAction={action}>
+            <Text {...getSwipeAccessibilityProps([action])}>Row</Text>
+        </SwipeableRow>,
+    );
+
+    await fireEvent(screen.getByText('Row'), 'accessibilityAction', { nativeEvent: { actionName: 'Delete' } });
+
+    expect(action.onTrigger).toHaveBeenCalledTimes(1);
+});
+
+test('the recovery screen mounts the app again after a render error', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const Content = jest.fn(() => {
+        throw new Error('Render failed');
+    });
+    await renderComponent(<Content />);
+    Content.mockReturnValue(<Text>Inbox</Text>);
+
+    await pressButton('Reopen Letterlock');
+
+    expect(screen.getByText('Inbox')).toBeOnTheScreen();
+});
