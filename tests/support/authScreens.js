@@ -4,6 +4,12 @@ export async function pressButton(user, name) {
     await user.press(await screen.findByRole('button', { name }));
 }
 
+export async function pressDrawerEntry(user, name) {
+    await pressButton(user, 'Open menu');
+    // The drawer reveals its content to screen readers through animated props, which Jest does not apply.
+    await user.press(await screen.findByRole('button', { name, includeHiddenElements: true }));
+}
+
 /** Replaces the text of each field that a key of `textByLabel` names. */
 export async function fillFields(user, textByLabel) {
     for (const [label, text] of Object.entries(textByLabel)) {

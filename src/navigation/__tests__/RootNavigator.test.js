@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { setPreference } from '~/global/records/preferences';
 import { changePassword } from '~/global/security/accountSecurity';
 
-import { fillFields, pressButton, submitSignIn } from '../../../tests/support/authScreens';
+import { fillFields, pressButton, pressDrawerEntry, submitSignIn } from '../../../tests/support/authScreens';
 import { createDevice, signInDevice, signUpDevice } from '../../../tests/support/devices';
 import { renderApp } from '../../../tests/support/renderApp';
 
@@ -61,9 +61,8 @@ test('signing out warns about the outbox before it erases the device', async () 
     device.goOffline();
     await setPreference(device.session, 'displayName', 'Robin');
     const user = await renderApp(device);
-    await pressButton(user, 'Open menu');
 
-    await pressButton(user, 'Sign out');
+    await pressDrawerEntry(user, 'Sign out');
     await screen.findByText(/^1 message or change hasn’t been sent yet/);
     await pressButton(user, 'Sign out anyway');
 
