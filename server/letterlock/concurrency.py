@@ -8,7 +8,7 @@ Result = TypeVar("Result")
 
 
 def run_in_thread(function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
-    """Run CPU-bound `function` on a native thread, without an application context, while other greenlets continue.
+    """Run blocking `function` on a native thread, without an application context, while other greenlets continue.
 
     gevent prints an exception that escapes `function` before re-raising it, so return expected failures as values.
     """

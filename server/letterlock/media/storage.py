@@ -13,12 +13,13 @@ from letterlock.crypto.records import TAG_SIZE_BYTES
 from letterlock.database import db, transaction
 from letterlock.media.models import MediaObject, MediaPurpose, MediaState
 
+OBJECT_KEY_PREFIX = "media/"
 # The lifetime of chat media, and of any upload that nothing references.
 UPLOAD_LIFETIME = timedelta(hours=24)
 
 
 def build_object_key(storage_key: UUID) -> str:
-    return f"media/{storage_key.hex[:2]}/{storage_key}"
+    return f"{OBJECT_KEY_PREFIX}{storage_key.hex[:2]}/{storage_key}"
 
 
 def get_ciphertext_size(plaintext_size_bytes: int) -> int:
@@ -59,3 +60,16 @@ def store_inbound_attachment(stream: IO[bytes], size_bytes: int) -> UUID:
         db.session.add(media)
     get_services().object_store.put(build_object_key(media.storage_key), stream)
     return media.storage_key
+
+
+def delete_orphaned_objects() -> int:
+    """Delete the objects that have no row, and return their count. Only a restore from backup leaves such objects."""
+    object_store = get_services().object_store
+    orphaned_keys = [
+        object_key
+        for object_key in object_store.list_keys(OBJECT_KEY_PREFIX)
+        if db.session.get(MediaObject, UUID(object_key.rpartition("/")[2])) is None
+    ]
+    for object_key in orphaned_keys:
+        object_store.delete(object_key)
+    return len(orphaned_keys)

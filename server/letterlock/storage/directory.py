@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import IO
 from uuid import uuid4
 
+from letterlock.concurrency import run_in_thread
 from letterlock.storage.object_store import ObjectNotFoundError
 
 PARTIAL_SUFFIX = ".partial"
@@ -17,18 +18,8 @@ class DirectoryObjectStore:
         self._root_directory = root_directory
 
     def put(self, key: str, stream: IO[bytes]) -> None:
-        path = self._root_directory / key
-        path.parent.mkdir(parents=True, exist_ok=True)
-        partial_path = path.with_name(f"{path.name}.{uuid4().hex}{PARTIAL_SUFFIX}")
-        try:
-            with partial_path.open("wb") as partial_file:
-                shutil.copyfileobj(stream, partial_file)
-                partial_file.flush()
-                os.fsync(partial_file.fileno())
-            partial_path.replace(path)
-        finally:
-            partial_path.unlink(missing_ok=True)
-        _sync_directory(path.parent)
+        # Copying and syncing a large file would stall every other greenlet of an API process.
+        run_in_thread(_write_file, self._root_directory / key, stream)
 
     def open(self, key: str) -> IO[bytes]:
         try:
@@ -47,6 +38,20 @@ class DirectoryObjectStore:
         for path in (self._root_directory / prefix).rglob("*"):
             if path.is_file() and path.suffix != PARTIAL_SUFFIX:
                 yield path.relative_to(self._root_directory).as_posix()
+
+
+def _write_file(path: Path, stream: IO[bytes]) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    partial_path = path.with_name(f"{path.name}.{uuid4().hex}{PARTIAL_SUFFIX}")
+    try:
+        with partial_path.open("wb") as partial_file:
+            shutil.copyfileobj(stream, partial_file)
+            partial_file.flush()
+            os.fsync(partial_file.fileno())
+        partial_path.replace(path)
+    finally:
+        partial_path.unlink(missing_ok=True)
+    _sync_directory(path.parent)
 
 
 def _sync_directory(directory: Path) -> None:

@@ -1,4 +1,5 @@
 import errno
+import io
 from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID, uuid4
@@ -13,7 +14,7 @@ from letterlock.database import db, transaction
 from letterlock.media import service
 from letterlock.media.models import MediaObject
 from letterlock.media.references import add_media_references
-from letterlock.media.storage import get_ciphertext_size, get_plaintext_size
+from letterlock.media.storage import build_object_key, get_ciphertext_size, get_plaintext_size
 from letterlock.media.tasks import RETRY_DELAY, clean_up_media
 from tests.factories import AccountFactory
 from tests.support.clock import advance_time
@@ -160,6 +161,15 @@ def test_interrupted_deletion_is_retried(api, object_store, monkeypatch):
 
     assert list(object_store.list_keys("")) == []
     assert db.session.scalars(select(MediaObject)).all() == []
+
+
+def test_orphan_deletion_keeps_the_objects_that_have_a_row(app, api, object_store):
+    storage_key = api.upload_media()
+    object_store.put(build_object_key(uuid4()), io.BytesIO(b"orphan"))
+
+    app.test_cli_runner().invoke(args=["delete-orphaned-objects", "--yes"])
+
+    assert list(object_store.list_keys("")) == [build_object_key(UUID(storage_key))]
 
 
 @pytest.mark.parametrize("size_bytes", [0, 1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1])
