@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import ActionTiles from '~/components/contacts/ActionTiles';
+import ListSection from '~/components/ListSection';
+import SwitchRow from '~/components/SwitchRow';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useDisclosure } from '~/hooks/useDisclosure';
@@ -16,7 +18,7 @@ import InviteSheet from './InviteSheet';
 
 const ACTION_OPTIONS = { area: 'groups', showsSnackbar: true };
 
-/** The tiles under a group's name, and the invite sheet that they open. */
+/** The tiles under a group's name, and the invite sheet that they open. An ordinary member can only mute. */
 export default function GroupActions({ group }) {
     const { t } = useTranslation('groups');
     const dispatch = useDispatch();
@@ -72,24 +74,41 @@ export default function GroupActions({ group }) {
 
     const muteToggle = useAsyncAction(() => dispatch(setConversationMuted(group.id, !group.isMuted)), ACTION_OPTIONS);
 
-    const adminActions = [
-        {
-            icon: 'account-plus-outline',
-            label: t('actions.add'),
-            onPress: () => navigation.navigate('AddMembers', { conversationId: group.id }),
-        },
-        { icon: 'link-variant', label: t('info.inviteLink'), isBusy: linkSharing.isBusy, onPress: linkSharing.run },
-        { icon: 'qrcode', label: t('info.qrCode'), isBusy: codeDisplay.isBusy, onPress: codeDisplay.run },
-    ];
-    const muteAction = {
-        icon: group.isMuted ? 'bell-outline' : 'bell-off-outline',
-        label: t(group.isMuted ? 'info.unmute' : 'info.mute'),
-        onPress: muteToggle.run,
-    };
-
+    if (!group.isAdmin) {
+        return (
+            <ListSection>
+                <SwitchRow
+                    icon="bell-off-outline"
+                    title={t('info.mute')}
+                    value={group.isMuted}
+                    onValueChange={muteToggle.run}
+                />
+            </ListSection>
+        );
+    }
     return (
         <>
-            <ActionTiles actions={group.isAdmin ? [...adminActions, muteAction] : [muteAction]} />
+            <ActionTiles
+                actions={[
+                    {
+                        icon: 'account-plus-outline',
+                        label: t('actions.add'),
+                        onPress: () => navigation.navigate('AddMembers', { conversationId: group.id }),
+                    },
+                    {
+                        icon: 'link-variant',
+                        label: t('info.inviteLink'),
+                        isBusy: linkSharing.isBusy,
+                        onPress: linkSharing.run,
+                    },
+                    { icon: 'qrcode', label: t('info.qrCode'), isBusy: codeDisplay.isBusy, onPress: codeDisplay.run },
+                    {
+                        icon: group.isMuted ? 'bell-outline' : 'bell-off-outline',
+                        label: t(group.isMuted ? 'info.unmute' : 'info.mute'),
+                        onPress: muteToggle.run,
+                    },
+                ]}
+            />
             {link && (
                 <InviteSheet
                     isVisible={sheet.isVisible}

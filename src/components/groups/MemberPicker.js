@@ -14,7 +14,7 @@ import { useSnackbar } from '~/hooks/useSnackbar';
 import CandidateList from './CandidateList';
 
 /** Selects people for a group whose current members have `memberAddresses`. */
-export default function MemberPicker({ selectedPeople, onChange, memberAddresses }) {
+export default function MemberPicker({ selectedPeople, onChange, memberAddresses, onSearchFocusChange }) {
     const { t } = useTranslation('groups');
     const showSnackbar = useSnackbar();
     const [searchText, setSearchText] = useState('');
@@ -58,6 +58,9 @@ export default function MemberPicker({ selectedPeople, onChange, memberAddresses
                 onChangeText={setSearchText}
                 placeholder={t('candidates.search')}
                 keyboardType="email-address"
+                returnKeyType="done"
+                onFocus={() => onSearchFocusChange?.(true)}
+                onBlur={() => onSearchFocusChange?.(false)}
                 style={styles.search}
             />
             {selectedPeople.length > 0 && (

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ConnectionBanner from '~/components/ConnectionBanner';
@@ -28,6 +29,9 @@ export default function NewGroupScreen({ navigation }) {
     const [isNameMissing, setIsNameMissing] = useState(false);
     const [selectedPeople, setSelectedPeople] = useState([]);
     const [refusals, setRefusals] = useState([]);
+    const [isSearchFocused, setIsSearchFocused] = useState(false);
+    // On a small phone, the keyboard leaves no room for search results unless the rest of the form is hidden.
+    const isSearching = useKeyboardState(state => state.isVisible) && isSearchFocused;
     // Every attempt uses one id, so retrying after a lost response creates no second group.
     const conversationIdRef = useRef(null);
     const showGroupChat = () => showChat(navigation, conversationIdRef.current);
@@ -76,10 +80,15 @@ export default function NewGroupScreen({ navigation }) {
                 autoCapitalize="sentences"
                 autoComplete="off"
                 returnKeyType="done"
-                style={styles.nameField}
+                style={[styles.nameField, isSearching && styles.hidden]}
             />
-            <MemberPicker selectedPeople={selectedPeople} onChange={setSelectedPeople} memberAddresses={[ownAddress]} />
-            <View style={styles.footer}>
+            <MemberPicker
+                selectedPeople={selectedPeople}
+                onChange={setSelectedPeople}
+                memberAddresses={[ownAddress]}
+                onSearchFocusChange={setIsSearchFocused}
+            />
+            <View style={[styles.footer, isSearching && styles.hidden]}>
                 <SubmitButton
                     label={t('newGroup.submit')}
                     action={creation}
@@ -95,5 +104,6 @@ export default function NewGroupScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     nameField: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+    hidden: { display: 'none' },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
