@@ -30,6 +30,8 @@ const EXPECTED_USAGE_KEYS = [
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
 ];
+// Some libraries point Gradle at the second name.
+const LIBRARY_MANIFEST_NAMES = ['AndroidManifest.xml', 'AndroidManifestNew.xml'];
 // expo-dev-launcher adds this key, and a build phase that removes it from release builds.
 const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
 
@@ -48,7 +50,8 @@ function listMissingFiles(directory, fileNames) {
 async function listMergedPermissions(appManifest) {
     const libraryManifestPaths = Object.keys(packageLock.packages)
         .filter(packagePath => packagePath.startsWith('node_modules/'))
-        .map(packagePath => path.join(PROJECT_DIRECTORY, packagePath, 'android/src/main/AndroidManifest.xml'))
+        .map(packagePath => path.join(PROJECT_DIRECTORY, packagePath, 'android/src/main'))
+        .flatMap(directory => LIBRARY_MANIFEST_NAMES.map(name => path.join(directory, name)))
         .filter(existsSync);
     const manifests = [appManifest, ...(await Promise.all(libraryManifestPaths.map(readAndroidManifestAsync)))];
     const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []).map(element => element.$);
