@@ -7,8 +7,9 @@ from typing import Any
 from aiosmtpd.smtp import SMTP, Envelope, syntax
 
 from letterlock.gateway import replies
+from letterlock.units import MIB
 
-MAX_MESSAGE_BYTES = 40 * 2**20
+MAX_MESSAGE_BYTES = 40 * MIB
 MAX_BUFFERED_BYTES = 5 * MAX_MESSAGE_BYTES
 MAX_CONNECTION_COUNT = 200
 MAX_CONNECTION_COUNT_PER_IP = 40
@@ -35,11 +36,9 @@ class DataBuffer:
         if terminator_offset != -1:
             consumed_length = terminator_offset + len(DATA_TERMINATOR) - len(self._tail)
             self.completed.set()
-        self._tail = window[1 - len(DATA_TERMINATOR) :]
         if self.rejection is None:
-            self.size_bytes += self._content.write(block[:consumed_length])
-        if self.size_bytes > MAX_MESSAGE_BYTES + len(b".\r\n"):
-            self.reject(replies.MESSAGE_TOO_LARGE)
+            self._append(block[:consumed_length])
+        self._tail = window[1 - len(DATA_TERMINATOR) :]
         return block[consumed_length:]
 
     def reject(self, reply: str) -> None:
@@ -48,10 +47,17 @@ class DataBuffer:
         self._content.close()
 
     def take_message(self) -> bytes:
-        """Return the message without terminator and dot-stuffing, and release the buffer."""
+        """Return the message without its terminator, and release the buffer."""
         with self._content:
             self._content.truncate(self.size_bytes - len(b".\r\n"))
-            return self._content.getvalue().removeprefix(b".").replace(b"\n..", b"\n.")
+            return self._content.getvalue()
+
+    def _append(self, block: bytes) -> None:
+        # A stuffed dot can follow a line break and a dot from the previous block.
+        overlap = self._tail[-2:]
+        self.size_bytes += self._content.write((overlap + block).replace(b"\n..", b"\n.")[len(overlap) :])
+        if self.size_bytes > MAX_MESSAGE_BYTES + len(b".\r\n"):
+            self.reject(replies.MESSAGE_TOO_LARGE)
 
 
 class SmtpConnection(SMTP):

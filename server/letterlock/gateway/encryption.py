@@ -2,9 +2,8 @@
 
 import hashlib
 from base64 import b64encode
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from io import BytesIO
 
 import orjson
 
@@ -16,12 +15,13 @@ from letterlock.gateway.authentication.sender import Authentication
 from letterlock.gateway.mime.bodies import ParsedAttachment
 from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import ParsedMessage
+from letterlock.gateway.streams import open_block_stream
 from letterlock.mail.attachments import AttachedFile
 from letterlock.mail.delivery import MailContent, Recipient
 from letterlock.mail.inbound import store_inbound_mail
 from letterlock.mail.models import SpamReason
 from letterlock.mail.schemas import MAX_RECIPIENT_COUNT
-from letterlock.media.storage import store_inbound_attachment
+from letterlock.media.storage import get_ciphertext_size, store_inbound_attachment
 from letterlock.schemas import MAX_ADDRESS_LENGTH
 
 ROW_SPAM_REASONS = {None: None, "dmarc_failed": SpamReason.DMARC_FAILED, "forged_internal_sender": SpamReason.SPOOFED_DOMAIN}
@@ -37,18 +37,25 @@ class StoredAttachment:
 def store_encrypted_attachment(attachment: ParsedAttachment) -> StoredAttachment:
     """Encrypt and store `attachment` under a new key. Call it outside a transaction."""
     file_key = create_key()
-    ciphertext = encrypt_file(file_key, attachment.content)
-    storage_key = store_inbound_attachment(BytesIO(ciphertext), len(ciphertext))
+    ciphertext_digest = hashlib.sha256()
+
+    def iterate_ciphertext() -> Iterator[bytes]:
+        for block in encrypt_file(file_key, open_block_stream(attachment.body.iterate_blocks())):
+            ciphertext_digest.update(block)
+            yield block
+
+    ciphertext_size_bytes = get_ciphertext_size(attachment.body.size_bytes)
+    storage_key = store_inbound_attachment(open_block_stream(iterate_ciphertext()), ciphertext_size_bytes)
     reference: dict[str, object] = {
         "fileName": attachment.file_name,
         "contentType": attachment.content_type,
         "contentId": attachment.content_id,
-        "sizeBytes": len(attachment.content),
+        "sizeBytes": attachment.body.size_bytes,
         "storageKey": storage_key,
         "fileKey": b64encode(file_key).decode(),
-        "ciphertextSha256": b64encode(hashlib.sha256(ciphertext).digest()).decode(),
+        "ciphertextSha256": b64encode(ciphertext_digest.digest()).decode(),
     }
-    return StoredAttachment(AttachedFile(storage_key, len(ciphertext)), reference)
+    return StoredAttachment(AttachedFile(storage_key, ciphertext_size_bytes), reference)
 
 
 def store_encrypted_message(

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from letterlock.accounts.addresses import Mailbox, build_address, is_internal_address, resolve_addresses
 from letterlock.clock import get_current_time
 from letterlock.context import get_services, get_settings
-from letterlock.database import transaction
+from letterlock.database import db, transaction
 from letterlock.gateway import replies
 from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
 from letterlock.gateway.bounces import find_outbound_mail, parse_failed_recipients, store_failure_notice
@@ -34,6 +34,8 @@ def resolve_recipient(address: str) -> Destination:
         address = build_address(get_settings().postmaster_username or "postmaster")
     if not is_internal_address(address):
         raise RecipientRefusedError(replies.RELAYING_DENIED)
+    # Autocommit saves two round trips, and the ROLLBACK on which psycopg discards its prepared statements.
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     returned_mail = find_outbound_mail(address)
     mailbox_address = returned_mail.from_addr if returned_mail else address
     mailbox = resolve_addresses([mailbox_address]).get(mailbox_address)

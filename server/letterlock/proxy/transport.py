@@ -8,9 +8,10 @@ import requests
 from requests.adapters import HTTPAdapter
 
 from letterlock.proxy.errors import ImageTooLargeError, RemoteRequestFailedError
+from letterlock.units import KIB, MIB
 
-MAX_RESPONSE_BYTES = 10 * 2**20
-READ_SIZE_BYTES = 2**16
+MAX_RESPONSE_BYTES = 10 * MIB
+READ_SIZE_BYTES = 64 * KIB
 SOCKET_TIMEOUT_SECONDS = 5
 REQUEST_HEADERS = {"User-Agent": "Mozilla/5.0 (compatible; Letterlock)", "Accept": "image/*,*/*;q=0.5"}
 

@@ -3,10 +3,10 @@ from cryptography.exceptions import InvalidSignature, InvalidTag
 
 from letterlock.crypto.envelopes import seal_envelope
 from letterlock.crypto.errors import DecryptionError
-from letterlock.crypto.files import CHUNK_SIZE_BYTES, decrypt_file, encrypt_file
+from letterlock.crypto.files import CHUNK_SIZE_BYTES, decrypt_file
 from letterlock.crypto.keys import validate_public_key, validate_signing_public_key
 from letterlock.crypto.records import TAG_SIZE_BYTES, build_context, open_record, seal_record
-from tests.device import Identity
+from tests.device import Identity, encrypt_bytes
 
 KEY = bytes(range(32))
 CONTEXT = build_context("draft", "first")
@@ -67,24 +67,24 @@ def test_envelope_does_not_open_for_another_reader():
 
 @pytest.mark.parametrize("size_bytes", [0, 1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1])
 def test_file_survives_a_round_trip(size_bytes):
-    assert decrypt_file(KEY, encrypt_file(KEY, bytes(size_bytes))) == bytes(size_bytes)
+    assert decrypt_file(KEY, encrypt_bytes(KEY, bytes(size_bytes))) == bytes(size_bytes)
 
 
 def test_file_with_a_changed_byte_is_rejected():
     with pytest.raises(DecryptionError):
-        decrypt_file(KEY, flip_byte(encrypt_file(KEY, b"content"), 3))
+        decrypt_file(KEY, flip_byte(encrypt_bytes(KEY, b"content"), 3))
 
 
 @pytest.mark.parametrize("chunk_count", [0, 1])
 def test_file_truncated_at_a_chunk_boundary_is_rejected(chunk_count):
-    ciphertext = encrypt_file(KEY, bytes(2 * CHUNK_SIZE_BYTES))
+    ciphertext = encrypt_bytes(KEY, bytes(2 * CHUNK_SIZE_BYTES))
 
     with pytest.raises(DecryptionError):
         decrypt_file(KEY, ciphertext[: 1 + chunk_count * ENCRYPTED_CHUNK_BYTES])
 
 
 def test_file_with_reordered_chunks_is_rejected():
-    ciphertext = encrypt_file(KEY, bytes(3 * CHUNK_SIZE_BYTES))
+    ciphertext = encrypt_bytes(KEY, bytes(3 * CHUNK_SIZE_BYTES))
     offsets = range(1, len(ciphertext), ENCRYPTED_CHUNK_BYTES)
     first, second, third = (ciphertext[offset : offset + ENCRYPTED_CHUNK_BYTES] for offset in offsets)
 

@@ -5,10 +5,9 @@ from pathlib import Path
 
 import pytest
 
-from letterlock.crypto.files import encrypt_file
 from letterlock.crypto.keys import derive_key
 from letterlock.crypto.records import build_context, open_record
-from tests.device import Identity, derive_password_keys
+from tests.device import Identity, derive_password_keys, encrypt_bytes
 
 VECTORS = json.loads((Path(__file__).parents[3] / "tests/fixtures/protocol-vectors.json").read_bytes())
 ACCOUNT = VECTORS["account"]
@@ -67,6 +66,6 @@ def test_inbound_envelope_opens():
 
 @pytest.mark.parametrize("vector", VECTORS["files"], ids=lambda vector: vector["sizeBytes"])
 def test_file_ciphertext_matches(vector):
-    ciphertext = encrypt_file(b64decode(vector["fileKey"]), b"a" * vector["sizeBytes"])
+    ciphertext = encrypt_bytes(b64decode(vector["fileKey"]), b"a" * vector["sizeBytes"])
 
     assert hashlib.sha256(ciphertext).digest() == b64decode(vector["ciphertextSha256"])

@@ -3,15 +3,17 @@ import logging
 import random
 import smtplib
 import threading
+import tracemalloc
 from base64 import b64decode, encodebytes
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
 from dev.resolver import FakeResolver
+from letterlock.gateway.encryption import store_encrypted_attachment
 from letterlock.units import MIB
 from tests.factories import AliasFactory
-from tests.gateway.messages import build_multipart, build_part
+from tests.gateway.messages import build_multipart, build_part, parse_bytes
 from tests.gateway.users import User
 from tests.support.clients import TIMEOUT_SECONDS
 
@@ -92,6 +94,17 @@ def test_25_mb_attachment_arrives_byte_identical(smtp_client, user):
 
     [attachment] = user.read_mail()[0]["attachments"]
     assert hashlib.sha256(user.download_attachment(attachment)).digest() == hashlib.sha256(content).digest()
+
+
+def test_attachment_is_encrypted_without_a_second_copy_in_memory(app_context):
+    raw_message = build_message_with_file(bytes(12 * MIB))
+    tracemalloc.start()
+
+    store_encrypted_attachment(parse_bytes(raw_message).attachments[0])
+
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    assert peak_bytes < 8 * MIB
 
 
 def test_attachment_reference_holds_the_hash_of_the_stored_ciphertext(smtp_client, user):

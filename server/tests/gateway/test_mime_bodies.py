@@ -1,6 +1,6 @@
 import pytest
 
-from letterlock.gateway.mime.bodies import MAX_INLINE_TEXT_BYTES, MAX_NESTING_DEPTH, MAX_PART_COUNT, ParsedAttachment
+from letterlock.gateway.mime.bodies import MAX_INLINE_TEXT_BYTES, MAX_NESTING_DEPTH, MAX_PART_COUNT
 from tests.gateway.messages import build_multipart, build_part, parse_bytes, parse_lines
 
 IMAGE_PART = build_part("Content-Type: image/png", "Content-ID: <logo@x>", "Content-Transfer-Encoding: base64", body="UE5H")
@@ -8,6 +8,10 @@ IMAGE_PART = build_part("Content-Type: image/png", "Content-ID: <logo@x>", "Cont
 
 def build_html_part(html):
     return build_part("Content-Type: text/html", body=html)
+
+
+def describe_attachments(message):
+    return [(file.file_name, file.content_type, file.content_id, file.body.read()) for file in message.attachments]
 
 
 def build_nested_message(depth):
@@ -94,7 +98,7 @@ def test_text_footer_after_html_is_escaped_into_the_html():
 def test_inline_image_keeps_its_content_id():
     message = parse_bytes(build_multipart("related", build_html_part('<img src="cid:logo@x">'), IMAGE_PART))
 
-    assert message.attachments == [ParsedAttachment(None, "image/png", "logo@x", b"PNG")]
+    assert describe_attachments(message) == [(None, "image/png", "logo@x", b"PNG")]
 
 
 def test_embedded_message_is_attached_unchanged():
@@ -102,7 +106,7 @@ def test_embedded_message_is_attached_unchanged():
 
     message = parse_bytes(build_multipart("mixed", build_part("Content-Type: message/rfc822", body=embedded_message)))
 
-    assert [attachment.content for attachment in message.attachments] == [embedded_message]
+    assert [attachment.body.read() for attachment in message.attachments] == [embedded_message]
 
 
 @pytest.mark.parametrize(
@@ -129,7 +133,7 @@ def test_oversized_text_becomes_an_attachment():
 
     message = parse_lines(body=body)
 
-    assert (message.text, [attachment.content for attachment in message.attachments]) == ("", [body])
+    assert (message.text, [attachment.body.read() for attachment in message.attachments]) == ("", [body])
 
 
 @pytest.mark.parametrize(
@@ -147,4 +151,4 @@ def test_oversized_text_becomes_an_attachment():
     ],
 )
 def test_original_is_attached_when_content_cannot_be_decoded(raw_message):
-    assert parse_bytes(raw_message).attachments == [ParsedAttachment("original.eml", "message/rfc822", None, raw_message)]
+    assert describe_attachments(parse_bytes(raw_message)) == [("original.eml", "message/rfc822", None, raw_message)]

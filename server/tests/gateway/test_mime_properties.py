@@ -40,10 +40,17 @@ marked_parts = st.builds(
 def test_any_input_parses_into_values_that_json_and_postgresql_accept(raw_message):
     message = parse_bytes(raw_message)
 
-    serialized = orjson.loads(orjson.dumps(message, default=bytes.hex))
+    serialized = orjson.loads(orjson.dumps(message, default=repr))
 
     addresses = [mailbox["address"] for mailbox in serialized["authors"] + serialized["to"]]
     assert "\x00" not in "".join([serialized["subject"], *addresses])
+
+
+@given(transfer_encoding_lines, noise | st.text("Aa+/=\r\n!"))
+def test_declared_attachment_size_is_that_of_its_content(transfer_encoding_line, body):
+    attachment = parse_bytes(build_part("Content-Type: image/png", transfer_encoding_line, body=body)).attachments[0]
+
+    assert attachment.body.size_bytes == len(attachment.body.read())
 
 
 @given(marked_parts, st.lists(st.sampled_from(["mixed", "alternative", "related", "digest", "signed"]), max_size=30))
@@ -53,7 +60,7 @@ def test_content_at_any_depth_is_shown_or_attached(part, subtypes):
 
     message = parse_bytes(part)
 
-    contents = [message.text.encode(), (message.html or "").encode(), *(file.content for file in message.attachments)]
+    contents = [message.text.encode(), (message.html or "").encode(), *(file.body.read() for file in message.attachments)]
     assert any(MARKER in content for content in contents)
 
 
@@ -75,4 +82,4 @@ def test_attachment_written_by_the_standard_library_is_read_back(file_name, cont
 
     message = parse_bytes(original.as_bytes())
 
-    assert [(file.file_name, file.content) for file in message.attachments] == [(f"{file_name}.bin", content)]
+    assert [(file.file_name, file.body.read()) for file in message.attachments] == [(f"{file_name}.bin", content)]

@@ -96,7 +96,7 @@ def test_25_mb_attachment_is_relayed_byte_identical(user, relay, run_due_tasks):
     run_due_tasks()
 
     [attachment] = parse_bytes(relay.envelopes[0].original_content).attachments
-    assert hashlib.sha256(attachment.content).digest() == hashlib.sha256(content).digest()
+    assert hashlib.sha256(attachment.body.read()).digest() == hashlib.sha256(content).digest()
 
 
 def test_attachment_is_relayed_after_the_sent_copy_is_deleted(user, relay, run_due_tasks):
@@ -107,7 +107,7 @@ def test_attachment_is_relayed_after_the_sent_copy_is_deleted(user, relay, run_d
 
     run_due_tasks()
 
-    assert parse_bytes(relay.envelopes[0].original_content).attachments[0].content == b"figures"
+    assert parse_bytes(relay.envelopes[0].original_content).attachments[0].body.read() == b"figures"
 
 
 def test_spool_holds_no_plaintext(user, object_store):

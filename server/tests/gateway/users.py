@@ -1,10 +1,10 @@
 import json
 from base64 import b64decode
 
-from letterlock.crypto.files import decrypt_file, encrypt_file
+from letterlock.crypto.files import decrypt_file
 from letterlock.crypto.keys import create_key
 from letterlock.crypto.records import build_context
-from tests.device import Identity
+from tests.device import Identity, encrypt_bytes
 from tests.factories import AccountFactory, get_address
 from tests.support.payloads import build_mail, encode_base64
 
@@ -31,7 +31,7 @@ class User:
 
     def upload_attachment(self, content):
         file_key = create_key()
-        storage_key = self.api.upload_media(encrypt_file(file_key, content))
+        storage_key = self.api.upload_media(encrypt_bytes(file_key, content))
         return {"fileName": "report.bin", "storageKey": storage_key, "fileKey": encode_base64(file_key)}
 
     def build_request(self, to_addresses, content_fields=None, **request_fields):

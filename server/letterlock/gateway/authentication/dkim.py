@@ -1,15 +1,18 @@
 import logging
-import re
+from base64 import b64decode
+from collections.abc import Callable
+from functools import cache, partial
 
 import dkim
 
+from letterlock.gateway.authentication.body_hash import compute_body_hash
 from letterlock.gateway.authentication.results import DomainResult, Result
 from letterlock.gateway.mime.parts import parse_part
 from letterlock.gateway.resolver import DnsError, Resolver
 
 MAX_SIGNATURE_COUNT = 10
-LONG_WHITESPACE_RUN = re.compile(rb"[ \t][ \t]{31,}")
-MAX_CANONICALIZATION_STEPS = 10**8
+# Enough for a 4096-bit key. Verification time grows with the cube of the key size.
+MAX_KEY_RECORD_LENGTH = 1024
 
 # dkimpy logs the domains of senders.
 logging.getLogger("dkimpy").disabled = True
@@ -17,31 +20,34 @@ logging.getLogger("dkimpy").disabled = True
 
 def check_dkim(resolver: Resolver, message: bytes) -> list[DomainResult]:
     """Verify each signature of `message`, because the one that aligns with its author need not be the first."""
-    fields = parse_part(message, 0, len(message)).fields
-    signature_count = min(sum(name.lower() == "dkim-signature" for name, _ in fields), MAX_SIGNATURE_COUNT)
-    if signature_count == 0:
-        return []
-    # dkimpy's canonicalization takes time quadratic in the length of each run of whitespace.
-    if sum(len(run[0]) ** 2 for run in LONG_WHITESPACE_RUN.finditer(message)) > MAX_CANONICALIZATION_STEPS:
-        return [DomainResult("", Result.PERMERROR)]
+    root = parse_part(message, 0, len(message))
+    signature_count = min(sum(name.lower() == "dkim-signature" for name, _ in root.fields), MAX_SIGNATURE_COUNT)
+    get_body_hash = cache(partial(compute_body_hash, message, root.body_start))
+    header = message[: root.body_start]
+    return [_verify_signature(resolver, header, get_body_hash, index) for index in range(signature_count)]
+
+
+def _verify_signature(
+    resolver: Resolver, header: bytes, get_body_hash: Callable[[bool], bytes], signature_index: int
+) -> DomainResult:
+    domain = ""
     try:
-        verifier = dkim.DKIM(message)
-    except (dkim.MessageFormatError, IndexError):
-        return [DomainResult("", Result.PERMERROR)]
-    return [_verify_signature(resolver, verifier, signature_index) for signature_index in range(signature_count)]
-
-
-def _verify_signature(resolver: Resolver, verifier: dkim.DKIM, signature_index: int) -> DomainResult:
-    def fetch_public_key(name: bytes, timeout: int) -> bytes | None:
-        return next((record.encode() for record in resolver.resolve(name.decode(), "TXT") if "p=" in record), None)
-
-    try:
-        is_valid = verifier.verify(signature_index, dnsfunc=fetch_public_key)
-        # With a body length (the l= tag), anyone can append to a signed message.
-        result = Result.PASS if is_valid and b"l" not in verifier.signature_fields else Result.FAIL
+        verifier = dkim.DKIM(header)
+        tags, signed_names, signatures = verifier.verify_headerprep(signature_index)
+        domain = tags[b"d"].decode().lower()
+        # Without its bh= tag, dkimpy verifies the header alone.
+        signed_body_hash = b64decode(tags.pop(b"bh"))
+        is_header_valid = verifier.verify_sig(tags, signed_names, signatures[signature_index], partial(_fetch_key, resolver))
     except DnsError:
-        result = Result.TEMPERROR
+        return DomainResult(domain, Result.TEMPERROR)
     except Exception:
-        # Besides DKIMException, dkimpy raises ValueError, KeyError and IndexError for malformed tags and keys.
-        result = Result.FAIL
-    return DomainResult(verifier.signature_fields.get(b"d", b"").decode("ascii", "replace").lower(), result)
+        # Besides DKIMException, dkimpy raises ValueError, KeyError and IndexError for malformed headers and keys.
+        return DomainResult(domain, Result.FAIL)
+    # The whole body is hashed even with an l= tag, which would otherwise let anyone append to a signed message.
+    is_valid = is_header_valid and signed_body_hash == get_body_hash(tags.get(b"c", b"").endswith(b"/relaxed"))
+    return DomainResult(domain, Result.PASS if is_valid else Result.FAIL)
+
+
+def _fetch_key(resolver: Resolver, name: bytes, timeout: int) -> str | None:
+    records = resolver.resolve(name.decode(), "TXT")
+    return next((record for record in records if "p=" in record and len(record) <= MAX_KEY_RECORD_LENGTH), None)

@@ -11,7 +11,7 @@ from letterlock.gateway.resolver import Resolver
 
 SpamReason = Literal["dmarc_failed", "forged_internal_sender"]
 MAX_DOMAIN_LENGTH = 253
-DKIM_RESULT_PRECEDENCE = (Result.PASS, Result.TEMPERROR, Result.FAIL, Result.PERMERROR)
+DKIM_RESULT_PRECEDENCE = (Result.PASS, Result.TEMPERROR, Result.FAIL)
 
 
 @dataclass(frozen=True)

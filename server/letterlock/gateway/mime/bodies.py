@@ -7,11 +7,12 @@ from letterlock.gateway.mime.charsets import REPLACEMENT_CHARACTER, decode_text
 from letterlock.gateway.mime.flowed import unwrap_flowed_text
 from letterlock.gateway.mime.headers import decode_encoded_words, decode_raw_value
 from letterlock.gateway.mime.parts import Part, split_multipart
-from letterlock.gateway.mime.transfer_encodings import decode_body
+from letterlock.gateway.mime.transfer_encodings import DecodedBody, decode_body
+from letterlock.units import MIB
 
 MAX_PART_COUNT = 200
 MAX_NESTING_DEPTH = 20
-MAX_INLINE_TEXT_BYTES = 2 * 2**20
+MAX_INLINE_TEXT_BYTES = 2 * MIB
 MAX_FILE_NAME_LENGTH = 255
 INLINE_TYPES = {"text/plain", "text/html", "message/delivery-status", "message/disposition-notification"}
 
@@ -21,7 +22,7 @@ class ParsedAttachment:
     file_name: str | None
     content_type: str
     content_id: str | None
-    content: bytes
+    body: DecodedBody
 
 
 @dataclass(frozen=True)
@@ -63,17 +64,17 @@ class BodyReader:
         return _merge_alternatives(bodies) if content_type == "multipart/alternative" else _concatenate_bodies(bodies)
 
     def _read_leaf(self, part: Part, content_type: str) -> Body:
-        content, is_intact = decode_body(part.body, part.get_token("content-transfer-encoding"))
-        self.is_intact &= is_intact
+        body = decode_body(part.body, part.get_token("content-transfer-encoding"))
+        self.is_intact &= body.is_intact
         is_file = bool(part.raw_file_name) or part.get_token("content-disposition") == "attachment"
-        is_oversized = self._inline_text_bytes + len(content) > MAX_INLINE_TEXT_BYTES
+        is_oversized = self._inline_text_bytes + body.size_bytes > MAX_INLINE_TEXT_BYTES
         if content_type not in INLINE_TYPES or is_file or is_oversized:
             file_name = self._decode_name(part.raw_file_name)
             content_id = self._decode_name(part.get_value("content-id").strip(b"<>"))
-            self.attachments.append(ParsedAttachment(file_name, content_type, content_id, content))
+            self.attachments.append(ParsedAttachment(file_name, content_type, content_id, body))
             return Body()
-        self._inline_text_bytes += len(content)
-        text = self._decode_inline_text(part, content)
+        self._inline_text_bytes += body.size_bytes
+        text = self._decode_inline_text(part, body.read())
         if content_type == "message/delivery-status":
             self.delivery_status = text
         return Body(html=text) if content_type == "text/html" else Body(text=text)

@@ -58,7 +58,7 @@ def _decode_word(word: re.Match[str]) -> bytes:
     payload = word["payload"].encode()
     if word["encoding"] in "qQ":
         return binascii.a2b_qp(payload, header=True)
-    return decode_base64(memoryview(payload)).content
+    return decode_base64(memoryview(payload)).read()
 
 
 def parse_parameters(value: bytes) -> dict[str, bytes]:

@@ -9,6 +9,7 @@ from email.utils import parsedate_to_datetime
 from letterlock.gateway.mime.bodies import BodyReader, ParsedAttachment
 from letterlock.gateway.mime.headers import NamedAddress, decode_encoded_words, decode_raw_value, parse_address_list
 from letterlock.gateway.mime.parts import parse_part
+from letterlock.gateway.mime.transfer_encodings import decode_body
 from letterlock.mail.schemas import MAX_SUBJECT_LENGTH
 
 ANGLE_BRACKETED = re.compile(r"<([^<>]+)>")
@@ -46,7 +47,7 @@ def parse_message(message: bytes, received_at: datetime) -> ParsedMessage:
     root = parse_part(message, 0, len(message))
     reader = BodyReader()
     body = reader.read_part(root)
-    original = [] if reader.is_intact else [ParsedAttachment("original.eml", "message/rfc822", None, message)]
+    original = ParsedAttachment("original.eml", "message/rfc822", None, decode_body(memoryview(message), "binary"))
     headers = [(name, decode_raw_value(value, reader.charset)) for name, value in root.fields]
     first_values = {name.lower(): value for name, value in reversed(headers)}
     return ParsedMessage(
@@ -61,7 +62,7 @@ def parse_message(message: bytes, received_at: datetime) -> ParsedMessage:
         references=_parse_message_ids(first_values.get("references", "")),
         text=body.text,
         html=body.html or None,
-        attachments=reader.attachments + original,
+        attachments=reader.attachments if reader.is_intact else [*reader.attachments, original],
         headers=headers,
         unsubscribe=_parse_unsubscribe(first_values),
         delivery_status=reader.delivery_status,

@@ -6,8 +6,9 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from letterlock.gateway.mime.headers import parse_parameters
+from letterlock.units import KIB
 
-MAX_HEADER_BYTES = 2**17
+MAX_HEADER_BYTES = 128 * KIB
 # An optional mbox "From " line or line of spaces, then fields up to a blank line or the first line that is no field.
 HEADER_BLOCK = re.compile(rb"(?:From [^:\s].*\n|[ \t]+\r?\n)?(?:[!-9;-~]++[ \t]*+:.*+(?:\n[ \t].*+)*+\n?)*+(?:\r?\n)?")
 HEADER_FIELD = re.compile(rb"^([!-9;-~]++)[ \t]*+:(.*+(?:\n[ \t].*+)*+)", re.MULTILINE)

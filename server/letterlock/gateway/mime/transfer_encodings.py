@@ -3,48 +3,62 @@
 import binascii
 import re
 import string
-from io import BytesIO
-from typing import NamedTuple
+from collections.abc import Callable, Iterable, Iterator
+from dataclasses import dataclass
 
 import pybase64
 
-BLOCK_SIZE_BYTES = 2**18
+from letterlock.units import KIB
+
+BLOCK_SIZE_BYTES = 256 * KIB
 UNSUPPORTED_ENCODINGS = {"uuencode", "x-uuencode", "uue", "x-uue", "binhex", "binhex40"}
 WHITESPACE = string.whitespace.encode()
-NON_BASE64_DIGITS = bytes(range(256)).translate(None, f"{string.ascii_letters}{string.digits}+/".encode())
+BASE64_DIGITS = f"{string.ascii_letters}{string.digits}+/".encode()
+NON_BASE64_DIGITS = bytes(range(256)).translate(None, BASE64_DIGITS)
 PADDING = re.compile(rb"=[=\s]*")
 
 
-class DecodedBody(NamedTuple):
-    content: bytes
+@dataclass(frozen=True)
+class DecodedBody:
+    """Content that is decoded on demand, so that a large attachment never needs a second copy in memory."""
+
+    size_bytes: int
     is_intact: bool
+    iterate_blocks: Callable[[], Iterable[bytes | memoryview]]
+
+    def read(self) -> bytes:
+        return b"".join(self.iterate_blocks())
 
 
 def decode_body(body: memoryview, transfer_encoding: str) -> DecodedBody:
     if transfer_encoding == "base64":
         return decode_base64(body)
-    if transfer_encoding == "quoted-printable":
-        return DecodedBody(binascii.a2b_qp(body), is_intact=True)
     # Unknown labels are in practice misspellings of 7bit and 8bit.
-    return DecodedBody(bytes(body), is_intact=transfer_encoding not in UNSUPPORTED_ENCODINGS)
+    content = binascii.a2b_qp(body) if transfer_encoding == "quoted-printable" else body
+    return DecodedBody(len(content), transfer_encoding not in UNSUPPORTED_ENCODINGS, lambda: [content])
 
 
 def decode_base64(encoded: memoryview) -> DecodedBody:
-    """Decode up to the first padding character. Missing padding is tolerated; foreign or trailing text is reported."""
+    """Decode up to the first padding character. Wrong padding is tolerated; foreign or trailing text is reported."""
     padding = PADDING.search(encoded)
-    is_intact = padding is None or padding.end() == len(encoded)
     unpadded = encoded[: padding.start()] if padding else encoded
-    output = BytesIO()
+    non_digits = b"".join(block.translate(None, BASE64_DIGITS) for block in _split_blocks(unpadded))
+    is_intact = not non_digits.strip(WHITESPACE) and (padding is None or padding.end() == len(encoded))
+    digit_count = len(unpadded) - len(non_digits)
+    return DecodedBody(digit_count * 3 // 4, is_intact, lambda: _decode_base64_blocks(unpadded))
+
+
+def _decode_base64_blocks(unpadded: memoryview) -> Iterator[bytes]:
     digits = b""
-    # Working in blocks keeps temporary copies small and lets other threads run during a large attachment.
-    for offset in range(0, len(unpadded), BLOCK_SIZE_BYTES):
-        block = bytes(unpadded[offset : offset + BLOCK_SIZE_BYTES]).translate(None, WHITESPACE)
-        block_digits = block.translate(None, NON_BASE64_DIGITS)
-        is_intact = is_intact and len(block_digits) == len(block)
-        digits += block_digits
+    for block in _split_blocks(unpadded):
+        digits += block.translate(None, NON_BASE64_DIGITS)
         aligned_length = len(digits) - len(digits) % 4
-        output.write(pybase64.b64decode(digits[:aligned_length], validate=True))
+        yield pybase64.b64decode(digits[:aligned_length], validate=True)
         digits = digits[aligned_length:]
+    # A single digit holds less than one byte.
     if len(digits) > 1:
-        output.write(binascii.a2b_base64(digits + b"=="))
-    return DecodedBody(output.getvalue(), is_intact)
+        yield binascii.a2b_base64(digits + b"==")
+
+
+def _split_blocks(data: memoryview) -> Iterator[bytes]:
+    return (bytes(data[offset : offset + BLOCK_SIZE_BYTES]) for offset in range(0, len(data), BLOCK_SIZE_BYTES))
