@@ -6,7 +6,8 @@ import { HTML_VIEW_SCRIPT } from '~/platform/htmlViewScript';
 const FRAME_STYLE = { width: '100%', height: '100%', border: 0 };
 
 // The sandbox runs no script, so the phone's injected script runs in this window, on the frame's document.
-const runViewScript = new Function('document', 'postEvent', HTML_VIEW_SCRIPT);
+// It gets the frame's ResizeObserver: this window's would report a loop error on every paint once the frame has reloaded.
+const runViewScript = new Function('document', 'ResizeObserver', 'postEvent', HTML_VIEW_SCRIPT);
 
 export function HtmlView({ html, style, accessibilityLabel, onHeightChange, onLinkPress }) {
     const handlersRef = useRef(null);
@@ -29,7 +30,9 @@ export function HtmlView({ html, style, accessibilityLabel, onHeightChange, onLi
                 sandbox="allow-same-origin"
                 srcDoc={html}
                 style={FRAME_STYLE}
-                onLoad={event => runViewScript(event.target.contentDocument, handleEvent)}
+                onLoad={({ target }) =>
+                    runViewScript(target.contentDocument, target.contentWindow.ResizeObserver, handleEvent)
+                }
             />
         </View>
     );

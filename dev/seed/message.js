@@ -1,3 +1,5 @@
+import { subHours } from 'date-fns';
+
 import { getAliases } from '~/global/aliases/aliases';
 
 import { queryServerDatabase } from '../environment/database';
@@ -60,7 +62,7 @@ export async function seedMessage({ robin }) {
     const aliases = await getAliases(robin);
     for (const { aliasLabel, ageHours, ...message } of ALIAS_MAIL) {
         const alias = aliases.find(({ label }) => label === aliasLabel);
-        await sendExternalMail({ ...message, to: alias.address });
+        await sendExternalMail({ ...message, to: alias.address, date: subHours(Date.now(), ageHours) });
         await queryServerDatabase(
             "UPDATE mail_messages SET received_at = now() - $1 * interval '1 hour' WHERE alias_id = $2",
             [ageHours, alias.id],

@@ -8,7 +8,6 @@ import IconTile from '~/components/IconTile';
 import { SECURITY_APPEARANCES } from '~/components/mail/SecurityIcon';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { getMailAlias } from '~/global/compose/replies';
 import { radii, spacing } from '~/global/theme';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetAliasesQuery } from '~/store/queries/aliases';
@@ -19,7 +18,8 @@ export default function MessageBadges({ message }) {
     const sheet = useDisclosure();
     const { icon, tone } = SECURITY_APPEARANCES[message.security];
     const securityLabel = t(`mail:security.${message.security}`);
-    const aliasLabel = aliases?.find(alias => alias.id === message.aliasId)?.label || getMailAlias(message)?.address;
+    const alias = aliases?.find(({ id }) => id === message.aliasId);
+    const aliasLabel = alias ? alias.label || alias.address : t('deletedAlias');
 
     return (
         <View style={styles.row}>
@@ -32,7 +32,7 @@ export default function MessageBadges({ message }) {
             >
                 <Badge icon={icon} tone={tone} label={securityLabel} />
             </Touchable>
-            {Boolean(aliases && aliasLabel) && (
+            {Boolean(aliases && message.aliasId) && (
                 <Badge icon="shield-account-outline" label={aliasLabel} style={styles.aliasBadge} />
             )}
             <BottomSheet isVisible={sheet.isVisible} onClose={sheet.close}>

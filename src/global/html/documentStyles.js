@@ -30,7 +30,7 @@ export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, has
             padding: 8px;
             overflow: hidden;
             border-radius: 14px;
-            outline: 1px dashed ${colors.outlineVariant};
+            outline: 1px dashed ${colors.outline}80;
             outline-offset: -1px;
             color: ${colors.onSurfaceVariant};
             font-size: 14px;
