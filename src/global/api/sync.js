@@ -10,8 +10,8 @@ export function fetchSyncPage(api, { syncEpoch, sequenceNumber, isInitialSync })
 }
 
 /**
- * @param {Schemas['RecordRequest']} record
- * @returns {Promise<Schemas['Record']>}
+ * @param {Schemas['PutRecordRequest']} record
+ * @returns {Promise<Schemas['RecordEntity']>}
  */
 export function putRecord(api, recordId, record) {
     return api.put(`/records/${recordId}`, record);
