@@ -1,7 +1,5 @@
 import { requestOutboxHandlers } from '~/global/conversations/requests';
-import { applyConversationChange } from '~/global/conversations/syncHandler';
 
 export const groupsFeature = {
-    syncHandlers: { conversation: applyConversationChange },
     outboxHandlers: requestOutboxHandlers,
 };

@@ -1,0 +1,81 @@
+import { getConversations } from '~/global/conversations/conversations';
+import { getRecords, setRecord } from '~/global/records/records';
+
+import { getMessages } from './messages';
+import { CHAT_PIN_TOPIC } from './topics';
+
+/**
+ * A Conversation with what its row in the chat list shows.
+ *
+ * @typedef {object} Chat
+ * @property {import('./messages').Message | null} lastMessage
+ * @property {string} draftText
+ * @property {number} unreadCount
+ * @property {boolean} isPinned
+ * @property {number | null} activeAt Null for a chat without a message, draft or event, which is not listed.
+ */
+
+const SUMMARY_QUERY = `
+    SELECT chat.id, draft.text AS draftText, draft.updatedAt AS draftUpdatedAt,
+        (SELECT id FROM chatMessages WHERE conversationId = chat.id ORDER BY position DESC LIMIT 1) AS lastMessageId,
+        (SELECT COUNT(*) FROM chatMessages WHERE conversationId = chat.id AND isUnread = 1) AS unreadCount,
+        (SELECT MAX(observedAt) FROM conversationEvents WHERE conversationId = chat.id) AS lastEventAt,
+        CASE WHEN chat.lastPosition > chat.clearedPosition THEN chat.createdAt END AS startedAt
+    FROM conversations AS chat LEFT JOIN chatDrafts AS draft ON draft.conversationId = chat.id`;
+
+function compareChats(first, second) {
+    return Number(second.isPinned) - Number(first.isPinned) || second.activeAt - first.activeAt;
+}
+
+/** @returns {Promise<Chat[]>} Every conversation: pinned first, then by latest activity. */
+export async function getChats(session) {
+    const conversations = await getConversations(session);
+    const summaries = await session.database.query(SUMMARY_QUERY);
+    const isPinnedById = await getRecords(session, CHAT_PIN_TOPIC);
+    const lastMessages = await getMessages(session, summaries.map(summary => summary.lastMessageId).filter(Boolean));
+    const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
+    const lastMessagesByChatId = new Map(lastMessages.map(message => [message.conversationId, message]));
+    const chats = conversations.map(conversation => {
+        const { draftText, draftUpdatedAt, unreadCount, lastEventAt, startedAt } = summariesById.get(conversation.id);
+        const lastMessage = lastMessagesByChatId.get(conversation.id) ?? null;
+        return {
+            ...conversation,
+            lastMessage,
+            draftText: draftText ?? '',
+            unreadCount,
+            isPinned: isPinnedById[conversation.id] === true,
+            activeAt: lastMessage?.sentAt ?? draftUpdatedAt ?? lastEventAt ?? startedAt,
+        };
+    });
+    return chats.sort(compareChats);
+}
+
+export function isPendingRequest({ isRequest, state, peer }) {
+    return isRequest && state === 'active' && !peer?.isBlocked;
+}
+
+/** Returns the accepted `chats` and the pending message `requests`. */
+export async function listChats(session) {
+    const listedChats = (await getChats(session)).filter(chat => chat.activeAt !== null);
+    return { chats: listedChats.filter(chat => !chat.isRequest), requests: listedChats.filter(isPendingRequest) };
+}
+
+/** Counts the accepted, unmuted chats that have an unread message. */
+export async function countUnreadChats(session) {
+    const rows = await session.database.query('SELECT DISTINCT conversationId FROM chatMessages WHERE isUnread = 1');
+    const unreadIds = new Set(rows.map(row => row.conversationId));
+    const conversations = await getConversations(session);
+    return conversations.filter(({ id, isMuted, isRequest }) => unreadIds.has(id) && !isMuted && !isRequest).length;
+}
+
+export async function countUnreadMessages({ database }, conversationId) {
+    const { count } = await database.queryOne(
+        'SELECT COUNT(*) AS count FROM chatMessages WHERE conversationId = ? AND isUnread = 1',
+        [conversationId],
+    );
+    return count;
+}
+
+export function setChatPinned(session, conversationId, isPinned) {
+    return setRecord(session, CHAT_PIN_TOPIC, conversationId, isPinned);
+}

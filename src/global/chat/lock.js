@@ -1,0 +1,63 @@
+import { getPrivacySettings, updatePrivacySettings } from '~/global/contacts/privacy';
+import { AppError } from '~/global/errors';
+
+import { CHAT_LOCK_TOPIC } from './topics';
+
+// Not zero: on Android a picker or a permission prompt also moves the app to the background.
+export const CHAT_LOCK_TIMEOUT_MS = 60 * 1000;
+
+/**
+ * Returns `off`, `locked`, `unlocked`, or `concealed`: unlocked, but in the background and so possibly due to lock.
+ */
+export async function getChatLockState(session) {
+    if (!(await getPrivacySettings(session)).biometricLock) {
+        return 'off';
+    }
+    if (!session.chat.isUnlocked) {
+        return 'locked';
+    }
+    return session.chat.backgroundedAt === null ? 'unlocked' : 'concealed';
+}
+
+/** Returns whether chat content must stay hidden. */
+export async function isChatLocked(session) {
+    return ['locked', 'concealed'].includes(await getChatLockState(session));
+}
+
+/** Shows the system prompt with the texts `{promptMessage, cancelLabel}`, and resolves to whether the user passed it. */
+export async function unlockChats(session, promptTexts) {
+    const { biometrics } = session.services;
+    if (!(await biometrics.isAvailable())) {
+        throw new AppError('device_lock_missing', 'The device has neither biometrics nor a passcode');
+    }
+    const isAuthenticated = await biometrics.authenticate(promptTexts);
+    if (isAuthenticated) {
+        session.chat.isUnlocked = true;
+        session.notify(CHAT_LOCK_TOPIC);
+    }
+    return isAuthenticated;
+}
+
+/** Changes the setting after the system prompt. A device without a passcode cannot prompt, and can only turn it off. */
+export async function setChatLockEnabled(session, isEnabled, promptTexts) {
+    const needsPrompt = isEnabled || (await session.services.biometrics.isAvailable());
+    if (!needsPrompt || (await unlockChats(session, promptTexts))) {
+        await updatePrivacySettings(session, { biometricLock: isEnabled });
+    }
+}
+
+function handleAppState({ chat, notify }, appState) {
+    if (appState === 'background') {
+        chat.backgroundedAt ??= Date.now();
+    } else if (appState === 'active' && chat.backgroundedAt !== null) {
+        // A negative `elapsedMs` means that the clock was set back.
+        const elapsedMs = Date.now() - chat.backgroundedAt;
+        chat.isUnlocked &&= elapsedMs >= 0 && elapsedMs < CHAT_LOCK_TIMEOUT_MS;
+        chat.backgroundedAt = null;
+    }
+    notify(CHAT_LOCK_TOPIC);
+}
+
+export function startChatAutoLock(session) {
+    session.onClose(session.services.appState.subscribe(appState => handleAppState(session, appState)));
+}

@@ -1,0 +1,25 @@
+import { isUnsent } from './storage';
+
+// Each function takes a Message, and assumes that the user can send to its conversation.
+
+export function canReply(message) {
+    return !isUnsent(message) && ['readable', 'consumed'].includes(message.contentState);
+}
+
+/** A reaction needs the message's key, which the sender of a view-once photo does not keep. */
+export function canReact(message) {
+    return canReply(message) && !message.viewOnce;
+}
+
+export function canEdit(message) {
+    return canReply(message) && message.isOutgoing && message.kind === 'text' && !message.expiresAfterSec;
+}
+
+/** The clipboard would outlive a timer. */
+export function canCopy(message) {
+    return message.text !== '' && !message.expiresAfterSec && !message.viewOnce;
+}
+
+export function canDeleteForEveryone(message) {
+    return canReply(message) && message.isOutgoing;
+}

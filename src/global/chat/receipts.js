@@ -1,0 +1,114 @@
+import { emitDeliveryReceipt, emitReadReceipt } from '~/global/api/chat';
+import { acceptRequest, getConversationQueue } from '~/global/conversations/requests';
+import { getPreferences } from '~/global/records/preferences';
+
+import { isChatLocked } from './lock';
+import { hasTombstone, markRowsRead } from './storage';
+import { CHAT_TOPIC } from './topics';
+
+const MAX_BATCH_SIZE = 500;
+
+/** Receipts have a queue of their own, so an upload does not delay them. They must not overtake an acceptance, though. */
+function getReceiptQueue({ outbox }, conversationId) {
+    const conversationQueue = getConversationQueue(conversationId);
+    const isAccepting = outbox
+        .getEntries()
+        .some(({ type, queue }) => type === 'conversation.accept' && queue === conversationQueue);
+    return isAccepting ? conversationQueue : `receipts/${conversationId}`;
+}
+
+async function enqueueReceipts(session, type, { messageIds, ...request }) {
+    for (let start = 0; start < messageIds.length; start += MAX_BATCH_SIZE) {
+        await session.outbox.enqueue({
+            type,
+            queue: getReceiptQueue(session, request.conversationId),
+            payload: { ...request, messageIds: messageIds.slice(start, start + MAX_BATCH_SIZE) },
+        });
+    }
+}
+
+export function enqueueDeliveryReceipts(session) {
+    return session.chat.receiptMutex.runExclusive(async () => {
+        const batches = await session.database.query(
+            `SELECT conversationId, json_group_array(id) AS messageIds FROM chatMessages
+            WHERE needsDeliveryReceipt = 1 GROUP BY conversationId`,
+        );
+        for (const { conversationId, messageIds } of batches) {
+            await enqueueReceipts(session, 'chat.delivered', { conversationId, messageIds: JSON.parse(messageIds) });
+        }
+    });
+}
+
+/** With read receipts off the read is still sent, as private: the server needs it for timers and the user's other devices. */
+function enqueueReadReceipts(session, conversationId, condition, parameters) {
+    return session.chat.receiptMutex.runExclusive(async () => {
+        const rows = await session.database.query(`SELECT id FROM chatMessages WHERE conversationId = ? AND ${condition}`, [
+            conversationId,
+            ...parameters,
+        ]);
+        const isPrivate = !(await getPreferences(session)).sendReadReceipts;
+        await enqueueReceipts(session, 'chat.read', { conversationId, messageIds: rows.map(row => row.id), isPrivate });
+    });
+}
+
+/**
+ * Marks the visible range of positions as read, unless the app is in the background or the messenger is locked.
+ * Earlier messages count as read too, except timed ones: a timer starts only when its message has been on screen.
+ */
+export async function markMessagesRead(
+    session,
+    { conversationId, fromPosition = 0, throughPosition = Number.MAX_SAFE_INTEGER },
+) {
+    if (session.services.appState.isForeground() && !(await isChatLocked(session))) {
+        const condition = 'isUnread = 1 AND position <= ? AND (position >= ? OR expiresAfterSec IS NULL)';
+        await enqueueReadReceipts(session, conversationId, condition, [throughPosition, fromPosition]);
+    }
+}
+
+/** Accepts a message request, and repeats the reads that the server withheld from its sender. */
+export async function acceptChatRequest(session, conversationId) {
+    await acceptRequest(session, conversationId);
+    await enqueueReadReceipts(session, conversationId, 'isUnread = 0 AND senderAddress != ?', [session.address]);
+}
+
+export async function applyReceiptChange(session, transaction, { entity }) {
+    if (!entity || (await hasTombstone(transaction, entity.messageId))) {
+        return;
+    }
+    const { messageId, accountId, state, at, viewedAt } = entity;
+    const values = [messageId, accountId, state, Date.parse(at), viewedAt && Date.parse(viewedAt)];
+    await transaction.query('INSERT OR REPLACE INTO chatReceipts VALUES (?, ?, ?, ?, ?)', values);
+    transaction.notify(CHAT_TOPIC);
+    if (accountId === session.accountId) {
+        await applyOwnReadReceipt(session, transaction, messageId);
+    }
+}
+
+/** Marks a message as read if one of the account's devices has read it. */
+export async function applyOwnReadReceipt(session, transaction, messageId) {
+    const receipt = await transaction.queryOne(
+        "SELECT at FROM chatReceipts WHERE messageId = ? AND accountId = ? AND state = 'read'",
+        [messageId, session.accountId],
+    );
+    if (receipt) {
+        await markRowsRead(transaction, [messageId], receipt.at);
+    }
+}
+
+function markDeliveryReported(transaction, messageIds) {
+    return transaction.query(
+        'UPDATE chatMessages SET needsDeliveryReceipt = 0 WHERE id IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(messageIds)],
+    );
+}
+
+export const receiptOutboxHandlers = {
+    'chat.delivered': {
+        apply: (session, transaction, { payload }) => markDeliveryReported(transaction, payload.messageIds),
+        send: (session, { payload }) => emitDeliveryReceipt(session.socket, payload),
+    },
+    'chat.read': {
+        apply: (session, transaction, { payload, createdAt }) => markRowsRead(transaction, payload.messageIds, createdAt),
+        send: (session, { payload }) => emitReadReceipt(session.socket, payload),
+    },
+};

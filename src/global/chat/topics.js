@@ -1,0 +1,8 @@
+export const CHAT_TOPIC = 'chat';
+export const CHAT_DRAFT_TOPIC = 'chatDrafts';
+export const CHAT_LOCK_TOPIC = 'chatLock';
+export const CHAT_PIN_TOPIC = 'chat-pinned';
+
+export function getTypingTopic(conversationId) {
+    return `chatTyping/${conversationId}`;
+}

@@ -1,0 +1,27 @@
+import * as chatList from '~/global/chat/chatList';
+import * as deletion from '~/global/chat/deletion';
+import * as drafts from '~/global/chat/drafts';
+import * as edits from '~/global/chat/edits';
+import * as lock from '~/global/chat/lock';
+import * as reactions from '~/global/chat/reactions';
+import * as receipts from '~/global/chat/receipts';
+import * as sending from '~/global/chat/sending';
+import * as timeline from '~/global/chat/timeline';
+import * as typing from '~/global/chat/typing';
+import { createSessionThunk } from '~/store/createSessionThunk';
+
+export const sendMessage = createSessionThunk(sending.sendMessage);
+export const editMessage = createSessionThunk(edits.editMessage);
+export const deleteMessage = createSessionThunk(deletion.deleteMessage);
+export const setReaction = createSessionThunk(reactions.setReaction);
+export const markMessagesRead = createSessionThunk(receipts.markMessagesRead);
+
+export const acceptChatRequest = createSessionThunk(receipts.acceptChatRequest);
+export const deleteChat = createSessionThunk(deletion.deleteChat);
+export const setChatPinned = createSessionThunk(chatList.setChatPinned);
+export const saveChatDraft = createSessionThunk(drafts.saveChatDraft);
+export const reportTyping = createSessionThunk(typing.reportTyping);
+export const getLastPosition = createSessionThunk(timeline.getLastPosition);
+
+export const unlockChats = createSessionThunk(lock.unlockChats);
+export const setChatLockEnabled = createSessionThunk(lock.setChatLockEnabled);
