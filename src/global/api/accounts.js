@@ -2,12 +2,12 @@
 
 const LOGOUT_TIMEOUT_MS = 3000;
 
-/** @returns {Promise<Schemas['Config']>} */
+/** @returns {Promise<Schemas['ServerConfig']>} */
 export function fetchConfig(api) {
     return api.get('/config');
 }
 
-/** @returns {Promise<Schemas['Availability']>} */
+/** @returns {Promise<Schemas['AvailabilityResponse']>} */
 export function fetchAvailability(api, username) {
     return api.post('/auth/availability', { username });
 }
