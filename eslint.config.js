@@ -75,12 +75,10 @@ module.exports = defineConfig([
         settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
         rules: {
             curly: 'error',
-            // These three parse every imported package, which takes minutes. `import/named` covers our own modules.
-            'import/namespace': 'off',
-            'import/no-named-as-default': 'off',
-            'import/no-named-as-default-member': 'off',
+            'import/named': 'error',
         },
     },
+    // Parsing every imported package for its exports takes minutes.
     { settings: { 'import/ignore': ['node_modules'] } },
     {
         files: ['index.js', 'App.js', 'src/**'],
