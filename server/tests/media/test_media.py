@@ -9,13 +9,14 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlalchemy import select
 
-from letterlock.crypto.files import CHUNK_SIZE_BYTES, encrypt_file
+from letterlock.crypto.files import CHUNK_SIZE_BYTES
 from letterlock.database import db, transaction
 from letterlock.media import service
 from letterlock.media.models import MediaObject
 from letterlock.media.references import add_media_references
 from letterlock.media.storage import build_object_key, get_ciphertext_size, get_plaintext_size
 from letterlock.media.tasks import RETRY_DELAY, clean_up_media
+from tests.device import encrypt_bytes
 from tests.factories import AccountFactory
 from tests.support.clock import advance_time
 from tests.support.payloads import create_id
@@ -174,7 +175,7 @@ def test_orphan_deletion_keeps_the_objects_that_have_a_row(app, api, object_stor
 
 @pytest.mark.parametrize("size_bytes", [0, 1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1])
 def test_ciphertext_size_matches_the_file_format(size_bytes):
-    assert get_ciphertext_size(size_bytes) == len(encrypt_file(bytes(32), bytes(size_bytes)))
+    assert get_ciphertext_size(size_bytes) == len(encrypt_bytes(bytes(32), bytes(size_bytes)))
 
 
 @given(st.integers(0, 2**28))
