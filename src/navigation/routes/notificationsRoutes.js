@@ -1,1 +1,3 @@
-export const notificationsRoutes = {};
+import NotificationRouter from '~/components/notifications/NotificationRouter';
+
+export const notificationsRoutes = { Root: NotificationRouter };
