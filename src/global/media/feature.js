@@ -1,1 +1,15 @@
-export const mediaFeature = {};
+import { applyCaptureNotice, captureOutboxHandlers } from './captureNotices';
+import { createDownloadTask, startAutomaticDownloads } from './downloads';
+import { createExpiryTask, startMessageExpiry } from './timers';
+
+export const mediaFeature = {
+    syncHandlers: { captureNotice: applyCaptureNotice },
+    outboxHandlers: captureOutboxHandlers,
+    extendSession: session => ({
+        media: { expiryTask: createExpiryTask(session), downloadTask: createDownloadTask(session) },
+    }),
+    async start(session) {
+        await startMessageExpiry(session);
+        startAutomaticDownloads(session);
+    },
+};
