@@ -12,24 +12,32 @@ import VerifiedMark from './VerifiedMark';
 
 const AVATAR_SIZE = 40;
 
-export default function PersonRow({ person, trailing, isBusy = false, onPress, ...touchableProps }) {
+export default function PersonRow({
+    person,
+    trailing,
+    isBusy = false,
+    hasBlockedMark = person.isBlocked,
+    onPress,
+    ...touchableProps
+}) {
     const { t } = useTranslation('contacts');
     const title = person.isSelf ? t('you') : person.displayName;
+    const isTitleAddress = title === person.address;
     const content = (
         <>
             <Avatar address={person.address} name={person.name} size={AVATAR_SIZE} />
             <View style={styles.texts}>
                 <View style={styles.titleLine}>
-                    <Text weight="medium" numberOfLines={1} style={styles.title}>
+                    <Text weight="medium" numberOfLines={isTitleAddress ? 4 : 1} style={styles.title}>
                         {title}
                     </Text>
                     {person.isVerified && <VerifiedMark />}
                     {person.hasKeyChanged && (
                         <Icon name="shield-alert" size={16} color="warning" label={t('keyChange.label')} />
                     )}
-                    {person.isBlocked && <Icon name="cancel" size={16} color="error" label={t('blocked.label')} />}
+                    {hasBlockedMark && <Icon name="cancel" size={16} color="error" label={t('blocked.label')} />}
                 </View>
-                {title !== person.address && (
+                {!isTitleAddress && (
                     <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
                         {person.address}
                     </Text>

@@ -37,7 +37,7 @@ export default function BlockedAddressesScreen() {
                 onPress={() => toggleBlock(person)}
             />
         );
-        return <PersonRow person={person} trailing={unblockButton} />;
+        return <PersonRow person={person} hasBlockedMark={false} trailing={unblockButton} />;
     }
 
     return (

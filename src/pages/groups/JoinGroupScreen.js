@@ -42,7 +42,7 @@ export default function JoinGroupScreen({ navigation, route }) {
 function Invitation({ link, navigation }) {
     const { t } = useTranslation('groups');
     const dispatch = useDispatch();
-    const { data: preview, isFetching, error, refetch } = usePreviewInviteQuery(link);
+    const { data: preview, isFetching, error, refetch } = usePreviewInviteQuery(link, { refetchOnMountOrArgChange: true });
     const join = useAsyncAction(async () => showChat(navigation, await dispatch(joinGroup(link))), { area: 'groups' });
     const errorCode = (join.error ?? error)?.code;
 

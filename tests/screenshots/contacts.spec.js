@@ -1,0 +1,99 @@
+import { blockAddress } from '~/global/contacts/blocking';
+import { addContact } from '~/global/contacts/contacts';
+
+import { openSignedInApp, test } from '../support/browser';
+import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { replaceServerKeys, signUpDevices } from '../support/groups';
+import { captureText, clickButton } from '../support/playwright/forms';
+
+const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
+
+async function openFromDrawer(page, name) {
+    await clickButton(page, 'Open menu');
+    await clickButton(page, name);
+}
+
+function dismissSheet(page) {
+    return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+}
+
+function denyCamera(page) {
+    return page.evaluate(() => {
+        window.services.camera.requestPermission = async () => 'denied';
+    });
+}
+
+test('contacts and safety number', async ({ page }) => {
+    await openSignedInApp(page);
+    await openFromDrawer(page, 'Contacts');
+    await captureText(page, 'Inês Duarte', 'list');
+    await clickButton(page, 'Inês Duarte');
+    await captureText(page, 'Standard mail', 'contact-external');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Jonas Lind');
+    await captureText(page, 'Start chat', 'contact-verified');
+    await clickButton(page, 'Safety number');
+    await captureText(page, 'You have verified Jonas Lind', 'safety-number');
+    await denyCamera(page);
+    await clickButton(page, 'Scan their code');
+    await captureText(page, 'Camera access is off', 'safety-scan-denied');
+});
+
+test('own code and scanner', async ({ page }) => {
+    await openSignedInApp(page);
+    await openFromDrawer(page, 'My QR code');
+    await captureText(page, /Someone who scans this/, 'my-code');
+    await clickButton(page, 'Scan a code');
+    await captureText(page, /Point at a group invite/, 'scan');
+    await clickButton(page, 'Enter a link instead');
+    await page.getByLabel('Invite link').fill('https://example.org');
+    await clickButton(page, 'Continue');
+    await captureText(page, /That isn’t a Letterlock invite/, 'scan-link-error');
+    await dismissSheet(page);
+    await clickButton(page, 'Back');
+    await denyCamera(page);
+    await clickButton(page, 'Scan a code');
+    await captureText(page, 'Camera access is off', 'scan-denied');
+});
+
+test('empty lists', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await openFromDrawer(page, 'Contacts');
+    await captureText(page, 'No contacts yet', 'list-empty');
+    await clickButton(page, 'Add contact');
+    await page.getByLabel('Address', { exact: true }).fill('no.such.user');
+    await clickButton(page, 'Save contact');
+    await captureText(page, 'No one on Letterlock has this address.', 'add-error');
+    await dismissSheet(page);
+    await clickButton(page, 'Back');
+    await openFromDrawer(page, 'Settings');
+    await clickButton(page, 'Who can message me');
+    await captureText(page, /Applies to new chats/, 'privacy');
+    await page.getByRole('radio', { name: 'Contacts' }).click();
+    await clickButton(page, 'Blocked addresses');
+    await captureText(page, 'No one is blocked', 'blocked-empty');
+});
+
+test('long names, a key change and blocks', async ({ page }) => {
+    const [owner, friend] = await signUpDevices(2);
+    await addContact(owner.session, { addressText: friend.address, name: LONG_NAME });
+    await addContact(owner.session, { addressText: 'layla@example.org', name: 'ليلى حداد 🌿' });
+    await blockAddress(owner.session, 'layla@example.org');
+    await blockAddress(owner.session, 'unbeatable.weekly.offers@newsletter.prizedraw.example');
+    await synchronizeDevices(owner);
+    await replaceServerKeys(friend);
+
+    await openSignedInApp(page, owner);
+    await openFromDrawer(page, 'Contacts');
+    await clickButton(page, LONG_NAME);
+    await clickButton(page, 'Safety number');
+    await captureText(page, /This number is new/, 'safety-number-changed');
+    await clickButton(page, 'Back');
+    await captureText(page, /Nothing is sent to them until you accept/, 'contact-key-changed');
+    await clickButton(page, 'Back');
+    await captureText(page, 'layla@example.org', 'list-long-names');
+    await clickButton(page, 'Back');
+    await openFromDrawer(page, 'Settings');
+    await clickButton(page, 'Blocked addresses');
+    await captureText(page, 'layla@example.org', 'blocked');
+});
