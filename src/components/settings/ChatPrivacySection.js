@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import ChatLockRow from '~/components/chat/ChatLockRow';
 import ListSection from '~/components/ListSection';
 import OptionRow from '~/components/OptionRow';
 import SwitchRow from '~/components/SwitchRow';
@@ -37,6 +38,7 @@ export default function ChatPrivacySection() {
                 value={settings?.whoCanAddToGroups}
                 onChange={whoCanAddToGroups => update.run({ whoCanAddToGroups })}
             />
+            <ChatLockRow isEnabled={settings?.biometricLock} />
             <SwitchRow
                 icon="check-all"
                 title={t('privacy.readReceipts')}

@@ -6,19 +6,27 @@ import { requireValidText } from './content';
 import { getMessage } from './messages';
 import { canEdit } from './permissions';
 import { getNextRevisionNumber, openRevision, sealRevision } from './revisions';
+import { sendMessage } from './sending';
 import { findMessageRow, updateMessageText } from './storage';
 
 const PURPOSE = 'chat-edit';
 
+/** Replaces the text of one of the user's messages. A message that failed to send is sent anew instead. */
 export async function editMessage(session, messageId, editedText) {
     const text = requireValidText(editedText);
     const message = await getMessage(session, messageId);
     if (!message || !canEdit(message)) {
         throw new AppError('chat_message_unchangeable', `Message ${messageId} cannot be edited`);
     }
-    if (text === message.text) {
-        return;
+    if (message.deliveryState === 'failed') {
+        await sendMessage(session, { conversationId: message.conversationId, replyToId: message.replyToId, text });
+        await session.outbox.discard(messageId);
+    } else if (text !== message.text) {
+        await enqueueEdit(session, messageId, text);
     }
+}
+
+async function enqueueEdit(session, messageId, text) {
     const row = await findMessageRow(session.database, messageId);
     const revisionNumber = getNextRevisionNumber(row.editRevisionNumber);
     const encEdit = sealRevision(session, row, { purpose: PURPOSE, fields: { revisionNumber, text } });

@@ -12,7 +12,8 @@ export function canReact(message) {
 }
 
 export function canEdit(message) {
-    return canReply(message) && message.isOutgoing && message.kind === 'text' && !message.expiresAfterSec;
+    const isSettled = canReply(message) || message.deliveryState === 'failed';
+    return isSettled && message.isOutgoing && message.kind === 'text' && !message.expiresAfterSec;
 }
 
 /** The clipboard would outlive a timer. */

@@ -1,1 +1,19 @@
-export const chatRoutes = {};
+import { withChatLock } from '~/components/chat/withChatLock';
+import ChatScreen from '~/pages/chat/ChatScreen';
+import ChatSearchScreen from '~/pages/chat/ChatSearchScreen';
+import ChatsScreen from '~/pages/chat/ChatsScreen';
+import MessageRequestsScreen from '~/pages/chat/MessageRequestsScreen';
+import { useCountUnreadChatsQuery } from '~/store/queries/chat';
+
+function useUnreadChatCount() {
+    return useCountUnreadChatsQuery().data;
+}
+
+export const chatRoutes = {
+    tab: { name: 'Chats', component: withChatLock(ChatsScreen, { isTab: true }), useBadgeCount: useUnreadChatCount },
+    screens: [
+        { name: 'Chat', component: withChatLock(ChatScreen) },
+        { name: 'ChatSearch', component: withChatLock(ChatSearchScreen) },
+        { name: 'MessageRequests', component: withChatLock(MessageRequestsScreen) },
+    ],
+};

@@ -1,3 +1,4 @@
+import { withChatLock } from '~/components/chat/withChatLock';
 import { isInviteLink } from '~/global/groups/inviteLink';
 import AddMembersScreen from '~/pages/groups/AddMembersScreen';
 import GroupInfoScreen from '~/pages/groups/GroupInfoScreen';
@@ -7,11 +8,11 @@ import NewGroupScreen from '~/pages/groups/NewGroupScreen';
 
 export const groupsRoutes = {
     screens: [
-        { name: 'NewChat', component: NewChatScreen },
-        { name: 'NewGroup', component: NewGroupScreen },
-        { name: 'GroupInfo', component: GroupInfoScreen },
-        { name: 'AddMembers', component: AddMembersScreen },
-        { name: 'JoinGroup', component: JoinGroupScreen },
+        { name: 'NewChat', component: withChatLock(NewChatScreen) },
+        { name: 'NewGroup', component: withChatLock(NewGroupScreen) },
+        { name: 'GroupInfo', component: withChatLock(GroupInfoScreen) },
+        { name: 'AddMembers', component: withChatLock(AddMembersScreen) },
+        { name: 'JoinGroup', component: withChatLock(JoinGroupScreen) },
     ],
     resolveLink: url => (isInviteLink(url) ? { name: 'JoinGroup', params: { link: url } } : null),
 };

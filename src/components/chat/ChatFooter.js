@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '~/components/Banner';
+import { useBlockToggle } from '~/components/contacts/useBlockToggle';
+import PlanBanner from '~/components/PlanBanner';
+import { spacing } from '~/global/theme';
+import { usePlanStatus } from '~/hooks/usePlanStatus';
+
+import RequestBar from './RequestBar';
+
+/** Shows `children`, the composer, or else the reason why the user cannot send. */
+export default function ChatFooter({ conversation, children }) {
+    const { t } = useTranslation('chat');
+    const planStatus = usePlanStatus();
+    const toggleBlock = useBlockToggle();
+    const { state, peer } = conversation;
+
+    if (!conversation.canSend) {
+        const reason = state === 'active' ? 'peerDeleted' : state;
+        return <Banner icon="account-off-outline" message={t(`footer.${reason}`)} style={styles.notice} />;
+    }
+    if (peer?.isBlocked) {
+        return (
+            <Banner
+                icon="cancel"
+                message={t('footer.blocked', { name: peer.displayName })}
+                actionLabel={t('footer.unblock')}
+                onAction={() => toggleBlock(peer)}
+                style={styles.notice}
+            />
+        );
+    }
+    if (conversation.isRequest) {
+        return <RequestBar conversation={conversation} />;
+    }
+    return ['full', 'expired'].includes(planStatus?.warning) ? <PlanBanner style={styles.notice} /> : children;
+}
+
+const styles = StyleSheet.create({
+    notice: { marginBottom: spacing.md },
+});

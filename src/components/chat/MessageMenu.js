@@ -1,0 +1,61 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import ActionSheet from '~/components/ActionSheet';
+import { canCopy, canDeleteForEveryone, canEdit, canReact, canReply } from '~/global/chat/permissions';
+import { isUnsent } from '~/global/chat/storage';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useCopyText } from '~/hooks/useCopyText';
+import { deleteMessage, setReaction } from '~/store/actions/chat';
+
+import { MessageActionsContext } from './MessageActionsContext';
+import ReactionPicker from './ReactionPicker';
+
+export default function MessageMenu({ message, canRespond, isVisible, onClose, onEdit }) {
+    const { t } = useTranslation('chat');
+    const confirm = useConfirm();
+    const copyText = useCopyText();
+    const { startReply, openDetails } = useContext(MessageActionsContext);
+    const update = useAsyncAction(useDispatch(), { area: 'chat', showsSnackbar: true });
+
+    function changeReaction(emoji) {
+        onClose();
+        update.run(setReaction(message.id, emoji));
+    }
+
+    function createDeleteAction({ icon, scope, textKey = scope }) {
+        const texts = t(`deleteMessage.${textKey}`, { returnObjects: true });
+        async function confirmDeletion() {
+            if (await confirm({ title: texts.title, message: texts.message, confirmLabel: t('actions.delete') })) {
+                await update.run(deleteMessage(message.id, scope));
+            }
+        }
+        return { icon, label: texts.action, isDestructive: true, onPress: confirmDeletion };
+    }
+
+    const actions = [
+        canRespond &&
+            canReply(message) && { icon: 'reply-outline', label: t('message.reply'), onPress: () => startReply(message) },
+        canCopy(message) && { icon: 'content-copy', label: t('actions.copy'), onPress: () => copyText(message.text) },
+        canRespond &&
+            canEdit(message) && { icon: 'pencil-outline', label: t('actions.edit'), onPress: () => onEdit(message) },
+        { icon: 'information-outline', label: t('message.details'), onPress: () => openDetails(message) },
+        createDeleteAction({ icon: 'delete-outline', scope: 'me', textKey: isUnsent(message) ? 'unsent' : 'me' }),
+        canRespond &&
+            canDeleteForEveryone(message) &&
+            createDeleteAction({ icon: 'delete-sweep-outline', scope: 'everyone' }),
+    ];
+
+    return (
+        <ActionSheet
+            isVisible={isVisible}
+            onClose={onClose}
+            header={
+                canRespond && canReact(message) && <ReactionPicker reactions={message.reactions} onChange={changeReaction} />
+            }
+            actions={actions}
+        />
+    );
+}

@@ -1,0 +1,12 @@
+const OUTGOING_COLORS = { background: 'bubble', text: 'onBubble', secondaryText: 'onBubbleVariant', inset: 'bubbleInset' };
+const INCOMING_COLORS = {
+    background: 'surfaceVariant',
+    text: 'onSurface',
+    secondaryText: 'onSurfaceVariant',
+    inset: 'background',
+};
+
+/** Returns the names of a bubble's theme colours. */
+export function getBubbleColors(isOutgoing) {
+    return isOutgoing ? OUTGOING_COLORS : INCOMING_COLORS;
+}

@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { isUnsent } from '~/global/chat/storage';
+import { reportBackgroundError } from '~/global/logger';
+import { useServices } from '~/hooks/useServices';
+import { markMessagesRead } from '~/store/actions/chat';
+
+/** Marks the messages on screen as read while the screen is focused. Returns the list's `onViewableItemsChanged`. */
+export function useMarkVisibleRead(conversationId) {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const { appState } = useServices();
+    const visiblePositionsRef = useRef([]);
+
+    const markRead = useCallback(() => {
+        const positions = visiblePositionsRef.current;
+        if (positions.length > 0 && navigation.isFocused()) {
+            const range = { fromPosition: Math.min(...positions), throughPosition: Math.max(...positions) };
+            dispatch(markMessagesRead({ conversationId, ...range })).catch(reportBackgroundError);
+        }
+    }, [conversationId, dispatch, navigation]);
+
+    useFocusEffect(markRead);
+    useEffect(() => appState.subscribe(markRead), [appState, markRead]);
+
+    return useCallback(
+        ({ viewableItems }) => {
+            const messages = viewableItems.map(({ item }) => item?.message).filter(message => message && !isUnsent(message));
+            visiblePositionsRef.current = messages.map(message => message.position);
+            markRead();
+        },
+        [markRead],
+    );
+}

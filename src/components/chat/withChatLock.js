@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Portal } from 'react-native-paper';
+
+import { useCaptureProtection } from '~/components/files/useCaptureProtection';
+import Screen from '~/components/Screen';
+import { useGetChatLockStateQuery } from '~/store/queries/chat';
+
+import ChatLockPrompt from './ChatLockPrompt';
+
+/** Keeps the focused screen out of the app switcher, and covers it and its sheets while `isConcealed`. */
+function ChatPrivacyCover({ isConcealed }) {
+    const isFocused = useIsFocused();
+    useCaptureProtection(isFocused);
+
+    return (
+        isFocused &&
+        isConcealed && (
+            <Portal>
+                <Screen style={StyleSheet.absoluteFill} />
+            </Portal>
+        )
+    );
+}
+
+/** Returns a screen that does not mount `ProtectedScreen` while the messenger is locked. */
+export function withChatLock(ProtectedScreen, { isTab = false } = {}) {
+    return function LockableScreen(screenProps) {
+        const { data: lockState } = useGetChatLockStateQuery();
+
+        if (!lockState) {
+            return <Screen isTab={isTab} />;
+        }
+        if (lockState === 'locked') {
+            return <ChatLockPrompt isTab={isTab} />;
+        }
+        return (
+            <>
+                <ProtectedScreen {...screenProps} />
+                {lockState !== 'off' && <ChatPrivacyCover isConcealed={lockState === 'concealed'} />}
+            </>
+        );
+    };
+}
