@@ -89,7 +89,7 @@ test('uploading, failed, unreadable and queued items', async ({ page }) => {
     await openUnlockedVault(page, VAULT_PASSWORD);
 
     await addVaultFile(page, { name: 'passport.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(1000) });
-    await expect(page.getByText('Only on this phone')).toBeVisible();
+    await expect(page.getByText('Not synced')).toBeVisible();
     await page.route('**/media', () => {});
     await addVaultFile(page, { name: 'house-survey.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(900_000) });
     await captureWithText(page, 'Uploading', 'item-states');

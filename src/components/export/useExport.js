@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { reportBackgroundError } from '~/global/logger';
@@ -8,6 +9,7 @@ import { removeTemporaryFile } from '~/store/actions/files';
 
 /** Runs the export of `category`. Unmounting cancels it and removes its plaintext files. */
 export function useExport(category) {
+    const { t } = useTranslation('export');
     const dispatch = useDispatch();
     const controllerRef = useRef(null);
     const [percent, setPercent] = useState(0);
@@ -18,8 +20,9 @@ export function useExport(category) {
         controllerRef.current = new AbortController();
         const { signal } = controllerRef.current;
         const onProgress = fraction => setPercent(Math.min(100, Math.floor(fraction * 100)));
+        const promptTexts = { promptMessage: t('unlockChats'), cancelLabel: t('actions.cancel') };
         setPercent(0);
-        const nextResult = await dispatch(exportCategory(category, { signal, onProgress }));
+        const nextResult = await dispatch(exportCategory(category, { signal, onProgress, promptTexts }));
         const removeFiles = () =>
             nextResult.files.forEach(file => dispatch(removeTemporaryFile(file)).catch(reportBackgroundError));
         if (signal.aborted) {

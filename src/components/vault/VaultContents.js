@@ -29,7 +29,7 @@ import VaultPrivacyCover from './VaultPrivacyCover';
 
 const EMPTY_ICONS_BY_FILTER = { all: 'safe-square-outline', note: 'note-text-outline', file: 'file-document-outline' };
 
-function VaultResults({ searchText, filter, onClearSearch, onAdd }) {
+function VaultResults({ searchText, filter, onClearSearch }) {
     const { t } = useTranslation('vault');
     const { data: items, error, refetch } = useSearchVaultItemsQuery({ searchText, type: filter === 'all' ? null : filter });
 
@@ -48,8 +48,8 @@ function VaultResults({ searchText, filter, onClearSearch, onAdd }) {
             icon={searchText ? 'magnify' : EMPTY_ICONS_BY_FILTER[filter]}
             title={t(`empty.${stateName}.title`)}
             message={t(`empty.${stateName}.message`, { searchText })}
-            actionLabel={t(`empty.${stateName}.action`)}
-            onAction={searchText ? onClearSearch : onAdd}
+            actionLabel={searchText && t('empty.search.action')}
+            onAction={onClearSearch}
         />
     );
 }
@@ -80,7 +80,7 @@ export default function VaultContents() {
                 title={t('title')}
                 actions={[
                     {
-                        icon: 'form-textbox-password',
+                        icon: 'key-outline',
                         label: t('changePassword.title'),
                         onPress: () => navigation.navigate('ChangeVaultPassword'),
                     },
@@ -100,12 +100,7 @@ export default function VaultContents() {
                 value={filter}
                 onChange={setFilter}
             />
-            <VaultResults
-                searchText={searchText.trim()}
-                filter={filter}
-                onClearSearch={clearSearch}
-                onAdd={filter === 'note' ? createNote : addSheet.open}
-            />
+            <VaultResults searchText={searchText.trim()} filter={filter} onClearSearch={clearSearch} />
             <Fab icon="plus" label={t('actions.add')} isBusy={fileImport.isBusy} onPress={addSheet.open} />
             <ActionSheet
                 isVisible={addSheet.isVisible}
@@ -122,5 +117,5 @@ export default function VaultContents() {
 }
 
 const styles = StyleSheet.create({
-    searchField: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+    searchField: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

@@ -14,7 +14,7 @@ import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
 import { getErrorText } from '~/global/i18n/errorText';
 import { formatBytes, formatDate } from '~/global/i18n/formatters';
-import { spacing } from '~/global/theme';
+import { radii, spacing } from '~/global/theme';
 import { cancelTransfer } from '~/store/actions/files';
 import { removeVaultItem } from '~/store/actions/vault';
 
@@ -104,6 +104,8 @@ const styles = StyleSheet.create({
         gap: 14,
         paddingLeft: spacing.lg,
         paddingVertical: spacing.md,
+        borderTopRightRadius: radii.card,
+        borderBottomRightRadius: radii.card,
     },
     texts: { flex: 1 },
     progress: { minHeight: 20 },

@@ -1,11 +1,18 @@
 import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 
 import { exportAliases } from './aliases';
+import { exportChats } from './chats';
 import { exportContacts } from './contacts';
 import { exportMail } from './mail';
 import { exportVault } from './vault';
 
-const EXPORTERS = { mail: exportMail, contacts: exportContacts, aliases: exportAliases, vault: exportVault };
+const EXPORTERS = {
+    mail: exportMail,
+    chats: exportChats,
+    contacts: exportContacts,
+    aliases: exportAliases,
+    vault: exportVault,
+};
 
 /**
  * Writes one category of the account's data as plaintext temporary files, which the caller removes. `files` is empty if the
@@ -14,11 +21,11 @@ const EXPORTERS = { mail: exportMail, contacts: exportContacts, aliases: exportA
  * @param {keyof EXPORTERS} category
  * @returns {Promise<{files: import('~/global/files/temporaryFiles').TemporaryFile[], skippedCount: number}>}
  */
-export async function exportCategory(session, category, { signal, onProgress = () => {} } = {}) {
+export async function exportCategory(session, category, { signal, onProgress = () => {}, promptTexts } = {}) {
     if (session.sync.getProgress().isInitialSync) {
         await session.sync.fetchChanges();
     }
-    const { files, skippedCount } = await EXPORTERS[category](session, { signal, onProgress });
+    const { files, skippedCount } = await EXPORTERS[category](session, { signal, onProgress, promptTexts });
     await Promise.all(files.filter(file => file.sizeBytes === 0).map(file => removeTemporaryFile(session, file)));
     return { files: files.filter(file => file.sizeBytes > 0), skippedCount };
 }

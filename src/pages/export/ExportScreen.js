@@ -28,6 +28,7 @@ export default function ExportScreen() {
                     detail={t('warningDetail')}
                 />
                 <ExportCard category="mail" />
+                <ExportCard category="chats" />
                 <ExportCard category="contacts" />
                 <ExportCard category="aliases" />
                 {vaultStatus === 'unlocked' && <ExportCard category="vault" />}
