@@ -24,3 +24,7 @@ export function canCopy(message) {
 export function canDeleteForEveryone(message) {
     return canReply(message) && message.isOutgoing;
 }
+
+export function canSaveFiles(message) {
+    return !message.expiresAfterSec && !message.viewOnce;
+}

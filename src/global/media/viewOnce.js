@@ -4,6 +4,7 @@ import { markMessagesRead } from '~/global/chat/receipts';
 import { eraseMessageContent, findMessageRow } from '~/global/chat/storage';
 import { AppError } from '~/global/errors';
 import { readFileAsDataUri } from '~/global/files/encryption';
+import { throwIfCancelled } from '~/global/files/errors';
 
 import { downloadMessageMedia } from './downloads';
 
@@ -40,8 +41,9 @@ async function claimPhoto(session, messageId) {
 /**
  * Resolves to the photo's `{uri, caption}`, at most once per account. `uri` is a data URI, and the stored copy is erased
  * before this resolves, so the photo cannot be reopened even if the process is killed while it is on screen.
+ * Aborting `signal` during the download leaves the photo unopened.
  */
-export async function openViewOncePhoto(session, messageId) {
+export async function openViewOncePhoto(session, messageId, { signal } = {}) {
     const message = await getMessage(session, messageId);
     if (message?.contentState !== 'readable') {
         throw createAlreadyViewedError(messageId);
@@ -50,6 +52,7 @@ export async function openViewOncePhoto(session, messageId) {
     await downloadMessageMedia(session, messageId);
     const uri = await readFileAsDataUri(session, files[0]);
     await markMessagesRead(session, { conversationId, fromPosition: position, throughPosition: position });
+    throwIfCancelled(signal);
     await claimPhoto(session, messageId);
     await consumePhoto(session, messageId);
     return { uri, caption: text };

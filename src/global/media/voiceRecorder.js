@@ -10,10 +10,10 @@ import { resampleWaveform } from './waveform';
 
 export const MAX_TAP_DURATION_MS = 500;
 export const MAX_RECORDING_MS = 30 * millisecondsInMinute;
+export const RECENT_LEVEL_COUNT = 24;
 
 const MIN_RECORDING_MS = 300;
 const LEVEL_INTERVAL_MS = 100;
-const RECENT_LEVEL_COUNT = 24;
 const WAVEFORM_BAR_COUNT = 56;
 
 /** `status` is `idle`, `holding`, `locked` or `preview`. Only `preview` has an `attachment`. */

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import Icon from '~/components/Icon';
+import Touchable from '~/components/Touchable';
+import { makeStyles } from '~/global/theme';
+
+import DecryptedImage from './DecryptedImage';
+
+/** Shows the thumbnail of `photo`, and over it the photo itself if `isLarge`. It downloads neither. */
+export default function AlbumTile({ photo, status, isLarge, iconColor, ...touchableProps }) {
+    const { t } = useTranslation('media');
+    const styles = useStyles();
+    const isExpired = status.isExpired && !status.isLocal(photo);
+    const references = [photo.thumbnail, (isLarge || !photo.thumbnail) && photo].filter(status.isLocal);
+
+    return (
+        <Touchable style={styles.tile} {...touchableProps}>
+            {isExpired ? (
+                <Icon name="clock-remove-outline" color={iconColor} label={t('expired')} />
+            ) : (
+                references.map(file => <DecryptedImage key={file.storageKey} file={file} contentFit="cover" />)
+            )}
+        </Touchable>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    tile: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.bubbleInset },
+}));

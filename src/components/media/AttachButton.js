@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import ActionSheet from '~/components/ActionSheet';
+import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
+import IconButton from '~/components/IconButton';
+import { MAX_FILE_BYTES } from '~/global/files/limits';
+import { formatBytes } from '~/global/i18n/formatters';
+import { EMPTY_ALBUM } from '~/global/media/albumDraft';
+import { MAX_ALBUM_PHOTO_COUNT } from '~/global/media/attachments';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useDisclosure } from '~/hooks/useDisclosure';
+import { pickFiles, removeTemporaryFile } from '~/store/actions/files';
+import { createAlbumDraft, createAttachment } from '~/store/actions/media';
+
+import CameraOverlay from './CameraOverlay';
+import PhotoReview from './PhotoReview';
+import { useStateMachine } from './useStateMachine';
+
+const ERROR_OPTIONS = { area: 'files', showsSnackbar: true };
+
+function useFileSending(onSend) {
+    const { t } = useTranslation('media');
+    const dispatch = useDispatch();
+    const confirm = useConfirm();
+
+    return useAsyncAction(async () => {
+        const [file] = await dispatch(pickFiles('documents', { limit: 1 }));
+        if (!file) {
+            return;
+        }
+        const message = t('sendFile.message', { fileName: file.fileName, size: formatBytes(file.sizeBytes) });
+        if (await confirm({ title: t('sendFile.title'), message, confirmLabel: t('sendFile.confirm'), isDestructive: false })) {
+            await onSend({ kind: 'file', files: [await dispatch(createAttachment(file))] });
+        } else {
+            await dispatch(removeTemporaryFile(file));
+        }
+    }, ERROR_OPTIONS);
+}
+
+/**
+ * The composer's plus button with all that follows from it: pickers, camera and photo review. `camera` is the disclosure
+ * of the camera, which the composer can also open. `onSend` receives the fields of a message.
+ */
+export default function AttachButton({ camera, initialCaption, onSend }) {
+    const { t } = useTranslation('media');
+    const dispatch = useDispatch();
+    const showError = useFileErrorSnackbar();
+    const sheet = useDisclosure();
+    const fileSending = useFileSending(onSend);
+    const [album, getDraft] = useStateMachine(createAlbumDraft, EMPTY_ALBUM, { onError: showError });
+    const photoCount = album.photos.length + album.pendingCount;
+
+    function addPhotos(temporaryFiles) {
+        if (temporaryFiles.length > 0) {
+            getDraft().add(temporaryFiles);
+            camera.close();
+        }
+    }
+
+    const photoPicking = useAsyncAction(
+        async () => addPhotos(await dispatch(pickFiles('photos', { limit: MAX_ALBUM_PHOTO_COUNT - photoCount }))),
+        ERROR_OPTIONS,
+    );
+    const actions = [
+        { icon: 'image-multiple-outline', label: t('attach.photos'), description: t('attach.photosHint', { count: MAX_ALBUM_PHOTO_COUNT }), onPress: photoPicking.run },
+        { icon: 'camera-outline', label: t('attach.camera'), onPress: camera.open },
+        { icon: 'file-outline', label: t('attach.file'), description: t('attach.fileHint', { size: formatBytes(MAX_FILE_BYTES) }), onPress: fileSending.run },
+    ];
+
+    return (
+        <>
+            <IconButton icon="plus" variant="surface" label={t('attach.label')} isBusy={fileSending.isBusy || photoPicking.isBusy} onPress={sheet.open} />
+            <ActionSheet isVisible={sheet.isVisible} onClose={sheet.close} actions={actions} />
+            {photoCount > 0 && (
+                <PhotoReview
+                    album={album}
+                    initialCaption={initialCaption}
+                    onOpenLibrary={photoPicking.run}
+                    onOpenCamera={camera.open}
+                    onRemove={photo => getDraft().remove([photo])}
+                    onDiscard={() => getDraft().discard()}
+                    onSend={fields => getDraft().send(files => onSend({ ...fields, kind: 'album', files }))}
+                />
+            )}
+            {camera.isVisible && <CameraOverlay onCapture={file => addPhotos([file])} onOpenLibrary={photoPicking.run} onClose={camera.close} />}
+        </>
+    );
+}

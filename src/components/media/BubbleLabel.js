@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getBubbleColors } from '~/components/chat/bubbleColors';
+import MessageMeta from '~/components/chat/MessageMeta';
+import Icon from '~/components/Icon';
+import Text from '~/components/Text';
+import { sizes, spacing } from '~/global/theme';
+
+/** A line that stands for content which the bubble does not show. */
+export default function BubbleLabel({ message, icon, label, isProminent = false }) {
+    const { accent, text, secondaryText } = getBubbleColors(message.isOutgoing);
+
+    return (
+        <View style={[styles.row, isProminent && styles.prominentRow]}>
+            <Icon name={icon} size={isProminent ? 26 : 22} color={isProminent ? accent : secondaryText} />
+            <Text weight={isProminent ? 'semibold' : 'regular'} color={isProminent ? text : secondaryText} style={styles.label}>
+                {label}
+            </Text>
+            <MessageMeta message={message} style={styles.meta} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+    prominentRow: { minHeight: sizes.touchTarget },
+    label: { flexShrink: 1 },
+    meta: { paddingLeft: spacing.xs, paddingTop: spacing.xs },
+});

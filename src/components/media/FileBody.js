@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getBubbleColors } from '~/components/chat/bubbleColors';
+import MessageMeta from '~/components/chat/MessageMeta';
+import MessageText from '~/components/chat/MessageText';
+import { getFileIcon } from '~/components/files/fileIcons';
+import { useFileActions } from '~/components/files/useFileActions';
+import Icon from '~/components/Icon';
+import Spinner from '~/components/Spinner';
+import Text from '~/components/Text';
+import Touchable from '~/components/Touchable';
+import { getFileKind } from '~/global/files/fileKinds';
+import { getSafeFileName } from '~/global/files/fileNames';
+import { formatBytes } from '~/global/i18n/formatters';
+import { radii, sizes, spacing, useTheme } from '~/global/theme';
+
+import TransferButton from './TransferButton';
+import { useMediaTransfer } from './useMediaTransfer';
+import { useMediaWidth } from './useMediaWidth';
+
+const VIEWABLE_KINDS = ['image', 'video', 'audio'];
+
+export default function FileBody({ message, status, pressableProps }) {
+    const { t } = useTranslation('files');
+    const { colors } = useTheme();
+    const navigation = useNavigation();
+    const width = useMediaWidth();
+    const fileActions = useFileActions();
+    const { transfer, download, cancel } = useMediaTransfer(message);
+    const { accent, inset, text, secondaryText } = getBubbleColors(message.isOutgoing);
+    const [file] = message.files;
+    const fileName = getSafeFileName(file);
+    const progressText = transfer && t(`transfer.${transfer.direction}`, { percent: Math.round(transfer.progress * 100) });
+    const detail = [formatBytes(file.sizeBytes), progressText ?? status.timeLeftText].filter(Boolean).join(' · ');
+
+    function handlePress() {
+        if (!status.isLocal(file)) {
+            download();
+        } else if (VIEWABLE_KINDS.includes(getFileKind(file))) {
+            navigation.navigate('ChatMedia', { messageId: message.id, fileIndex: 0 });
+        } else {
+            fileActions.openFile(file);
+        }
+    }
+
+    const icon = fileActions.isFileBusy(file) ? (
+        <Spinner color={accent} />
+    ) : (
+        <Icon name={status.needsDownload ? 'tray-arrow-down' : getFileIcon(file)} color={accent} />
+    );
+
+    return (
+        <View style={{ width }}>
+            <Touchable {...pressableProps} label={`${fileName}, ${detail}`} onPress={handlePress} style={styles.row}>
+                <View style={[styles.iconTile, !transfer && { backgroundColor: colors[inset] }]}>{!transfer && icon}</View>
+                <View style={styles.texts}>
+                    <Text variant="secondary" weight="semibold" color={text} numberOfLines={1} ellipsizeMode="middle">
+                        {fileName}
+                    </Text>
+                    <Text variant="caption" color={secondaryText}>
+                        {detail}
+                    </Text>
+                    {message.text === '' && <MessageMeta message={message} />}
+                </View>
+            </Touchable>
+            {transfer && <TransferButton transfer={transfer} color={accent} onCancel={cancel} style={styles.transferButton} />}
+            {message.text !== '' && <MessageText message={message} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 10, padding: spacing.sm, paddingRight: spacing.md },
+    iconTile: { alignItems: 'center', justifyContent: 'center', width: sizes.touchTarget, height: 52, borderRadius: radii.tile },
+    texts: { flex: 1 },
+    transferButton: { position: 'absolute', top: 10, left: spacing.sm },
+});

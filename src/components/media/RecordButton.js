@@ -1,0 +1,86 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import Icon from '~/components/Icon';
+import { makeStyles, motion, radii, sizes } from '~/global/theme';
+import { useServices } from '~/hooks/useServices';
+
+const CANCEL_DISTANCE = 96;
+const PRESSED_SCALE = 1.3;
+
+/** Each touch calls `onPress`, then one of `onRelease`, `onCancel` (a slide to the left) and `onInterrupt` (by the system). */
+export default function RecordButton({ isDenied, onPress, onRelease, onCancel, onInterrupt }) {
+    const { t } = useTranslation('media');
+    const styles = useStyles();
+    const { haptics } = useServices();
+    // Null between touches and after a cancellation.
+    const startXRef = useRef(null);
+    const offset = useSharedValue(0);
+    const scale = useSharedValue(1);
+    const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }, { scale: scale.get() }] }));
+
+    function startTouch(event) {
+        startXRef.current = event.nativeEvent.pageX;
+        scale.set(withTiming(PRESSED_SCALE, { duration: motion.fast }));
+        haptics.playImpact();
+        onPress();
+    }
+
+    function endTouch(onEnd) {
+        if (startXRef.current !== null) {
+            startXRef.current = null;
+            offset.set(withTiming(0, { duration: motion.fast }));
+            scale.set(withTiming(1, { duration: motion.fast }));
+            onEnd();
+        }
+    }
+
+    function trackTouch(event) {
+        const distance = startXRef.current === null ? 0 : Math.max(startXRef.current - event.nativeEvent.pageX, 0);
+        offset.set(-distance);
+        if (distance >= CANCEL_DISTANCE) {
+            haptics.playImpact();
+            endTouch(onCancel);
+        }
+    }
+
+    function simulateTap() {
+        onPress();
+        onRelease();
+    }
+
+    return (
+        <View
+            accessible
+            role="button"
+            aria-label={t('voice.record')}
+            accessibilityHint={t(isDenied ? 'voice.denied.title' : 'voice.recordHint')}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={simulateTap}
+            onStartShouldSetResponder={() => true}
+            onResponderTerminationRequest={() => false}
+            onResponderGrant={startTouch}
+            onResponderMove={trackTouch}
+            onResponderRelease={() => endTouch(onRelease)}
+            onResponderTerminate={() => endTouch(onInterrupt)}
+        >
+            <Animated.View style={[styles.button, isDenied && styles.deniedButton, position]}>
+                <Icon name={isDenied ? 'microphone-off' : 'microphone'} color={isDenied ? 'onSurfaceVariant' : 'onPrimary'} />
+            </Animated.View>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    button: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: sizes.touchTarget,
+        height: sizes.touchTarget,
+        borderRadius: radii.full,
+        backgroundColor: colors.primary,
+    },
+    deniedButton: { backgroundColor: colors.surfaceVariant },
+}));

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useDecryptedUri } from '~/components/files/useDecryptedUri';
+import MediaOverlay, { useOverlayPadding } from '~/components/MediaOverlay';
+import Spinner from '~/components/Spinner';
+import { getErrorText } from '~/global/i18n/errorText';
+import { useServices } from '~/hooks/useServices';
+
+import OverlayMessage from './OverlayMessage';
+
+/** Plays a video or audio file with the system's controls. */
+export default function VideoViewer({ file, title, onClose }) {
+    const { t } = useTranslation('media');
+    const { MediaPlayer } = useServices();
+    const padding = useOverlayPadding();
+    const isFocused = useIsFocused();
+    const { uri, error } = useDecryptedUri(file);
+    const [isUndecodable, setIsUndecodable] = useState(false);
+
+    function renderContent() {
+        if (error || isUndecodable) {
+            return <OverlayMessage icon="movie-open-off-outline" message={error ? getErrorText(error, 'files') : t('playbackFailed')} />;
+        }
+        if (!uri) {
+            return <Spinner color="onMedia" size="large" style={styles.fill} />;
+        }
+        return <MediaPlayer hasControls uri={uri} isPaused={!isFocused} onError={() => setIsUndecodable(true)} style={styles.fill} />;
+    }
+
+    return (
+        <MediaOverlay title={title} subtitle={file.fileName} onClose={onClose}>
+            <View style={[styles.fill, padding]}>{renderContent()}</View>
+        </MediaOverlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});

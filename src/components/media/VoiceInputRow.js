@@ -1,0 +1,113 @@
+import { useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { composerStyles } from '~/components/chat/composerStyles';
+import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
+import IconButton from '~/components/IconButton';
+import { reportBackgroundError } from '~/global/logger';
+import { IDLE_RECORDER_STATE } from '~/global/media/voiceRecorder';
+import { spacing } from '~/global/theme';
+import { useConfirm } from '~/hooks/useConfirm';
+import { useServices } from '~/hooks/useServices';
+import { createVoiceRecorder } from '~/store/actions/media';
+
+import RecordButton from './RecordButton';
+import RecordingBar from './RecordingBar';
+import { useStateMachine } from './useStateMachine';
+import { VoicePlaybackContext } from './VoicePlaybackProvider';
+
+/** Returns whether the microphone permission is denied, and a function that explains the denial. */
+function useMicrophoneDenial() {
+    const { t } = useTranslation('media');
+    const { appState, audioRecorder, linking } = useServices();
+    const confirm = useConfirm();
+    const [isDenied, setIsDenied] = useState(false);
+
+    useEffect(() => {
+        function readPermission() {
+            audioRecorder.getPermission().then(permission => setIsDenied(permission === 'denied'), reportBackgroundError);
+        }
+        readPermission();
+        // The user can grant the permission in the system settings and return.
+        return appState.subscribe(readPermission);
+    }, [appState, audioRecorder]);
+
+    async function explainDenial() {
+        setIsDenied(true);
+        const texts = { title: t('voice.denied.title'), message: t('voice.denied.message') };
+        if (await confirm({ ...texts, confirmLabel: t('actions.openSettings'), isDestructive: false })) {
+            await linking.openSettings();
+        }
+    }
+
+    return { isDenied, explainDenial };
+}
+
+/** The composer's row: `children`, which a recording covers, then `sendButton` or, without one, the microphone. */
+export default function VoiceInputRow({ sendButton, onSend, children }) {
+    const { t } = useTranslation('media');
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const showError = useFileErrorSnackbar();
+    const { dispatchPlayback } = useContext(VoicePlaybackContext);
+    const { isDenied, explainDenial } = useMicrophoneDenial();
+    const [recorder, getRecorder] = useStateMachine(createVoiceRecorder, IDLE_RECORDER_STATE, {
+        onSend: attachment => onSend({ kind: 'voice', files: [attachment] }),
+        onError: error => (error.code === 'microphone_denied' ? explainDenial() : showError(error)),
+    });
+    const isIdle = recorder.status === 'idle';
+
+    useEffect(() => navigation.addListener('blur', () => getRecorder().stop()), [navigation, getRecorder]);
+    usePreventRemove(!isIdle, async ({ data }) => {
+        await getRecorder().stop();
+        const texts = { title: t('voice.leaveTitle'), message: t('review.discardMessage') };
+        if (await confirm({ ...texts, confirmLabel: t('actions.discard') })) {
+            navigation.dispatch(data.action);
+        }
+    });
+
+    function startRecording() {
+        dispatchPlayback({ type: 'paused' });
+        getRecorder().press();
+    }
+
+    function renderButton() {
+        if (['locked', 'preview'].includes(recorder.status)) {
+            return <IconButton icon="send" variant="filled" size={22} label={t('voice.send')} onPress={() => getRecorder().send()} />;
+        }
+        if (isIdle && sendButton) {
+            return sendButton;
+        }
+        return (
+            <RecordButton
+                isDenied={isDenied}
+                onPress={startRecording}
+                onRelease={() => getRecorder().release()}
+                onCancel={() => getRecorder().discard()}
+                onInterrupt={() => getRecorder().stop()}
+            />
+        );
+    }
+
+    return (
+        <View style={composerStyles.inputRow}>
+            <View style={styles.inputArea}>
+                {/* The field stays mounted: closing the keyboard would move the button from under the finger. */}
+                <View aria-hidden={!isIdle} style={styles.inputs}>
+                    {children}
+                </View>
+                {!isIdle && (
+                    <RecordingBar recorder={recorder} onStop={() => getRecorder().stop()} onDiscard={() => getRecorder().discard()} style={StyleSheet.absoluteFill} />
+                )}
+            </View>
+            {renderButton()}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    inputArea: { flex: 1 },
+    inputs: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+});
