@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import IconButton from '~/components/IconButton';
+import AttachButton from '~/components/media/AttachButton';
+import TimerButton from '~/components/media/TimerButton';
+import VoiceInputRow from '~/components/media/VoiceInputRow';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useDisclosure } from '~/hooks/useDisclosure';
 import { sendMessage } from '~/store/actions/chat';
+import { sendAttachments } from '~/store/actions/media';
+import { useGetChatTimerQuery } from '~/store/queries/media';
 
 import ComposerField from './ComposerField';
-import { composerStyles } from './composerStyles';
 import ComposerTarget from './ComposerTarget';
 import { useDraftText } from './useDraftText';
 
@@ -17,6 +22,9 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
     const dispatch = useDispatch();
     const inputRef = useRef(null);
     const [text, changeText] = useDraftText(conversationId);
+    const { data: expiresAfterSec = null } = useGetChatTimerQuery(conversationId);
+    const camera = useDisclosure();
+    const hasText = text.trim() !== '';
 
     useEffect(() => {
         if (replyToId) {
@@ -25,7 +33,12 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
     }, [replyToId]);
 
     async function sendFields(fields) {
-        await dispatch(sendMessage({ conversationId, replyToId, ...fields }));
+        const send = fields.files ? sendAttachments : sendMessage;
+        await dispatch(send({ conversationId, replyToId, expiresAfterSec, ...fields }));
+        // The photo review took the typed text as its caption.
+        if (fields.kind === 'album') {
+            changeText('');
+        }
         onSent();
     }
 
@@ -41,6 +54,9 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
     }
 
     const textSending = useAsyncAction(sendText, { area: 'chat', showsSnackbar: true });
+    const sendButton = (
+        <IconButton icon="send" variant="filled" size={22} label={t('composer.send')} onPress={textSending.run} />
+    );
 
     return (
         <View>
@@ -52,17 +68,21 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
                     onCancel={onCancelReply}
                 />
             )}
-            <View style={composerStyles.inputRow}>
-                <ComposerField ref={inputRef} value={text} onChangeText={changeText} />
-                <IconButton
-                    icon="send"
-                    variant="filled"
-                    size={22}
-                    label={t('composer.send')}
-                    disabled={!text.trim()}
-                    onPress={textSending.run}
-                />
-            </View>
+            <VoiceInputRow sendButton={hasText && sendButton} onSend={sendFields}>
+                <AttachButton camera={camera} initialCaption={text} onSend={sendFields} />
+                <ComposerField ref={inputRef} value={text} onChangeText={changeText}>
+                    <TimerButton conversationId={conversationId} expiresAfterSec={expiresAfterSec} />
+                    {!hasText && (
+                        <IconButton
+                            icon="camera-outline"
+                            size={22}
+                            color="onSurfaceVariant"
+                            label={t('media:attach.camera')}
+                            onPress={camera.open}
+                        />
+                    )}
+                </ComposerField>
+            </VoiceInputRow>
         </View>
     );
 }

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { find as findLinks } from 'linkifyjs';
 import { useTranslation } from 'react-i18next';
 
+import { useMediaStatus } from '~/components/media/useMediaStatus';
 import { getSwipeAccessibilityProps } from '~/components/SwipeableRow';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
@@ -25,11 +26,23 @@ function getCornerStyle({ message, joinsPrevious, joinsNext }) {
     };
 }
 
+function getPlaceholder(t, message, mediaStatus) {
+    if (isPlaceholder(message)) {
+        return getMessageSummary(t, message);
+    }
+    const hasVisibleCaption = message.text !== '' && !message.viewOnce;
+    return mediaStatus.isUnavailable && !hasVisibleCaption
+        ? { icon: 'clock-remove-outline', text: t('media:expired') }
+        : null;
+}
+
 export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuotePress }) {
     const { t } = useTranslation('chat');
     const { colors, dark } = useTheme();
     const { openMenu, openLink, startReply } = useContext(MessageActionsContext);
     const { message } = item;
+    const mediaStatus = useMediaStatus(message);
+    const placeholder = getPlaceholder(t, message, mediaStatus);
     const bubbleColors = getBubbleColors(message.isOutgoing);
     const showMenu = () => openMenu(message);
     const showQuote = () => onQuotePress(message.quote);
@@ -40,18 +53,17 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
             { label: t('message.options'), onTrigger: showMenu },
             isReplyEnabled && { label: t('message.reply'), onTrigger: () => startReply(message) },
             message.quote && { label: t('message.showQuoted'), onTrigger: showQuote },
-            ...findLinks(message.text, { defaultProtocol: 'https' }).map(({ value, href }) => ({
+            ...findLinks(message.viewOnce ? '' : message.text, { defaultProtocol: 'https' }).map(({ value, href }) => ({
                 label: t('message.openLink', { link: value }),
                 onTrigger: () => openLink(href),
             })),
         ]),
     };
 
-    if (isPlaceholder(message)) {
-        const { icon, text } = getMessageSummary(t, message);
+    if (placeholder) {
         return (
             <Pressable {...pressableProps} style={styles.container}>
-                <MessagePlaceholder icon={icon} label={text} />
+                <MessagePlaceholder icon={placeholder.icon} label={placeholder.text} />
             </Pressable>
         );
     }
@@ -93,7 +105,7 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
                     <MessageQuote message={message.quote} color={bubbleColors.text} />
                 </Touchable>
             )}
-            <MessageBody message={message} onLongPress={showMenu} />
+            <MessageBody message={message} status={mediaStatus} pressableProps={pressableProps} />
         </Pressable>
     );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import ActionSheet from '~/components/ActionSheet';
+import { useSaveActions } from '~/components/media/useSaveActions';
 import { canCopy, canDeleteForEveryone, canEdit, canReact, canReply } from '~/global/chat/permissions';
 import { isUnsent } from '~/global/chat/storage';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -18,6 +19,7 @@ export default function MessageMenu({ message, canRespond, isVisible, onClose, o
     const confirm = useConfirm();
     const copyText = useCopyText();
     const { startReply, openDetails } = useContext(MessageActionsContext);
+    const saveActions = useSaveActions(message);
     const update = useAsyncAction(useDispatch(), { area: 'chat', showsSnackbar: true });
 
     function changeReaction(emoji) {
@@ -41,6 +43,7 @@ export default function MessageMenu({ message, canRespond, isVisible, onClose, o
         canCopy(message) && { icon: 'content-copy', label: t('actions.copy'), onPress: () => copyText(message.text) },
         canRespond &&
             canEdit(message) && { icon: 'pencil-outline', label: t('actions.edit'), onPress: () => onEdit(message) },
+        ...saveActions,
         { icon: 'information-outline', label: t('message.details'), onPress: () => openDetails(message) },
         createDeleteAction({ icon: 'delete-outline', scope: 'me', textKey: isUnsent(message) ? 'unsent' : 'me' }),
         canRespond &&

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import Icon from '~/components/Icon';
+import TimerMark from '~/components/media/TimerMark';
 import Text from '~/components/Text';
 import { formatTime } from '~/global/i18n/formatters';
 
@@ -16,9 +16,7 @@ export default function MessageMeta({ message, color = getBubbleColors(message.i
 
     return (
         <View style={[styles.meta, style]}>
-            {Boolean(message.expiresAfterSec) && (
-                <Icon name="timer-outline" size={13} color={color} label={t('summary.timed')} />
-            )}
+            {Boolean(message.expiresAfterSec) && <TimerMark message={message} color={color} />}
             <Text variant="caption" color={color}>
                 {message.isEdited ? `${t('message.edited')} · ${timeText}` : timeText}
             </Text>

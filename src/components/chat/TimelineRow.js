@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import Avatar from '~/components/Avatar';
 import ConversationEventRow from '~/components/groups/ConversationEventRow';
+import CaptureNoticeRow from '~/components/media/CaptureNoticeRow';
 import Text from '~/components/Text';
 import { canReply } from '~/global/chat/permissions';
 import { formatDay } from '~/global/i18n/formatters';
+import { CAPTURE_EVENT_TYPE } from '~/global/media/captureNotices';
 import { makeStyles, spacing } from '~/global/theme';
 
 import { MessageActionsContext } from './MessageActionsContext';
@@ -25,7 +27,8 @@ function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, on
     const { message } = item;
 
     if (!message) {
-        return <ConversationEventRow event={item.event} />;
+        const EventRow = item.event.type === CAPTURE_EVENT_TYPE ? CaptureNoticeRow : ConversationEventRow;
+        return <EventRow event={item.event} />;
     }
     const { isOutgoing, sender } = message;
     const hasAvatarColumn = isGroup && !isOutgoing;

@@ -58,9 +58,15 @@ export default function AlbumBody({ message, status, pressableProps }) {
             <View style={[styles.grid, hasCaption && styles.captionedGrid]}>
                 {getAlbumRows(photos).map(renderRow)}
                 <View style={[StyleSheet.absoluteFill, styles.controls]}>
-                    {transfer && <TransferButton transfer={transfer} color="onMedia" onCancel={cancel} style={styles.scrim} />}
+                    {transfer && (
+                        <TransferButton transfer={transfer} color="onMedia" onCancel={cancel} style={styles.scrim} />
+                    )}
                     {!transfer && status.needsDownload && (
-                        <Touchable label={`${t('download')}, ${status.timeLeftText}`} onPress={download} style={[styles.scrim, styles.downloadButton]}>
+                        <Touchable
+                            label={`${t('download')}, ${status.timeLeftText}`}
+                            onPress={download}
+                            style={[styles.scrim, styles.downloadButton]}
+                        >
                             <Icon name="tray-arrow-down" size={20} color="onMedia" />
                             <Text variant="secondary" weight="medium" color="onMedia">
                                 {status.timeLeftText}
@@ -81,6 +87,19 @@ const useStyles = makeStyles(({ colors }) => ({
     row: { flexDirection: 'row', gap: TILE_GAP },
     controls: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
     scrim: { borderRadius: radii.full, backgroundColor: colors.mediaScrim },
-    downloadButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
-    meta: { position: 'absolute', right: 6, bottom: 6, paddingHorizontal: spacing.sm, paddingVertical: 2, pointerEvents: 'none' },
+    downloadButton: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        minHeight: sizes.touchTarget,
+        paddingHorizontal: spacing.lg,
+    },
+    meta: {
+        position: 'absolute',
+        right: 6,
+        bottom: 6,
+        paddingHorizontal: spacing.sm,
+        paddingVertical: 2,
+        pointerEvents: 'none',
+    },
 }));

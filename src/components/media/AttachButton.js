@@ -31,7 +31,9 @@ function useFileSending(onSend) {
             return;
         }
         const message = t('sendFile.message', { fileName: file.fileName, size: formatBytes(file.sizeBytes) });
-        if (await confirm({ title: t('sendFile.title'), message, confirmLabel: t('sendFile.confirm'), isDestructive: false })) {
+        if (
+            await confirm({ title: t('sendFile.title'), message, confirmLabel: t('sendFile.confirm'), isDestructive: false })
+        ) {
             await onSend({ kind: 'file', files: [await dispatch(createAttachment(file))] });
         } else {
             await dispatch(removeTemporaryFile(file));
@@ -64,14 +66,30 @@ export default function AttachButton({ camera, initialCaption, onSend }) {
         ERROR_OPTIONS,
     );
     const actions = [
-        { icon: 'image-multiple-outline', label: t('attach.photos'), description: t('attach.photosHint', { count: MAX_ALBUM_PHOTO_COUNT }), onPress: photoPicking.run },
+        {
+            icon: 'image-multiple-outline',
+            label: t('attach.photos'),
+            description: t('attach.photosHint', { count: MAX_ALBUM_PHOTO_COUNT }),
+            onPress: photoPicking.run,
+        },
         { icon: 'camera-outline', label: t('attach.camera'), onPress: camera.open },
-        { icon: 'file-outline', label: t('attach.file'), description: t('attach.fileHint', { size: formatBytes(MAX_FILE_BYTES) }), onPress: fileSending.run },
+        {
+            icon: 'file-outline',
+            label: t('attach.file'),
+            description: t('attach.fileHint', { size: formatBytes(MAX_FILE_BYTES) }),
+            onPress: fileSending.run,
+        },
     ];
 
     return (
         <>
-            <IconButton icon="plus" variant="surface" label={t('attach.label')} isBusy={fileSending.isBusy || photoPicking.isBusy} onPress={sheet.open} />
+            <IconButton
+                icon="plus"
+                variant="surface"
+                label={t('attach.label')}
+                isBusy={fileSending.isBusy || photoPicking.isBusy}
+                onPress={sheet.open}
+            />
             <ActionSheet isVisible={sheet.isVisible} onClose={sheet.close} actions={actions} />
             {photoCount > 0 && (
                 <PhotoReview
@@ -84,7 +102,13 @@ export default function AttachButton({ camera, initialCaption, onSend }) {
                     onSend={fields => getDraft().send(files => onSend({ ...fields, kind: 'album', files }))}
                 />
             )}
-            {camera.isVisible && <CameraOverlay onCapture={file => addPhotos([file])} onOpenLibrary={photoPicking.run} onClose={camera.close} />}
+            {camera.isVisible && (
+                <CameraOverlay
+                    onCapture={file => addPhotos([file])}
+                    onOpenLibrary={photoPicking.run}
+                    onClose={camera.close}
+                />
+            )}
         </>
     );
 }

@@ -13,7 +13,11 @@ export default function BubbleLabel({ message, icon, label, isProminent = false 
     return (
         <View style={[styles.row, isProminent && styles.prominentRow]}>
             <Icon name={icon} size={isProminent ? 26 : 22} color={isProminent ? accent : secondaryText} />
-            <Text weight={isProminent ? 'semibold' : 'regular'} color={isProminent ? text : secondaryText} style={styles.label}>
+            <Text
+                weight={isProminent ? 'semibold' : 'regular'}
+                color={isProminent ? text : secondaryText}
+                style={styles.label}
+            >
                 {label}
             </Text>
             <MessageMeta message={message} style={styles.meta} />
@@ -22,7 +26,13 @@ export default function BubbleLabel({ message, icon, label, isProminent = false 
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+    },
     prominentRow: { minHeight: sizes.touchTarget },
     label: { flexShrink: 1 },
     meta: { paddingLeft: spacing.xs, paddingTop: spacing.xs },

@@ -44,7 +44,13 @@ export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {
             <View style={[styles.fill, padding]}>
                 <View style={styles.viewfinder}>
                     {permission === 'granted' && (
-                        <CameraPreview ref={cameraRef} facing={facing} isActive={isFocused} onError={showFailure} style={styles.fill} />
+                        <CameraPreview
+                            ref={cameraRef}
+                            facing={facing}
+                            isActive={isFocused}
+                            onError={showFailure}
+                            style={styles.fill}
+                        />
                     )}
                     {permission === 'denied' && (
                         <OverlayMessage icon="camera-off-outline" message={t('camera.denied')}>
@@ -53,7 +59,12 @@ export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {
                     )}
                 </View>
                 <View style={styles.controls}>
-                    <IconButton icon="image-multiple-outline" color="onMedia" label={t('camera.library')} onPress={onOpenLibrary} />
+                    <IconButton
+                        icon="image-multiple-outline"
+                        color="onMedia"
+                        label={t('camera.library')}
+                        onPress={onOpenLibrary}
+                    />
                     <Touchable
                         label={t('camera.takePhoto')}
                         disabled={isShutterDisabled}
@@ -79,7 +90,14 @@ const useStyles = makeStyles(({ colors }) => ({
     fill: { flex: 1 },
     viewfinder: { flex: 1, borderRadius: radii.sheet, overflow: 'hidden' },
     controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around', padding: spacing.xl },
-    shutter: { width: 76, height: 76, padding: spacing.xs, borderWidth: 4, borderColor: colors.onMedia, borderRadius: radii.full },
+    shutter: {
+        width: 76,
+        height: 76,
+        padding: spacing.xs,
+        borderWidth: 4,
+        borderColor: colors.onMedia,
+        borderRadius: radii.full,
+    },
     disabledShutter: { opacity: 0.4 },
     shutterCenter: { flex: 1, borderRadius: radii.full, backgroundColor: colors.onMedia },
 }));

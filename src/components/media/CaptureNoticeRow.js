@@ -20,6 +20,12 @@ export default function CaptureNoticeRow({ event }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+    row: {
+        flexDirection: 'row',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.xxl,
+        paddingVertical: spacing.sm,
+    },
     text: { flexShrink: 1 },
 });

@@ -65,7 +65,9 @@ export default function FileBody({ message, status, pressableProps }) {
                     {message.text === '' && <MessageMeta message={message} />}
                 </View>
             </Touchable>
-            {transfer && <TransferButton transfer={transfer} color={accent} onCancel={cancel} style={styles.transferButton} />}
+            {transfer && (
+                <TransferButton transfer={transfer} color={accent} onCancel={cancel} style={styles.transferButton} />
+            )}
             {message.text !== '' && <MessageText message={message} />}
         </View>
     );
@@ -73,7 +75,13 @@ export default function FileBody({ message, status, pressableProps }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 10, padding: spacing.sm, paddingRight: spacing.md },
-    iconTile: { alignItems: 'center', justifyContent: 'center', width: sizes.touchTarget, height: 52, borderRadius: radii.tile },
+    iconTile: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: sizes.touchTarget,
+        height: 52,
+        borderRadius: radii.tile,
+    },
     texts: { flex: 1 },
     transferButton: { position: 'absolute', top: 10, left: spacing.sm },
 });

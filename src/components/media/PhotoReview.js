@@ -35,7 +35,13 @@ export default function PhotoReview({ album, initialCaption, onRemove, onSend, o
     }
 
     const removeButton = count > 1 && selectedPhoto && (
-        <IconButton icon="trash-can-outline" color="onMedia" label={t('review.remove')} disabled={sending.isBusy} onPress={() => onRemove(selectedPhoto)} />
+        <IconButton
+            icon="trash-can-outline"
+            color="onMedia"
+            label={t('review.remove')}
+            disabled={sending.isBusy}
+            onPress={() => onRemove(selectedPhoto)}
+        />
     );
     const viewOnceButton = count === 1 && (
         <IconButton
@@ -59,7 +65,11 @@ export default function PhotoReview({ album, initialCaption, onRemove, onSend, o
             <View style={[styles.fill, padding]}>
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                     <View style={styles.fill}>
-                        {selectedPhoto ? <DecryptedImage file={selectedPhoto} contentFit="contain" /> : <Spinner color="onMedia" size="large" style={styles.fill} />}
+                        {selectedPhoto ? (
+                            <DecryptedImage file={selectedPhoto} contentFit="contain" />
+                        ) : (
+                            <Spinner color="onMedia" size="large" style={styles.fill} />
+                        )}
                     </View>
                     <ReviewStrip
                         {...stripProps}
@@ -89,7 +99,12 @@ function CaptionRow({ initialCaption, onSend, children, ...sendButtonProps }) {
 
     return (
         <View style={composerStyles.inputRow}>
-            <ComposerField aria-label={t('review.caption')} placeholder={t('review.caption')} value={caption} onChangeText={setCaption}>
+            <ComposerField
+                aria-label={t('review.caption')}
+                placeholder={t('review.caption')}
+                value={caption}
+                onChangeText={setCaption}
+            >
                 {children}
             </ComposerField>
             <IconButton {...sendButtonProps} icon="send" variant="filled" size={22} onPress={() => onSend(caption)} />

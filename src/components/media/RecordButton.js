@@ -67,7 +67,10 @@ export default function RecordButton({ isDenied, onPress, onRelease, onCancel, o
             onResponderTerminate={() => endTouch(onInterrupt)}
         >
             <Animated.View style={[styles.button, isDenied && styles.deniedButton, position]}>
-                <Icon name={isDenied ? 'microphone-off' : 'microphone'} color={isDenied ? 'onSurfaceVariant' : 'onPrimary'} />
+                <Icon
+                    name={isDenied ? 'microphone-off' : 'microphone'}
+                    color={isDenied ? 'onSurfaceVariant' : 'onPrimary'}
+                />
             </Animated.View>
         </View>
     );

@@ -52,8 +52,18 @@ function ActiveRecording({ recorder: { status, durationMs, recentLevels }, onSto
                 </View>
             ) : (
                 <>
-                    <Waveform levels={[...SILENT_LEVELS, ...recentLevels].slice(-RECENT_LEVEL_COUNT)} progress={1} bubbleColors={FIELD_COLORS} />
-                    <IconButton icon="stop-circle-outline" size={28} color="error" label={t('voice.stop')} onPress={onStop} />
+                    <Waveform
+                        levels={[...SILENT_LEVELS, ...recentLevels].slice(-RECENT_LEVEL_COUNT)}
+                        progress={1}
+                        bubbleColors={FIELD_COLORS}
+                    />
+                    <IconButton
+                        icon="stop-circle-outline"
+                        size={28}
+                        color="error"
+                        label={t('voice.stop')}
+                        onPress={onStop}
+                    />
                 </>
             )}
         </View>
@@ -68,9 +78,19 @@ export default function RecordingBar({ recorder, onStop, onDiscard, style }) {
     return (
         <View style={[styles.bar, style]}>
             {recorder.status !== 'holding' && (
-                <IconButton icon="trash-can-outline" variant="surface" color="error" label={t('voice.discard')} onPress={onDiscard} />
+                <IconButton
+                    icon="trash-can-outline"
+                    variant="surface"
+                    color="error"
+                    label={t('voice.discard')}
+                    onPress={onDiscard}
+                />
             )}
-            {recorder.attachment ? <RecordingPreview attachment={recorder.attachment} /> : <ActiveRecording recorder={recorder} onStop={onStop} />}
+            {recorder.attachment ? (
+                <RecordingPreview attachment={recorder.attachment} />
+            ) : (
+                <ActiveRecording recorder={recorder} onStop={onStop} />
+            )}
         </View>
     );
 }

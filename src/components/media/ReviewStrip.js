@@ -14,7 +14,13 @@ export default function ReviewStrip({ album, selectedPhoto, canAdd, onSelect, on
     const styles = useStyles();
 
     return (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.tiles}>
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.strip}
+            contentContainerStyle={styles.tiles}
+        >
             {album.photos.map((photo, index) => (
                 <Touchable
                     key={photo.storageKey}
@@ -34,8 +40,20 @@ export default function ReviewStrip({ album, selectedPhoto, canAdd, onSelect, on
             ))}
             {canAdd && (
                 <>
-                    <IconButton icon="image-plus-outline" color="onMedia" label={t('review.addPhotos')} onPress={onOpenLibrary} style={[styles.tile, styles.emptyTile]} />
-                    <IconButton icon="camera-plus-outline" color="onMedia" label={t('review.addFromCamera')} onPress={onOpenCamera} style={[styles.tile, styles.emptyTile]} />
+                    <IconButton
+                        icon="image-plus-outline"
+                        color="onMedia"
+                        label={t('review.addPhotos')}
+                        onPress={onOpenLibrary}
+                        style={[styles.tile, styles.emptyTile]}
+                    />
+                    <IconButton
+                        icon="camera-plus-outline"
+                        color="onMedia"
+                        label={t('review.addFromCamera')}
+                        onPress={onOpenCamera}
+                        style={[styles.tile, styles.emptyTile]}
+                    />
                 </>
             )}
         </ScrollView>

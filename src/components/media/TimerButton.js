@@ -18,12 +18,18 @@ export default function TimerButton({ conversationId, expiresAfterSec }) {
     const { t } = useTranslation('media');
     const dispatch = useDispatch();
     const sheet = useDisclosure();
-    const change = useAsyncAction(durationSec => dispatch(setChatTimer(conversationId, durationSec)), { showsSnackbar: true });
+    const change = useAsyncAction(durationSec => dispatch(setChatTimer(conversationId, durationSec)), {
+        showsSnackbar: true,
+    });
     const getLabel = durationSec => t(durationSec ? `timer.durations.${durationSec}` : 'states.off');
 
     return (
         <>
-            <Touchable label={t('timer.button', { duration: getLabel(expiresAfterSec) })} onPress={sheet.open} style={styles.button}>
+            <Touchable
+                label={t('timer.button', { duration: getLabel(expiresAfterSec) })}
+                onPress={sheet.open}
+                style={styles.button}
+            >
                 {expiresAfterSec ? (
                     <>
                         <Icon name="timer-outline" size={20} color="primary" />

@@ -22,12 +22,25 @@ export default function VideoViewer({ file, title, onClose }) {
 
     function renderContent() {
         if (error || isUndecodable) {
-            return <OverlayMessage icon="movie-open-off-outline" message={error ? getErrorText(error, 'files') : t('playbackFailed')} />;
+            return (
+                <OverlayMessage
+                    icon="movie-open-off-outline"
+                    message={error ? getErrorText(error, 'files') : t('playbackFailed')}
+                />
+            );
         }
         if (!uri) {
             return <Spinner color="onMedia" size="large" style={styles.fill} />;
         }
-        return <MediaPlayer hasControls uri={uri} isPaused={!isFocused} onError={() => setIsUndecodable(true)} style={styles.fill} />;
+        return (
+            <MediaPlayer
+                hasControls
+                uri={uri}
+                isPaused={!isFocused}
+                onError={() => setIsUndecodable(true)}
+                style={styles.fill}
+            />
+        );
     }
 
     return (

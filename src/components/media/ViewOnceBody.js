@@ -11,7 +11,11 @@ export default function ViewOnceBody({ message, pressableProps }) {
 
     if (message.contentState === 'readable') {
         return (
-            <Touchable {...pressableProps} label={t('viewOnce.open')} onPress={() => navigation.navigate('ChatMedia', { messageId: message.id })}>
+            <Touchable
+                {...pressableProps}
+                label={t('viewOnce.open')}
+                onPress={() => navigation.navigate('ChatMedia', { messageId: message.id })}
+            >
                 <BubbleLabel isProminent message={message} icon="numeric-1-circle-outline" label={t('viewOnce.open')} />
             </Touchable>
         );

@@ -41,7 +41,11 @@ export default function ViewOnceViewer({ messageId, title, onClose }) {
             return (
                 <OverlayMessage icon="image-off-outline" message={getErrorText(error, 'media')}>
                     {isTransientError(error) && (
-                        <Button size="small" label={t('actions.retry')} onPress={() => setResult({ attemptCount: attemptCount + 1 })} />
+                        <Button
+                            size="small"
+                            label={t('actions.retry')}
+                            onPress={() => setResult({ attemptCount: attemptCount + 1 })}
+                        />
                     )}
                 </OverlayMessage>
             );
@@ -52,7 +56,14 @@ export default function ViewOnceViewer({ messageId, title, onClose }) {
         return (
             <View style={[styles.fill, padding]}>
                 <Zoomable isDoubleTapEnabled>
-                    <Image accessible accessibilityLabel={t('viewOnce.sent')} source={{ uri: photo.uri }} cachePolicy="none" contentFit="contain" style={styles.fill} />
+                    <Image
+                        accessible
+                        accessibilityLabel={t('viewOnce.sent')}
+                        source={{ uri: photo.uri }}
+                        cachePolicy="none"
+                        contentFit="contain"
+                        style={styles.fill}
+                    />
                 </Zoomable>
                 {photo.caption !== '' && (
                     <Text color="onMedia" align="center" numberOfLines={8} style={styles.caption}>

@@ -36,13 +36,23 @@ export default function VoiceBody({ message, status, pressableProps }) {
             {transfer ? (
                 <TransferButton transfer={transfer} color={bubbleColors.accent} onCancel={cancel} />
             ) : (
-                <PlayButton {...pressableProps} isPlaying={track.isPlaying} bubbleColors={bubbleColors} onPress={togglePlayback} />
+                <PlayButton
+                    {...pressableProps}
+                    isPlaying={track.isPlaying}
+                    bubbleColors={bubbleColors}
+                    onPress={togglePlayback}
+                />
             )}
             <View style={styles.details}>
                 <View style={styles.row}>
                     <WaveformSlider track={track} bubbleColors={bubbleColors} />
                     {track.isLoaded && (
-                        <Touchable label={t('voice.rate', { rate: track.rate })} hitSlop={RATE_HIT_SLOP} onPress={track.changeRate} style={styles.rateButton}>
+                        <Touchable
+                            label={t('voice.rate', { rate: track.rate })}
+                            hitSlop={RATE_HIT_SLOP}
+                            onPress={track.changeRate}
+                            style={styles.rateButton}
+                        >
                             <Badge tone="accent" label={`${track.rate}×`} style={styles.rateBadge} />
                         </Touchable>
                     )}

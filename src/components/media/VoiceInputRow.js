@@ -75,7 +75,15 @@ export default function VoiceInputRow({ sendButton, onSend, children }) {
 
     function renderButton() {
         if (['locked', 'preview'].includes(recorder.status)) {
-            return <IconButton icon="send" variant="filled" size={22} label={t('voice.send')} onPress={() => getRecorder().send()} />;
+            return (
+                <IconButton
+                    icon="send"
+                    variant="filled"
+                    size={22}
+                    label={t('voice.send')}
+                    onPress={() => getRecorder().send()}
+                />
+            );
         }
         if (isIdle && sendButton) {
             return sendButton;
@@ -99,7 +107,12 @@ export default function VoiceInputRow({ sendButton, onSend, children }) {
                     {children}
                 </View>
                 {!isIdle && (
-                    <RecordingBar recorder={recorder} onStop={() => getRecorder().stop()} onDiscard={() => getRecorder().discard()} style={StyleSheet.absoluteFill} />
+                    <RecordingBar
+                        recorder={recorder}
+                        onStop={() => getRecorder().stop()}
+                        onDiscard={() => getRecorder().discard()}
+                        style={StyleSheet.absoluteFill}
+                    />
                 )}
             </View>
             {renderButton()}

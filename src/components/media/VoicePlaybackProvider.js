@@ -74,7 +74,12 @@ export default function VoicePlaybackProvider({ children }) {
         <VoicePlaybackContext value={{ playback, dispatchPlayback, seekFile }}>
             {children}
             {playback.file && (
-                <VoicePlayer key={playback.file.storageKey} playerRef={playerRef} playback={playback} dispatchPlayback={dispatchPlayback} />
+                <VoicePlayer
+                    key={playback.file.storageKey}
+                    playerRef={playerRef}
+                    playback={playback}
+                    dispatchPlayback={dispatchPlayback}
+                />
             )}
         </VoicePlaybackContext>
     );

@@ -13,11 +13,14 @@ export function useMediaStatus(message) {
     const { currentData: status } = useGetMediaStatusQuery(message.files.length > 0 ? message.id : skipToken);
     const isIncomplete = status?.isComplete === false;
     const needsDownload = isIncomplete && now < status.availableUntil;
+    const isExpired = isIncomplete && !needsDownload;
+    const isLocal = reference => Boolean(status?.localKeys.includes(reference?.storageKey));
 
     return {
         needsDownload,
-        isExpired: isIncomplete && !needsDownload,
-        isLocal: reference => Boolean(status?.localKeys.includes(reference?.storageKey)),
+        isExpired,
+        isUnavailable: isExpired && !message.files.some(isLocal),
+        isLocal,
         timeLeftText: needsDownload ? t('timeLeft', { time: formatTimeLeft(status.availableUntil, now) }) : null,
     };
 }

@@ -4,6 +4,7 @@ import { useFileActions } from '~/components/files/useFileActions';
 import { useSaveToVault } from '~/components/vault/useSaveToVault';
 import { canSaveFiles } from '~/global/chat/permissions';
 
+import { useMediaStatus } from './useMediaStatus';
 import { useMediaTransfer } from './useMediaTransfer';
 
 /** Returns the menu actions that share or save the file of `message`. An album's photos have them in the viewer. */
@@ -11,13 +12,14 @@ export function useSaveActions(message) {
     const { t } = useTranslation('files');
     const { shareFile, saveFile } = useFileActions();
     const saveToVault = useSaveToVault();
+    const { isUnavailable } = useMediaStatus(message);
     const { download } = useMediaTransfer(message);
 
     function createAction(icon, label, exportFile) {
         return { icon, label, onPress: async () => (await download()) && exportFile(message.files[0]) };
     }
 
-    if (message.files.length !== 1 || !canSaveFiles(message)) {
+    if (message.files.length !== 1 || isUnavailable || !canSaveFiles(message)) {
         return [];
     }
     return [

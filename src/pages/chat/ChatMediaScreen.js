@@ -32,7 +32,14 @@ function MessageViewer({ message, fileIndex, onClose }) {
         return <ViewOnceViewer {...viewerProps} messageId={message.id} />;
     }
     if (message.kind === 'album' || getFileKind(message.files[0]) === 'image') {
-        return <ImageViewer {...viewerProps} files={message.files} initialIndex={fileIndex} hasActions={canSaveFiles(message)} />;
+        return (
+            <ImageViewer
+                {...viewerProps}
+                files={message.files}
+                initialIndex={fileIndex}
+                hasActions={canSaveFiles(message)}
+            />
+        );
     }
     return <VideoViewer {...viewerProps} file={message.files[0]} />;
 }
@@ -51,5 +58,7 @@ export default function ChatMediaScreen({ navigation, route }) {
         }
     }, [isGone, isFocused, navigation]);
 
-    return isAvailable && <MessageViewer key={messageId} message={message} fileIndex={fileIndex} onClose={navigation.goBack} />;
+    return (
+        isAvailable && <MessageViewer key={messageId} message={message} fileIndex={fileIndex} onClose={navigation.goBack} />
+    );
 }

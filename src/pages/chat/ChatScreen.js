@@ -6,6 +6,7 @@ import ConnectionBanner from '~/components/ConnectionBanner';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
+import VoicePlaybackProvider from '~/components/media/VoicePlaybackProvider';
 import Screen from '~/components/Screen';
 import { useGetTimelineStartQuery } from '~/store/queries/chat';
 import { useGetConversationQuery } from '~/store/queries/groups';
@@ -39,11 +40,13 @@ export default function ChatScreen({ route }) {
         <Screen avoidsKeyboard>
             <ChatHeader conversation={conversation} />
             <ConnectionBanner offlineMessage={t('offline')} />
-            <ChatView
-                key={`${conversationId}/${messageId}`}
-                conversation={conversation}
-                initialStart={{ ...start, highlightsTarget: Boolean(messageId) }}
-            />
+            <VoicePlaybackProvider>
+                <ChatView
+                    key={`${conversationId}/${messageId}`}
+                    conversation={conversation}
+                    initialStart={{ ...start, highlightsTarget: Boolean(messageId) }}
+                />
+            </VoicePlaybackProvider>
         </Screen>
     );
 }

@@ -7,6 +7,7 @@ import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Fab from '~/components/Fab';
 import Header from '~/components/Header';
+import NotificationPrompt from '~/components/notifications/NotificationPrompt';
 import PlanBanner from '~/components/PlanBanner';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
@@ -65,6 +66,7 @@ export default function ChatsScreen({ navigation }) {
                     onPress={() => navigation.navigate('MessageRequests')}
                 />
             )}
+            {list?.chats.length > 0 && <NotificationPrompt />}
             {renderContent()}
             <Fab icon="message-plus-outline" label={t('newChat')} onPress={openNewChat} />
         </Screen>
