@@ -27,6 +27,13 @@ import { useSaveOnLeave } from './useSaveOnLeave';
 // Keeps the caret, and the first recipient suggestions, above the keyboard and the toolbar.
 const CARET_CLEARANCE = 2 * sizes.header;
 
+function getInitialField({ to, bodyHtml }) {
+    if (to.length === 0) {
+        return 'to';
+    }
+    return bodyHtml ? null : 'body';
+}
+
 export default function ComposeForm({ editor }) {
     const { t } = useTranslation('compose');
     const styles = useStyles();
@@ -37,7 +44,7 @@ export default function ComposeForm({ editor }) {
     const getRecipientStatus = useRecipientStatus(draft);
     const subjectRef = useRef(null);
     const bodyRef = useRef(null);
-    const [initialField] = useState(draft.to.length === 0 ? 'to' : 'body');
+    const [initialField] = useState(getInitialField(draft));
     const [activeField, setActiveField] = useState(initialField);
     const [activeFormats, setActiveFormats] = useState([]);
     const [isBccRequested, setIsBccRequested] = useState(false);
@@ -118,7 +125,7 @@ export default function ComposeForm({ editor }) {
                     initialHtml={draft.bodyHtml}
                     autoFocus={initialField === 'body'}
                     colors={colors}
-                    onChangeHtml={bodyHtml => editor.setFields({ bodyHtml })}
+                    onChangeHtml={editor.setBodyHtml}
                     onChangeFormats={setActiveFormats}
                     onFocus={() => activateField('body')}
                     style={styles.body}
@@ -147,6 +154,6 @@ const useStyles = makeStyles(({ colors }) => ({
         borderBottomColor: colors.outlineVariant,
         fontFamily: fontFamilies.semibold,
     },
-    body: { ...typography.body, minHeight: 160, padding: spacing.lg, color: colors.onSurface },
+    body: { ...typography.body, minHeight: 120, padding: spacing.lg, color: colors.onSurface },
     extras: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

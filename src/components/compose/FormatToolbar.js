@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '~/components/IconButton';
@@ -43,14 +43,7 @@ function FormatToolbar({ bodyRef, activeFormats }) {
 
     return (
         <>
-            <ScrollView
-                horizontal
-                role="toolbar"
-                keyboardShouldPersistTaps="always"
-                showsHorizontalScrollIndicator={false}
-                style={styles.toolbar}
-                contentContainerStyle={styles.buttons}
-            >
+            <View role="toolbar" style={styles.toolbar}>
                 {Object.entries(FORMAT_ICONS).map(([format, icon]) => {
                     const isActive = activeFormats.includes(format);
                     return (
@@ -66,7 +59,7 @@ function FormatToolbar({ bodyRef, activeFormats }) {
                         />
                     );
                 })}
-            </ScrollView>
+            </View>
             <TextPromptDialog
                 isVisible={linkSelection !== null}
                 onClose={() => setLinkSelection(null)}
@@ -86,7 +79,6 @@ function FormatToolbar({ bodyRef, activeFormats }) {
 export default memo(FormatToolbar);
 
 const useStyles = makeStyles(({ colors }) => ({
-    toolbar: { flexGrow: 0, backgroundColor: colors.surface },
-    buttons: { flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: spacing.xs },
-    button: { borderRadius: radii.field },
+    toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.xs, backgroundColor: colors.surface },
+    button: { flexShrink: 1, borderRadius: radii.field },
 }));

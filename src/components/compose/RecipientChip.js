@@ -69,7 +69,7 @@ const useStyles = makeStyles(({ colors }) => ({
         gap: spacing.xs,
         maxWidth: '100%',
         minHeight: CHIP_HEIGHT,
-        marginVertical: spacing.xs,
+        marginVertical: VERTICAL_HIT_SLOP,
         paddingHorizontal: spacing.md,
         borderRadius: radii.full,
         backgroundColor: colors.surface,

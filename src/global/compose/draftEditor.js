@@ -7,6 +7,7 @@ import { reportBackgroundError } from '~/global/logger';
 import { prepareAttachments, releaseAttachments } from './attachments';
 import { commitAllTypedText, isBlankDraft, listAttachments } from './draft';
 import { createDraftHandle, discardDraft, saveDraft } from './drafts';
+import { hasText } from './editorHtml';
 import { findMainAddressLeak, getTotalBytes, MAX_ATTACHMENT_BYTES, validateDraft, validateSender } from './sendChecks';
 import { sendMail } from './sending';
 
@@ -109,7 +110,8 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
 
     /** Throws if the draft cannot be sent. Otherwise resolves to `{mainAddressLeak, isEmpty}`, which the user must confirm. */
     async function checkDraft() {
-        updateDraft(commitAllTypedText);
+        // The copy counts as an edit, so that a refused mail is saved even if it was only prefilled.
+        updateDraft(currentDraft => ({ ...commitAllTypedText(currentDraft) }));
         validateDraft(state.draft);
         await validateSender(session, state.draft);
         return {
@@ -145,6 +147,8 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         hasContent: () => (state.saveStatus !== 'new' || state.draft !== savedDraft) && !isBlankDraft(state.draft),
         updateDraft,
         setFields,
+        // The editor reports an empty body as markup, which is not an edit.
+        setBodyHtml: html => setFields({ bodyHtml: hasText(html) ? html : '' }),
         removeAttachment,
         checkDraft,
         save,

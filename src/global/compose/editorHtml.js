@@ -41,11 +41,14 @@ export function normalizeLinkUrl(text) {
     return /^[^\s/:@]+\.[^\s/:@.]+(:\d+)?([/?#]\S*)?$/.test(url) ? `https://${url}` : null;
 }
 
+export function hasText(html) {
+    return html.replace(/<[^>]*>/g, '').trim() !== '';
+}
+
 /** Reduces the editor's output to text formatting. A pasted image is dropped, because the editor would download it again. */
 export function sanitizeEditorHtml(html) {
     const sanitizedHtml = sanitizeHtml(html, EDITOR_HTML_OPTIONS).trim();
-    const hasText = sanitizedHtml.replace(/<[^>]*>/g, '').trim() !== '';
-    return hasText ? sanitizedHtml : '';
+    return hasText(sanitizedHtml) ? sanitizedHtml : '';
 }
 
 /** The editor represents each line as a paragraph, and an empty line as a line break. */

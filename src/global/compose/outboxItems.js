@@ -19,6 +19,10 @@ import { listRefusedResults } from './sendRequest';
 
 const SEND_CHAT_MESSAGE = 'chat.send';
 
+function isListedEntry({ type, error }) {
+    return type === SEND_MAIL || type === SEND_CHAT_MESSAGE || error !== null;
+}
+
 function describeMail({ payload: { draft, content }, error }) {
     const recipients = listRecipients(draft);
     return {
@@ -50,9 +54,13 @@ function describeEntry(entry) {
  * @returns {{items: OutboxItem[], pendingChangeCount: number}}
  */
 export function getOutboxItems(session) {
-    const allItems = session.outbox.getEntries().map(describeEntry);
-    const items = allItems.filter(item => item.mail || item.conversationId || item.error).reverse();
-    return { items, pendingChangeCount: allItems.length - items.length };
+    const entries = session.outbox.getEntries();
+    // The draft saves in the queue of a mail are part of sending it.
+    const mailQueues = entries.filter(entry => entry.type === SEND_MAIL).map(entry => entry.queue);
+    return {
+        items: entries.filter(isListedEntry).map(describeEntry).reverse(),
+        pendingChangeCount: entries.filter(entry => !isListedEntry(entry) && !mailQueues.includes(entry.queue)).length,
+    };
 }
 
 export async function retryOutboxItem(session, itemId) {

@@ -131,6 +131,14 @@ describe('sending', () => {
         expect(await listDraftSubjects(session)).toEqual([]);
     });
 
+    test('the draft of a queued mail is not counted as another change', async () => {
+        editor.setFields({ to });
+
+        await editor.send();
+
+        expect(getOutboxItems(session).pendingChangeCount).toBe(0);
+    });
+
     test('the request waits five seconds', async () => {
         editor.setFields({ to });
 
