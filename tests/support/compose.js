@@ -7,7 +7,7 @@ import { i18n } from '~/global/i18n';
 import { iterateMail } from '~/global/mail/messages';
 
 import { PROJECT_DIRECTORY } from '../../dev/environment/settings';
-import { queryServerDatabase, waitForSinkMessage } from './server';
+import { waitForSinkMessage } from './server';
 
 export function openEditor(session, source = {}) {
     return openDraftEditor(session, source, i18n.getFixedT('en', 'compose'));
@@ -40,14 +40,6 @@ export async function listFolder(session, folder) {
         messages.push(message);
     }
     return messages.filter(message => message.folder === folder);
-}
-
-export function fillStorage({ accountId }) {
-    return queryServerDatabase('UPDATE accounts SET used_bytes = quota_bytes WHERE id = $1', [accountId]);
-}
-
-export function expireTrial({ accountId }) {
-    return queryServerDatabase("UPDATE accounts SET trial_ends_at = now() - interval '1 hour' WHERE id = $1", [accountId]);
 }
 
 /** Waits for the relayed message that contains `uniqueText`, and returns what `read_relayed_mail.py` reads from it. */

@@ -1,7 +1,8 @@
 import { deleteSavedDraft } from '~/global/compose/draftRows';
 import { getSavedDraft } from '~/global/compose/drafts';
 
-import { editDraft, expireTrial, listDraftSubjects, openEditor, sendDraft } from '../../support/compose';
+import { expireTrial } from '../../support/billing';
+import { editDraft, listDraftSubjects, openEditor, sendDraft } from '../../support/compose';
 import { signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
 import { createEncryptedFile, readPlaintext } from '../../support/files';
 import { queryServerDatabase } from '../../support/server';

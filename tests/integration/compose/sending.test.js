@@ -8,7 +8,8 @@ import { sendMail } from '~/global/compose/sending';
 import { saveContact } from '~/global/contacts/contacts';
 import { acceptKeyChange, lookUpKeys } from '~/global/trust/keyPins';
 
-import { expireTrial, fillStorage, listDraftSubjects, listFolder, readRelayedMail, sendDraft } from '../../support/compose';
+import { expireTrial, fillStorage } from '../../support/billing';
+import { listDraftSubjects, listFolder, readRelayedMail, sendDraft } from '../../support/compose';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { queryServerDatabase } from '../../support/server';
 import { waitUntil } from '../../support/waitUntil';

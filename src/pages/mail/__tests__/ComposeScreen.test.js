@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { createAlias } from '~/global/aliases/aliases';
+import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
+
+import { fillStorage } from '../../../../tests/support/billing';
+import { sendDraft } from '../../../../tests/support/compose';
+import { writeMail } from '../../../../tests/support/composeScreen';
+import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+let device;
+let user;
+
+beforeEach(async () => {
+    device = await signUpDevice();
+});
+
+async function pressButton(name) {
+    await user.press(await screen.findByRole('button', { name }));
+}
+
+test('the badge changes from End-to-end to Standard with an external recipient', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { To: device.address });
+    await screen.findByText('End-to-end');
+
+    await user.paste(screen.getByLabelText('Cc'), 'office@example.com');
+
+    expect(screen.getByText('Standard')).toBeOnTheScreen();
+});
+
+test('invalid and unknown addresses are marked on their chips', async () => {
+    user = await renderApp(device);
+
+    await writeMail(user, { To: 'Nobody <No.Such.User@letterlock.test>; mara@example' });
+
+    expect(await screen.findByLabelText('Nobody, No one on Letterlock has this address')).toBeOnTheScreen();
+    expect(screen.getByLabelText('mara@example, Not a valid mail address')).toBeOnTheScreen();
+});
+
+test('sending from an alias warns when the text holds the main address', async () => {
+    await createAlias(device.session, { label: 'Travel' });
+    user = await renderApp(device);
+    await writeMail(user, { To: 'office@example.com', Message: `Write to ${device.address}` });
+    await pressButton(`From ${device.address}`);
+    await user.press(await screen.findByText('Travel'));
+
+    await pressButton('Send');
+
+    expect(await screen.findByText('This reveals your main address')).toBeOnTheScreen();
+});
+
+test('a file above 25 MB is refused by name', async () => {
+    device.services.filePickers.queueSelection([
+        { fileName: 'scan.pdf', contentType: 'application/pdf', bytes: Buffer.alloc(MAX_ATTACHMENT_BYTES + 1) },
+    ]);
+    user = await renderApp(device);
+    await pressButton('Compose');
+
+    await pressButton('Attach');
+    await pressButton('Files');
+
+    expect(await screen.findByText(/“scan.pdf” .* wasn’t attached/)).toBeOnTheScreen();
+});
+
+test('a closed mail is listed under Drafts', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { Subject: 'Spare keys' });
+
+    await pressButton('Close');
+    await pressButton('Save draft');
+    await user.press(await screen.findByText('Drafts 1'));
+
+    expect(await screen.findByText('Spare keys')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+    beforeEach(async () => {
+        device.goOffline();
+        user = await renderApp(device);
+        await writeMail(user, { To: 'office@example.com', Subject: 'Spare keys' });
+    });
+
+    test('sending shows "Queued"', async () => {
+        await pressButton('Send');
+
+        expect(await screen.findByText('Queued')).toBeOnTheScreen();
+    });
+
+    test('Edit in the Outbox reopens the queued mail', async () => {
+        await pressButton('Send');
+        await pressButton('Queued');
+
+        await pressButton('Edit');
+
+        expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Spare keys');
+    });
+});
+
+test('Retry in the Outbox sends a mail that full storage had refused', async () => {
+    await fillStorage(device);
+    await sendDraft(device.session, { to: [{ address: device.address }] });
+    await synchronizeDevices(device);
+    await device.session.billing.purchase('5gb-1m');
+    user = await renderApp(device);
+    await user.press(await screen.findByText('Storage full'));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
+});

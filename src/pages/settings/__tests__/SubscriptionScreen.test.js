@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { issuePrepaidCode } from '../../../../tests/support/billing';
+import { signUpDevice } from '../../../../tests/support/devices';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+/** Opens Subscription on a new account and starts buying 5 GB for 12 months with the fake's `outcome`. */
+async function startPurchase(outcome) {
+    const device = await signUpDevice();
+    device.services.billing.setOutcome(outcome);
+    const user = await renderApp(device);
+    await user.press(await screen.findByRole('button', { name: 'See plans' }));
+    await user.press(await screen.findByRole('button', { name: 'Get 5 GB for $125.58' }));
+    return user;
+}
+
+async function redeemCode(code) {
+    const user = await startPurchase('prepaidCode');
+    await user.paste(await screen.findByLabelText('Prepaid code'), code);
+    await user.press(screen.getByRole('button', { name: 'Redeem code' }));
+    return user;
+}
+
+test.each([
+    ['success', /You have 5 GB/],
+    ['cancel', /Purchase cancelled/],
+    ['failure', /The payment didn’t go through/],
+    ['timeout', /The payment wasn’t confirmed in time/],
+])('the outcome %s has its own state', async (outcome, expectedText) => {
+    await startPurchase(outcome);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an invalid code is reported and stays in its field', async () => {
+    await redeemCode('AAAA-BBBB');
+
+    expect(await screen.findByText(/This code isn’t valid/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Prepaid code')).toHaveDisplayValue('AAAA-BBBB');
+});
+
+test('a code for another product can be redeemed for that product', async () => {
+    const user = await redeemCode(await issuePrepaidCode('1gb-6m'));
+
+    await user.press(await screen.findByRole('button', { name: 'Get 1 GB for 6 months' }));
+
+    expect(await screen.findByText('You have 1 GB')).toBeOnTheScreen();
+});

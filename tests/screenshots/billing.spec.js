@@ -1,0 +1,66 @@
+import { expireTrial, issuePrepaidCode } from '../support/billing';
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
+import { signUpDevice } from '../support/devices';
+
+const FAILURE_TEXTS = { cancel: 'Purchase cancelled', failure: 'didn’t go through', timeout: 'wasn’t confirmed in time' };
+
+async function startPurchase(page, outcome) {
+    await page.evaluate(name => window.services.billing.setOutcome(name), outcome);
+    await page.getByRole('button', { name: /^Get 5 GB/ }).click();
+}
+
+test('purchase on a trial', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await page.getByRole('button', { name: 'See plans' }).click();
+    await expect(page.getByText('Restore purchases')).toBeVisible();
+    await captureScreen(page, 'trial');
+
+    for (const [outcome, text] of Object.entries(FAILURE_TEXTS)) {
+        await startPurchase(page, outcome);
+        await expect(page.getByText(text)).toBeVisible();
+        await captureScreen(page, outcome);
+    }
+
+    await startPurchase(page, 'prepaidCode');
+    await expect(page.getByText('Redeem code')).toBeVisible();
+    await captureScreen(page, 'code-sheet');
+
+    await page.getByRole('textbox', { name: 'Prepaid code' }).fill(await issuePrepaidCode('1gb-6m'));
+    await page.getByRole('button', { name: 'Redeem code' }).click();
+    await expect(page.getByText('This code is for')).toBeVisible();
+    await captureScreen(page, 'code-for-another-product');
+
+    await page.getByRole('button', { name: 'Get 1 GB for 6 months' }).click();
+    await expect(page.getByText('You have 1 GB')).toBeVisible();
+    await captureScreen(page, 'purchased');
+});
+
+test('expired plan, offline at first', async ({ page }) => {
+    const device = await signUpDevice();
+    await expireTrial(device);
+    await openSignedInApp(page, device);
+    await expect(page.getByText('No mail yet')).toBeVisible();
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: 'See plans' }).click();
+    await expect(page.getByText('Plans didn’t load')).toBeVisible();
+    await captureScreen(page, 'offline');
+
+    await page.context().setOffline(false);
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByText('Restore purchases')).toBeVisible();
+    await captureScreen(page, 'expired');
+});
+
+test('paid plan and account deletion', async ({ page }) => {
+    await openSignedInApp(page);
+    await page.getByRole('button', { name: 'Open menu' }).click();
+    await page.getByText('Settings', { exact: true }).click();
+    await page.getByRole('button', { name: 'Subscription' }).click();
+    await page.getByRole('radio', { name: /^20 GB/ }).click();
+    await captureScreen(page, 'paid');
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Delete account' }).click();
+    await page.getByRole('textbox', { name: 'Your username' }).fill('robin.vale');
+    await captureScreen(page, 'delete-account');
+});

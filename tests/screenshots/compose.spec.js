@@ -1,0 +1,130 @@
+import { createAlias } from '~/global/aliases/aliases';
+import { saveContact } from '~/global/contacts/contacts';
+import { setPreference } from '~/global/records/preferences';
+
+import { expireTrial } from '../support/billing';
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
+import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { sendExternalMail } from '../support/server';
+
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+async function captureWhenShown(page, text, name) {
+    await expect(page.getByText(text).last()).toBeVisible();
+    await captureScreen(page, name);
+}
+
+async function attachFile(page, name, sizeBytes) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await clickButton(page, 'Attach');
+    await clickButton(page, 'Files');
+    await (await fileChooser).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(sizeBytes) });
+}
+
+async function sendShortMail(page, to, subject) {
+    await clickButton(page, 'Compose');
+    await getField(page, 'To').fill(to);
+    await getField(page, 'Subject').fill(subject);
+    await clickButton(page, 'Send');
+}
+
+test('new mail', async ({ page }) => {
+    const device = await signUpDevice();
+    await saveContact(device.session, { address: 'mara.okafor@letterlock.test', name: 'Mara Okafor' });
+    await saveContact(device.session, { address: 'maryam@a-very-long-company-name.example', name: 'مريم الحسيني 🌿' });
+    await setPreference(device.session, 'signature', 'Robin');
+    await synchronizeDevices(device);
+    await openSignedInApp(page, device);
+    await clickButton(page, 'Compose');
+    await captureWhenShown(page, 'New mail', 'empty');
+
+    await getField(page, 'To').fill('mar');
+    await captureWhenShown(page, 'Mara Okafor', 'suggestions');
+
+    await clickButton(page, 'Mara Okafor');
+    await getField(page, 'Cc').fill('office@lettings.example');
+    await getField(page, 'Subject').fill('Keys and meter readings');
+    await getField(page, 'Message').click();
+    await page.keyboard.type('Hi Mara,\n\nTwo things before Saturday:\n- collect the second set of keys\nphotograph ');
+    await clickButton(page, 'Bold');
+    await getField(page, 'Message').pressSequentially('both meters');
+    await attachFile(page, 'inventory.pdf', 2_500_000);
+    await captureWhenShown(page, 'of 25 MB', 'mixed-recipients');
+
+    await clickButton(page, 'Link');
+    await captureWhenShown(page, 'Add a link', 'link-dialog');
+
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Add Bcc');
+    await getField(page, 'Bcc').fill('no.such.user@letterlock.test, jonas@example;');
+    await attachFile(page, 'floor-plans.pdf', 24 * 2 ** 20);
+    await captureWhenShown(page, 'wasn’t attached', 'errors');
+
+    await clickButton(page, /^Mara Okafor/);
+    await captureWhenShown(page, 'Copy address', 'recipient-sheet');
+
+    await clickButton(page, 'Remove');
+    await clickButton(page, 'Close');
+    await captureWhenShown(page, 'Save draft', 'close-sheet');
+});
+
+test('reply from an alias', async ({ page }) => {
+    const device = await signUpDevice();
+    const alias = await createAlias(device.session, { label: 'Travel' });
+    await sendExternalMail({
+        from: 'Northline Rail <tickets@northline.example>',
+        to: alias.address,
+        subject: 'Your tickets for Friday',
+        html: '<p>Your booking is <b>confirmed</b>.</p><img src="https://northline.example/map.png" width="600" height="200" alt="Route map">',
+    });
+    await openSignedInApp(page, device);
+    await page.getByText('Your tickets for Friday').click();
+    await clickButton(page, 'Reply');
+    await getField(page, 'Message').fill(`Please send the invoice to ${device.address}`);
+    await captureWhenShown(page, 'Original mail', 'reply');
+
+    await clickButton(page, `From ${alias.address}`);
+    await captureWhenShown(page, 'Main address', 'from-picker');
+
+    await page.getByRole('radio', { name: 'Travel' }).click();
+    await clickButton(page, 'Send');
+    await captureWhenShown(page, 'This reveals your main address', 'main-address-warning');
+});
+
+test('drafts', async ({ page }) => {
+    await openSignedInApp(page);
+    await page.getByText(/^Drafts/).click();
+    await captureWhenShown(page, 'Keys and meter readings', 'drafts');
+
+    await page.getByText('Keys and meter readings').click();
+    await captureWhenShown(page, 'Draft saved', 'reopened-draft');
+});
+
+test('expired plan', async ({ page }) => {
+    const device = await signUpDevice();
+    await expireTrial(device);
+    await openSignedInApp(page, device);
+    await page.getByText(/^Drafts/).click();
+    await captureWhenShown(page, 'No drafts', 'drafts-empty');
+
+    await sendShortMail(page, 'mara.okafor@letterlock.test', 'Dinner on the 21st');
+    await captureWhenShown(page, 'Storage full / subscription needed', 'subscription-needed');
+});
+
+test('outbox', async ({ page }) => {
+    const device = await signUpDevice();
+    await openSignedInApp(page, device);
+    await clickButton(page, 'Open menu');
+    await page.getByText('Outbox', { exact: true }).click();
+    await captureWhenShown(page, 'Nothing to send', 'outbox-empty');
+
+    await clickButton(page, 'Back');
+    await sendShortMail(page, `Priya Raman <no.such.user@letterlock.test>, Me <${device.address}>`, 'Dinner on the 21st');
+    await captureWhenShown(page, 'didn’t reach everyone', 'partly-delivered-banner');
+
+    await page.context().setOffline(true);
+    await sendShortMail(page, 'office@lettings.example', 'Meter readings');
+    await clickButton(page, /didn’t reach everyone/);
+    await captureWhenShown(page, 'Meter readings', 'outbox');
+});
