@@ -1,8 +1,8 @@
 import click
 from flask.cli import with_appcontext
 
+from letterlock.accounts.credentials import find_account
 from letterlock.accounts.models import RevocationReason
-from letterlock.accounts.service import find_account
 from letterlock.deletion.service import request_deletion
 
 
