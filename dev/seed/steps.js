@@ -17,8 +17,8 @@ export const SEED_STEPS = [
     seedMail,
     seedMessage,
     seedCompose,
-    seedChat,
     seedGroups,
+    seedChat,
     seedMedia,
     seedVault,
 ];

@@ -1,0 +1,158 @@
+import { getMessage } from '~/global/chat/messages';
+import { searchChats } from '~/global/chat/search';
+import { acceptKeyChange } from '~/global/trust/keyPins';
+
+import {
+    buildDirectConversationEntity,
+    buildEditedEntity,
+    buildMessageEntity,
+    buildReactionEntity,
+    createPeer,
+    openOfflineChat,
+    receiveMessage,
+} from '../../../../tests/support/chatEntities';
+import { closeOfflineSessions, storeEntities } from '../../../../tests/support/offlineSession';
+
+const UNREADABLE = { contentState: 'unreadable', text: '' };
+const UNTRUSTED = { contentState: 'untrusted', text: '' };
+
+let chat;
+let session;
+
+beforeEach(async () => {
+    chat = await openOfflineChat();
+    session = chat.session;
+});
+
+afterEach(closeOfflineSessions);
+
+async function storeMessages(...entities) {
+    await storeEntities(session, 'chatMessage', entities);
+    return getMessage(session, entities.at(-1).id);
+}
+
+describe('messages', () => {
+    test.each([
+        ['sender', { senderAddress: 'robin@letterlock.test' }],
+        ['id', { id: 'replayed' }],
+        ['conversation', { conversationId: 'another' }],
+        ['timer', { expiresAfterSec: 30 }],
+        ['ciphertext', { encBody: 'AAAA' }],
+    ])('a message whose %s the server changed is unreadable', async (fieldName, changedFields) => {
+        const entity = await buildMessageEntity(chat);
+
+        expect(await storeMessages({ ...entity, ...changedFields })).toMatchObject(UNREADABLE);
+    });
+
+    test.each([{ text: 42 }, { files: 'none' }, { files: [{}] }, { replyToId: {} }])(
+        'signed content with %j is unreadable',
+        async content => {
+            expect(await storeMessages(await buildMessageEntity(chat, { content }))).toMatchObject(UNREADABLE);
+        },
+    );
+
+    test.each(['mara@letterlock.test', 'robin@letterlock.test'])(
+        'a message from %s under another key is hidden',
+        async address => {
+            const entity = await buildMessageEntity(chat, { sender: createPeer(session, address) });
+
+            expect(await storeMessages(entity)).toMatchObject(UNTRUSTED);
+        },
+    );
+
+    test('another spelling of a pinned address does not bypass its pin', async () => {
+        const sender = createPeer(session, 'Mara@letterlock.test');
+        const entity = await buildMessageEntity(chat, { sender, content: { senderAddress: chat.peer.address } });
+
+        expect(await storeMessages(entity)).toMatchObject(UNTRUSTED);
+    });
+
+    test('search does not reveal a hidden message', async () => {
+        await receiveMessage(chat, { sender: createPeer(session, chat.peer.address), text: 'Forged' });
+
+        expect((await searchChats(session, { searchText: 'forged', limit: 10 })).matches).toEqual([]);
+    });
+
+    test('accepting the changed key shows the hidden message', async () => {
+        const { id } = await receiveMessage(chat, { sender: createPeer(session, chat.peer.address), text: 'New key' });
+
+        await acceptKeyChange(session, chat.peer.address);
+
+        expect(await getMessage(session, id)).toMatchObject({ contentState: 'readable', text: 'New key' });
+    });
+
+    test('a message from a third address is unreadable in a direct chat', async () => {
+        const entity = await buildMessageEntity(chat, { sender: createPeer(session, 'outsider@letterlock.test') });
+
+        expect(await storeMessages(entity)).toMatchObject(UNREADABLE);
+    });
+
+    test('a message that arrives before its conversation is kept', async () => {
+        const peer = createPeer(session, 'jonas@letterlock.test');
+        const conversation = buildDirectConversationEntity(session, peer);
+        const { id } = await receiveMessage({ session, peer, conversationId: conversation.id }, { text: 'Early' });
+
+        await storeEntities(session, 'conversation', [conversation]);
+
+        expect((await getMessage(session, id)).text).toBe('Early');
+    });
+
+    test('a replay does not restore a message that was deleted for everyone', async () => {
+        const entity = await buildMessageEntity(chat);
+
+        expect(await storeMessages(entity, { ...entity, deleted: true }, entity)).toMatchObject({
+            contentState: 'deleted',
+            text: '',
+        });
+    });
+});
+
+describe('edits', () => {
+    test('an edit that the sender did not sign is ignored', async () => {
+        const entity = await receiveMessage(chat, { text: 'Original' });
+        const forgedEdit = buildEditedEntity(createPeer(session, chat.peer.address), entity, {
+            text: 'Forged',
+            revisionNumber: 1,
+        });
+
+        expect((await storeMessages(forgedEdit)).text).toBe('Original');
+    });
+
+    test('an older edit cannot be replayed under a higher revision number', async () => {
+        const entity = await receiveMessage(chat);
+        const firstEdit = buildEditedEntity(chat.peer, entity, { text: 'First', revisionNumber: 1 });
+        const secondEdit = buildEditedEntity(chat.peer, entity, { text: 'Second', revisionNumber: 2 });
+
+        expect((await storeMessages(secondEdit, { ...firstEdit, editRevisionNumber: 3 })).text).toBe('Second');
+    });
+});
+
+describe('reactions', () => {
+    test('a reaction that arrives before its message is applied with the message', async () => {
+        const entity = await buildMessageEntity(chat);
+        await storeEntities(session, 'reaction', [
+            buildReactionEntity(chat.peer, entity, { emoji: '👍', revisionNumber: 1 }),
+        ]);
+
+        expect((await storeMessages(entity)).reactions).toMatchObject([{ emoji: '👍' }]);
+    });
+
+    test('a reaction under another key is hidden', async () => {
+        const entity = await receiveMessage(chat);
+        const forger = createPeer(session, chat.peer.address);
+
+        await storeEntities(session, 'reaction', [buildReactionEntity(forger, entity, { emoji: '👍', revisionNumber: 1 })]);
+
+        expect((await getMessage(session, entity.id)).reactions).toEqual([]);
+    });
+
+    test('a replay does not restore a removed reaction', async () => {
+        const entity = await receiveMessage(chat);
+        const addition = buildReactionEntity(chat.peer, entity, { emoji: '👍', revisionNumber: 1 });
+        const removal = buildReactionEntity(chat.peer, entity, { emoji: '', revisionNumber: 2 });
+
+        await storeEntities(session, 'reaction', [addition, removal, addition]);
+
+        expect((await getMessage(session, entity.id)).reactions).toEqual([]);
+    });
+});
