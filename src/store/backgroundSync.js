@@ -1,13 +1,17 @@
 import { getSessionHolder } from '~/global/session/sessionHolder';
 
-/** Sends the outbox and fetches changes for the system's background task, which runs without React. */
+/**
+ * Sends the outbox and fetches changes for the system's background task, which runs without React.
+ * The system suspends the app once this resolves, so it also awaits the work that new changes start.
+ */
 export async function runBackgroundSync(services) {
     const session = await getSessionHolder(services).loadSession();
-    if (session) {
-        session.outbox.resume();
-        await session.outbox.flush();
-        await session.sync.fetchChanges();
-        // Sync enqueues delivery receipts.
-        await session.outbox.flush();
+    if (!session) {
+        return;
     }
+    session.outbox.resume();
+    await session.sync.fetchChanges();
+    await session.media.expiryTask.run();
+    await session.notifications.updateTask.run();
+    await Promise.all([session.outbox.flush(), session.media.downloadTask.run()]);
 }

@@ -16,6 +16,7 @@ import SelectionHeader from '~/components/mail/SelectionHeader';
 import SyncProgress from '~/components/mail/SyncProgress';
 import { useMailActions } from '~/components/mail/useMailActions';
 import { useRowSelection } from '~/components/mail/useRowSelection';
+import NotificationPrompt from '~/components/notifications/NotificationPrompt';
 import PlanBanner from '~/components/PlanBanner';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
@@ -113,6 +114,7 @@ export default function MailScreen({ navigation, route }) {
             <ConnectionBanner offlineMessage={t('offline')} />
             <PlanBanner showsTrial={folder === 'inbox'} />
             <OutboxBanner />
+            {folder === 'inbox' && rows.length > 0 && <NotificationPrompt />}
             <SyncProgress />
             {isPurgedFolder(folder) && rows.length > 0 && (
                 <Banner
