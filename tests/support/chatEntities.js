@@ -43,11 +43,11 @@ export async function openOfflineChat(serviceOptions) {
 
 /** Builds the `chatMessage` entity for a message from `sender`, plus its `sessionKey`. `content` overrides signed fields. */
 export async function buildMessageEntity({ session, peer, conversationId }, options = {}) {
-    const { sender = peer, position = 1, text = 'Hello', expiresAfterSec = null, content } = options;
+    const { sender = peer, position = 1, kind = 'text', text = 'Hello', expiresAfterSec = null, content } = options;
     const { cipher } = session;
     const { identity } = sender.keyring;
     const id = cipher.createId();
-    const metadata = { conversationId, senderAddress: sender.address, kind: 'text', expiresAfterSec, viewOnce: false };
+    const metadata = { conversationId, senderAddress: sender.address, kind, expiresAfterSec, viewOnce: false };
     const { envelopeId, encBody, sessionKey } = cipher.sealEnvelope({
         purpose: MESSAGE_PURPOSE,
         content: { messageId: id, ...metadata, text, files: [], replyToId: null, ...content },

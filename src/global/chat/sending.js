@@ -14,6 +14,7 @@ import {
     markRowSent,
     UNSENT_POSITION,
 } from './storage';
+import { renewUploads } from './uploadRenewal';
 
 /** Queues a message for the members that the conversation has now, shows it at once, and resolves to its id. */
 export async function sendMessage(
@@ -110,6 +111,18 @@ async function transmitMessage(session, { id, payload }, { signal }) {
     }
 }
 
+async function transmitWithRenewal(session, entry, controls) {
+    try {
+        await transmitMessage(session, entry, controls);
+    } catch (error) {
+        if (error.code !== 'media_expired') {
+            throw error;
+        }
+        const payload = await renewUploads(session, entry.payload, controls.savePayload);
+        await transmitMessage(session, { ...entry, payload }, controls);
+    }
+}
+
 async function deleteUnsentMessage(session, transaction, { id, payload: { content } }) {
     await deleteMessageRows(session, transaction, 'id = ? AND position > ?', [id, UNSENT_POSITION]);
     if (content.viewOnce) {
@@ -118,5 +131,5 @@ async function deleteUnsentMessage(session, transaction, { id, payload: { conten
 }
 
 export const sendingOutboxHandlers = {
-    'chat.send': { apply: insertUnsentMessage, send: transmitMessage, revert: deleteUnsentMessage },
+    'chat.send': { apply: insertUnsentMessage, send: transmitWithRenewal, revert: deleteUnsentMessage },
 };

@@ -1,0 +1,180 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+
+import { deleteMessage } from '~/global/chat/deletion';
+import { getMessage } from '~/global/chat/messages';
+import { acceptChatRequest } from '~/global/chat/receipts';
+import { sendMessage } from '~/global/chat/sending';
+import { startDirectChat } from '~/global/conversations/conversations';
+import { readFileChunks } from '~/global/files/encryption';
+import { MAX_FILE_BYTES } from '~/global/files/limits';
+import { clearFileCache, hasLocalFile } from '~/global/files/localFiles';
+import { getTransfer } from '~/global/files/transfers';
+import { sendAttachments } from '~/global/media/attachments';
+import { downloadMessageMedia, getMediaStatus, MEDIA_LIFETIME_MS } from '~/global/media/downloads';
+
+import { createDirectChat, signUpContacts, synchronizeChats } from '../../support/chat';
+import { signUpDevice } from '../../support/devices';
+import {
+    ageUploads,
+    createSampleFile,
+    createSamplePhotos,
+    createSampleVoice,
+    sendMedia,
+    sendPhotos,
+} from '../../support/media';
+import { waitUntil } from '../../support/waitUntil';
+
+let sender;
+let recipient;
+let stranger;
+let conversationId;
+beforeAll(async () => {
+    [sender, recipient] = await signUpContacts('Robin', 'Mara');
+    stranger = await signUpDevice();
+    conversationId = await createDirectChat(sender, recipient);
+});
+afterEach(() => jest.restoreAllMocks());
+
+function createDocument(bytes = randomBytes(1000)) {
+    return createSampleFile(sender.session, { fileName: 'survey.zip', contentType: 'application/zip', bytes });
+}
+
+async function hashPlaintext({ session }, reference) {
+    const hash = createHash('sha256');
+    await readFileChunks(session, reference, chunk => hash.update(chunk));
+    return hash.digest('hex');
+}
+
+async function hashMessageFiles(device, messageId) {
+    const { files } = await getMessage(device.session, messageId);
+    return Promise.all(files.map(file => hashPlaintext(device, file)));
+}
+
+function waitForDownload(messageId) {
+    return waitUntil(async () => (await getMediaStatus(recipient.session, messageId))?.isComplete);
+}
+
+async function getSettledStatus(messageId) {
+    await recipient.session.sync.fetchChanges();
+    await recipient.session.media.downloadTask.run();
+    return getMediaStatus(recipient.session, messageId);
+}
+
+/** Takes the sender offline as soon as half of the file is uploaded. */
+function interruptUploadHalfway({ storageKey }) {
+    const { session } = sender;
+    session.events.on('data:changed', function checkProgress() {
+        if (getTransfer(session, storageKey)?.progress >= 0.5) {
+            session.events.off('data:changed', checkProgress);
+            sender.goOffline();
+        }
+    });
+}
+
+/** Queues a file whose upload makes no progress until it is aborted. Returns the file and its message's id. */
+async function startStalledUpload() {
+    const file = await createDocument();
+    jest.spyOn(sender.services.fileTransfer, 'upload').mockImplementationOnce(async ({ signal }) => {
+        await once(signal, 'abort');
+        throw new Error('signal was aborted');
+    });
+    const messageId = await sendAttachments(sender.session, { conversationId, kind: 'file', files: [file] });
+    await waitUntil(() => getTransfer(sender.session, file.storageKey));
+    return { file, messageId };
+}
+
+test('a voice message downloads on arrival, intact', async () => {
+    const voice = await createSampleVoice(sender.session, 4000);
+
+    const messageId = await sendMedia(sender, conversationId, { kind: 'voice', files: [voice] });
+
+    await waitForDownload(messageId);
+    expect((await getMessage(recipient.session, messageId)).files).toEqual([voice]);
+    expect(await hashMessageFiles(recipient, messageId)).toEqual([await hashPlaintext(sender, voice)]);
+});
+
+test('a 10-photo album downloads on arrival, intact and in order', async () => {
+    const messageId = await sendPhotos(sender, conversationId, { photoCount: 10 });
+
+    await waitForDownload(messageId);
+
+    const digests = await hashMessageFiles(recipient, messageId);
+    expect(new Set(digests).size).toBe(10);
+    expect(digests).toEqual(await hashMessageFiles(sender, messageId));
+});
+
+test('a 100 MB file that is interrupted halfway arrives intact after a restart', async () => {
+    const bytes = randomBytes(MAX_FILE_BYTES);
+    const file = await createDocument(bytes);
+    interruptUploadHalfway(file);
+    const messageId = await sendMedia(sender, conversationId, { kind: 'file', files: [file] });
+    expect((await getMessage(sender.session, messageId)).deliveryState).toBe('queued');
+
+    await sender.restart();
+    await sender.goOnline();
+    await synchronizeChats(sender, recipient);
+    await downloadMessageMedia(recipient.session, messageId);
+
+    expect(await hashMessageFiles(recipient, messageId)).toEqual([createHash('sha256').update(bytes).digest('hex')]);
+});
+
+test('a file waits on the server for 24 hours instead of downloading', async () => {
+    const messageId = await sendMedia(sender, conversationId, { kind: 'file', files: [await createDocument()] });
+
+    const status = await getSettledStatus(messageId);
+
+    const { sentAt } = await getMessage(recipient.session, messageId);
+    expect(status).toEqual({ localKeys: [], isComplete: false, availableUntil: sentAt + MEDIA_LIFETIME_MS });
+});
+
+test('the photo of a message request downloads only once the request is accepted', async () => {
+    const requestId = await startDirectChat(stranger.session, recipient.address);
+    const messageId = await sendPhotos(stranger, requestId);
+    expect((await getSettledStatus(messageId)).localKeys).toEqual([]);
+
+    await acceptChatRequest(recipient.session, requestId);
+
+    await expect(waitForDownload(messageId)).resolves.toBe(true);
+});
+
+test('a photo stays on both phones after the server copy expires and the caches are cleared', async () => {
+    const messageId = await sendPhotos(sender, conversationId);
+    await waitForDownload(messageId);
+
+    await ageUploads(sender);
+    await Promise.all([clearFileCache(sender.session), clearFileCache(recipient.session)]);
+
+    expect(await hashMessageFiles(recipient, messageId)).toEqual(await hashMessageFiles(sender, messageId));
+});
+
+test('an album whose first uploads expired while it was queued still arrives', async () => {
+    const files = await createSamplePhotos(sender.session, 2, { width: 48, height: 36 });
+    interruptUploadHalfway(files[1]);
+    const messageId = await sendMedia(sender, conversationId, { kind: 'album', files });
+    await ageUploads(sender);
+
+    await sender.goOnline();
+
+    await waitForDownload(messageId);
+    expect(await hashMessageFiles(recipient, messageId)).toEqual(await hashMessageFiles(sender, messageId));
+});
+
+test('cancelling an upload removes the message and its file', async () => {
+    const { file, messageId } = await startStalledUpload();
+
+    await deleteMessage(sender.session, messageId, 'me');
+
+    expect(await getMessage(sender.session, messageId)).toBeNull();
+    expect(await hasLocalFile(sender.session, file.storageKey)).toBe(false);
+});
+
+test('an upload does not hold up another chat', async () => {
+    const otherChatId = await startDirectChat(sender.session, stranger.address);
+    const { file } = await startStalledUpload();
+
+    const textId = await sendMessage(sender.session, { conversationId: otherChatId, text: 'Hello' });
+
+    await waitUntil(() => getMessage(stranger.session, textId));
+    expect(getTransfer(sender.session, file.storageKey)).toEqual({ direction: 'upload', progress: 0 });
+});

@@ -1,0 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
+/** Goes from any tab to the chat titled `title`. */
+export async function openChat(user, title) {
+    await user.press(await screen.findByRole('tab', { name: /^Chats/ }));
+    await user.press(await screen.findByText(title));
+    await screen.findByRole('button', { name: 'Attach' });
+}
