@@ -7,11 +7,23 @@ import AttachmentList from '~/components/files/AttachmentList';
 import Text from '~/components/Text';
 import { isForward, splitAttachments } from '~/global/message/messageDetails';
 import { spacing } from '~/global/theme';
+import { useGetPersonQuery } from '~/store/queries/contacts';
 
 import MailBody from './MailBody';
 import MessageBadges from './MessageBadges';
 import MessageHeader from './MessageHeader';
 import UnsubscribeNotice from './UnsubscribeNotice';
+
+/** A message can carry an unpinned key while no change is waiting to be accepted. It still gets a warning. */
+function KeyWarning({ address }) {
+    const { t } = useTranslation('message');
+    const { data: sender } = useGetPersonQuery(address);
+
+    if (sender?.hasKeyChanged) {
+        return <KeyChangeNotice addresses={[address]} isInline />;
+    }
+    return <Banner isInline tone="warning" icon="shield-alert-outline" message={t('security.keyChanged')} />;
+}
 
 function MessageContent({ message }) {
     const { t } = useTranslation('message');
@@ -49,7 +61,7 @@ export default function ExpandedMessage({ message, hasBadges, onMenuPress }) {
         <View style={styles.container}>
             <MessageHeader message={message} onMenuPress={onMenuPress} />
             {hasBadges && <MessageBadges message={message} />}
-            {message.security === 'keyChanged' && <KeyChangeNotice addresses={[from.address]} isInline />}
+            {message.security === 'keyChanged' && <KeyWarning address={from.address} />}
             {spamReason && message.folder === 'spam' && (
                 <Banner
                     isInline

@@ -16,7 +16,8 @@ import MessageDetails from './MessageDetails';
 import { useSenderName } from './useSenderName';
 
 function listRecipientNames({ content, bcc }) {
-    return [...content.to, ...content.cc, ...bcc].map(({ name, address }) => name || address).join(', ');
+    const recipients = content ? [...content.to, ...content.cc, ...bcc] : [];
+    return recipients.map(({ name, address }) => name || address).join(', ');
 }
 
 /** `onMenuPress` adds a menu button, for a message that shares its screen with others. */
@@ -26,7 +27,7 @@ export default function MessageHeader({ message, onMenuPress }) {
     const senderName = useSenderName(message);
     const [areDetailsShown, setAreDetailsShown] = useState(false);
     const { from, content, isOutgoing } = message;
-    const showsRecipients = content && (isOutgoing || senderName === from.address);
+    const showsRecipients = isOutgoing ? content !== null : senderName === from.address;
 
     return (
         <>

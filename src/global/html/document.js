@@ -7,7 +7,7 @@ import { buildBaseStyleSheet, LAYOUT_STYLE_SHEET, PLACEHOLDER_CLASS } from './do
 import { isTrackingPixel, parseImageSource, readImageSize } from './images';
 import { sanitizeAttributes, SANITIZER_OPTIONS } from './sanitizer';
 
-export const CONTENT_SECURITY_POLICY =
+const CONTENT_SECURITY_POLICY =
     "default-src 'none'; script-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
 
 // An image is inlined once per reference, so a small mail could otherwise expand without bound.

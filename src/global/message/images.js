@@ -4,7 +4,7 @@ import { fetchProxiedImage } from '~/global/api/proxy';
 import { AppError } from '~/global/errors';
 import { readFileAsDataUri } from '~/global/files/encryption';
 
-export const MAX_IMAGES_PER_LOAD = 100;
+const MAX_IMAGES_PER_LOAD = 100;
 const MAX_CONCURRENT_LOAD_COUNT = 4;
 
 /** Resolves to `{images, error}`: a Map of each key that loaded to its data URI, and the last failure or null. */
