@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getPerson } from '~/global/contacts/people';
+import { getMail } from '~/global/mail/messages';
+
+import { signUpDevice } from '../../../../tests/support/devices';
+import { createSender, storeMail } from '../../../../tests/support/mailEntities';
+import { receiveExternalMail } from '../../../../tests/support/receivedMail';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+let device;
+let user;
+
+beforeEach(async () => {
+    device = await signUpDevice();
+});
+
+async function pressButton(name) {
+    await user.press(await screen.findByRole('button', { name }));
+}
+
+async function openMail(subject = /Subject/) {
+    user = await renderApp(device);
+    await pressButton(subject);
+    await screen.findByRole('button', { name: 'Star' });
+}
+
+function waitForMail(mailId, expectedFields) {
+    return waitFor(async () => expect(await getMail(device.session, mailId)).toMatchObject(expectedFields));
+}
+
+test('opening a mail marks it as read', async () => {
+    const mail = await receiveExternalMail(device, { text: 'Hello' });
+
+    await openMail();
+
+    await waitForMail(mail.id, { isRead: true });
+});
+
+test('"Mark as unread" returns to the list with the mail unread', async () => {
+    await receiveExternalMail(device, { text: 'Hello' });
+    await openMail();
+
+    await pressButton(/^More/);
+    await pressButton('Mark as unread');
+
+    expect(await screen.findByRole('button', { name: /^Unread, .*Subject/ })).toBeOnTheScreen();
+});
+
+test('archiving can be undone', async () => {
+    const mail = await receiveExternalMail(device, { text: 'Hello' });
+    await openMail();
+    await pressButton('Archive');
+    await waitForMail(mail.id, { folder: 'archive' });
+
+    await pressButton('Undo');
+
+    await waitForMail(mail.id, { folder: 'inbox' });
+});
+
+test('a link opens without its tracking parameters, after confirmation', async () => {
+    await receiveExternalMail(device, { html: '<a href="https://shop.example/a?utm_source=mail&id=7">bank.example</a>' });
+    await openMail();
+
+    await user.press(screen.getByRole('link', { name: 'bank.example' }));
+    await screen.findByRole('heading', { name: 'shop.example' });
+    await pressButton('Open link');
+
+    expect(device.services.linking.openedUrls).toEqual(['https://shop.example/a?id=7']);
+});
+
+test('quoted history is shown on request', async () => {
+    await receiveExternalMail(device, { text: 'Yes.\n\nRobin wrote:\n> Friday?' });
+    await openMail();
+    expect(screen.getByTestId('html-view')).toHaveTextContent('Yes.');
+
+    await pressButton('Show quoted text');
+
+    expect(screen.getByTestId('html-view')).toHaveTextContent(/Friday\?/);
+});
+
+test('an earlier message of a thread expands on request', async () => {
+    await storeMail(device.session, { read: true, content: { messageId: 'first@example.com', text: 'First' } });
+    await storeMail(device.session, { content: { references: ['first@example.com'], text: 'Second' } });
+    await openMail();
+    expect(screen.getByTestId('html-view')).toHaveTextContent('Second');
+
+    await user.press(screen.getByText('First'));
+
+    expect(screen.getAllByTestId('html-view')[0]).toHaveTextContent('First');
+});
+
+test('mail that fails to decrypt explains itself and cannot be answered', async () => {
+    await storeMail(device.session, { encBody: 'AQID' });
+
+    await openMail();
+
+    expect(screen.getByText('This mail can’t be opened')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Reply' })).not.toBeOnTheScreen();
+});
+
+test('mail signed with a changed key is not shown as end-to-end', async () => {
+    await storeMail(device.session, { sender: createSender(device.session) });
+    await storeMail(device.session, {
+        sender: createSender(device.session),
+        subject: 'Later',
+        content: { subject: 'Later' },
+    });
+
+    await openMail(/Later/);
+
+    expect(screen.getByRole('button', { name: 'Sender’s key changed' })).toBeOnTheScreen();
+    expect(screen.queryByText('End-to-end')).not.toBeOnTheScreen();
+});
+
+test('the sender can be blocked', async () => {
+    await receiveExternalMail(device, { from: 'ads@example.com', text: 'Buy' });
+    await openMail();
+
+    await pressButton(/^More/);
+    await pressButton(/^Block sender/);
+
+    await waitFor(async () => expect(await getPerson(device.session, 'ads@example.com')).toMatchObject({ isBlocked: true }));
+});

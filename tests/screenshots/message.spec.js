@@ -1,0 +1,134 @@
+import { sendMail } from '~/global/compose/sending';
+import { updateMail } from '~/global/mail/actions';
+import { setRecord } from '~/global/records/records';
+import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
+
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
+import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { createSender } from '../support/mailEntities';
+import { receiveExternalMail } from '../support/receivedMail';
+import { queryServerDatabase } from '../support/server';
+
+async function openMail(page, subject) {
+    await page.getByRole('button', { name: subject }).click();
+    await expect(page.getByRole('heading', { name: subject })).toBeVisible();
+}
+
+async function captureSheet(page, name) {
+    await captureScreen(page, name);
+    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+}
+
+test('mail from outside', async ({ page }) => {
+    await openSignedInApp(page);
+    await openMail(page, 'Your tickets for Friday');
+    await captureScreen(page, 'images-blocked');
+    await page.frameLocator('iframe[title="Message body"]').getByText('Manage your booking').click();
+    await captureSheet(page, 'link');
+    await page.getByRole('button', { name: 'Encrypted on arrival', exact: true }).click();
+    await captureSheet(page, 'lock-explanation');
+    await page.getByRole('button', { name: /^More/ }).first().click();
+    await captureScreen(page, 'menu');
+    await page.getByRole('button', { name: 'View headers' }).click();
+    await captureSheet(page, 'headers');
+    await page.getByRole('button', { name: 'tickets@northline.example' }).click();
+    await captureScreen(page, 'details');
+});
+
+test('newsletter', async ({ page }) => {
+    await openSignedInApp(page);
+    await openMail(page, 'Twelve winter walks');
+    await captureScreen(page, 'newsletter');
+    await page.getByRole('button', { name: 'Load via proxy' }).click();
+    await expect(page.getByText('1 tracking pixel blocked')).toBeVisible();
+    await captureScreen(page, 'images-loaded');
+    await page.getByRole('button', { name: 'Unsubscribe' }).click();
+    await captureScreen(page, 'unsubscribe');
+});
+
+test('end-to-end thread', async ({ page }) => {
+    await openSignedInApp(page);
+    await openMail(page, 'Lease, final version');
+    await captureScreen(page, 'thread');
+});
+
+test('spam reason', async ({ page }) => {
+    await openSignedInApp(page);
+    await page.getByRole('tab', { name: 'Spam' }).click();
+    await openMail(page, 'Confirm your details now');
+    await captureScreen(page, 'spam');
+});
+
+test('long thread with quoted history', async ({ page }) => {
+    const device = await signUpDevice();
+    const subject = 'Allotment committee: agenda, minutes and the question of the shared greenhouse 🌱';
+    const texts = [
+        'Agenda attached.',
+        'Tuesday?',
+        'Not Tuesday.',
+        'Thursday?',
+        'يوم الخميس مناسب لي',
+        'Thursday it is.\n\nLayla wrote:\n> Thursday?',
+    ];
+    for (const [index, text] of texts.entries()) {
+        const from =
+            index % 2
+                ? 'Maximiliane Featherstonehaugh-Cholmondeley <maximiliane@allotments.example>'
+                : 'ليلى حداد <layla@example.org>';
+        const mail = await receiveExternalMail(device, {
+            from,
+            cc: 'committee@example.org',
+            subject,
+            text,
+            references: '<agenda@example.org>',
+        });
+        await updateMail(device.session, [mail.id], { read: true });
+    }
+    await synchronizeDevices(device);
+    await openSignedInApp(page, device);
+    await openMail(page, subject);
+    await captureScreen(page, 'long-thread');
+    await page.getByRole('button', { name: 'Show quoted text' }).click();
+    await captureScreen(page, 'quoted-history');
+    await page.getByRole('button', { name: 'Options for this message' }).click();
+    await captureScreen(page, 'message-menu');
+});
+
+test('unreadable mail', async ({ page }) => {
+    const device = await signUpDevice();
+    const mail = await receiveExternalMail(device, { subject: 'Invoice', text: 'Attached.' });
+    await queryServerDatabase("UPDATE mail_messages SET enc_body = '\\x010203' WHERE id = $1", [mail.id]);
+    await openSignedInApp(page, device);
+    await openMail(page, 'Invoice');
+    await captureScreen(page, 'unreadable');
+});
+
+test('changed key', async ({ page }) => {
+    const [device, sender] = [await signUpDevice(), await signUpDevice()];
+    const { publicKey, signingPublicKey } = createSender(device.session).identity;
+    await setRecord(device.session, KEY_PIN_TOPIC, sender.address, {
+        publicKey,
+        signingPublicKey,
+        previousSigningKeys: [],
+        isVerified: false,
+    });
+    await synchronizeDevices(device);
+    await sendMail(sender.session, {
+        to: [{ address: device.address }],
+        subject: 'New bank details',
+        text: 'Please use these from now on.',
+    });
+    await synchronizeDevices(sender);
+    await openSignedInApp(page, device);
+    await openMail(page, 'New bank details');
+    await captureScreen(page, 'key-changed');
+});
+
+test('offline', async ({ page }) => {
+    await openSignedInApp(page);
+    await openMail(page, 'Your tickets for Friday');
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: 'Load via proxy' }).click();
+    await expect(page.getByText('1 image didn’t load')).toBeVisible();
+    await captureScreen(page, 'offline');
+});
