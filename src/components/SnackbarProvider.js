@@ -5,7 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { radii, spacing } from '~/global/theme';
-import { SnackbarContext } from '~/hooks/useSnackbar';
+import { SnackbarContext, SnackbarVisibilityContext } from '~/hooks/useSnackbar';
 
 const DEFAULT_DURATION_MS = 5000;
 // Keeps the tab bar, a composer or a form's button usable while a snackbar shows.
@@ -20,7 +20,7 @@ export default function SnackbarProvider({ children }) {
 
     return (
         <SnackbarContext value={showSnackbar}>
-            {children}
+            <SnackbarVisibilityContext value={snackbar.isVisible}>{children}</SnackbarVisibilityContext>
             <TimedSnackbar key={snackbar.id} {...snackbar} onDismiss={() => hideSnackbar(snackbar.id)} />
         </SnackbarContext>
     );

@@ -36,7 +36,7 @@ test('the fifth wrong code shows the time left of the lockout', async () => {
 
     for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
         await fillFields(user, { '6-digit code': generateExpiredCode(authenticator) });
-        await screen.findByDisplayValue('');
+        await screen.findByRole('alert');
     }
 
     expect(await screen.findByText(/^You can try again in 1[45]:\d\d$/)).toBeOnTheScreen();

@@ -56,7 +56,12 @@ export default function TotpSetupStep({ setup, onSubmit, ...screenProps }) {
                 </Card>
                 <Button variant="text" icon="open-in-new" label={t('openAuthenticator')} onPress={openAuthenticator} />
             </View>
-            <TotpCodeField form={form} errorText={confirmation.errorText} onComplete={submit} />
+            <TotpCodeField
+                form={form}
+                errorText={confirmation.errorText}
+                onChange={confirmation.clearError}
+                onComplete={submit}
+            />
         </FormScreen>
     );
 }

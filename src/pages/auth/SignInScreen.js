@@ -47,7 +47,12 @@ export default function SignInScreen({ navigation }) {
             footer={<SubmitButton label={t('signIn.action')} action={signInAction} onPress={submit} />}
         >
             <ExistingUsernameField control={form.control} {...getNextFieldProps(form, 'password')} />
-            <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submit} />
+            <CurrentPasswordField
+                control={form.control}
+                name="password"
+                onChange={signInAction.clearError}
+                onSubmitEditing={submit}
+            />
             <View>
                 <Button variant="text" label={t('signIn.useRecoveryCode')} onPress={openRecovery} />
                 {isExpired && <Button variant="text" label={t('signIn.useAnotherAccount')} onPress={erasure.run} />}

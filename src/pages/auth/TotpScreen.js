@@ -59,13 +59,15 @@ export default function TotpScreen({ navigation }) {
                 <Button label={t('actions.continue')} isBusy={verification.isBusy} disabled={isLocked} onPress={submit} />
             }
         >
-            <TotpCodeField
-                form={form}
-                autoFocus
-                readOnly={isLocked}
-                errorText={verification.errorText}
-                onComplete={submit}
-            />
+            {!isLocked && (
+                <TotpCodeField
+                    form={form}
+                    autoFocus
+                    errorText={verification.errorText}
+                    onChange={verification.clearError}
+                    onComplete={submit}
+                />
+            )}
             {isLocked && (
                 <Banner
                     isInline

@@ -1,12 +1,12 @@
 import { createAlias, getAliases } from '~/global/aliases/aliases';
 import { sendMail } from '~/global/compose/sending';
-import { listThreads } from '~/global/mail/mailList';
 import { changePassword, replaceRecoveryCode, verifyPassword } from '~/global/security/accountSecurity';
 import { resetPassword, startRecovery } from '~/global/security/recovery';
 import { getSessionHolder } from '~/global/session/sessionHolder';
 
 import { setUpAuthenticator } from '../../support/authenticator';
 import { createDevice, signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
+import { listFolder } from '../../support/mailbox';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -28,7 +28,7 @@ test('mail to the account and to an alias decrypts after a password change and a
 
     const session = await recoverOnDevice(await createDevice(), owner);
 
-    const { rows } = await listThreads(session, { folder: 'inbox', limit: 10 });
+    const rows = await listFolder({ session });
     expect(rows.map(row => row.preview).sort()).toEqual(['To the account', 'To the alias']);
 });
 
