@@ -1,0 +1,87 @@
+import { getMessage } from '~/global/chat/messages';
+import { markMessagesRead } from '~/global/chat/receipts';
+import { sendMessage } from '~/global/chat/sending';
+
+import { expect, test } from '../support/browser';
+import { createDirectChat, listSentMessages, sendText, signUpContacts, synchronizeChats } from '../support/chat';
+import { getMessageText, longPress, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
+import { clickButton } from '../support/playwright/forms';
+
+const HISTORY_LENGTH = 170;
+
+async function swipeRight(page, locator) {
+    await locator.hover();
+    const { x, y, height } = await locator.boundingBox();
+    await page.mouse.move(x + 60, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + 180, y + height / 2, { steps: 6 });
+    await page.mouse.up();
+}
+
+test('reads, reacts to and answers a message, and keeps unsent text', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createDirectChat(mara, robin, 'Dinner on Friday?');
+    await openChatsTab(page, robin);
+    await openChat(page, 'Mara Okafor');
+
+    await longPress(getMessageText(page, 'Dinner on Friday?'));
+    await clickButton(page, 'React with 👍');
+    await swipeRight(page, getMessageText(page, 'Dinner on Friday?'));
+    await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
+    await sendFromComposer(page, 'Friday works');
+    await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Shall I bring');
+    await clickButton(page, 'Back');
+
+    await expect(page.getByRole('button', { name: /Draft: Shall I bring/ })).toBeVisible();
+    await expect
+        .poll(() => listSentMessages(mara, conversationId))
+        .toMatchObject([
+            { deliveryState: 'read', reactions: [{ emoji: '👍' }] },
+            { text: 'Friday works', quote: { text: 'Dinner on Friday?' } },
+        ]);
+});
+
+test('moves through a long history without losing its position', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createDirectChat(mara, robin);
+    await robin.session.close();
+    const replyToId = await sendText(mara, conversationId, 'The first question');
+    for (let index = 1; index <= HISTORY_LENGTH; index += 1) {
+        await sendMessage(mara.session, { conversationId, text: `Message ${index}` });
+    }
+    await sendText(mara, conversationId, 'Any answer?', { replyToId });
+    await robin.restart();
+    await synchronizeChats(robin);
+    await markMessagesRead(robin.session, { conversationId, throughPosition: HISTORY_LENGTH - 30 });
+    await synchronizeChats(robin);
+    await openChatsTab(page, robin);
+    await expect(page.getByRole('img', { name: '33 unread' })).toBeVisible();
+
+    await test.step('opens at the unread divider', async () => {
+        await openChat(page, 'Mara Okafor');
+        await expect(page.getByText('33 unread messages')).toBeInViewport();
+    });
+
+    await test.step('follows a new message at the end', async () => {
+        await clickButton(page, 'Jump to latest');
+        await expect(getMessageText(page, 'Any answer?')).toBeInViewport();
+        const messageId = await sendText(mara, conversationId, 'Just arrived');
+        await expect.poll(() => getMessage(mara.session, messageId)).toMatchObject({ deliveryState: 'read' });
+        await expect(getMessageText(page, 'Just arrived')).toBeInViewport();
+    });
+
+    await test.step('jumps to a quoted message that is not loaded, and back', async () => {
+        await page.getByRole('button', { name: 'The first question' }).click();
+        await expect(getMessageText(page, 'Message 1')).toBeInViewport();
+        await clickButton(page, 'Jump to latest');
+        await expect(getMessageText(page, 'Any answer?')).toBeInViewport();
+    });
+
+    await test.step('pages upward past every message', async () => {
+        await page.mouse.move(200, 400);
+        for (let index = HISTORY_LENGTH - 20; index > 0; index -= 10) {
+            await page.mouse.wheel(0, -400);
+            await expect(getMessageText(page, `Message ${index}`)).toBeInViewport();
+        }
+    });
+});

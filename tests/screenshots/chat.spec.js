@@ -1,0 +1,95 @@
+import { deleteMessage } from '~/global/chat/deletion';
+import { editMessage } from '~/global/chat/edits';
+import { blockAddress } from '~/global/contacts/blocking';
+import { updatePrivacySettings } from '~/global/contacts/privacy';
+import { removeMember } from '~/global/groups/groups';
+
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
+import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../support/chat';
+import { signUpDevice } from '../support/devices';
+import { createTestGroup, replaceServerKeys, republishGroup } from '../support/groups';
+import { getMessageText, longPress, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
+import { captureText, clickButton } from '../support/playwright/forms';
+
+test('seeded chats', async ({ page }) => {
+    test.slow();
+    await openChatsTab(page);
+    await expect(page.getByRole('button', { name: 'Ridge walkers' })).toBeVisible();
+    await captureText(page, '1 message request', 'list');
+
+    await openChat(page, 'Ridge walkers');
+    await captureText(page, 'Count me in', 'group');
+    await longPress(getMessageText(page, 'Forecast for Saturday is clear. Who’s in?'));
+    await captureText(page, 'Delete for everyone', 'message-menu');
+    await clickButton(page, 'Details');
+    await captureText(page, 'Sent to', 'message-details');
+    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 8, y: 8 } });
+    await clickButton(page, 'Back');
+
+    await clickButton(page, '1 message request');
+    await captureText(page, 'Message requests', 'requests');
+    await openChat(page, 'priya.raman');
+    await captureText(page, 'Accept', 'request');
+    await clickButton(page, 'Back');
+    await expect(page.getByText('Accept', { exact: true })).toBeHidden();
+    await clickButton(page, 'Back');
+
+    await clickButton(page, 'Search chats');
+    await page.getByPlaceholder('Search chats').fill('ridge');
+    await captureText(page, 'Messages', 'search');
+    await page.getByRole('button', { name: 'ridge-loop' }).click();
+    await captureText(page, 'North gate it is', 'direct');
+});
+
+test('states of a chat', async ({ page }) => {
+    test.slow();
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const groupId = await createTestGroup(mara, robin);
+    const conversationId = await createDirectChat(mara, robin, 'Are we still on for tomorrow?');
+    await deleteMessage(mara.session, await sendText(mara, conversationId, 'Wrong chat'), 'everyone');
+    await editMessage(robin.session, await sendText(robin, conversationId, 'Yes, at six'), 'Yes, at seven');
+    await synchronizeChats(mara, robin);
+    await openChatsTab(page, robin);
+    await longPress(page.getByRole('button', { name: 'Mara Okafor' }));
+    await captureText(page, 'Delete chat', 'chat-menu');
+    await clickButton(page, 'Pin');
+    await openChat(page, 'Mara Okafor');
+
+    await page.context().setOffline(true);
+    await sendFromComposer(page, 'I’ll bring coffee');
+    await longPress(getMessageText(page, 'Are we still on for tomorrow?'));
+    await clickButton(page, 'Reply');
+    await page
+        .getByRole('textbox', { name: 'Message', exact: true })
+        .fill('And the map, if I can find it under all these boxes');
+    await captureText(page, 'Queued', 'offline-reply');
+    await page.context().setOffline(false);
+    await expect(page.getByRole('img', { name: 'Delivered' })).toHaveCount(2);
+
+    await replaceServerKeys(mara);
+    await republishGroup(mara, groupId);
+    await expect(page.getByText(/safety number.*changed/i)).toBeVisible();
+    await sendFromComposer(page, 'Is that really you?');
+    await captureText(page, 'Retry', 'key-changed');
+
+    await blockAddress(robin.session, mara.address);
+    await captureText(page, 'Unblock', 'blocked');
+    await clickButton(page, 'Back');
+
+    await removeMember(mara.session, groupId, robin.accountId);
+    await openChat(page, 'Ridge walkers');
+    await captureText(page, 'You were removed from this group. You can still read its history.', 'removed');
+});
+
+test('empty and locked', async ({ page }) => {
+    const device = await signUpDevice();
+    await openSignedInApp(page, device);
+    await page.evaluate(() => Object.assign(window.services.biometrics, { authenticate: async () => false }));
+    await page.getByRole('tab', { name: 'Chats' }).click();
+    await captureText(page, 'No chats yet', 'empty');
+
+    await updatePrivacySettings(device.session, { biometricLock: true });
+
+    await expect(page.getByText('Chats are locked')).toBeVisible();
+    await captureScreen(page, 'locked');
+});
