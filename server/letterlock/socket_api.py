@@ -13,8 +13,10 @@ from letterlock.accounts.authentication import authenticate_session, get_caller
 from letterlock.accounts.sessions import register_socket, unregister_socket
 from letterlock.accounts.tokens import decode_session_token
 from letterlock.config import Settings
+from letterlock.context import get_settings
 from letterlock.errors import UnauthenticatedError, ValidationFailedError, translate_exception
 from letterlock.feature import Feature, SocketEvent
+from letterlock.rate_limits import enforce_socket_limit
 from letterlock.realtime import build_account_room
 from letterlock.schemas import Schema
 
@@ -52,6 +54,7 @@ def _handle_connect(auth: object = None) -> None:
         if not isinstance(token, str):
             raise UnauthenticatedError
         session_id = decode_session_token(token)
+        enforce_socket_limit(get_settings().rate_limit_socket_handshake, f"connect/{session_id}")
         # Registering first leaves no gap: a concurrent revocation either sees this socket or fails the check below.
         register_socket(session_id, _get_socket_id())
         authenticate_session(session_id)
@@ -70,6 +73,7 @@ def _build_event_handler(event: SocketEvent) -> Callable[..., dict[str, Any]]:
     def handle_event(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
         g.request_id = uuid.uuid4().hex
         authenticate_session(request.environ[SESSION_ID_KEY])
+        enforce_socket_limit(get_settings().rate_limit_socket_event, f"{event.name}/{get_caller().account_id}")
         result = event.handler(_validate_payload(event.payload_schema, payload))
         return {"result": result.model_dump(mode="json") if result else None}
 

@@ -1,13 +1,22 @@
+from unittest.mock import Mock
+
 import pytest
 import redis
 
+from letterlock.rate_limits import limiter
 from tests.factories import AccountFactory
+from tests.support.clients import HandshakeRefusedError
 
 
 def check_username(client, remote_address, **options):
     return client.post(
         "/auth/availability", json={"username": "maya"}, environ_base={"REMOTE_ADDR": remote_address}, **options
     )
+
+
+def send_empty_event(socket, event_name="message:send"):
+    """Return the error code, which is `validation_failed` for an event within the limit."""
+    return socket.call(event_name, {})["error"]["code"]
 
 
 @pytest.fixture
@@ -66,3 +75,35 @@ def test_redis_key_holds_no_ip_address(client, settings):
 
     [key] = redis.Redis.from_url(settings.redis_url).keys(f"{settings.redis_namespace}:limits*")
     assert b"192.0.2.1" not in key
+
+
+def test_event_limit_counts_every_socket_of_the_account(connect_socket, account):
+    send_empty_event(connect_socket(account))
+
+    assert send_empty_event(connect_socket(account)) == "rate_limited"
+
+
+def test_event_limit_does_not_affect_other_accounts(connect_socket, account):
+    send_empty_event(connect_socket(account))
+
+    assert send_empty_event(connect_socket(AccountFactory())) == "validation_failed"
+
+
+def test_event_limit_does_not_affect_other_event_names(connect_socket, account):
+    socket = connect_socket(account)
+    send_empty_event(socket, "typing:changed")
+
+    assert send_empty_event(socket, "message:send") == "validation_failed"
+
+
+def test_event_is_handled_while_the_counter_is_unreachable(connect_socket, account, monkeypatch):
+    monkeypatch.setattr(limiter.storage, "incr", Mock(side_effect=redis.ConnectionError))
+
+    assert send_empty_event(connect_socket(account)) == "validation_failed"
+
+
+def test_handshake_is_rate_limited(connect_socket, api):
+    connect_socket(token=api.token)
+
+    with pytest.raises(HandshakeRefusedError, match="rate_limited"):
+        connect_socket(token=api.token)
