@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getOwnContactCode, refreshKeys } from '~/global/contacts/verification';
+
+import { replaceServerKeys, signUpDevices } from '../../../../tests/support/groups';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+let robin;
+let mara;
+
+beforeEach(async () => {
+    [robin, mara] = await signUpDevices(2);
+    robin.services.linking.setInitialUrl(await getOwnContactCode(mara.session));
+});
+
+test('an address becomes a named contact', async () => {
+    const user = await renderApp(robin);
+
+    await user.press(await screen.findByRole('button', { name: 'Add to contacts' }));
+    await user.paste(await screen.findByLabelText('Name'), 'Mara Okafor');
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByRole('heading', { name: 'Mara Okafor' })).toBeOnTheScreen();
+});
+
+test('Undo reverts a block', async () => {
+    const user = await renderApp(robin);
+    await user.press(await screen.findByRole('button', { name: 'Block' }));
+    await screen.findByRole('button', { name: 'Unblock' });
+
+    await user.press(await screen.findByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByRole('button', { name: 'Block' })).toBeOnTheScreen();
+});
+
+test('a key change shows a notice until it is accepted', async () => {
+    await refreshKeys(robin.session, mara.address);
+    await replaceServerKeys(mara);
+    await refreshKeys(robin.session, mara.address);
+    const user = await renderApp(robin);
+    const notice = await screen.findByText(`Your safety number with ${mara.username} changed`);
+
+    await user.press(screen.getByRole('button', { name: 'Accept' }));
+
+    await waitFor(() => expect(notice).not.toBeOnTheScreen());
+});
+
+test('a safety number can be marked as verified', async () => {
+    const user = await renderApp(robin);
+
+    await user.press(await screen.findByRole('button', { name: 'Safety number' }));
+    await user.press(await screen.findByRole('button', { name: 'Mark as verified' }));
+
+    expect(await screen.findByText(`You have verified ${mara.username}`)).toBeOnTheScreen();
+});
