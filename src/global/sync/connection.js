@@ -2,6 +2,9 @@ import { getBackoffDelay } from '~/global/backoff';
 import { ApiError } from '~/global/errors';
 import { reportBackgroundError } from '~/global/logger';
 
+// Socket events are delivered at most once. Only polling finds a lost event that no other event follows.
+export const POLL_INTERVAL_MS = 60_000;
+
 /**
  * Keeps the socket, sync and outbox running across network changes. The status is `connecting`, `connected`,
  * `offline` (no network), `unreachable` (no usable response) or `storageFailed` (changes cannot be written to the device).
@@ -11,13 +14,20 @@ export function createConnection(session) {
     let status = 'connecting';
     let isOnline = true;
     let failureCount = 0;
-    let retryTimer;
+    let syncTimer;
 
     function setStatus(nextStatus) {
         const effectiveStatus = isOnline ? nextStatus : 'offline';
         if (effectiveStatus !== status) {
             status = effectiveStatus;
             session.notify('connection');
+        }
+    }
+
+    function scheduleSync(runSync, delayMs) {
+        clearTimeout(syncTimer);
+        if (isOnline && !session.signal.aborted) {
+            syncTimer = setTimeout(runSync, delayMs);
         }
     }
 
@@ -28,22 +38,25 @@ export function createConnection(session) {
         reportBackgroundError(error);
         setStatus(error instanceof ApiError ? 'unreachable' : 'storageFailed');
         failureCount += 1;
-        clearTimeout(retryTimer);
-        retryTimer = setTimeout(synchronize, getBackoffDelay(failureCount));
+        scheduleSync(synchronize, getBackoffDelay(failureCount));
     }
 
-    async function synchronize() {
-        clearTimeout(retryTimer);
-        if (!isOnline || session.signal.aborted) {
-            return;
-        }
-        outbox.resume();
+    async function pollChanges() {
         try {
             await sync.fetchChanges();
             failureCount = 0;
             setStatus('connected');
+            scheduleSync(pollChanges, POLL_INTERVAL_MS);
         } catch (error) {
             handleSyncFailure(error);
+        }
+    }
+
+    async function synchronize() {
+        clearTimeout(syncTimer);
+        if (isOnline && !session.signal.aborted) {
+            outbox.resume();
+            await pollChanges();
         }
     }
 
@@ -62,6 +75,7 @@ export function createConnection(session) {
         if (isOnline) {
             refresh();
         } else {
+            clearTimeout(syncTimer);
             outbox.pause();
             socket.disconnect();
         }
@@ -80,7 +94,7 @@ export function createConnection(session) {
         session.onClose(services.networkMonitor.subscribe(handleNetworkChange));
         session.onClose(services.appState.subscribe(appState => appState === 'active' && refresh()));
         session.onClose(() => {
-            clearTimeout(retryTimer);
+            clearTimeout(syncTimer);
             socket.disconnect();
         });
     }
