@@ -17,6 +17,15 @@ export class ApiError extends AppError {
     }
 }
 
+/** Wraps the failure of a write to the device's storage, whose usual cause is a full disk. */
+export function createDeviceStorageError(cause) {
+    return new AppError('device_storage_failed', cause.message);
+}
+
+export function isDeviceStorageError(error) {
+    return error.code === 'device_storage_failed';
+}
+
 /** Returns whether the server no longer accepts the session's token. */
 export function isSessionRejection(error) {
     return error.code === 'unauthenticated' || error.code === 'session_signed_out';

@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import { AppError } from '~/global/errors';
+import { AppError, createDeviceStorageError } from '~/global/errors';
 
 import { migrations } from './migrations';
 
 export const DATABASE_NAME = 'letterlock.db';
+// op-sqlite reports SQLITE_FULL and SQLITE_IOERR only as SQLite's message text.
+const STORAGE_FAILURE_PATTERN = /database or disk is full|disk I\/O error/;
 
 /**
  * Wraps `connection` so that write transactions run one at a time.
@@ -18,7 +20,11 @@ export function createDatabase(connection, onCommit) {
         if (isClosed) {
             throw new AppError('session_closed', 'Cannot execute a statement: database is closed');
         }
-        return connection.execute(sql, parameters);
+        try {
+            return await connection.execute(sql, parameters);
+        } catch (error) {
+            throw STORAGE_FAILURE_PATTERN.test(error.message) ? createDeviceStorageError(error) : error;
+        }
     }
 
     async function queryOne(sql, parameters) {

@@ -1,4 +1,5 @@
 import { CryptoError } from '~/global/crypto/errors';
+import { createDeviceStorageError } from '~/global/errors';
 import { reportBackgroundError } from '~/global/logger';
 import { getAccountDirectories } from '~/global/session/accountStorage';
 
@@ -21,8 +22,13 @@ export function createEntryStorage({ services, cipher, keyring }) {
         }
         // A new name for each write leaves the previous payload intact if this one is interrupted.
         const fileName = cipher.createId();
-        await fileSystem.makeDirectory(directory);
-        await fileSystem.writeText(`${directory}/${fileName}`, record);
+        try {
+            await fileSystem.makeDirectory(directory);
+            await fileSystem.writeText(`${directory}/${fileName}`, record);
+        } catch (error) {
+            await removePayloadFile({ fileName });
+            throw createDeviceStorageError(error);
+        }
         return { fileName };
     }
 
@@ -35,11 +41,19 @@ export function createEntryStorage({ services, cipher, keyring }) {
     async function saveEntry(entry) {
         const { id, payload, ...fields } = entry;
         const previous = storedPayloads.get(id);
-        const location = previous?.payload === payload ? previous.location : await writePayload(entry);
+        const isNewPayload = !previous || previous.payload !== payload;
+        const location = isNewPayload ? await writePayload(entry) : previous.location;
         const record = cipher.sealJson({ key, purpose: 'outbox-entry', id, content: { ...fields, location } });
-        await keyValueStore.setItem(KEY_PREFIX + id, record);
+        try {
+            await keyValueStore.setItem(KEY_PREFIX + id, record);
+        } catch (error) {
+            if (isNewPayload) {
+                await removePayloadFile(location);
+            }
+            throw createDeviceStorageError(error);
+        }
         storedPayloads.set(id, { payload, location });
-        if (previous?.location !== location) {
+        if (isNewPayload) {
             await removePayloadFile(previous?.location);
         }
     }
@@ -50,10 +64,16 @@ export function createEntryStorage({ services, cipher, keyring }) {
         storedPayloads.delete(id);
     }
 
+    /** A power failure can lose a file that was written just before it. Its empty record then counts as corrupt. */
+    async function readPayloadFile(fileName) {
+        const path = `${directory}/${fileName}`;
+        return (await fileSystem.exists(path)) ? fileSystem.readText(path) : '';
+    }
+
     async function loadEntry(id) {
         const entryRecord = await keyValueStore.getItem(KEY_PREFIX + id);
         const { location, ...fields } = cipher.openJson({ key, purpose: 'outbox-entry', id, record: entryRecord });
-        const record = location.record ?? (await fileSystem.readText(`${directory}/${location.fileName}`));
+        const record = location.record ?? (await readPayloadFile(location.fileName));
         const payload = cipher.openJson({ key, purpose: 'outbox-payload', id, record });
         storedPayloads.set(id, { payload, location });
         return { ...fields, id, payload };

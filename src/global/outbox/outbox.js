@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { isTransientError, serializeError } from '~/global/errors';
+import { AppError, isDeviceStorageError, isTransientError, serializeError } from '~/global/errors';
 
 import { createEntryStorage } from './entryStorage';
 import { createScheduler } from './scheduler';
@@ -23,7 +23,7 @@ import { createScheduler } from './scheduler';
  * @typedef {object} OutboxHandler
  * @property {(session, transaction, entry: OutboxEntry) => Promise<void>} [apply] Idempotent local effect.
  * @property {(session, entry: OutboxEntry, attempt: {signal: AbortSignal, savePayload: Function}) => Promise<void>} send
- *     Idempotent request. A transient error is retried; any other error marks the entry as failed.
+ *     Idempotent request. A transient or device storage error is retried; any other marks the entry as failed.
  * @property {(session, transaction, entry: OutboxEntry) => Promise<void>} [revert] Undoes `apply` for a discarded entry.
  */
 
@@ -35,6 +35,7 @@ export async function createOutbox(session, handlers) {
     const entries = new Map(storedEntries.map(entry => [entry.id, entry]));
     const scheduler = createScheduler({ entries, sendEntry, onStateChange: () => session.notify('outbox') });
     let lastSequenceNumber = storedEntries.at(-1)?.sequenceNumber ?? 0;
+    let isClosed = false;
 
     async function runLocalEffect(effectName, entry) {
         const effect = handlers[entry.type][effectName];
@@ -43,12 +44,19 @@ export async function createOutbox(session, handlers) {
         }
     }
 
+    /** The caller holds `mutex`. */
+    async function storeEntry(entry) {
+        if (isClosed) {
+            throw new AppError('session_closed', `Cannot store an entry of type ${entry.type}: outbox is closed`);
+        }
+        await storage.saveEntry(entry);
+        entries.set(entry.id, entry);
+    }
+
     function updateEntry(id, fields) {
         return mutex.runExclusive(async () => {
             if (entries.has(id)) {
-                const entry = { ...entries.get(id), ...fields };
-                await storage.saveEntry(entry);
-                entries.set(id, entry);
+                await storeEntry({ ...entries.get(id), ...fields });
                 session.notify('outbox');
             }
         });
@@ -73,7 +81,7 @@ export async function createOutbox(session, handlers) {
         } catch (error) {
             // Sync did not reapply the entry while its request was in flight.
             await runLocalEffect('apply', entries.get(entry.id));
-            if (signal.aborted || isTransientError(error)) {
+            if (signal.aborted || isTransientError(error) || isDeviceStorageError(error)) {
                 throw error;
             }
             return updateEntry(entry.id, { error: serializeError(error) });
@@ -83,7 +91,7 @@ export async function createOutbox(session, handlers) {
 
     /**
      * Stores an entry, applies its local effect and resolves to its id. An entry with a `replaceKey` supersedes those
-     * with the same key that the server cannot have received.
+     * with the same key that the server cannot have received. If it rejects, nothing is queued.
      */
     async function enqueue({
         id = session.cipher.createId(),
@@ -105,12 +113,15 @@ export async function createOutbox(session, handlers) {
         };
         const supersededIds = replaceKey ? getUnsentIds(replaceKey) : [];
         await scheduler.holdEntries([id, ...supersededIds], async () => {
-            await mutex.runExclusive(async () => {
-                await storage.saveEntry(entry);
-                entries.set(id, entry);
-            });
+            await mutex.runExclusive(() => storeEntry(entry));
+            try {
+                await runLocalEffect('apply', entry);
+            } catch (error) {
+                // The user repeats an action that was reported as failed, so a kept entry would be sent twice.
+                await removeEntry(id);
+                throw error;
+            }
             await Promise.all(supersededIds.map(removeEntry));
-            await runLocalEffect('apply', entry);
         });
         return id;
     }
@@ -172,6 +183,14 @@ export async function createOutbox(session, handlers) {
         });
     }
 
+    /** Aborts the attempts, awaits the pending writes and refuses later ones, so that none follows the erasure at sign-out. */
+    async function close() {
+        await scheduler.close();
+        await mutex.runExclusive(() => {
+            isClosed = true;
+        });
+    }
+
     function describeEntry(entry) {
         const pendingState = scheduler.isSending(entry.id) ? 'sending' : 'queued';
         return { ...entry, state: entry.error ? 'failed' : pendingState };
@@ -189,6 +208,6 @@ export async function createOutbox(session, handlers) {
         resume: scheduler.resume,
         pause: scheduler.pause,
         flush: scheduler.flush,
-        close: scheduler.close,
+        close,
     };
 }

@@ -39,6 +39,17 @@ test('only a committed transaction notifies its topics', async () => {
     expect(onCommit.mock.calls).toEqual([[['notes']]]);
 });
 
+test('a full disk is reported as device_storage_failed', async () => {
+    const database = await openNotesDatabase();
+    await database.query('PRAGMA max_page_count = 2');
+
+    const insertion = database.runTransaction(transaction =>
+        transaction.query('INSERT INTO notes VALUES (zeroblob(100000))'),
+    );
+
+    await expect(insertion).rejects.toMatchObject({ code: 'device_storage_failed' });
+});
+
 test('a later migration keeps the stored rows', async () => {
     const database = await openNotesDatabase();
     await database.runTransaction(insertNote);

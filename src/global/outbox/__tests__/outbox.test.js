@@ -1,4 +1,5 @@
-import { ApiError } from '~/global/errors';
+import { ApiError, createDeviceStorageError } from '~/global/errors';
+import { getAccountDirectories } from '~/global/session/accountStorage';
 
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { waitUntil } from '../../../../tests/support/waitUntil';
@@ -6,6 +7,8 @@ import { createOutbox } from '../outbox';
 
 const NETWORK_ERROR = new ApiError({ code: 'network_unreachable', message: 'No response' });
 const QUOTA_ERROR = new ApiError({ code: 'storage_full', message: 'Quota exceeded', status: 402 });
+const DISK_ERROR = new Error('database or disk is full');
+const LARGE_TEXT = 'x'.repeat(10_000);
 
 let session;
 let outbox;
@@ -21,6 +24,10 @@ function enqueueNote(text, options) {
 
 function getSentTexts() {
     return handler.send.mock.calls.map(([, entry]) => entry.payload.text);
+}
+
+function getPayloadDirectory() {
+    return `${getAccountDirectories(session.services.fileSystem).documents}/outbox`;
 }
 
 async function sendEntries() {
@@ -95,11 +102,59 @@ test('a corrupt entry does not prevent loading the others', async () => {
 });
 
 test('an entry that cannot be stored has no local effect', async () => {
-    jest.spyOn(session.services.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
+    jest.spyOn(session.services.keyValueStore, 'setItem').mockRejectedValueOnce(DISK_ERROR);
 
     await expect(enqueueNote('lost')).rejects.toThrow();
 
     expect(handler.apply).not.toHaveBeenCalled();
+});
+
+test('a missing payload file does not prevent loading the other entries', async () => {
+    await enqueueNote(LARGE_TEXT);
+    await enqueueNote('intact');
+    await session.services.fileSystem.remove(getPayloadDirectory());
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await openOutbox();
+
+    expect(outbox.getEntries().map(entry => entry.payload.text)).toEqual(['intact']);
+});
+
+test.each([
+    ['keyValueStore', 'setItem'],
+    ['fileSystem', 'writeText'],
+])('a full disk in %s.%s is reported as device_storage_failed', async (serviceName, methodName) => {
+    jest.spyOn(session.services[serviceName], methodName).mockRejectedValueOnce(DISK_ERROR);
+
+    await expect(enqueueNote(LARGE_TEXT)).rejects.toMatchObject({ code: 'device_storage_failed' });
+});
+
+test('an entry that cannot be stored leaves no payload file', async () => {
+    jest.spyOn(session.services.keyValueStore, 'setItem').mockRejectedValueOnce(DISK_ERROR);
+
+    await expect(enqueueNote(LARGE_TEXT)).rejects.toThrow();
+
+    expect(await session.services.fileSystem.listFiles(getPayloadDirectory())).toEqual([]);
+});
+
+test('an entry whose local effect fails is not sent and supersedes nothing', async () => {
+    await enqueueNote('accepted', { replaceKey: 'draft' });
+    handler.apply.mockRejectedValueOnce(createDeviceStorageError(DISK_ERROR));
+    await expect(enqueueNote('refused', { replaceKey: 'draft' })).rejects.toThrow();
+
+    await sendEntries();
+
+    expect(getSentTexts()).toEqual(['accepted']);
+});
+
+test('a full disk during an attempt leaves the entry queued', async () => {
+    handler.send.mockRejectedValue(createDeviceStorageError(DISK_ERROR));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const id = await enqueueNote('retried later');
+
+    await sendEntries();
+
+    expect(outbox.getEntry(id).state).toBe('queued');
 });
 
 test('a transient error is retried before later entries of its queue', async () => {
