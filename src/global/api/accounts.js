@@ -1,7 +1,5 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const LOGOUT_TIMEOUT_MS = 3000;
-
 /** @returns {Promise<Schemas['ServerConfig']>} */
 export function fetchConfig(api) {
     return api.get('/config');
@@ -33,8 +31,9 @@ export function postLogin(api, request) {
     return api.post('/auth/login', request);
 }
 
-export function postLogout(api) {
-    return api.post('/auth/logout', undefined, { timeout: LOGOUT_TIMEOUT_MS });
+/** Revokes the bearer token in `headers`. */
+export function postLogout(api, headers) {
+    return api.post('/auth/logout', undefined, { headers });
 }
 
 /** @returns {Promise<Schemas['KeyLookupResponse']>} */

@@ -25,9 +25,13 @@ export function saveCredentials({ secureStore }, credentials) {
     return secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
 }
 
+export function removeCredentials({ secureStore }) {
+    return secureStore.removeItem(CREDENTIALS_KEY);
+}
+
 /** Erases the account from the device. The keys go first, so whatever an interruption leaves is unreadable. */
 export async function eraseAccountData(services) {
-    await services.secureStore.removeItem(CREDENTIALS_KEY);
+    await removeCredentials(services);
     await services.keyValueStore.clear();
     await services.deleteDatabase(DATABASE_NAME);
     for (const directory of Object.values(getAccountDirectories(services.fileSystem))) {

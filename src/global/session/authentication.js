@@ -104,8 +104,8 @@ export async function restoreSession(services) {
 
 /** Revokes the token if the server is reachable, and erases the account from the device in any case. */
 export async function signOut(session) {
-    // Otherwise the revocation would reach this device as a remote sign-out.
-    session.socket.disconnect();
-    await postLogout(session.api).catch(reportBackgroundError);
-    await session.end('signedOut');
+    // The session ends first. Otherwise a 401 for a request in flight would end it as `expired`, which keeps the data.
+    const ending = session.end('signedOut');
+    const revocation = postLogout(createPublicApi(session.services), session.api.headers).catch(reportBackgroundError);
+    await Promise.all([ending, revocation]);
 }

@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { AppError, createDeviceStorageError } from '~/global/errors';
+
 export function getCacheKey(name) {
     return `cache/${name}`;
 }
@@ -8,6 +10,7 @@ export function getCacheKey(name) {
 export function createCache({ services, cipher, keyring, notify }) {
     const mutex = new Mutex();
     const recordOptions = { key: keyring.metadataKey, purpose: 'cache' };
+    let isClosed = false;
 
     async function get(name) {
         const record = await services.keyValueStore.getItem(getCacheKey(name));
@@ -17,14 +20,25 @@ export function createCache({ services, cipher, keyring, notify }) {
     /** Atomically replaces the value with `getNextValue(currentValue)`, where `currentValue` is null at first. */
     function update(name, getNextValue) {
         return mutex.runExclusive(async () => {
-            const content = getNextValue(await get(name));
-            await services.keyValueStore.setItem(
-                getCacheKey(name),
-                cipher.sealJson({ ...recordOptions, id: name, content }),
-            );
+            if (isClosed) {
+                throw new AppError('session_closed', `Cannot write name=${name}: cache is closed`);
+            }
+            const record = cipher.sealJson({ ...recordOptions, id: name, content: getNextValue(await get(name)) });
+            try {
+                await services.keyValueStore.setItem(getCacheKey(name), record);
+            } catch (error) {
+                throw createDeviceStorageError(error);
+            }
             notify(name);
         });
     }
 
-    return { get, update, set: (name, value) => update(name, () => value) };
+    /** Awaits the pending writes and refuses later ones, so that none follows the erasure at sign-out. */
+    function close() {
+        return mutex.runExclusive(() => {
+            isClosed = true;
+        });
+    }
+
+    return { get, update, close, set: (name, value) => update(name, () => value) };
 }

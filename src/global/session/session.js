@@ -10,7 +10,7 @@ import { createOutbox } from '~/global/outbox/outbox';
 import { createConnection } from '~/global/sync/connection';
 import { createSync } from '~/global/sync/sync';
 
-import { eraseAccountData, saveCredentials } from './accountStorage';
+import { eraseAccountData, removeCredentials, saveCredentials } from './accountStorage';
 import { createCache } from './cache';
 
 function collectHandlers(handlerGroup) {
@@ -19,32 +19,47 @@ function collectHandlers(handlerGroup) {
 
 function addLifecycle(session, credentials) {
     const abortController = new AbortController();
-    const closeCallbacks = [];
+    const closeCallbacks = new Set();
     let closing;
     let ending;
 
     async function runClose() {
         abortController.abort();
         // Reverse order closes the database after everything that uses it.
-        for (const callback of closeCallbacks.reverse()) {
-            await callback();
+        for (const callback of [...closeCallbacks].reverse()) {
+            try {
+                await callback();
+            } catch (error) {
+                // One failure must not leave the database open or prevent the erasure.
+                reportBackgroundError(error);
+            }
         }
     }
 
     async function runEnd(reason) {
+        const { services } = session;
+        const keepsData = reason === 'expired';
         session.events.emit('session:ending', reason);
         try {
-            await session.close();
-            await (reason === 'expired'
-                ? saveCredentials(session.services, { ...credentials, token: null })
-                : eraseAccountData(session.services));
+            // Closing awaits work in flight. Meanwhile a restart or the background task must not restore this session.
+            const invalidation = keepsData
+                ? saveCredentials(services, { ...credentials, token: null })
+                : removeCredentials(services);
+            await Promise.all([invalidation.catch(reportBackgroundError), session.close()]);
+            if (!keepsData) {
+                await eraseAccountData(services);
+            }
         } finally {
             session.events.emit('session:ended', reason);
         }
     }
 
     session.signal = abortController.signal;
-    session.onClose = callback => closeCallbacks.push(callback);
+    /** Returns a function that removes `callback`. */
+    session.onClose = callback => {
+        closeCallbacks.add(callback);
+        return () => closeCallbacks.delete(callback);
+    };
     /** Stops all work and keeps the account on the device. */
     session.close = () => (closing ??= runClose());
     /** Closes the session for good. The reason `expired` keeps the device's data; any other erases it. */
@@ -110,6 +125,7 @@ export async function openSession(services, credentials, account) {
     addLifecycle(session, credentials);
     addServerClients(session, credentials.token);
     session.cache = createCache(session);
+    session.onClose(session.cache.close);
     try {
         if (account) {
             await session.cache.set('account', account);

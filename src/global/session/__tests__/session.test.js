@@ -1,4 +1,5 @@
 import { getMail } from '~/global/mail/messages';
+import { setPreference } from '~/global/records/preferences';
 
 import { storeMail } from '../../../../tests/support/mailEntities';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
@@ -40,6 +41,37 @@ test('signing out erases the mail', async () => {
     await session.end('signedOut');
 
     expect(await findMailAfterSignIn(mailId)).toBeNull();
+});
+
+test('signing out erases the device although a close callback fails', async () => {
+    session.onClose(() => Promise.reject(new Error('Simulated failure')));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await session.end('signedOut');
+
+    expect(await session.services.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test.each(['signedOut', 'expired'])('a session that is ending as %s cannot be restored', async reason => {
+    let restoredSession;
+    session.onClose(async () => {
+        restoredSession = await restoreSession(session.services);
+    });
+
+    await session.end(reason);
+
+    expect(restoredSession).toBeNull();
+});
+
+test.each([
+    ['outbox', () => setPreference(session, 'displayName', 'Robin')],
+    ['cache', () => session.cache.set('aliases', [])],
+])('a write to the %s after sign-out stores nothing', async (_storeName, writeValue) => {
+    await session.end('signedOut');
+
+    await expect(writeValue()).rejects.toMatchObject({ code: 'session_closed' });
+
+    expect(await session.services.keyValueStore.getAllKeys()).toEqual([]);
 });
 
 test('a secure store read error erases nothing', async () => {
