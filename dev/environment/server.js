@@ -10,8 +10,8 @@ import { startProcess, waitForPort, waitForSuccess } from './processes';
 import { loadSettings, PROJECT_DIRECTORY } from './settings';
 
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
-const LOG_PATH = path.join(PROJECT_DIRECTORY, '.data/temporary-server.log');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const LOG_PATH = path.join(PROJECT_DIRECTORY, '.data/temporary-server.log');
 const PORT_NAMES = ['API_PORT', 'GATEWAY_PORT', 'SINK_PORT'];
 
 /** Starts `python -m` with `args` in the server's virtual environment. */
