@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmContext } from '~/hooks/useConfirm';
+import { useSessionEnd } from '~/hooks/useSessionEnd';
 
 import Button from './Button';
 import Dialog from './Dialog';
@@ -23,8 +24,10 @@ export default function ConfirmProvider({ children }) {
 
     function resolveRequest(isConfirmed) {
         setIsVisible(false);
-        request.resolve(isConfirmed);
+        request.resolve?.(isConfirmed);
     }
+
+    useSessionEnd(() => resolveRequest(false));
 
     return (
         <ConfirmContext value={confirm}>

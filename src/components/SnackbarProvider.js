@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { radii, spacing } from '~/global/theme';
+import { useSessionEnd } from '~/hooks/useSessionEnd';
 import { SnackbarContext, SnackbarVisibilityContext } from '~/hooks/useSnackbar';
 
 const DEFAULT_DURATION_MS = 5000;
@@ -17,6 +18,8 @@ export default function SnackbarProvider({ children }) {
     const showSnackbar = useCallback(options => setSnackbar(({ id }) => ({ ...options, id: id + 1, isVisible: true })), []);
     // An action may show the next snackbar before its own is dismissed, so only the dismissed `id` is hidden.
     const hideSnackbar = id => setSnackbar(current => (current.id === id ? { ...current, isVisible: false } : current));
+
+    useSessionEnd(() => hideSnackbar(snackbar.id));
 
     return (
         <SnackbarContext value={showSnackbar}>

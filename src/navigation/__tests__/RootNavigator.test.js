@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setPreference } from '~/global/records/preferences';
 import { changePassword } from '~/global/security/accountSecurity';
@@ -68,4 +68,16 @@ test('signing out warns about the outbox before it erases the device', async () 
 
     expect(await screen.findByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
     expect(await device.services.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test('a remote sign-out closes an open confirmation', async () => {
+    const device = await signUpDevice();
+    const user = await renderApp(device);
+    await pressDrawerEntry(user, 'Sign out');
+    await screen.findByRole('button', { name: 'Cancel' });
+
+    await act(() => device.session.end('signedOutRemotely'));
+
+    await screen.findByRole('button', { name: 'Sign up' });
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull());
 });
