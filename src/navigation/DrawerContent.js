@@ -18,8 +18,6 @@ import { useSignOut } from '~/hooks/useSignOut';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
 import { selectAddress, selectPreferences, selectUsername } from '~/store/reducers/session';
 
-import { hasScreen } from './routes';
-
 const ENTRIES = [
     { routeName: 'Contacts', icon: 'account-multiple-outline' },
     { routeName: 'Outbox', icon: 'tray-arrow-up' },
@@ -47,7 +45,7 @@ export default function DrawerContent({ navigation }) {
             <BrandRow />
             <AccountRow onShowCode={() => openScreen('MyCode')} />
             <StorageCard style={styles.storageCard} />
-            {ENTRIES.filter(entry => hasScreen(entry.routeName)).map(({ routeName, icon }) => (
+            {ENTRIES.map(({ routeName, icon }) => (
                 <ListRow
                     key={routeName}
                     icon={icon}
@@ -109,9 +107,7 @@ function AccountRow({ onShowCode }) {
                     </Text>
                 </View>
             </Touchable>
-            {hasScreen('MyCode') && (
-                <IconButton icon="qrcode" color="primary" label={t('drawer.myCode')} onPress={onShowCode} />
-            )}
+            <IconButton icon="qrcode" color="primary" label={t('drawer.myCode')} onPress={onShowCode} />
         </View>
     );
 }

@@ -45,10 +45,6 @@ export const stackScreens = areas.flatMap(area => area.screens ?? []);
 export const tabs = areas.flatMap(area => area.tab ?? []);
 export const rootComponents = areas.flatMap(area => area.Root ?? []);
 
-export function hasScreen(routeName) {
-    return stackScreens.some(screen => screen.name === routeName);
-}
-
 export function resolveLink(url) {
     return areas.map(area => area.resolveLink?.(url)).find(Boolean) ?? null;
 }
