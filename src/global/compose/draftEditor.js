@@ -33,6 +33,8 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
     const unsubscribeFromAppState = session.services.appState.subscribe(
         appState => appState !== 'active' && saveInBackground(),
     );
+    // A rejected token closes the session before the screen unmounts.
+    const removeCloseCallback = session.onClose(save);
 
     function setState(fields) {
         state = { ...state, ...fields };
@@ -136,6 +138,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
 
     function close() {
         unsubscribeFromAppState();
+        removeCloseCallback();
         return save();
     }
 

@@ -60,6 +60,14 @@ describe('saving', () => {
         expect(await listDraftSubjects(await restartOfflineSession(session))).toEqual(['Keys']);
     });
 
+    test('closing the session saves an open editor', async () => {
+        editor.setFields({ subject: 'Keys' });
+
+        const restoredSession = await restartOfflineSession(session);
+
+        expect(await listDraftSubjects(restoredSession)).toEqual(['Keys']);
+    });
+
     test('an untouched prefilled mail is not saved', async () => {
         await editDraft(session, {}, { mailto: 'mailto:mara@example.com?subject=Keys' });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressDrawerEntry } from '../../../../tests/support/authScreens';
 import { signInDevice, signUpDevice } from '../../../../tests/support/devices';
 import { renderApp } from '../../../../tests/support/renderApp';
 
@@ -9,8 +10,7 @@ let user;
 beforeEach(async () => {
     device = await signUpDevice();
     user = await renderApp(device);
-    await user.press(await screen.findByRole('button', { name: 'Open menu' }));
-    await user.press(await screen.findByText('Settings'));
+    await pressDrawerEntry(user, 'Settings');
     await user.press(await screen.findByText('Delete account'));
 });
 
