@@ -1,0 +1,121 @@
+import { reportCapture } from '~/global/media/captureNotices';
+
+import { captureScreen, expect, test } from '../support/browser';
+import { sendText } from '../support/chat';
+import { ageUploads, createSampleFile, createSampleVoice, sendMedia, sendPhotos } from '../support/media';
+import { longPress } from '../support/playwright/chat';
+import { captureText, clickButton } from '../support/playwright/forms';
+import { attachFiles, attachPhotos, holdRecordButton, openNewChat, waitForRecording } from '../support/playwright/media';
+
+const size = { width: 400, height: 300 };
+
+async function captureButton(page, buttonName, name) {
+    await expect(page.getByRole('button', { name: buttonName }).last()).toBeEnabled();
+    await captureScreen(page, name);
+}
+
+/** Runs in the page. Resolves to the bytes of a short video from the browser's test camera. */
+async function recordVideo() {
+    const recorder = new MediaRecorder(await navigator.mediaDevices.getUserMedia({ video: true }));
+    recorder.start(1000);
+    const { data } = await new Promise(resolve => recorder.addEventListener('dataavailable', resolve));
+    recorder.stream.getTracks().forEach(track => track.stop());
+    return [...new Uint8Array(await data.arrayBuffer())];
+}
+
+test('received media', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page, async chat => {
+        await sendPhotos(chat.peer, chat.conversationId);
+        await ageUploads(chat.peer);
+    });
+    const route = { fileName: 'Ridge loop.pdf', contentType: 'application/pdf', bytes: Buffer.alloc(184_000) };
+    await sendPhotos(peer, conversationId, { photoCount: 2, size, text: 'Worth the early start' });
+    await sendMedia(peer, conversationId, { kind: 'file', files: [await createSampleFile(peer.session, route)] });
+    await sendMedia(peer, conversationId, { kind: 'voice', files: [await createSampleVoice(peer.session, 42_000)] });
+    await sendPhotos(peer, conversationId, { size, viewOnce: true, text: 'Just between us' });
+    await expect(page.getByRole('button', { name: 'View photo once' })).toBeVisible();
+    await page.getByRole('slider', { name: 'Playback position' }).click();
+    await clickButton(page, 'Play voice message');
+    await clickButton(page, 'Pause voice message');
+    await clickButton(page, 'Playback speed 1×');
+    await captureText(page, '1.5×', 'bubbles');
+
+    await longPress(page.getByRole('button', { name: /^Ridge loop/ }));
+    await captureButton(page, 'Save to vault', 'file-menu');
+    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+    await clickButton(page, 'Photo 1 of 2');
+    await captureButton(page, 'Share', 'viewer');
+    await clickButton(page, 'Close');
+    await clickButton(page, 'View photo once');
+    await captureText(page, 'Just between us', 'view-once');
+    await clickButton(page, 'Close');
+    await sendPhotos(peer, conversationId, { photoCount: 10, size });
+    await captureButton(page, 'Photo 10 of 10', 'album');
+});
+
+test('voice recording and timer', async ({ page }) => {
+    const { owner, peer, conversationId } = await openNewChat(page);
+    await holdRecordButton(page);
+    await captureText(page, 'Slide to cancel', 'voice-holding');
+    await page.mouse.up();
+    await expect(page.getByRole('button', { name: 'Play voice message' })).toBeVisible();
+    await clickButton(page, 'Record voice message');
+    await waitForRecording(page);
+    await captureButton(page, 'Stop and listen', 'voice-locked');
+    await clickButton(page, 'Stop and listen');
+    await expect(page.getByRole('slider')).toHaveCount(2);
+    await captureScreen(page, 'voice-preview');
+    await clickButton(page, 'Discard recording');
+
+    await clickButton(page, 'Disappearing messages: Off');
+    await captureText(page, '1 hour', 'timer-sheet');
+    await page.getByRole('radio', { name: '1 hour' }).click();
+    await sendPhotos(owner, conversationId, { viewOnce: true });
+    await reportCapture(peer.session, await sendText(owner, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 }));
+    await captureText(page, 'Jonas Lind tried to take a screenshot', 'timer');
+});
+
+test('sending photos and files', async ({ page }) => {
+    await openNewChat(page);
+    await clickButton(page, 'Attach');
+    await captureText(page, 'File or video', 'attach-sheet');
+    await clickButton(page, 'Camera');
+    await captureButton(page, 'Take photo', 'camera');
+    await clickButton(page, 'Take photo');
+    await page.getByRole('switch', { name: 'View once' }).click();
+    await captureButton(page, 'Send photo', 'review-view-once');
+    await clickButton(page, 'Send photo');
+
+    await attachPhotos(page, 4);
+    await expect(page.getByRole('button', { name: 'Send 4 photos' })).toBeEnabled();
+    await clickButton(page, 'Remove photo');
+    await captureButton(page, 'Send 3 photos', 'review');
+    await clickButton(page, 'Send 3 photos');
+
+    const buffer = Buffer.from(await page.evaluate(recordVideo));
+    await attachFiles(page, 'File', { name: 'Summit.webm', mimeType: 'video/webm', buffer });
+    await captureText(page, 'Send this file?', 'file-confirmation');
+    await clickButton(page, 'Send');
+    await captureButton(page, /^Summit/, 'sent');
+    await clickButton(page, /^Summit/);
+    await page.waitForFunction(() => document.querySelector('video')?.ended);
+    await captureScreen(page, 'video');
+});
+
+test('notifications', async ({ page }) => {
+    // Headless Chromium denies notifications without a prompt.
+    await page.addInitScript(() => {
+        let permission = 'default';
+        Object.defineProperty(Notification, 'permission', { get: () => permission });
+        Notification.requestPermission = async () => (permission = 'granted');
+    });
+    await openNewChat(page);
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Get notified of new messages');
+    await captureText(page, 'Turn on notifications?', 'notification-prompt');
+    await clickButton(page, 'Turn on');
+    await clickButton(page, 'Open menu');
+    await clickButton(page, 'Settings');
+    await page.getByText('New chat messages').evaluate(element => element.scrollIntoView({ block: 'center' }));
+    await captureScreen(page, 'notification-settings');
+});
