@@ -45,6 +45,7 @@ test('a 10-photo album arrives with its caption and opens in the viewer', async 
     await clickButton(page, 'Send 10 photos');
 
     const { files, text } = await waitForMessage(chat, 'album');
+    await chat.peer.session.media.downloadTask.run();
     expect(text).toBe('The whole ridge');
     expect(await Promise.all(files.map(file => readSignature(chat, file)))).toEqual(Array(10).fill(JPEG_SIGNATURE));
     await clickButton(page, 'Photo 9 of 10');

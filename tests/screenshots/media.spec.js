@@ -50,7 +50,8 @@ test('received media', async ({ page }) => {
     await captureText(page, 'Just between us', 'view-once');
     await clickButton(page, 'Close');
     await sendPhotos(peer, conversationId, { photoCount: 10, size });
-    await captureButton(page, 'Photo 10 of 10', 'album');
+    await expect(page.getByRole('button', { name: 'Photo 1 of 10' }).locator('img')).toHaveCount(2);
+    await captureScreen(page, 'album');
 });
 
 test('voice recording and timer', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -17,6 +17,9 @@ import ComposerField from './ComposerField';
 import ComposerTarget from './ComposerTarget';
 import { useDraftText } from './useDraftText';
 
+// Below this window width the field has no room for the camera button, which the attachment sheet also offers.
+const CAMERA_BUTTON_MIN_WIDTH = 360;
+
 export default function Composer({ conversationId, replyToId, onCancelReply, onSent }) {
     const { t } = useTranslation('chat');
     const dispatch = useDispatch();
@@ -25,6 +28,7 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
     const { data: expiresAfterSec = null } = useGetChatTimerQuery(conversationId);
     const camera = useDisclosure();
     const hasText = text.trim() !== '';
+    const showsCameraButton = useWindowDimensions().width >= CAMERA_BUTTON_MIN_WIDTH && !hasText;
 
     useEffect(() => {
         if (replyToId) {
@@ -72,7 +76,7 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
                 <AttachButton camera={camera} initialCaption={text} onSend={sendFields} />
                 <ComposerField ref={inputRef} value={text} onChangeText={changeText}>
                     <TimerButton conversationId={conversationId} expiresAfterSec={expiresAfterSec} />
-                    {!hasText && (
+                    {showsCameraButton && (
                         <IconButton
                             icon="camera-outline"
                             size={22}

@@ -24,7 +24,7 @@ export default function AlbumBody({ message, status, pressableProps }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const width = useMediaWidth();
-    const { transfer, download, cancel } = useMediaTransfer(message);
+    const { transfer, download, cancel } = useMediaTransfer(message, status);
     const { files: photos } = message;
     const hasCaption = message.text !== '';
 

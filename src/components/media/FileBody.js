@@ -28,7 +28,7 @@ export default function FileBody({ message, status, pressableProps }) {
     const navigation = useNavigation();
     const width = useMediaWidth();
     const fileActions = useFileActions();
-    const { transfer, download, cancel } = useMediaTransfer(message);
+    const { transfer, download, cancel } = useMediaTransfer(message, status);
     const { accent, inset, text, secondaryText } = getBubbleColors(message.isOutgoing);
     const [file] = message.files;
     const fileName = getSafeFileName(file);

@@ -20,7 +20,7 @@ const RATE_HIT_SLOP = { top: 10, bottom: 10 };
 export default function VoiceBody({ message, status, pressableProps }) {
     const { t } = useTranslation('media');
     const width = useMediaWidth();
-    const { transfer, download, cancel } = useMediaTransfer(message);
+    const { transfer, download, cancel } = useMediaTransfer(message, status);
     const [file] = message.files;
     const track = useVoiceTrack(file);
     const bubbleColors = getBubbleColors(message.isOutgoing);

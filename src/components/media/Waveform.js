@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '~/global/theme';
 
+export const BAR_PITCH = 6;
+
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 24;
 
@@ -28,6 +30,13 @@ export default function Waveform({ levels, progress, bubbleColors }) {
 }
 
 const styles = StyleSheet.create({
-    bars: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 1, height: 32 },
-    bar: { flexShrink: 1, width: 3, borderRadius: radii.full },
+    bars: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        height: 32,
+        overflow: 'hidden',
+    },
+    bar: { width: BAR_PITCH / 2, marginLeft: BAR_PITCH / 2, borderRadius: radii.full },
 });

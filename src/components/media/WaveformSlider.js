@@ -5,9 +5,8 @@ import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } f
 
 import { MAX_WAVEFORM_LEVEL, resampleWaveform } from '~/global/media/waveform';
 
-import Waveform from './Waveform';
+import Waveform, { BAR_PITCH } from './Waveform';
 
-const BAR_COUNT = 28;
 // Shorter than the distance of swipe to reply, so a drag on the waveform scrubs.
 const ACTIVATION_DISTANCE = 6;
 const MAX_TAP_DURATION_MS = 250;
@@ -17,7 +16,7 @@ const SEEK_STEPS = { increment: 0.1, decrement: -0.1 };
 export default function WaveformSlider({ track, bubbleColors }) {
     const { t } = useTranslation('media');
     const [width, setWidth] = useState(1);
-    const levels = resampleWaveform(track.waveform, BAR_COUNT).map(level => level / MAX_WAVEFORM_LEVEL);
+    const levels = resampleWaveform(track.waveform, Math.floor(width / BAR_PITCH)).map(level => level / MAX_WAVEFORM_LEVEL);
     const seekToTouch = ({ x }) => track.seek(x / width);
 
     const panGesture = usePanGesture({

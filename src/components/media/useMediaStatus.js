@@ -18,6 +18,7 @@ export function useMediaStatus(message) {
 
     return {
         needsDownload,
+        isDownloading: Boolean(status?.isDownloading),
         isExpired,
         isUnavailable: isExpired && !message.files.some(isLocal),
         isLocal,

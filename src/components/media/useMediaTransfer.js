@@ -1,16 +1,33 @@
+import { useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useDispatch } from 'react-redux';
 
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import { deleteMessage } from '~/store/actions/chat';
-import { cancelTransfer } from '~/store/actions/files';
-import { downloadMessageMedia } from '~/store/actions/media';
+import { cancelMessageDownload, downloadMessageMedia } from '~/store/actions/media';
 import { useGetMessageTransferQuery } from '~/store/queries/media';
 
-/** Returns the running `transfer` of `message` with its controls. `download` resolves to whether it succeeded. */
-export function useMediaTransfer(message) {
+/** No transfer runs between two of `files`, so the last progress is kept while `isActive`. */
+function useTransferProgress(files, isActive) {
+    const { currentData } = useGetMessageTransferQuery(isActive ? files : skipToken);
+    const [lastProgress, setLastProgress] = useState(0);
+    const progress = isActive ? (currentData?.progress ?? lastProgress) : 0;
+    if (progress !== lastProgress) {
+        setLastProgress(progress);
+    }
+    return progress;
+}
+
+/**
+ * Returns the running `transfer` of `message` with its controls. `status` comes from `useMediaStatus`, and `download`
+ * resolves to whether it succeeded.
+ */
+export function useMediaTransfer(message, status) {
     const dispatch = useDispatch();
     const showError = useFileErrorSnackbar();
-    const transfer = useGetMessageTransferQuery(message.files).currentData ?? null;
+    const isUploading = message.deliveryState === 'sending';
+    const isActive = isUploading || status.isDownloading;
+    const progress = useTransferProgress(message.files, isActive);
 
     async function download() {
         try {
@@ -26,12 +43,13 @@ export function useMediaTransfer(message) {
     }
 
     function cancel() {
-        if (transfer.direction === 'upload') {
-            dispatch(deleteMessage(message.id, 'me')).catch(showError);
+        if (isUploading) {
+            // The scope applies if the send completes just before the press.
+            dispatch(deleteMessage(message.id, 'everyone')).catch(showError);
         } else {
-            dispatch(cancelTransfer(transfer.storageKey));
+            dispatch(cancelMessageDownload(message.id));
         }
     }
 
-    return { transfer, download, cancel };
+    return { transfer: isActive ? { direction: isUploading ? 'upload' : 'download', progress } : null, download, cancel };
 }

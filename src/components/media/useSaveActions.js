@@ -12,14 +12,14 @@ export function useSaveActions(message) {
     const { t } = useTranslation('files');
     const { shareFile, saveFile } = useFileActions();
     const saveToVault = useSaveToVault();
-    const { isUnavailable } = useMediaStatus(message);
-    const { download } = useMediaTransfer(message);
+    const status = useMediaStatus(message);
+    const { download } = useMediaTransfer(message, status);
 
     function createAction(icon, label, exportFile) {
         return { icon, label, onPress: async () => (await download()) && exportFile(message.files[0]) };
     }
 
-    if (message.files.length !== 1 || isUnavailable || !canSaveFiles(message)) {
+    if (message.files.length !== 1 || status.isUnavailable || !canSaveFiles(message)) {
         return [];
     }
     return [

@@ -2,19 +2,18 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getBackoffDelay } from '~/global/backoff';
 import { listFileReferences } from '~/global/chat/content';
-import { deleteMessageFiles, findMessageRow, UNSENT_POSITION } from '~/global/chat/storage';
+import { deleteMessageFiles, findMessageRow, isUnsent, UNSENT_POSITION } from '~/global/chat/storage';
 import { CHAT_TOPIC } from '~/global/chat/topics';
 import { CONVERSATION_TOPIC } from '~/global/conversations/topics';
 import { isTransientError } from '~/global/errors';
 import { downloadFile } from '~/global/files/download';
+import { throwIfCancelled } from '~/global/files/errors';
 import { hasLocalFile } from '~/global/files/localFiles';
 import { createSerialTask } from '~/global/serialTask';
 
-export const DOWNLOAD_TOPIC = 'chatDownloads';
 export const MEDIA_LIFETIME_MS = millisecondsInDay;
 
 const EXPIRY_ERROR_CODES = ['media_expired', 'media_not_found'];
-const LOCAL_ERROR_CODES = ['transfer_cancelled', 'file_storage_failed'];
 
 const PENDING_DOWNLOAD_QUERY = `
     SELECT message.id FROM chatMessages AS message
@@ -23,8 +22,12 @@ const PENDING_DOWNLOAD_QUERY = `
         AND message.id NOT IN (SELECT messageId FROM chatDownloads)
     ORDER BY sentAt DESC`;
 
-function isRetryable(error) {
-    return isTransientError(error) || LOCAL_ERROR_CODES.includes(error.code);
+export function getDownloadTopic(messageId) {
+    return `chatDownload/${messageId}`;
+}
+
+function isRetryable(session, error) {
+    return isTransientError(error) || error.code === 'file_storage_failed' || session.signal.aborted;
 }
 
 /** Stores `result`, unless it is null. Deletes `files` if their message was erased during the download. */
@@ -35,51 +38,84 @@ function finishDownload(session, { messageId, files, result }) {
             transaction.afterCommit(() => deleteMessageFiles(session, files));
         } else if (result) {
             await transaction.query('INSERT OR REPLACE INTO chatDownloads VALUES (?, ?)', [messageId, result]);
-            transaction.notify(DOWNLOAD_TOPIC);
         }
     });
 }
 
-function getFailureResult(error) {
-    if (isRetryable(error)) {
+function getFailureResult(session, error) {
+    if (isRetryable(session, error)) {
         return null;
     }
-    return EXPIRY_ERROR_CODES.includes(error.code) ? 'expired' : 'failed';
+    return EXPIRY_ERROR_CODES.includes(error.code) ? 'expired' : 'stopped';
 }
 
-/** Downloads the message's files, thumbnails first, and exempts them from cache eviction. */
-export async function downloadMessageMedia(session, messageId) {
+async function downloadReferences(session, references, signal) {
+    for (const reference of references) {
+        throwIfCancelled(session.signal);
+        await downloadFile(session, reference, { isKept: true, signal });
+    }
+}
+
+async function runDownload(session, messageId, signal) {
     const row = await findMessageRow(session.database, messageId);
     const files = row ? JSON.parse(row.files) : [];
     const thumbnails = files.flatMap(file => file.thumbnail || []);
     try {
-        for (const reference of [...thumbnails, ...files]) {
-            await downloadFile(session, reference, { isKept: true, signal: session.signal });
-        }
+        await downloadReferences(session, thumbnails, signal);
+        session.notify(getDownloadTopic(messageId));
+        await downloadReferences(session, files, signal);
     } catch (error) {
-        await finishDownload(session, { messageId, files, result: getFailureResult(error) });
+        await finishDownload(session, { messageId, files, result: getFailureResult(session, error) });
         throw error;
     }
     await finishDownload(session, { messageId, files, result: 'downloaded' });
 }
 
+/** Downloads the message's files, thumbnails first, and exempts them from cache eviction. Concurrent calls share one run. */
+export function downloadMessageMedia(session, messageId) {
+    const { activeDownloads } = session.media;
+    if (!activeDownloads.has(messageId)) {
+        const controller = new AbortController();
+        const completion = runDownload(session, messageId, controller.signal).finally(() => {
+            activeDownloads.delete(messageId);
+            session.notify(getDownloadTopic(messageId));
+        });
+        activeDownloads.set(messageId, { controller, completion });
+        session.notify(getDownloadTopic(messageId));
+    }
+    return activeDownloads.get(messageId).completion;
+}
+
+/** A cancelled download does not start again automatically. */
+export function cancelMessageDownload(session, messageId) {
+    session.media.activeDownloads.get(messageId)?.controller.abort();
+}
+
+async function filterLocalKeys(session, storageKeys) {
+    const isLocalByIndex = await Promise.all(storageKeys.map(storageKey => hasLocalFile(session, storageKey)));
+    return storageKeys.filter((storageKey, index) => isLocalByIndex[index]);
+}
+
 /**
- * Returns `{localKeys, isComplete, availableUntil}`: the storage keys that are on the device, whether they are all of the
- * message's, and when the server's copy expires (0 once the server has reported it expired).
+ * Returns `{localKeys, isComplete, isDownloading, availableUntil}`. `localKeys` are the storage keys that are on the device,
+ * and `availableUntil` is when the server's copy expires: 0 once the server has reported it expired.
  */
 export async function getMediaStatus(session, messageId) {
     const row = await session.database.queryOne(
-        'SELECT files, sentAt, result FROM chatMessages LEFT JOIN chatDownloads ON messageId = id WHERE id = ?',
+        'SELECT files, sentAt, position, result FROM chatMessages LEFT JOIN chatDownloads ON messageId = id WHERE id = ?',
         [messageId],
     );
     if (!row) {
         return null;
     }
     const storageKeys = listFileReferences(JSON.parse(row.files)).map(reference => reference.storageKey);
-    const isLocalByIndex = await Promise.all(storageKeys.map(storageKey => hasLocalFile(session, storageKey)));
+    const isKnownLocal = row.result === 'downloaded' || isUnsent(row);
+    const localKeys = isKnownLocal ? storageKeys : await filterLocalKeys(session, storageKeys);
+    const isComplete = localKeys.length === storageKeys.length;
     return {
-        localKeys: storageKeys.filter((storageKey, index) => isLocalByIndex[index]),
-        isComplete: isLocalByIndex.every(Boolean),
+        localKeys,
+        isComplete,
+        isDownloading: !isComplete && session.media.activeDownloads.has(messageId),
         availableUntil: row.result === 'expired' ? 0 : row.sentAt + MEDIA_LIFETIME_MS,
     };
 }
@@ -101,7 +137,7 @@ export function createDownloadTask(session) {
                 failureCount = 0;
             } catch (error) {
                 // Any other failure is stored as the message's result.
-                if (isRetryable(error)) {
+                if (isRetryable(session, error)) {
                     failureCount += 1;
                     retryTimer = setTimeout(task.schedule, getBackoffDelay(failureCount));
                     return;

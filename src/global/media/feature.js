@@ -6,7 +6,11 @@ export const mediaFeature = {
     syncHandlers: { captureNotice: applyCaptureNotice },
     outboxHandlers: captureOutboxHandlers,
     extendSession: session => ({
-        media: { expiryTask: createExpiryTask(session), downloadTask: createDownloadTask(session) },
+        media: {
+            activeDownloads: new Map(),
+            expiryTask: createExpiryTask(session),
+            downloadTask: createDownloadTask(session),
+        },
     }),
     async start(session) {
         await startMessageExpiry(session);

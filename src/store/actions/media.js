@@ -14,6 +14,7 @@ export const createVoiceRecorder = createSessionThunk(voiceRecorder.createVoiceR
 export const createAttachment = createSessionThunk(attachments.createAttachment);
 export const sendAttachments = createSessionThunk(attachments.sendAttachments);
 export const downloadMessageMedia = createSessionThunk(downloads.downloadMessageMedia);
+export const cancelMessageDownload = createSessionThunk(downloads.cancelMessageDownload);
 export const setChatTimer = createSessionThunk(timers.setChatTimer);
 export const openViewOncePhoto = createSessionThunk(viewOnce.openViewOncePhoto);
 export const reportCapture = createSessionThunk(captureNotices.reportCapture);

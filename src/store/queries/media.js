@@ -1,5 +1,4 @@
-import { LOCAL_FILES_TOPIC } from '~/global/files/localFiles';
-import { DOWNLOAD_TOPIC, getMediaStatus } from '~/global/media/downloads';
+import { getDownloadTopic, getMediaStatus } from '~/global/media/downloads';
 import { CHAT_TIMER_TOPIC, getChatTimer } from '~/global/media/timers';
 import { getMessageTransfer, listTransferTopics } from '~/global/media/transferProgress';
 
@@ -8,7 +7,7 @@ import { defineSessionQuery, localQueries } from './baseQueries';
 export const { useGetChatTimerQuery, useGetMediaStatusQuery, useGetMessageTransferQuery } = localQueries.injectEndpoints({
     endpoints: build => ({
         getChatTimer: build.query(defineSessionQuery(getChatTimer, [CHAT_TIMER_TOPIC])),
-        getMediaStatus: build.query(defineSessionQuery(getMediaStatus, [DOWNLOAD_TOPIC, LOCAL_FILES_TOPIC])),
+        getMediaStatus: build.query(defineSessionQuery(getMediaStatus, messageId => [getDownloadTopic(messageId)])),
         getMessageTransfer: build.query(defineSessionQuery(getMessageTransfer, listTransferTopics)),
     }),
 });
