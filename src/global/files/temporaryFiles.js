@@ -1,5 +1,5 @@
 import { getFileDirectories } from './directories';
-import { convertFileError } from './errors';
+import { convertFileError, throwIfCancelled } from './errors';
 import { getSafeFileName } from './fileNames';
 
 /**
@@ -29,6 +29,8 @@ export async function writeTemporaryFile(session, { fileName, contentType }, wri
         await fileSystem.makeDirectory(directory);
         await writeContent(path);
         const sizeBytes = await fileSystem.getSize(path);
+        // A closed session has already removed its temporary files, and would leave this one behind.
+        throwIfCancelled(session.signal);
         return { path, fileName: safeFileName, contentType: contentType || DEFAULT_CONTENT_TYPE, sizeBytes };
     } catch (error) {
         await fileSystem.remove(directory);

@@ -105,9 +105,18 @@ test('deleting a file removes its decrypted copies', async () => {
 
 test('temporary files left by a killed process are removed at start', async () => {
     await session.close();
-    await createTemporaryFile(session, { fileName: 'lease.pdf', bytes: randomBytes(10) });
+    await session.services.fileSystem.makeDirectory(`${getFileDirectories(session).temporary}/leftover`);
 
     const restartedSession = await restartOfflineSession(session);
 
     expect(countTemporaryFiles(restartedSession)).toBe(0);
+});
+
+test('a temporary file that completes after sign-out is removed', async () => {
+    await session.end('signedOut');
+
+    const creation = createTemporaryFile(session, { fileName: 'lease.pdf', bytes: randomBytes(10) });
+
+    await expect(creation).rejects.toMatchObject({ code: 'transfer_cancelled' });
+    expect(countTemporaryFiles(session)).toBe(0);
 });
