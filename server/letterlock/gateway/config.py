@@ -1,9 +1,11 @@
+import re
 from typing import Self
-from urllib.parse import urlsplit
+from urllib.parse import unquote, urlsplit
 
 from pydantic import BaseModel, Field, FilePath, field_validator, model_validator
 
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
+RELAY_URL = re.compile(r"[a-z+]+://([^/?#]+@)?([\w.-]+|\[[\da-fA-F:]+\])(:\d{1,5})?/?")
 
 
 class GatewaySettings(BaseModel):
@@ -28,6 +30,15 @@ class GatewaySettings(BaseModel):
     def require_tls_for_remote_relay(cls, url: str) -> str:
         if url.startswith("smtp+plain:") and urlsplit(url).hostname not in LOOPBACK_HOSTS:
             raise ValueError("smtp+plain:// is allowed only for a relay on the loopback interface")
+        return url
+
+    @field_validator("smtp_relay_url")
+    @classmethod
+    def require_usable_relay_url(cls, url: str) -> str:
+        if not RELAY_URL.fullmatch(url):
+            raise ValueError("must be scheme://[user:password@]host[:port], with / ? # in the credentials percent-encoded")
+        if not unquote(url).isascii():
+            raise ValueError("must be ASCII, because smtplib cannot send other credentials")
         return url
 
     @model_validator(mode="after")

@@ -4,6 +4,8 @@ import re
 from typing import Annotated
 from uuid import UUID
 
+import dns.exception
+import dns.name
 from pydantic import AfterValidator, Field
 
 from letterlock.gateway.mime.headers import replace_control_characters
@@ -17,9 +19,11 @@ def encode_address(address: str) -> str | None:
     """Return `address` in ASCII with an IDNA domain, or None if it cannot be written safely in a command or header."""
     local_part, _, domain = address.rpartition("@")
     try:
-        ascii_address = f"{local_part}@{domain.encode('idna').decode()}"
-    except UnicodeError:
+        # Python's "idna" codec is IDNA 2003, which would turn straße.example into another domain, strasse.example.
+        domain_name = dns.name.from_text(domain, idna_codec=dns.name.IDNA_2008_UTS_46)
+    except dns.exception.DNSException:
         return None
+    ascii_address = f"{local_part}@{domain_name.to_text(omit_final_dot=True)}"
     return ascii_address if ASCII_ADDRESS.fullmatch(ascii_address) else None
 
 

@@ -30,6 +30,7 @@ RETRY_PERIOD = timedelta(days=3)
 MAX_BACKOFF_EXPONENT = 8
 UNSUPPORTED_ADDRESS = DeliveryFailure("The address has characters that other mail servers do not accept.", is_permanent=True)
 UNREADABLE_CONTENT = DeliveryFailure("The message or one of its attachments could not be read.", is_permanent=True)
+INTERNAL_FAULT = DeliveryFailure("Our mail server could not send the message.", is_permanent=False)
 
 
 def attempt_delivery(outbound_id: UUID) -> None:
@@ -38,7 +39,7 @@ def attempt_delivery(outbound_id: UUID) -> None:
     if outbound is None:
         return
     if outbound.pending_recipients:
-        _record_attempt(outbound, _submit_to_relay(outbound))
+        _record_attempt(outbound, _collect_failures(outbound))
     if not outbound.pending_recipients:
         _release_content(outbound)
 
@@ -55,12 +56,20 @@ def _acquire_lease(outbound_id: UUID) -> OutboundMail | None:
         )
 
 
-def _submit_to_relay(outbound: OutboundMail) -> dict[str, DeliveryFailure]:
+def _collect_failures(outbound: OutboundMail) -> dict[str, DeliveryFailure]:
     try:
-        message = _build_signed_message(outbound)
+        return _submit_to_relay(outbound)
     except (ObjectNotFoundError, DecryptionError):
         logger.exception("outbound content is unreadable")
         return dict.fromkeys(outbound.pending_recipients, UNREADABLE_CONTENT)
+    except Exception:
+        # If the exception escaped, the attempt would repeat after every lease, past RETRY_PERIOD and without a notice.
+        logger.exception("delivery attempt failed")
+        return dict.fromkeys(outbound.pending_recipients, INTERNAL_FAULT)
+
+
+def _submit_to_relay(outbound: OutboundMail) -> dict[str, DeliveryFailure]:
+    message = _build_signed_message(outbound)
     failures = {address: UNSUPPORTED_ADDRESS for address in outbound.pending_recipients if not encode_address(address)}
     if recipients := list(filter(None, map(encode_address, outbound.pending_recipients))):
         settings = get_settings()

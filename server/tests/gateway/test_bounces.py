@@ -81,6 +81,16 @@ def test_temporary_failure_becomes_a_notice_after_three_days(user, relay, run_ta
     assert list(object_store.list_keys("spool/")) == []
 
 
+def test_persistent_internal_fault_becomes_a_notice_after_three_days(user, run_tasks_after, override_settings, tmp_path):
+    (tmp_path / "dkim.pem").write_text("not a key")
+    override_settings(dkim_key_path=tmp_path / "dkim.pem")
+    user.send_mail([RECIPIENT])
+
+    run_tasks_after(RETRY_PERIOD)
+
+    assert f"{RECIPIENT}\nReason: Our mail server could not send the message." in user.read_mail()[0]["text"]
+
+
 def test_notice_names_only_the_refused_recipient(user, relay, run_due_tasks):
     user.send_mail([RECIPIENT, "unknown@example.com"])
 

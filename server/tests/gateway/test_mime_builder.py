@@ -70,6 +70,12 @@ def test_international_domain_is_written_in_ascii():
     assert [(to.display_name, to.domain) for to in message["To"].addresses] == [("Müller, Eva", "xn--bcher-kva.example")]
 
 
+def test_sharp_s_in_a_domain_is_not_mapped_to_another_domain():
+    message = build_parsed_message(to=[{"address": "eva@straße.example"}])
+
+    assert message["To"] == "eva@xn--strae-oqa.example"
+
+
 @pytest.mark.parametrize("injection", INJECTIONS)
 def test_line_break_in_any_field_injects_no_header(injection):
     raw_message = build_bytes(
