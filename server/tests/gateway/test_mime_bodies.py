@@ -152,3 +152,12 @@ def test_oversized_text_becomes_an_attachment():
 )
 def test_original_is_attached_when_content_cannot_be_decoded(raw_message):
     assert describe_attachments(parse_bytes(raw_message)) == [("original.eml", "message/rfc822", None, raw_message)]
+
+
+@pytest.mark.parametrize("content_type", ["text/x-amp-html", "text/watch-html"])
+def test_vendor_version_of_the_body_is_not_an_attachment(content_type):
+    parts = [build_part(f"Content-Type: {content_type}"), build_html_part("<p>Hello</p>")]
+
+    message = parse_bytes(build_multipart("alternative", *parts))
+
+    assert (message.html, message.attachments) == ("<p>Hello</p>", [])

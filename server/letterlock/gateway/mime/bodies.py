@@ -15,6 +15,8 @@ MAX_NESTING_DEPTH = 20
 MAX_INLINE_TEXT_BYTES = 2 * MIB
 MAX_FILE_NAME_LENGTH = 255
 INLINE_TYPES = {"text/plain", "text/html", "message/delivery-status", "message/disposition-notification"}
+# Versions of the body for Gmail and Apple Watch, which would otherwise appear as unnamed attachments.
+VENDOR_BODY_TYPES = {"text/x-amp-html", "text/watch-html"}
 
 
 @dataclass(frozen=True)
@@ -57,7 +59,9 @@ class BodyReader:
             if self._part_count > MAX_PART_COUNT or depth >= MAX_NESTING_DEPTH:
                 self.is_intact = False
                 return _concatenate_bodies(bodies)
-            bodies.append(self.read_part(child, depth + 1, default_type))
+            is_redundant = content_type == "multipart/alternative" and child.get_token("content-type") in VENDOR_BODY_TYPES
+            if not is_redundant:
+                bodies.append(self.read_part(child, depth + 1, default_type))
         if not bodies:
             self.is_intact = False
             return self._read_leaf(multipart, "text/plain")
