@@ -6,6 +6,10 @@ from letterlock.gateway.outbound import delete_account_spool
 
 feature = Feature(
     commands=(commands.run_gateway, commands.print_dns_records),
-    periodic_tasks={tasks.queue_due_mail: timedelta(seconds=30), tasks.delete_finished_mail: timedelta(hours=1)},
+    periodic_tasks={
+        tasks.queue_due_mail: timedelta(seconds=30),
+        tasks.delete_finished_mail: timedelta(hours=1),
+        tasks.delete_expired_fingerprints: timedelta(hours=1),
+    },
     purge_account=delete_account_spool,
 )

@@ -9,10 +9,12 @@ from weakref import WeakKeyDictionary
 
 from aiosmtpd.smtp import Envelope, Session
 from flask import Flask
+from sqlalchemy.exc import SQLAlchemyError
 
 from letterlock.gateway import replies
 from letterlock.gateway.authentication.sender import SmtpSender
 from letterlock.gateway.connection import MAX_CONNECTION_COUNT, SmtpConnection
+from letterlock.gateway.deduplication import delete_fingerprint
 from letterlock.gateway.inbound import Destination, RecipientRefusedError, receive_message, resolve_recipient
 from letterlock.gateway.mime.headers import replace_control_characters
 from letterlock.mail.schemas import MAX_RECIPIENT_COUNT
@@ -57,13 +59,23 @@ class GatewayHandler:
         sender = SmtpSender(server.client_ip, _clean_argument(session.host_name), mail_from)
         destinations = list(self._destinations[envelope].values())
         raw_message = envelope.original_content or b""
-        await self._run_in_app_context(lambda: receive_message(sender, destinations, raw_message))
+        fingerprint = await self._run_in_app_context(lambda: receive_message(sender, destinations, raw_message))
+        if fingerprint:
+            # The connection writes the returned reply before the event loop runs this callback.
+            asyncio.get_running_loop().call_soon(self._executor.submit, self._record_acknowledgement, fingerprint)
         logger.info("message accepted", extra={"size_bytes": len(raw_message), "recipient_count": len(destinations)})
         return replies.ACCEPTED
 
     async def handle_exception(self, error: Exception) -> str:
         logger.error("SMTP command failed", exc_info=error)
         return replies.INTERNAL_FAULT
+
+    def _record_acknowledgement(self, fingerprint: bytes) -> None:
+        try:
+            with self._app.app_context():
+                delete_fingerprint(fingerprint)
+        except SQLAlchemyError:
+            logger.exception("fingerprint of an acknowledged message was not deleted")
 
     async def _run_in_app_context(self, function: Callable[[], Result]) -> Result:
         def call_function() -> Result:

@@ -1,20 +1,22 @@
 """What the gateway does for RCPT and DATA. Both functions block, and need an application context."""
 
+import re
 from dataclasses import dataclass, replace
 
 from letterlock.accounts.addresses import Mailbox, build_address, is_internal_address, resolve_addresses
 from letterlock.clock import get_current_time
 from letterlock.context import get_services, get_settings
-from letterlock.database import db, transaction
+from letterlock.database import db
 from letterlock.gateway import replies
 from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
 from letterlock.gateway.bounces import find_outbound_mail, parse_failed_recipients, store_failure_notice
+from letterlock.gateway.deduplication import commit_once, compute_fingerprint
 from letterlock.gateway.encryption import store_encrypted_attachment, store_encrypted_message
 from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import parse_message
 from letterlock.gateway.models import OutboundMail
 
-OPERATOR_LOCAL_PARTS = ("postmaster", "abuse")
+OPERATOR_LOCAL_PART = re.compile(r"(postmaster|abuse)[+@]", re.IGNORECASE | re.ASCII)
 
 
 class RecipientRefusedError(Exception):
@@ -29,8 +31,7 @@ class Destination:
 
 
 def resolve_recipient(address: str) -> Destination:
-    # RFC 5321 requires "postmaster" to work without a domain.
-    if address.lower() in ("postmaster", *map(build_address, OPERATOR_LOCAL_PARTS)):
+    if _is_operator_address(address):
         address = build_address(get_settings().postmaster_username or "postmaster")
     if not is_internal_address(address):
         raise RecipientRefusedError(replies.RELAYING_DENIED)
@@ -46,14 +47,18 @@ def resolve_recipient(address: str) -> Destination:
     return Destination(mailbox, returned_mail)
 
 
-def receive_message(sender: SmtpSender, destinations: list[Destination], raw_message: bytes) -> None:
-    """Encrypt `raw_message` and commit it for all `destinations`, or for none."""
+def receive_message(sender: SmtpSender, destinations: list[Destination], raw_message: bytes) -> bytes | None:
+    """Commit `raw_message` for all `destinations`, or for none. Return the fingerprint to delete after the 250 reply."""
     message = parse_message(raw_message, get_current_time())
+    mailboxes = [destination.mailbox for destination in destinations]
+    addresses = [mailbox.address for mailbox in mailboxes]
+    # Without a Message-ID, two distinct messages can have the same bytes.
+    fingerprint = compute_fingerprint(sender.mail_from, addresses, raw_message) if message.message_id else None
+
     returned_mail = destinations[0].returned_mail if len(destinations) == 1 else None
     if returned_mail and (reasons := parse_failed_recipients(message.delivery_status)):
-        with transaction():
-            store_failure_notice(returned_mail, reasons)
-        return
+        commit_once(fingerprint, lambda: store_failure_notice(returned_mail, reasons))
+        return fingerprint
 
     if not message.authors:
         message = replace(message, authors=[NamedAddress("", sender.mail_from)])
@@ -61,5 +66,10 @@ def receive_message(sender: SmtpSender, destinations: list[Destination], raw_mes
     resolver = get_services().resolver
     authentication = authenticate_sender(resolver, sender, raw_message, author_addresses, get_settings().mail_domain)
     attachments = [store_encrypted_attachment(attachment) for attachment in message.attachments]
-    with transaction():
-        store_encrypted_message(message, authentication, attachments, [destination.mailbox for destination in destinations])
+    commit_once(fingerprint, lambda: store_encrypted_message(message, authentication, attachments, mailboxes))
+    return fingerprint
+
+
+def _is_operator_address(address: str) -> bool:
+    # RFC 5321 requires "postmaster" to work without a domain.
+    return address.lower() == "postmaster" or (is_internal_address(address) and bool(OPERATOR_LOCAL_PART.match(address)))

@@ -34,3 +34,13 @@ class OutboundMail(Base):
     # NULL once the spool object is deleted.
     next_attempt_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+
+class UnacknowledgedMail(Base):
+    """An inbound message that is stored, but whose 250 reply has not been sent."""
+
+    __tablename__ = "unacknowledged_mail"
+
+    # A keyed hash of the SMTP envelope and the message.
+    fingerprint: Mapped[bytes] = mapped_column(primary_key=True)
+    stored_at: Mapped[datetime]

@@ -6,12 +6,14 @@ from sqlalchemy import delete, select
 
 from letterlock.clock import get_current_time
 from letterlock.database import db, queue_task, transaction
-from letterlock.gateway.models import OutboundMail
+from letterlock.gateway.models import OutboundMail, UnacknowledgedMail
 from letterlock.gateway.relay import attempt_delivery
 
 DUE_BATCH_SIZE = 2000
 # Three days of our own retries, then the five days after which most relays give up, and a margin.
 BOUNCE_PERIOD = timedelta(days=10)
+# As long as most senders retry.
+FINGERPRINT_LIFETIME = timedelta(days=5)
 
 
 @shared_task
@@ -34,3 +36,10 @@ def delete_finished_mail() -> None:
     is_past_bounce_period = OutboundMail.created_at < get_current_time() - BOUNCE_PERIOD
     with transaction():
         db.session.execute(delete(OutboundMail).where(OutboundMail.next_attempt_at.is_(None), is_past_bounce_period))
+
+
+@shared_task
+def delete_expired_fingerprints() -> None:
+    is_expired = UnacknowledgedMail.stored_at < get_current_time() - FINGERPRINT_LIFETIME
+    with transaction():
+        db.session.execute(delete(UnacknowledgedMail).where(is_expired))

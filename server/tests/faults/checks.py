@@ -21,12 +21,11 @@ def find_chat_mismatches(_cluster, pairs):
 
 
 def find_mail_mismatches(_cluster, pairs):
-    """SMTP has no idempotency key, so each attempt with an unknown outcome can leave one extra copy (RFC 1047)."""
     mismatches = []
     for pair in pairs:
         copy_counts = count_copies(pair)
         for subject in pair.acknowledged["internal"] + pair.acknowledged["inbound"]:
-            if not 1 <= copy_counts[subject] <= 1 + pair.ambiguous_attempt_counts[subject]:
+            if copy_counts[subject] != 1:
                 mismatches.append(subject)
     return mismatches
 
@@ -63,7 +62,7 @@ def find_undelivered_events(cluster, pairs):
 
 CHECKS = {
     "every chat message reached its reader once and in order": find_chat_mismatches,
-    "every acknowledged mail reached its reader": find_mail_mismatches,
+    "every acknowledged mail reached its reader once": find_mail_mismatches,
     "every outbound mail was relayed at least once": find_unrelayed_mail,
     "every quota equals the stored sizes": find_quota_mismatches,
     "no object is missing or orphaned": find_object_mismatches,

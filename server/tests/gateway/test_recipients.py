@@ -58,7 +58,7 @@ def test_spellings_of_one_address_get_one_copy(smtp_client, user):
     assert (refusals, [mail["deliveredTo"] for mail in user.list_mail()]) == ({}, [user.address])
 
 
-@pytest.mark.parametrize("address", ["postmaster@letterlock.test", "Abuse@letterlock.test", "Postmaster"])
+@pytest.mark.parametrize("address", ["postmaster@letterlock.test", "Abuse+spam@letterlock.test", "Postmaster"])
 def test_role_address_reaches_the_operator(smtp_client, user, override_settings, address):
     override_settings(postmaster_username=user.account.username)
 

@@ -1,0 +1,94 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from sqlalchemy import select
+
+from letterlock.database import db
+from letterlock.gateway.authentication.sender import SmtpSender
+from letterlock.gateway.deduplication import ACKNOWLEDGEMENT_TIMEOUT
+from letterlock.gateway.inbound import receive_message, resolve_recipient
+from letterlock.gateway.models import UnacknowledgedMail
+from letterlock.gateway.tasks import FINGERPRINT_LIFETIME, delete_expired_fingerprints
+from tests.factories import AliasFactory
+from tests.gateway.messages import build_part
+from tests.support.clock import advance_time
+from tests.support.deployment import wait_until
+
+SENDER = "jane@example.com"
+MESSAGE = build_part("Message-ID: <lunch@example.com>", body="Hello\r\n")
+
+
+@pytest.fixture
+def store_without_reply(app):
+    """Leaves the state of a gateway that was killed between its commit and its 250 reply, some time ago."""
+
+    def store_message(address, message):
+        with app.app_context():
+            destination = resolve_recipient(address)
+        with app.app_context(), advance_time(-ACKNOWLEDGEMENT_TIMEOUT):
+            receive_message(SmtpSender("127.0.0.1", "example.com", SENDER), [destination], message)
+
+    return store_message
+
+
+def test_retry_of_an_unacknowledged_message_is_accepted_without_a_second_copy(store_without_reply, smtp_client, user):
+    store_without_reply(user.address, MESSAGE)
+
+    smtp_client.sendmail(SENDER, user.address, MESSAGE)
+
+    assert len(user.list_mail()) == 1
+
+
+def test_unacknowledged_message_suppresses_only_one_retry(store_without_reply, smtp_client, user):
+    store_without_reply(user.address, MESSAGE)
+    smtp_client.sendmail(SENDER, user.address, MESSAGE)
+    wait_until(lambda: not db.session.scalar(select(UnacknowledgedMail)), "the fingerprint is deleted")
+
+    smtp_client.sendmail(SENDER, user.address, MESSAGE)
+
+    assert len(user.list_mail()) == 2
+
+
+def test_identical_messages_on_concurrent_connections_are_all_stored(connect_smtp, user):
+    def send_copies(client):
+        for _ in range(3):
+            client.sendmail(SENDER, user.address, MESSAGE)
+
+    with ThreadPoolExecutor() as executor:
+        list(executor.map(send_copies, [connect_smtp() for _ in range(4)]))
+
+    assert len(user.list_mail()) == 12
+
+
+def test_other_content_with_the_same_message_id_is_stored(store_without_reply, smtp_client, user):
+    store_without_reply(user.address, MESSAGE)
+
+    smtp_client.sendmail(SENDER, user.address, MESSAGE.replace(b"Hello", b"Goodbye"))
+
+    assert len(user.list_mail()) == 2
+
+
+def test_same_message_for_another_address_is_stored(store_without_reply, smtp_client, user):
+    store_without_reply(user.address, MESSAGE)
+
+    smtp_client.sendmail(SENDER, AliasFactory(account_id=user.account.id).address, MESSAGE)
+
+    assert len(user.list_mail()) == 2
+
+
+def test_message_without_a_message_id_is_never_suppressed(store_without_reply, smtp_client, user):
+    message = build_part("Subject: Disk full", body="Hello\r\n")
+    store_without_reply(user.address, message)
+
+    smtp_client.sendmail(SENDER, user.address, message)
+
+    assert len(user.list_mail()) == 2
+
+
+def test_fingerprint_expires(store_without_reply, user):
+    store_without_reply(user.address, MESSAGE)
+
+    with advance_time(FINGERPRINT_LIFETIME):
+        delete_expired_fingerprints.run()
+
+    assert db.session.scalar(select(UnacknowledgedMail)) is None
