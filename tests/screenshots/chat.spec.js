@@ -1,5 +1,4 @@
 import { deleteMessage } from '~/global/chat/deletion';
-import { editMessage } from '~/global/chat/edits';
 import { blockAddress } from '~/global/contacts/blocking';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { removeMember } from '~/global/groups/groups';
@@ -47,7 +46,8 @@ test('states of a chat', async ({ page }) => {
     const groupId = await createTestGroup(mara, robin);
     const conversationId = await createDirectChat(mara, robin, 'Are we still on for tomorrow?');
     await deleteMessage(mara.session, await sendText(mara, conversationId, 'Wrong chat'), 'everyone');
-    await editMessage(robin.session, await sendText(robin, conversationId, 'Yes, at six'), 'Yes, at seven');
+    await sendText(robin, conversationId, 'Yes, at six');
+    await sendText(mara, conversationId, 'https://trails.example/ridge-loop');
     await synchronizeChats(mara, robin);
     await openChatsTab(page, robin);
     await longPress(page.getByRole('button', { name: 'Mara Okafor' }));
@@ -55,9 +55,21 @@ test('states of a chat', async ({ page }) => {
     await clickButton(page, 'Pin');
     await openChat(page, 'Mara Okafor');
 
+    await page.getByRole('link', { name: 'ridge-loop' }).click();
+    await captureText(page, 'trails.example', 'link');
+    await clickButton(page, 'Copy link');
+
+    await longPress(getMessageText(page, 'Yes, at six'));
+    await clickButton(page, 'Edit');
+    await page.getByRole('textbox', { name: 'Edit message' }).fill('Yes, at seven');
+    await captureScreen(page, 'editing');
+    await clickButton(page, 'Save');
+    await expect(page.getByText(/^Edited/)).toBeVisible();
+
     await page.context().setOffline(true);
     await sendFromComposer(page, 'I’ll bring coffee');
     await longPress(getMessageText(page, 'Are we still on for tomorrow?'));
+    await captureText(page, 'Delete for me', 'incoming-message-menu');
     await clickButton(page, 'Reply');
     await page
         .getByRole('textbox', { name: 'Message', exact: true })
@@ -79,6 +91,12 @@ test('states of a chat', async ({ page }) => {
     await removeMember(mara.session, groupId, robin.accountId);
     await openChat(page, 'Ridge walkers');
     await captureText(page, 'You were removed from this group. You can still read its history.', 'removed');
+
+    await clickButton(page, 'More options');
+    await clickButton(page, 'Delete chat');
+    await captureText(page, 'Delete this chat?', 'delete-chat');
+    await clickButton(page, 'Delete');
+    await expect(page.getByText('Ridge walkers')).toHaveCount(0);
 });
 
 test('empty and locked', async ({ page }) => {

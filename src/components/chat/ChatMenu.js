@@ -14,10 +14,11 @@ import { useDeleteChat } from './useDeleteChat';
 
 export default function ChatMenu({ conversation, onDeleted, ...sheetProps }) {
     const { t } = useTranslation('chat');
+    const dispatch = useDispatch();
     const navigation = useNavigation();
     const { id, type, isMuted, isRequest } = conversation;
     const { currentData: isPinned } = useIsChatPinnedQuery(id);
-    const update = useAsyncAction(useDispatch(), { showsSnackbar: true });
+    const update = useAsyncAction(thunk => dispatch(thunk), { showsSnackbar: true });
     const deletion = useDeleteChat(conversation, onDeleted);
     const infoRoute = getChatInfoRoute(conversation);
     const actions = [

@@ -17,7 +17,7 @@ export default function ComposerField({ children, ...inputProps }) {
                 placeholder={t('composer.label')}
                 autoCapitalize="sentences"
                 autoComplete="off"
-                style={styles.input}
+                style={[styles.input, !children && styles.inputWithoutButtons]}
                 {...inputProps}
             />
             {children}
@@ -39,7 +39,7 @@ const useStyles = makeStyles(({ colors }) => ({
         alignSelf: 'center',
         maxHeight: 140,
         paddingLeft: spacing.lg,
-        paddingRight: spacing.xs,
         paddingVertical: spacing.md,
     },
+    inputWithoutButtons: { paddingRight: spacing.lg },
 }));

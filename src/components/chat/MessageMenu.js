@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -6,21 +7,24 @@ import ActionSheet from '~/components/ActionSheet';
 import { useSaveActions } from '~/components/media/useSaveActions';
 import { canCopy, canDeleteForEveryone, canEdit, canReact, canReply } from '~/global/chat/permissions';
 import { isUnsent } from '~/global/chat/storage';
+import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useCopyText } from '~/hooks/useCopyText';
 import { deleteMessage, setReaction } from '~/store/actions/chat';
 
 import { MessageActionsContext } from './MessageActionsContext';
+import MessageQuote from './MessageQuote';
 import ReactionPicker from './ReactionPicker';
 
 export default function MessageMenu({ message, canRespond, isVisible, onClose, onEdit }) {
     const { t } = useTranslation('chat');
+    const dispatch = useDispatch();
     const confirm = useConfirm();
     const copyText = useCopyText();
     const { startReply, openDetails } = useContext(MessageActionsContext);
     const saveActions = useSaveActions(message);
-    const update = useAsyncAction(useDispatch(), { area: 'chat', showsSnackbar: true });
+    const update = useAsyncAction(thunk => dispatch(thunk), { area: 'chat', showsSnackbar: true });
 
     function changeReaction(emoji) {
         onClose();
@@ -56,9 +60,18 @@ export default function MessageMenu({ message, canRespond, isVisible, onClose, o
             isVisible={isVisible}
             onClose={onClose}
             header={
-                canRespond && canReact(message) && <ReactionPicker reactions={message.reactions} onChange={changeReaction} />
+                <>
+                    <MessageQuote message={message} color="onSurfaceVariant" nameColor="onSurface" style={styles.quote} />
+                    {canRespond && canReact(message) && (
+                        <ReactionPicker reactions={message.reactions} onChange={changeReaction} />
+                    )}
+                </>
             }
             actions={actions}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    quote: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+});

@@ -19,9 +19,12 @@ const SUMMARY_QUERY = `
     SELECT chat.id, draft.text AS draftText, draft.updatedAt AS draftUpdatedAt,
         (SELECT id FROM chatMessages WHERE conversationId = chat.id ORDER BY position DESC LIMIT 1) AS lastMessageId,
         (SELECT COUNT(*) FROM chatMessages WHERE conversationId = chat.id AND isUnread = 1) AS unreadCount,
-        (SELECT MAX(observedAt) FROM conversationEvents WHERE conversationId = chat.id) AS lastEventAt,
-        CASE WHEN chat.lastPosition > chat.clearedPosition THEN chat.createdAt END AS startedAt
-    FROM conversations AS chat LEFT JOIN chatDrafts AS draft ON draft.conversationId = chat.id`;
+        chat.lastPosition > chat.clearedPosition
+            OR EXISTS (SELECT 1 FROM conversationEvents WHERE conversationId = chat.id) AS hasHistory,
+        COALESCE(membership.joinedAt, chat.createdAt) AS joinedAt
+    FROM conversations AS chat
+    LEFT JOIN chatDrafts AS draft ON draft.conversationId = chat.id
+    LEFT JOIN conversationMembers AS membership ON membership.conversationId = chat.id AND membership.address = ?`;
 
 function compareChats(first, second) {
     return Number(second.isPinned) - Number(first.isPinned) || second.activeAt - first.activeAt;
@@ -30,13 +33,13 @@ function compareChats(first, second) {
 /** @returns {Promise<Chat[]>} Every conversation: pinned first, then by latest activity. */
 export async function getChats(session) {
     const conversations = await getConversations(session);
-    const summaries = await session.database.query(SUMMARY_QUERY);
+    const summaries = await session.database.query(SUMMARY_QUERY, [session.address]);
     const isPinnedById = await getRecords(session, CHAT_PIN_TOPIC);
     const lastMessages = await getMessages(session, summaries.map(summary => summary.lastMessageId).filter(Boolean));
     const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
     const lastMessagesByChatId = new Map(lastMessages.map(message => [message.conversationId, message]));
     const chats = conversations.map(conversation => {
-        const { draftText, draftUpdatedAt, unreadCount, lastEventAt, startedAt } = summariesById.get(conversation.id);
+        const { draftText, draftUpdatedAt, unreadCount, hasHistory, joinedAt } = summariesById.get(conversation.id);
         const lastMessage = lastMessagesByChatId.get(conversation.id) ?? null;
         return {
             ...conversation,
@@ -44,7 +47,7 @@ export async function getChats(session) {
             draftText: draftText ?? '',
             unreadCount,
             isPinned: isPinnedById[conversation.id] === true,
-            activeAt: lastMessage?.sentAt ?? draftUpdatedAt ?? lastEventAt ?? startedAt,
+            activeAt: lastMessage?.sentAt ?? draftUpdatedAt ?? (hasHistory ? joinedAt : null),
         };
     });
     return chats.sort(compareChats);

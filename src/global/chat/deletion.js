@@ -8,6 +8,7 @@ import { saveChatDraft } from './drafts';
 import { getMessage } from './messages';
 import { canDeleteForEveryone } from './permissions';
 import { deleteMessageRows, eraseMessageContent, findMessageRow, isUnsent, removeMessages } from './storage';
+import { getLastPosition } from './timeline';
 
 function enqueueDeletion(session, conversationId, payload) {
     return session.outbox.enqueue({
@@ -45,7 +46,7 @@ export async function deleteMessage(session, messageId, scope) {
 
 /** Deletes the history on all of the account's devices. Membership is unchanged, so a new message lists the chat again. */
 export async function deleteChat(session, conversationId) {
-    const { database, outbox } = session;
+    const { outbox } = session;
     for (const { id, type, payload } of outbox.getEntries()) {
         if (type === 'chat.send' && payload.conversationId === conversationId) {
             await outbox.discard(id);
@@ -53,9 +54,7 @@ export async function deleteChat(session, conversationId) {
     }
     await saveChatDraft(session, conversationId, '');
     await setChatPinned(session, conversationId, false);
-    const { lastPosition } = await database.queryOne('SELECT lastPosition FROM conversations WHERE id = ?', [
-        conversationId,
-    ]);
+    const lastPosition = await getLastPosition(session, conversationId);
     await outbox.enqueue({
         type: 'chat.clear',
         queue: getConversationQueue(conversationId),

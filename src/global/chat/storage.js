@@ -95,8 +95,17 @@ export async function markRowSent(transaction, { id, conversationId, position, s
     await advanceLastPosition(transaction, { conversationId, position });
 }
 
+/** Keeps a file that a stored message references: a sender could otherwise delete another's file by naming its key. */
 export async function deleteMessageFiles(session, files) {
-    for (const { storageKey } of listFileReferences(files)) {
+    if (files.length === 0) {
+        return;
+    }
+    const unreferencedFiles = await session.database.query(
+        `SELECT value AS storageKey FROM json_each(?)
+        EXCEPT SELECT value FROM chatMessages, json_tree(files) WHERE files != '[]' AND key = 'storageKey'`,
+        [JSON.stringify(listFileReferences(files).map(reference => reference.storageKey))],
+    );
+    for (const { storageKey } of unreferencedFiles) {
         await deleteLocalFile(session, storageKey).catch(reportBackgroundError);
     }
 }

@@ -1,5 +1,8 @@
 import { getMessage } from '~/global/chat/messages';
 import { searchChats } from '~/global/chat/search';
+import { encryptFile } from '~/global/files/encryption';
+import { hasLocalFile } from '~/global/files/localFiles';
+import { createTemporaryFile } from '~/global/files/temporaryFiles';
 import { acceptKeyChange } from '~/global/trust/keyPins';
 
 import {
@@ -104,6 +107,31 @@ describe('messages', () => {
             contentState: 'deleted',
             text: '',
         });
+    });
+});
+
+describe('files', () => {
+    async function receiveFile(reference) {
+        const entity = await buildMessageEntity(chat, { content: { kind: 'file', files: [reference] } });
+        await storeMessages({ ...entity, kind: 'file' });
+        return entity;
+    }
+
+    test.each([
+        [1, false],
+        [2, true],
+    ])('after deleting one of %i messages that reference a file, hasLocalFile is %s', async (messageCount, isKept) => {
+        const temporaryFile = await createTemporaryFile(session, {
+            fileName: 'map.txt',
+            contentType: 'text/plain',
+            bytes: new Uint8Array(8),
+        });
+        const reference = await encryptFile(session, temporaryFile);
+        const [entity] = await Promise.all(Array.from({ length: messageCount }, () => receiveFile(reference)));
+
+        await storeMessages({ ...entity, deleted: true });
+
+        expect(await hasLocalFile(session, reference.storageKey)).toBe(isKept);
     });
 });
 

@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+
+import MessageBubble from '~/components/chat/MessageBubble';
+import { markMessagesRead } from '~/global/chat/receipts';
+import { reportTyping } from '~/global/chat/typing';
+import { getPerson } from '~/global/contacts/people';
+import { updatePrivacySettings } from '~/global/contacts/privacy';
+
+import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
+import { signUpDevices } from '../../../../tests/support/groups';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+// The real component, wrapped to count its renders.
+jest.mock('~/components/chat/MessageBubble', () => jest.fn(jest.requireActual('~/components/chat/MessageBubble').default));
+
+async function openChatsTab(device) {
+    const user = await renderApp(device);
+    await user.press(await screen.findByRole('tab', { name: 'Chats' }));
+    return user;
+}
+
+async function openOnlyChat(device, previewPattern) {
+    const user = await openChatsTab(device);
+    await user.press(await screen.findByText(previewPattern));
+    await screen.findByText('End-to-end encrypted');
+    return user;
+}
+
+describe('between contacts', () => {
+    let robin;
+    let mara;
+    let conversationId;
+
+    beforeEach(async () => {
+        [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+        conversationId = await createDirectChat(mara, robin, 'Dinner on Friday?');
+        await markMessagesRead(robin.session, { conversationId });
+    });
+
+    test('typing on either side renders no bubble again', async () => {
+        const user = await openOnlyChat(robin, /Dinner/);
+        await screen.findByText('Today');
+        MessageBubble.mockClear();
+
+        await user.type(screen.getByLabelText('Message'), 'Yes');
+        await reportTyping(mara.session, conversationId, true);
+        await screen.findAllByText('typing…');
+
+        expect(MessageBubble).not.toHaveBeenCalled();
+    });
+
+    test('a receipt renders only its own bubble again', async () => {
+        const messageId = await sendText(robin, conversationId, 'Friday works');
+        await synchronizeChats(robin, mara);
+        await openOnlyChat(robin, /Friday works/);
+        await screen.findByText('Today');
+        MessageBubble.mockClear();
+
+        await markMessagesRead(mara.session, { conversationId });
+        await screen.findAllByLabelText('Read');
+
+        expect(MessageBubble.mock.calls.map(([{ item }]) => item.key)).toEqual([messageId]);
+    });
+
+    test('a locked messenger renders no chat until a repeated prompt succeeds', async () => {
+        await updatePrivacySettings(robin.session, { biometricLock: true });
+        robin.services.biometrics.setResult(false);
+        const user = await openChatsTab(robin);
+        await screen.findByText('Chats are locked');
+        expect(screen.queryByText(/Dinner|Mara/, { includeHiddenElements: true })).toBeNull();
+
+        robin.services.biometrics.setResult(true);
+        await user.press(screen.getByRole('button', { name: 'Unlock' }));
+
+        expect(await screen.findByText('Dinner on Friday?')).toBeOnTheScreen();
+        expect(robin.services.screenCapture.isBlocked()).toBe(true);
+    });
+
+    test('full storage replaces the composer with a link to the plans', async () => {
+        await robin.session.cache.update('account', account => ({ ...account, usedBytes: account.quotaBytes }));
+
+        await openOnlyChat(robin, /Dinner/);
+
+        expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+        expect(screen.queryByLabelText('Message')).toBeNull();
+    });
+});
+
+describe('a message request', () => {
+    let robin;
+    let stranger;
+    let user;
+
+    beforeEach(async () => {
+        [robin, stranger] = await signUpDevices(2);
+        await createDirectChat(stranger, robin, 'Room for one more?');
+        user = await openChatsTab(robin);
+        await user.press(await screen.findByRole('button', { name: '1 message request' }));
+        await user.press(await screen.findByText('Room for one more?'));
+    });
+
+    test('Accept shows the composer', async () => {
+        await user.press(await screen.findByRole('button', { name: 'Accept' }));
+
+        expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+    });
+
+    test('Block blocks the sender and removes the request', async () => {
+        await user.press(await screen.findByRole('button', { name: 'Block' }));
+        await screen.findByText(`Block ${stranger.username}?`);
+        await user.press(screen.getAllByRole('button', { name: 'Block' }).at(-1));
+
+        expect(await screen.findByText('No message requests')).toBeOnTheScreen();
+        expect((await getPerson(robin.session, stranger.address)).isBlocked).toBe(true);
+    });
+});
