@@ -6,9 +6,11 @@ import {
     requestRecordingPermissionsAsync,
     setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { getPermissionState } from './permissions';
 
+const KEEP_AWAKE_TAG = 'voice-recording';
 const SILENCE_DECIBELS = -60;
 const PRESET = RecordingPresets.HIGH_QUALITY;
 // The constructor takes the platform's options flattened into the common ones.
@@ -25,6 +27,8 @@ async function start() {
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
     await recorder.prepareToRecordAsync();
+    // A screen timeout would move the app to the background, which ends the recording.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     recorder.record();
 
     function getLevel() {
@@ -38,6 +42,7 @@ async function start() {
         await recorder.stop();
         const { uri } = recorder;
         recorder.release();
+        await deactivateKeepAwake(KEEP_AWAKE_TAG);
         await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
         return { uri, fileName: 'voice.m4a', contentType: 'audio/mp4', durationMs: durationMillis };
     }
