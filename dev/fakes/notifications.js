@@ -22,9 +22,7 @@ export function createNotifications() {
             listeners.add(listener);
             return () => listeners.delete(listener);
         },
-        get presented() {
-            return [...notificationsById.values()];
-        },
+        getPresented: () => [...notificationsById.values()],
         getBadgeCount: () => badgeCount,
         emitPress: id => listeners.forEach(listener => listener(notificationsById.get(id).data)),
     };

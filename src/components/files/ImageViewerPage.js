@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
-import Icon from '~/components/Icon';
+import OverlayMessage from '~/components/OverlayMessage';
 import ProgressBar from '~/components/ProgressBar';
 import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
@@ -21,13 +21,9 @@ function ImageFailure({ message, onRetry }) {
     const { t } = useTranslation('files');
 
     return (
-        <View style={styles.status}>
-            <Icon name="image-off-outline" size={40} color="onMedia" />
-            <Text color="onMedia" align="center">
-                {message}
-            </Text>
+        <OverlayMessage icon="image-off-outline" message={message}>
             {onRetry && <Button size="small" label={t('actions.retry')} onPress={onRetry} />}
-        </View>
+        </OverlayMessage>
     );
 }
 

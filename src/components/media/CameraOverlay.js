@@ -8,14 +8,13 @@ import Button from '~/components/Button';
 import { useCameraPermission } from '~/components/contacts/useCameraPermission';
 import IconButton from '~/components/IconButton';
 import MediaOverlay, { useOverlayPadding } from '~/components/MediaOverlay';
+import OverlayMessage from '~/components/OverlayMessage';
 import Touchable from '~/components/Touchable';
 import { makeStyles, radii, spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { adoptTemporaryFile } from '~/store/actions/media';
-
-import OverlayMessage from './OverlayMessage';
 
 /** `onCapture(temporaryFile)` takes ownership of the photo. */
 export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {

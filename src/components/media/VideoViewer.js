@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDecryptedUri } from '~/components/files/useDecryptedUri';
 import MediaOverlay, { useOverlayPadding } from '~/components/MediaOverlay';
+import OverlayMessage from '~/components/OverlayMessage';
 import Spinner from '~/components/Spinner';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useServices } from '~/hooks/useServices';
-
-import OverlayMessage from './OverlayMessage';
 
 /** Plays a video or audio file with the system's controls. */
 export default function VideoViewer({ file, title, onClose }) {

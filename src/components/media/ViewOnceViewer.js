@@ -7,6 +7,7 @@ import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
 import MediaOverlay, { useOverlayPadding } from '~/components/MediaOverlay';
+import OverlayMessage from '~/components/OverlayMessage';
 import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
 import { isTransientError } from '~/global/errors';
@@ -14,8 +15,6 @@ import { getErrorText } from '~/global/i18n/errorText';
 import { spacing } from '~/global/theme';
 import { useServices } from '~/hooks/useServices';
 import { openViewOncePhoto } from '~/store/actions/media';
-
-import OverlayMessage from './OverlayMessage';
 
 /** Claims and shows a view-once photo. Mount it only while capture is blocked. */
 export default function ViewOnceViewer({ messageId, title, onClose }) {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getSenderName, isPlaceholder } from '~/components/chat/messageSummary';
 import ImageViewer from '~/components/files/ImageViewer';
-import OverlayMessage from '~/components/media/OverlayMessage';
 import { useMessageProtection } from '~/components/media/useMessageProtection';
 import VideoViewer from '~/components/media/VideoViewer';
 import ViewOnceViewer from '~/components/media/ViewOnceViewer';
 import MediaOverlay from '~/components/MediaOverlay';
+import OverlayMessage from '~/components/OverlayMessage';
 import { canSaveFiles } from '~/global/chat/permissions';
 import { getFileKind } from '~/global/files/fileKinds';
 import { useGetChatMessageQuery } from '~/store/queries/chat';

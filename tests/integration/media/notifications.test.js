@@ -28,8 +28,8 @@ beforeEach(async () => {
     setVisibleRoute(recipient.session, { name: 'Settings' });
 });
 
-const waitForNotification = () => waitUntil(() => notifications.presented[0]);
-const waitForDismissal = () => waitUntil(() => notifications.presented.length === 0);
+const waitForNotification = () => waitUntil(() => notifications.getPresented()[0]);
+const waitForDismissal = () => waitUntil(() => notifications.getPresented().length === 0);
 
 function sendTestMail() {
     return sendMail(sender.session, { to: [{ address: recipient.address }], subject: 'Lease', text: 'Signed today' });
@@ -48,7 +48,7 @@ test('a message in the open chat is not announced', async () => {
     await synchronizeChats(recipient);
     await recipient.session.notifications.updateTask.run();
 
-    expect(notifications.presented).toEqual([]);
+    expect(notifications.getPresented()).toEqual([]);
 });
 
 test('background sync has announced a message when it returns', async () => {
@@ -58,7 +58,7 @@ test('background sync has announced a message when it returns', async () => {
 
     await runBackgroundSync(recipient.services);
 
-    expect(notifications.presented).toMatchObject([{ body: 'Are you there?' }]);
+    expect(notifications.getPresented()).toMatchObject([{ body: 'Are you there?' }]);
 });
 
 test('reading on another device clears the notification', async () => {

@@ -45,7 +45,7 @@ test('pressing a notification opens its chat', async () => {
     await renderApp(recipient);
     await screen.findByRole('tab', { name: /^Chats/ });
     await act(() => sendText(sender, conversationId, 'On my way'));
-    await waitFor(() => expect(notifications.presented).toHaveLength(1));
+    await waitFor(() => expect(notifications.getPresented()).toHaveLength(1));
 
     await act(async () => notifications.emitPress(`chat/${conversationId}`));
 

@@ -30,14 +30,14 @@ async function receiveAndNotify(options) {
 }
 
 function waitForDismissal() {
-    return waitUntil(() => notifications.presented.length === 0);
+    return waitUntil(() => notifications.getPresented().length === 0);
 }
 
 test('a notification shows no content by default', async () => {
     await receiveAndNotify();
 
-    expect(notifications.presented).toMatchObject([{ title: 'Letterlock', body: 'New message' }]);
-    expect(JSON.stringify(notifications.presented)).not.toMatch(/mara|seven/);
+    expect(notifications.getPresented()).toMatchObject([{ title: 'Letterlock', body: 'New message' }]);
+    expect(JSON.stringify(notifications.getPresented())).not.toMatch(/mara|seven/);
 });
 
 test.each([
@@ -48,7 +48,7 @@ test.each([
 
     await receiveAndNotify();
 
-    expect(notifications.presented).toMatchObject([{ title: SENDER, body: expectedBody }]);
+    expect(notifications.getPresented()).toMatchObject([{ title: SENDER, body: expectedBody }]);
 });
 
 test('a timed message has no preview', async () => {
@@ -56,7 +56,7 @@ test('a timed message has no preview', async () => {
 
     await receiveAndNotify({ expiresAfterSec: 30 });
 
-    expect(notifications.presented).toMatchObject([{ body: 'Disappearing message' }]);
+    expect(notifications.getPresented()).toMatchObject([{ body: 'Disappearing message' }]);
 });
 
 test('the biometric lock hides sender and preview', async () => {
@@ -65,7 +65,7 @@ test('the biometric lock hides sender and preview', async () => {
 
     await receiveAndNotify();
 
-    expect(notifications.presented).toMatchObject([{ title: 'Letterlock', body: 'New message' }]);
+    expect(notifications.getPresented()).toMatchObject([{ title: 'Letterlock', body: 'New message' }]);
 });
 
 test('the messages of one chat share a notification', async () => {
@@ -73,7 +73,7 @@ test('the messages of one chat share a notification', async () => {
 
     await receiveAndNotify({ position: 2 });
 
-    expect(notifications.presented).toMatchObject([{ body: '2 new messages' }]);
+    expect(notifications.getPresented()).toMatchObject([{ body: '2 new messages' }]);
     expect(notifications.getBadgeCount()).toBe(1);
 });
 
@@ -86,7 +86,7 @@ test.each([
 
     await receiveAndNotify();
 
-    expect(notifications.presented).toEqual([]);
+    expect(notifications.getPresented()).toEqual([]);
 });
 
 test('reading the chat clears its notification', async () => {
@@ -120,6 +120,6 @@ test('signing out clears notifications and the badge', async () => {
 
     await chat.session.end('signedOut');
 
-    expect(notifications.presented).toEqual([]);
+    expect(notifications.getPresented()).toEqual([]);
     expect(notifications.getBadgeCount()).toBe(0);
 });

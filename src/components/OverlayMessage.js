@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import Icon from '~/components/Icon';
-import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
+
+import Icon from './Icon';
+import Text from './Text';
 
 /** Fills a MediaOverlay that has no media to show. `children` are its buttons. */
 export default function OverlayMessage({ icon, message, children }) {
