@@ -30,6 +30,7 @@ async function openNewChat(page) {
 async function openGroupInfo(page, groupName) {
     await page.getByRole('tab', { name: 'Chats' }).click();
     await page.getByText(groupName, { exact: true }).click();
+    await clickButton(page, 'More options');
     await clickButton(page, 'Group info');
 }
 
