@@ -9,7 +9,9 @@ SHUTDOWN_POLL_SECONDS = 0.25
 worker_class = "gevent"
 worker_connections = 10_000
 graceful_timeout = 30
-keepalive = 5
+# Longer than the idle timeout of the peer, which could otherwise reuse a connection as it closes. Node's is 5 seconds.
+# Shorter than `graceful_timeout`, because a stopping worker waits for its idle connections.
+keepalive = 15
 control_socket_disable = True
 # gunicorn's warnings about malformed requests quote the client's IP address.
 loglevel = "error"
