@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { putRecord } from '~/global/api/sync';
 import { CryptoError } from '~/global/crypto/errors';
 import { reportBackgroundError } from '~/global/logger';
+import { KEY_PIN_TOPIC, reconcileSyncedPin } from '~/global/trust/keyPins';
 
 import { enqueueProvisionalRecords } from './records';
 
@@ -11,14 +12,18 @@ async function storeRecord(transaction, { purpose, name, value }) {
     transaction.notify(purpose);
 }
 
-async function applyRecordChange({ cipher, keyring }, transaction, { entity }) {
+async function applyRecordChange(session, transaction, { entity }) {
     // The app never deletes a record, so a deletion cannot remove a key pin.
     if (!entity) {
         return;
     }
+    const { cipher, keyring } = session;
     const { id, purpose, encContent } = entity;
     try {
         const { name, value } = cipher.openJson({ key: keyring.metadataKey, purpose, id, record: encContent });
+        if (purpose === KEY_PIN_TOPIC) {
+            await reconcileSyncedPin(session, transaction, name, value);
+        }
         await storeRecord(transaction, { purpose, name, value });
     } catch (error) {
         // A record that fails authentication leaves the stored value in place.

@@ -46,6 +46,11 @@ export async function getKeyChange(session, address) {
     return keys && !haveSameKeys(await getKeyPin(session, address), keys) ? keys : null;
 }
 
+async function storeKeyChange(transaction, address, { publicKey, signingPublicKey }) {
+    await transaction.query('INSERT OR REPLACE INTO keyChanges VALUES (?, ?, ?)', [address, publicKey, signingPublicKey]);
+    transaction.notify(KEY_PIN_TOPIC);
+}
+
 async function compareWithPin(session, transaction, { address, publicKey, signingPublicKey }, matchesPin) {
     const pin = await getKeyPin(session, address);
     if (!pin) {
@@ -57,12 +62,7 @@ async function compareWithPin(session, transaction, { address, publicKey, signin
         return true;
     }
     if (address !== session.address) {
-        await transaction.query('INSERT OR REPLACE INTO keyChanges VALUES (?, ?, ?)', [
-            address,
-            publicKey,
-            signingPublicKey,
-        ]);
-        transaction.notify(KEY_PIN_TOPIC);
+        await storeKeyChange(transaction, address, { publicKey, signingPublicKey });
     }
     return false;
 }
@@ -87,6 +87,21 @@ export async function observeCurrentKeys(session, transaction, keys) {
         }
     }
     return isTrusted;
+}
+
+/**
+ * Runs before another device's `syncedPin` replaces this device's. Keys that only this device has pinned become a key
+ * change, and a change to keys that the user has since replaced is dropped.
+ */
+export async function reconcileSyncedPin(session, transaction, address, syncedPin) {
+    await transaction.query(
+        'DELETE FROM keyChanges WHERE address = ? AND signingPublicKey IN (SELECT value FROM json_each(?))',
+        [address, JSON.stringify(syncedPin.previousSigningKeys)],
+    );
+    const localPin = await getKeyPin(session, address);
+    if (localPin && !isPinnedSigningKey(syncedPin, localPin.signingPublicKey)) {
+        await storeKeyChange(transaction, address, localPin);
+    }
 }
 
 /** Fetches the keys of `addresses` as a Map of address to `{publicKey, signingPublicKey, isTrusted}`, without unknown addresses. */
