@@ -1,3 +1,4 @@
+import { reportBackgroundError } from '~/global/logger';
 import { getSessionHolder } from '~/global/session/sessionHolder';
 
 /**
@@ -10,7 +11,8 @@ export async function runBackgroundSync(services) {
         return;
     }
     session.outbox.resume();
-    await session.sync.fetchChanges();
+    // Messages must expire and the outbox must be awaited even if the fetch fails.
+    await session.sync.fetchChanges().catch(reportBackgroundError);
     await session.media.expiryTask.run();
     await session.notifications.updateTask.run();
     await Promise.all([session.outbox.flush(), session.media.downloadTask.run()]);
