@@ -7,8 +7,6 @@ from letterlock.accounts.config import AccountSettings
 from letterlock.aliases.config import AliasSettings
 from letterlock.billing.config import BillingSettings
 from letterlock.chat.config import ChatSettings
-from letterlock.contacts.config import ContactSettings
-from letterlock.deletion.config import DeletionSettings
 from letterlock.gateway.config import GatewaySettings
 from letterlock.mail.config import MailSettings
 from letterlock.media.config import MediaSettings
@@ -26,8 +24,6 @@ class Settings(
     AliasSettings,
     BillingSettings,
     ChatSettings,
-    ContactSettings,
-    DeletionSettings,
     GatewaySettings,
     MailSettings,
     MediaSettings,
