@@ -1,12 +1,12 @@
 import { concat } from 'hpke';
 
 import { readFileChunks } from '~/global/files/encryption';
+import { isPermanentFileError } from '~/global/files/errors';
 
 import { formatAttachmentHeaders } from './mimeHeaders';
 
 // 57 bytes encode to one line of 76 characters.
 const LINE_BYTES = 57;
-const PERMANENT_FILE_ERROR_CODES = ['file_damaged', 'media_not_found', 'not_found'];
 
 function encodeLines(cipher, bytes) {
     return cipher.encodeBase64(bytes).replace(/.{1,76}/g, '$&\n');
@@ -54,7 +54,7 @@ export async function writeMimeBody(session, content, { writeText, signal }) {
         try {
             await writeAttachmentBytes(attachment);
         } catch (error) {
-            if (!PERMANENT_FILE_ERROR_CODES.includes(error.code)) {
+            if (!isPermanentFileError(error)) {
                 throw error;
             }
             skippedCount += 1;

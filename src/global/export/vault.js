@@ -1,8 +1,9 @@
 import { Zip, ZipPassThrough } from 'fflate';
 import { concat } from 'hpke';
 
+import { downloadFile } from '~/global/files/download';
 import { readFileChunks } from '~/global/files/encryption';
-import { throwIfCancelled } from '~/global/files/errors';
+import { isPermanentFileError, throwIfCancelled } from '~/global/files/errors';
 import { sanitizeFileName, splitFileName } from '~/global/files/fileNames';
 import { removeTemporaryFile, writeTemporaryFile } from '~/global/files/temporaryFiles';
 import { listVaultItems } from '~/global/vault/items';
@@ -46,7 +47,20 @@ export function splitIntoArchives(entries) {
     return archives;
 }
 
-async function writeArchive(session, path, entries, { signal, onChunk }) {
+/** Resolves to false if the server's copy of `file` is damaged or missing. */
+async function tryDownloadFile(session, file, signal) {
+    try {
+        await downloadFile(session, file, { signal });
+        return true;
+    } catch (error) {
+        if (isPermanentFileError(error)) {
+            return false;
+        }
+        throw error;
+    }
+}
+
+async function writeArchive(session, path, entries, { signal, onChunk, onSkip }) {
     const outputChunks = [];
     const flushOutput = () => session.services.fileSystem.appendBytes(path, concat(...outputChunks.splice(0)));
     const archive = new Zip((error, chunk) => {
@@ -57,6 +71,10 @@ async function writeArchive(session, path, entries, { signal, onChunk }) {
     });
 
     for (const { name, file, bytes, updatedAt } of entries) {
+        if (file && !(await tryDownloadFile(session, file, signal))) {
+            onSkip();
+            continue;
+        }
         const stream = new ZipPassThrough(name);
         stream.mtime = updatedAt;
         archive.add(stream);
@@ -83,6 +101,11 @@ export async function exportVault(session, { signal, onProgress }) {
     const totalBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
     const files = [];
     let writtenBytes = 0;
+    let skippedCount = items.length - entries.length;
+
+    function onSkip() {
+        skippedCount += 1;
+    }
 
     function onChunk(chunk) {
         throwIfCancelled(signal);
@@ -99,7 +122,7 @@ export async function exportVault(session, { signal, onProgress }) {
             };
             files.push(
                 await writeTemporaryFile(session, description, path =>
-                    writeArchive(session, path, archiveEntries, { signal, onChunk }),
+                    writeArchive(session, path, archiveEntries, { signal, onChunk, onSkip }),
                 ),
             );
         }
@@ -107,5 +130,5 @@ export async function exportVault(session, { signal, onProgress }) {
         await Promise.all(files.map(file => removeTemporaryFile(session, file)));
         throw error;
     }
-    return { files, skippedCount: items.length - entries.length };
+    return { files, skippedCount };
 }

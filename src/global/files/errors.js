@@ -9,6 +9,11 @@ export function convertFileError(error) {
     return new AppError(error instanceof CryptoError ? 'file_damaged' : 'file_storage_failed', error.message);
 }
 
+/** Returns whether the stored file is damaged or missing, so that a retry cannot read it. */
+export function isPermanentFileError(error) {
+    return ['file_damaged', 'media_not_found', 'not_found'].includes(error.code);
+}
+
 export function createCancellationError() {
     return new AppError('transfer_cancelled', 'signal was aborted');
 }

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createAlias } from '~/global/aliases/aliases';
 import { saveContact } from '~/global/contacts/contacts';
 import { exportCategory } from '~/global/export/exportCategory';
+import { deleteLocalFile } from '~/global/files/localFiles';
 import { lockVault } from '~/global/vault/locking';
 
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
@@ -58,6 +59,18 @@ test('the vault archive holds every note and file under a distinct, safe name', 
         'notes/_Codes.txt': computeSha256('4821'),
         'notes/_Codes (2).txt': computeSha256('4821'),
     });
+});
+
+test('a file that is missing on the server does not prevent the export of the vault', async () => {
+    const device = await signUpVaultDevice(FAST_SCRYPT);
+    const { file } = await importFile(device.session);
+    await writeNote(device.session, { title: 'Codes', text: '4821' });
+    await synchronizeDevices(device);
+    await deleteLocalFile(device.session, file.storageKey);
+    await queryServerDatabase('DELETE FROM media_references WHERE storage_key = $1', [file.storageKey]);
+    await queryServerDatabase('DELETE FROM media_objects WHERE storage_key = $1', [file.storageKey]);
+
+    expect(await exportAndParse(device.session, 'vault')).toEqual({ 'notes/Codes.txt': computeSha256('4821') });
 });
 
 test('a locked vault cannot be exported', async () => {

@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
+import { createDraft } from '~/global/compose/draft';
+import { createDraftHandle, saveDraft } from '~/global/compose/drafts';
+
 import { computeSha256, exportAndParse } from '../../../../tests/support/exports';
 import { countTemporaryFiles, createEncryptedFile } from '../../../../tests/support/files';
 import { storeMail } from '../../../../tests/support/mailEntities';
@@ -19,6 +22,14 @@ async function exportOneMail(options) {
     const [message] = await exportAndParse(session, 'mail');
     return message;
 }
+
+test('a draft is exported in the folder drafts', async () => {
+    await saveDraft(session, createDraftHandle(session), createDraft({ text: 'Not finished' }));
+
+    const [message] = await exportAndParse(session, 'mail');
+
+    expect([message.headers['X-Letterlock-Folder'], message.parts[0].text]).toEqual(['drafts', 'Not finished']);
+});
 
 test('a body line that starts with "From " neither splits nor changes the message', async () => {
     const text = 'Hello,\n\nFrom here on it is uphill.\r\n>From a quote\n';
