@@ -8,12 +8,13 @@ from letterlock.accounts.changes import build_account_change
 from letterlock.accounts.credentials import verify_password
 from letterlock.accounts.locking import lock_account
 from letterlock.accounts.models import Account
+from letterlock.crypto.envelopes import seal_envelope
 from letterlock.database import db, transaction
 from letterlock.sync.change_log import Change, is_entity_logged, record_changes
 from letterlock.vault.errors import VaultErasedError, VaultExistsError
 from letterlock.vault.items import VAULT_ITEM_ENTITY_TYPE, remove_items
 from letterlock.vault.models import VaultKey
-from letterlock.vault.schemas import EncryptedAccountKey, VaultKeyEntity, VaultResponse
+from letterlock.vault.schemas import PasswordCheck, VaultKeyEntity, VaultResponse
 
 VAULT_KEY_ENTITY_TYPE = "vaultKey"
 
@@ -22,7 +23,7 @@ def get_vault(account_id: UUID) -> VaultResponse:
     vault_key = db.session.get(VaultKey, account_id)
     return VaultResponse(
         key=VaultKeyEntity.model_validate(vault_key) if vault_key else None,
-        account_key=EncryptedAccountKey.model_validate(db.session.get_one(Account, account_id)),
+        password_check=_build_password_check(db.session.get_one(Account, account_id)),
     )
 
 
@@ -55,3 +56,14 @@ def erase_vault(account_id: UUID, auth_verifier: bytes) -> None:
 def load_key_entities(account_id: UUID, _key_ids: list[UUID]) -> dict[UUID, VaultKeyEntity]:
     vault_key = db.session.get(VaultKey, account_id)
     return {vault_key.id: VaultKeyEntity.model_validate(vault_key)} if vault_key else {}
+
+
+def _build_password_check(account: Account) -> PasswordCheck:
+    envelope = seal_envelope([account.public_key], "password-check", account.enc_priv_key_pwd)
+    return PasswordCheck(
+        kdf_salt=account.kdf_salt,
+        kdf_version=account.kdf_version,
+        envelope_id=envelope.envelope_id,
+        enc_body=envelope.enc_body,
+        enc_session_key=envelope.enc_session_keys[0],
+    )

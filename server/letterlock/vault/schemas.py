@@ -22,17 +22,22 @@ class VaultKeyEntity(Schema):
     enc_vault_key: Annotated[Binary, limit_size(ENCRYPTED_KEY_BYTES, min_bytes=ENCRYPTED_KEY_BYTES)]
 
 
-class EncryptedAccountKey(Schema):
-    """Lets the app test, without telling the server, whether a new vault password equals the account password."""
+class PasswordCheck(Schema):
+    """Lets the app test, without telling the server, whether a new vault password equals the account password.
+
+    The envelope holds `encPrivKeyPwd` for the account's own key, so a stolen token allows no offline password guessing.
+    """
 
     kdf_salt: Binary
     kdf_version: int
-    enc_priv_key_pwd: Binary
+    envelope_id: UUID
+    enc_body: Binary
+    enc_session_key: Binary
 
 
 class VaultResponse(Schema):
     key: VaultKeyEntity | None
-    account_key: EncryptedAccountKey
+    password_check: PasswordCheck
 
 
 class EraseVaultRequest(Schema):

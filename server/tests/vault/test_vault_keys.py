@@ -11,6 +11,10 @@ def test_new_account_has_no_vault_key(api):
     assert api.get("/vault").json["key"] is None
 
 
+def test_token_alone_does_not_reveal_the_encrypted_seed(api, account):
+    assert encode_base64(account.enc_priv_key_pwd) not in api.get("/vault").text
+
+
 def test_password_change_replaces_the_synced_key(api):
     rewrapped_key = build_vault_key(id=create_vault(api))
 

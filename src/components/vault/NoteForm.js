@@ -8,7 +8,7 @@ import Header from '~/components/Header';
 import TextInput from '~/components/TextInput';
 import { getErrorText } from '~/global/i18n/errorText';
 import { sizes, spacing, typography } from '~/global/theme';
-import { MAX_TITLE_LENGTH } from '~/global/vault/noteEditor';
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '~/global/vault/noteEditor';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useCopyText } from '~/hooks/useCopyText';
@@ -74,6 +74,7 @@ export default function NoteForm({ editor, lastSave }) {
                     onAction={editor.save}
                 />
             )}
+            {text.length >= MAX_NOTE_LENGTH && <Banner tone="warning" icon="alert-outline" message={t('note.full')} />}
             <TextInput
                 aria-label={t('note.title')}
                 placeholder={t('note.title')}
@@ -94,6 +95,7 @@ export default function NoteForm({ editor, lastSave }) {
                 placeholder={t('note.placeholder')}
                 value={text}
                 onChangeText={nextText => setDraft(editor.update({ text: nextText }))}
+                maxLength={MAX_NOTE_LENGTH}
                 autoComplete="off"
                 // Autocorrection would add the note's words to the keyboard's dictionary.
                 autoCorrect={false}

@@ -6,12 +6,13 @@ import { getVaultEntries, listVaultItems, sealItem } from './items';
 import { requireOpenKey } from './state';
 
 const CONFLICT_CODES = ['revision_conflict', 'entity_deleted'];
+const NOTE_QUEUE = 'vault-notes';
 
 const getItemEntries = (session, itemId) => getVaultEntries(session).filter(entry => entry.payload.id === itemId);
 const isUnsent = entry => entry.state === 'queued' && !entry.wasAttempted;
 const isFailed = entry => entry.state === 'failed';
 // A large upload must not delay a note.
-const getQueue = item => (item.file ? 'vault-files' : 'vault-notes');
+const getQueue = item => (item.file ? 'vault-files' : NOTE_QUEUE);
 
 export const isConflict = error => CONFLICT_CODES.includes(error?.code);
 
@@ -39,6 +40,15 @@ export async function enqueueRevision(session, item, { revisionId, baseRevisionI
     };
     await session.outbox.enqueue({ type: 'vault.save', queue: getQueue(item), payload, replaceKey: `vault/${item.id}` });
     await discardEntries(session, entries.filter(isFailed));
+}
+
+export function enqueueUnsavedRevisions({ outbox, vault }) {
+    return vault.mutex.runExclusive(async () => {
+        for (const payload of vault.unsavedRevisions) {
+            await outbox.enqueue({ type: 'vault.save', queue: NOTE_QUEUE, payload });
+            vault.unsavedRevisions.delete(payload);
+        }
+    });
 }
 
 /** Rejects for an unreadable item, whose ciphertext must never be overwritten. */

@@ -1,18 +1,15 @@
 import { removeDecryptedCopies } from '~/global/files/temporaryFiles';
 import { reportBackgroundError } from '~/global/logger';
 
+import { enqueueUnsavedRevisions } from './changes';
 import { VAULT_TOPIC } from './state';
 
 export const AUTO_LOCK_TIMEOUT_MS = 5 * 60 * 1000;
 
-function saveOpenNotes({ vault }) {
-    return Promise.all([...vault.noteEditors].map(editor => editor.save()));
-}
-
 /** Saves any open note, then drops the key, the decrypted items and the decrypted files. A failed save does not prevent it. */
 export async function lockVault(session) {
     const { vault } = session;
-    await saveOpenNotes(session);
+    await Promise.all([...vault.noteEditors].map(editor => editor.saveBeforeLock()));
     const storageKeys = [...vault.decryptedItemsById.values()].map(({ content }) => content.file?.storageKey);
     vault.openKey = null;
     vault.decryptedItemsById.clear();
@@ -31,7 +28,7 @@ async function handleAppState(session, appState) {
     if (appState === 'background') {
         vault.backgroundedAt ??= Date.now();
         session.notify(VAULT_TOPIC);
-        await saveOpenNotes(session);
+        await Promise.all([...vault.noteEditors].map(editor => editor.save()));
     } else if (appState === 'active' && vault.backgroundedAt !== null) {
         const elapsedMs = Date.now() - vault.backgroundedAt;
         // A negative `elapsedMs` means that the clock was set back.
@@ -40,6 +37,7 @@ async function handleAppState(session, appState) {
         }
         vault.backgroundedAt = session.services.appState.isForeground() ? null : Date.now();
         session.notify(VAULT_TOPIC);
+        await enqueueUnsavedRevisions(session);
     }
 }
 

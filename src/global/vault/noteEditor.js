@@ -1,7 +1,5 @@
-import { AppError } from '~/global/errors';
-
 import { enqueueRevision, getEditableItem, removeVaultItem } from './changes';
-import { listVaultItems } from './items';
+import { listVaultItems, sealItem } from './items';
 
 export const MAX_NOTE_LENGTH = 200_000;
 export const MAX_TITLE_LENGTH = 200;
@@ -14,9 +12,6 @@ async function findCurrentItem(session, savedNote) {
 }
 
 async function saveRevision(session, savedNote, { title, text }) {
-    if (text.length > MAX_NOTE_LENGTH) {
-        throw new AppError('note_too_long', `text.length ${text.length} exceeds ${MAX_NOTE_LENGTH}`);
-    }
     const { id, isConflictCopy } = await findCurrentItem(session, savedNote);
     const note = { id, title, text, isConflictCopy: isConflictCopy && title === savedNote.title };
     const revisionId = session.cipher.createId();
@@ -36,10 +31,12 @@ export async function openNoteEditor(session, { itemId, onSaveResult = () => {} 
     let draft = savedNote;
     let autosaveTimer = null;
 
+    const isDraftChanged = () => draft.title !== savedNote.title || draft.text !== savedNote.text;
+
     async function saveDraft() {
         const submittedDraft = draft;
         try {
-            if (submittedDraft.title !== savedNote.title || submittedDraft.text !== savedNote.text) {
+            if (isDraftChanged()) {
                 savedNote = await saveRevision(session, savedNote, submittedDraft);
             }
             onSaveResult({ draft: submittedDraft, error: null });
@@ -52,6 +49,17 @@ export async function openNoteEditor(session, { itemId, onSaveResult = () => {} 
         clearTimeout(autosaveTimer);
         autosaveTimer = null;
         return vault.mutex.runExclusive(saveDraft);
+    }
+
+    /** Saves the draft, or if that fails keeps it in memory under the vault key. */
+    async function saveBeforeLock() {
+        await save();
+        if (isDraftChanged() && vault.openKey) {
+            const revisionIds = { revisionId: session.cipher.createId(), baseRevisionId: savedNote.revisionId };
+            const note = { ...savedNote, title: draft.title, text: draft.text };
+            vault.unsavedRevisions.add({ ...sealItem(session, vault.openKey, note), ...revisionIds });
+            draft = savedNote;
+        }
     }
 
     /** Returns the new draft. */
@@ -73,7 +81,7 @@ export async function openNoteEditor(session, { itemId, onSaveResult = () => {} 
         vault.noteEditors.delete(editor);
     }
 
-    const editor = { initialNote: savedNote, update, save, remove, close };
+    const editor = { initialNote: savedNote, update, save, saveBeforeLock, remove, close };
     vault.noteEditors.add(editor);
     return editor;
 }

@@ -2,7 +2,10 @@ import { fetchVault, postVaultErasure, putVaultKey } from '~/global/api/vault';
 import { CURRENT_KDF_VERSION } from '~/global/crypto/cipher';
 import { DecryptionError } from '~/global/crypto/errors';
 import { AppError } from '~/global/errors';
+import { reportBackgroundError } from '~/global/logger';
+import { fetchPasswordKeys } from '~/global/security/credentials';
 
+import { enqueueUnsavedRevisions } from './changes';
 import { findWrappedKey, VAULT_TOPIC } from './state';
 
 /** Returns the plaintext, or null if `options.key` does not open the record. */
@@ -21,17 +24,21 @@ function deriveWrapKey({ cipher, keyring, username }, password, { salt, kdfVersi
     return cipher.deriveVaultWrapKey({ username, password, kdfSalt: salt, kdfVersion, accountSeed: keyring.accountSeed });
 }
 
-async function deriveAccountKeys({ api, cipher, username }, password) {
-    const { kdfSalt, kdfVersion, encPrivKeyPwd } = (await fetchVault(api)).accountKey;
-    return { ...(await cipher.derivePasswordKeys({ username, password, kdfSalt, kdfVersion })), encPrivKeyPwd };
+/** Resolves to the account seed as encrypted under the account password, with that password's KDF parameters. */
+async function fetchEncryptedSeed({ api, cipher, keyring }) {
+    const { kdfSalt, kdfVersion, envelopeId, encBody, encSessionKey } = (await fetchVault(api)).passwordCheck;
+    const context = { purpose: 'password-check', id: envelopeId };
+    const key = await cipher.unwrapKey({ ...context, identity: keyring.identity, wrappedKey: encSessionKey });
+    const encPrivKeyPwd = cipher.encodeBase64(cipher.openRecord({ ...context, key, record: encBody }));
+    return { kdfSalt, kdfVersion, encPrivKeyPwd };
 }
 
 /** Compares on the device, because a verifier of `password` would let the server guess the vault password offline. */
 async function checkNewPassword(session, password) {
-    const { wrapKey, encPrivKeyPwd } = await deriveAccountKeys(session, password);
-    if (
-        tryOpenRecord(session.cipher, { key: wrapKey, purpose: 'account-seed', id: session.username, record: encPrivKeyPwd })
-    ) {
+    const { cipher, username } = session;
+    const { encPrivKeyPwd, ...kdfParameters } = await fetchEncryptedSeed(session);
+    const { wrapKey } = await cipher.derivePasswordKeys({ username, password, ...kdfParameters });
+    if (tryOpenRecord(cipher, { key: wrapKey, purpose: 'account-seed', id: username, record: encPrivKeyPwd })) {
         throw new AppError('vault_password_reused', 'password equals the account password');
     }
 }
@@ -66,7 +73,9 @@ export async function openVaultKey(session, password) {
 }
 
 export async function unlockVault(session, password) {
-    setOpenKey(session, await openVaultKey(session, password));
+    const openKey = await openVaultKey(session, password);
+    await enqueueUnsavedRevisions(session).catch(reportBackgroundError);
+    setOpenKey(session, openKey);
 }
 
 export async function createVault(session, password) {
@@ -84,7 +93,7 @@ export async function changeVaultPassword(session, { currentPassword, newPasswor
 }
 
 export async function eraseVault(session, accountPassword) {
-    const { authVerifier } = await deriveAccountKeys(session, accountPassword);
+    const { authVerifier } = await fetchPasswordKeys(session, accountPassword);
     await postVaultErasure(session.api, authVerifier);
     await session.sync.fetchChanges();
 }

@@ -12,6 +12,8 @@ export function createVaultState() {
         openKey: null,
         decryptedItemsById: new Map(),
         noteEditors: new Set(),
+        /** Sealed note revisions that the device could not store when the vault locked. */
+        unsavedRevisions: new Set(),
         backgroundedAt: null,
         fileAwaitingPassword: null,
         /** Serializes changes to the vault's outbox entries. */

@@ -49,6 +49,18 @@ test('locking saves the open note first', async () => {
     expect(await listVaultItems(device.session)).toMatchObject([{ text: 'Typed just now' }]);
 });
 
+test('a note that cannot be stored at lock is saved once the device has space', async () => {
+    const editor = await openNoteEditor(device.session);
+    editor.update({ text: 'Typed on a full disk' });
+    const setItem = jest.spyOn(device.services.keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+    await lockVault(device.session);
+    setItem.mockRestore();
+
+    await unlockVault(device.session, VAULT_PASSWORD);
+
+    expect(await listVaultItems(device.session)).toMatchObject([{ text: 'Typed on a full disk' }]);
+});
+
 test('locking drops the key, the titles and the decrypted files', async () => {
     const { session } = device;
     await decryptFile(session, (await importFile(session)).file);
