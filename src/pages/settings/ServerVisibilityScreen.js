@@ -17,7 +17,13 @@ const GROUPS = [
     {
         name: 'stored',
         tone: 'neutral',
-        icons: { addresses: 'at', mail: 'email-outline', chats: 'message-text-outline', plan: 'database-outline' },
+        icons: {
+            addresses: 'at',
+            mail: 'email-outline',
+            chats: 'message-text-outline',
+            plan: 'database-outline',
+            devices: 'cellphone',
+        },
     },
     {
         name: 'transient',
