@@ -1,8 +1,21 @@
 import { expireTrial, issuePrepaidCode } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
+import { captureText, clickButton, fillFields } from '../support/playwright/forms';
+import { queryServerDatabase } from '../support/server';
 
 const FAILURE_TEXTS = { cancel: 'Purchase cancelled', failure: 'didn’t go through', timeout: 'wasn’t confirmed in time' };
+const PLAN_WARNINGS = [
+    { name: 'trial-ending', assignments: "trial_ends_at = now() + interval '5 hours'", text: 'Your trial ends in 5 hours' },
+    {
+        name: 'plan-ending',
+        assignments: "plan = 'paid', plan_expires_at = now() + interval '5 hours'",
+        text: 'Your plan ends in 5 hours',
+    },
+    { name: 'grace', assignments: "plan = 'paid', plan_expires_at = now() - interval '1 day'", text: /Your plan has ended/ },
+    { name: 'almost-full', assignments: 'used_bytes = quota_bytes * 0.935', text: 'Storage is 93% full' },
+    { name: 'full', assignments: 'used_bytes = quota_bytes', text: /^Storage full/ },
+];
 
 async function startPurchase(page, outcome) {
     await page.evaluate(name => window.services.billing.setOutcome(name), outcome);
@@ -24,6 +37,10 @@ test('purchase on a trial', async ({ page }) => {
     await startPurchase(page, 'prepaidCode');
     await expect(page.getByText('Redeem code')).toBeVisible();
     await captureScreen(page, 'code-sheet');
+
+    await fillFields(page, { 'Prepaid code': 'AAAA-BBBB-CCCC' });
+    await clickButton(page, 'Redeem code');
+    await captureText(page, /This code isn’t valid/, 'code-invalid');
 
     await page.getByRole('textbox', { name: 'Prepaid code' }).fill(await issuePrepaidCode('1gb-6m'));
     await page.getByRole('button', { name: 'Redeem code' }).click();
@@ -64,3 +81,12 @@ test('paid plan and account deletion', async ({ page }) => {
     await page.getByRole('textbox', { name: 'Your username' }).fill('robin.vale');
     await captureScreen(page, 'delete-account');
 });
+
+for (const { name, assignments, text } of PLAN_WARNINGS) {
+    test(`warning ${name}`, async ({ page }) => {
+        const device = await signUpDevice();
+        await queryServerDatabase(`UPDATE accounts SET ${assignments} WHERE id = $1`, [device.accountId]);
+        await openSignedInApp(page, device);
+        await captureText(page, text, `warning-${name}`);
+    });
+}

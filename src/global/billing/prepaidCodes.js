@@ -15,12 +15,20 @@ export function subscribeToCodeRequests({ events }, listener) {
 export const prepaidCodeBilling = {
     runCheckout(session, { productId, redeemReceipt }) {
         return new Promise((resolve, reject) => {
-            session.events.emit(CODE_REQUEST_EVENT, {
-                productId,
-                submitCode: async (code, codeProductId) =>
-                    resolve(await redeemReceipt({ productId: codeProductId, receipt: code })),
-                cancel: () => reject(new AppError('purchase_cancelled', 'The user closed the prepaid code sheet')),
-            });
+            let redemption = null;
+
+            function submitCode(code, codeProductId) {
+                redemption = redeemReceipt({ productId: codeProductId, receipt: code }).then(resolve);
+                return redemption;
+            }
+
+            async function cancel() {
+                // A request in flight can still use the code, and then the purchase has succeeded.
+                await Promise.allSettled([redemption]);
+                reject(new AppError('purchase_cancelled', 'The user closed the prepaid code sheet'));
+            }
+
+            session.events.emit(CODE_REQUEST_EVENT, { productId, submitCode, cancel });
         });
     },
 };

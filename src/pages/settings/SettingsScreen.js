@@ -13,14 +13,14 @@ import SecuritySection from '~/components/settings/SecuritySection';
 import StorageCard from '~/components/StorageCard';
 import { spacing } from '~/global/theme';
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
     const { t } = useTranslation('settings');
 
     return (
         <Screen>
             <Header title={t('title')} />
             <ScrollView contentContainerStyle={styles.content}>
-                <StorageCard />
+                <StorageCard onPress={() => navigation.navigate('Subscription')} />
                 <SecuritySection />
                 <ChatPrivacySection />
                 <AppearanceSection />

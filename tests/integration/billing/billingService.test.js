@@ -1,4 +1,5 @@
 import { deleteAccount } from '~/global/billing/accountDeletion';
+import { subscribeToCodeRequests } from '~/global/billing/prepaidCodes';
 
 import { signInDevice, signUpDevice } from '../../support/devices';
 
@@ -22,6 +23,16 @@ describe('BillingService', () => {
         await device.session.billing.purchase('1gb-1m');
 
         expect(await entitlement).toMatchObject({ productId: '1gb-1m', state: 'active' });
+    });
+
+    test('closing the code sheet while the code is being redeemed does not cancel the purchase', async () => {
+        device.services.billing.setOutcome('prepaidCode');
+        subscribeToCodeRequests(device.session, ({ productId, submitCode, cancel }) => {
+            submitCode(`fake:${productId}:${device.accountId}`, productId);
+            cancel();
+        });
+
+        expect(await device.session.billing.purchase('1gb-1m')).toMatchObject({ productId: '1gb-1m' });
     });
 
     test('restore returns the purchase on a new device', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { postPurchase } from '~/global/api/billing';
+
 import { issuePrepaidCode } from '../../../../tests/support/billing';
 import { signUpDevice } from '../../../../tests/support/devices';
 import { renderApp } from '../../../../tests/support/renderApp';
@@ -37,6 +39,16 @@ test('an invalid code is reported and stays in its field', async () => {
 
     expect(await screen.findByText(/This code isn’t valid/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Prepaid code')).toHaveDisplayValue('AAAA-BBBB');
+});
+
+test('a code that another account redeemed is reported as used', async () => {
+    const code = await issuePrepaidCode('5gb-12m');
+    const { api, cipher } = (await signUpDevice()).session;
+    await postPurchase(api, { id: cipher.createId(), productId: '5gb-12m', receipt: code });
+
+    await redeemCode(code);
+
+    expect(await screen.findByText('This code has already been used.')).toBeOnTheScreen();
 });
 
 test('a code for another product can be redeemed for that product', async () => {
