@@ -1,3 +1,4 @@
+import { deleteAccount } from '~/global/billing/accountDeletion';
 import { changePassword, getDevices, signOutDevice } from '~/global/security/accountSecurity';
 
 import { generateExpiredCode, setUpAuthenticator } from '../support/authenticator';
@@ -80,6 +81,17 @@ test('remote sign-out', async ({ page }) => {
     const [, previewSession] = await getDevices(device.session);
     await signOutDevice(device.session, previewSession.id);
     await captureText(page, /signed out from another device/, 'signed-out-remotely');
+});
+
+test('pending deletion', async ({ page }) => {
+    const device = await signUpDevice();
+    await openSignedInApp(page, device);
+    await deleteAccount(device.session, { username: device.username });
+    await captureText(page, /will be deleted for good/, 'account-deleted');
+    await clickButton(page, 'Sign in');
+    await fillFields(page, { Username: device.username, Password: device.password });
+    await clickButton(page, 'Sign in');
+    await captureText(page, 'Keep your account?', 'keep-account');
 });
 
 test('unreadable secure store', async ({ page }) => {

@@ -63,6 +63,8 @@ test('change password', async ({ page }) => {
     await fillFields(page, { 'Current password': password });
     await clickButton(page, 'Save new password');
     await captureText(page, 'Password changed', 'password-changed');
+    await clickButton(page, 'Signed-in devices');
+    await captureText(page, /Must sign in again/, 'devices-after-password-change');
 });
 
 test('two-factor sign-in', async ({ page }) => {

@@ -9,7 +9,7 @@ from flask import Flask, g, request
 from sqlalchemy import bindparam, select
 
 from letterlock.accounts.errors import SessionSignedOutError
-from letterlock.accounts.models import AccountSession, RevocationReason
+from letterlock.accounts.models import Account, AccountSession, RevocationReason
 from letterlock.accounts.tokens import decode_session_token
 from letterlock.database import fetch_committed_row
 from letterlock.errors import UnauthenticatedError
@@ -47,7 +47,7 @@ def authenticate_session(session_id: UUID) -> None:
     """Make `session_id` the caller of the current request or socket event, unless it is revoked."""
     session = fetch_committed_row(SELECT_SESSION, {"session_id": session_id})
     if session and session.revocation_reason is RevocationReason.REMOTE_SIGN_OUT:
-        raise SessionSignedOutError
+        raise SessionSignedOutError(details={"isDeletionPending": _is_deletion_pending(session.account_id)})
     if session is None or session.revocation_reason:
         raise UnauthenticatedError
     g.caller = Caller(session.account_id, session_id)
@@ -55,6 +55,11 @@ def authenticate_session(session_id: UUID) -> None:
 
 def get_caller() -> Caller:
     return cast(Caller, g.caller)
+
+
+def _is_deletion_pending(account_id: UUID) -> bool:
+    select_disabled_account = select(Account.id).where(Account.id == account_id, Account.disabled_at.is_not(None))
+    return fetch_committed_row(select_disabled_account) is not None
 
 
 def _get_bearer_token() -> str:

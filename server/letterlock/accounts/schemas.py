@@ -80,6 +80,9 @@ class PreloginResponse(Schema):
 class SessionOptions(Schema):
     device_name: DeviceName | None = None
     cancel_deletion: bool = False
+    revoked_token: Text | None = Field(
+        default=None, repr=False, description="The token of this device's previous session, which leaves the device list."
+    )
 
 
 class LoginRequest(SessionOptions):

@@ -12,6 +12,10 @@ from letterlock.database import db, run_after_commit, transaction
 from letterlock.realtime import disconnect_sockets
 
 IS_ACTIVE = AccountSession.revocation_reason.is_(None)
+# After any revocation but a sign-out the device keeps the account's data, and a later remote sign-out must still reach it.
+HOLDS_ACCOUNT_DATA = IS_ACTIVE | AccountSession.revocation_reason.not_in(
+    [RevocationReason.LOGGED_OUT, RevocationReason.REMOTE_SIGN_OUT]
+)
 
 
 def create_session(account_id: UUID, device_name: str | None) -> str:
@@ -23,7 +27,7 @@ def create_session(account_id: UUID, device_name: str | None) -> str:
 
 def revoke_sessions(reason: RevocationReason, *conditions: ColumnElement[bool]) -> None:
     """Revoke the sessions that match `conditions` in the caller's transaction, and disconnect their sockets after it."""
-    db.session.execute(update(AccountSession).where(IS_ACTIVE, *conditions).values(revocation_reason=reason))
+    db.session.execute(update(AccountSession).where(HOLDS_ACCOUNT_DATA, *conditions).values(revocation_reason=reason))
     socket_ids = db.session.scalars(
         delete(SessionSocket)
         .where(SessionSocket.session_id.in_(select(AccountSession.id).where(*conditions)))

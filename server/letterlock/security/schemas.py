@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from letterlock.accounts.schemas import EncryptedSeed, EnteredUsername, KdfVersion, LoginRequest, SessionOptions
 from letterlock.schemas import Binary, Salt, Schema, Secret, Text
@@ -69,6 +69,7 @@ class Device(Schema):
     created_at: datetime
     last_seen_at: datetime
     is_current: bool
+    is_active: bool = Field(description="False if the device holds the account's data but must sign in again.")
 
 
 class DeviceList(Schema):

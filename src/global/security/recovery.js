@@ -4,6 +4,7 @@ import { isTransientError } from '~/global/errors';
 import { createPublicApi, signIn, startSession } from '~/global/session/authentication';
 
 import { buildPasswordFields, openAccountSeed } from './credentials';
+import { loadRevokedToken } from './revokedSession';
 
 /** Proves the recovery code and resolves to the `recovery` that `resetPassword` takes. May reject with `totp_required`. */
 export async function startRecovery(services, { username, recoveryWords, totpCode }) {
@@ -27,7 +28,8 @@ export async function resetPassword(
     { recovery: { username, resetToken, accountSeed }, password, cancelDeletion },
 ) {
     const newPassword = await buildPasswordFields(createCipher(services.crypto), { username, password, accountSeed });
-    const request = { resetToken, newPassword, cancelDeletion, deviceName: services.deviceName };
+    const revokedToken = await loadRevokedToken(services);
+    const request = { resetToken, newPassword, cancelDeletion, revokedToken, deviceName: services.deviceName };
     let response;
     try {
         response = await postPasswordReset(createPublicApi(services), request);

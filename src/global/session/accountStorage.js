@@ -8,6 +8,7 @@ const CREDENTIALS_KEY = 'credentials';
  * @property {string} username
  * @property {string} address
  * @property {string | null} token Null after the server rejected it.
+ * @property {string} [revokedToken] The rejected token, with which the device still asks whether it must erase its data.
  * @property {string} accountSeed Base64.
  * @property {string} databaseKey Base64.
  */

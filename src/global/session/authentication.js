@@ -53,7 +53,8 @@ export async function signIn(services, { username, password, cancelDeletion, ...
     const cipher = createCipher(services.crypto);
     const api = createPublicApi(services);
     const { authVerifier, wrapKey } = await fetchPasswordKeys({ api, cipher, username }, password);
-    const request = { username, authVerifier, cancelDeletion, deviceName: services.deviceName };
+    const { revokedToken } = (await loadCredentials(services)) ?? {};
+    const request = { username, authVerifier, cancelDeletion, revokedToken, deviceName: services.deviceName };
     const { token, account, encPrivKeyPwd } = await submitFactors({ api, cipher }, request, secondFactor);
     const accountSeed = openAccountSeed(cipher, { username, wrapKey, record: encPrivKeyPwd });
     return startSession(services, { token, account, accountSeed });

@@ -43,7 +43,7 @@ function addLifecycle(session, credentials) {
         try {
             // Closing awaits work in flight. Meanwhile a restart or the background task must not restore this session.
             const invalidation = keepsData
-                ? saveCredentials(services, { ...credentials, token: null })
+                ? saveCredentials(services, { ...credentials, token: null, revokedToken: credentials.token })
                 : removeCredentials(services);
             await Promise.all([invalidation.catch(reportBackgroundError), session.close()]);
             if (!keepsData) {
@@ -66,13 +66,20 @@ function addLifecycle(session, credentials) {
     session.end = reason => (ending ??= runEnd(reason));
 }
 
+/** Returns the reason with which the server's rejection of a token ends its session. */
+export function getEndReason({ code, details }) {
+    if (code !== 'session_signed_out') {
+        return 'expired';
+    }
+    return details.isDeletionPending ? 'accountDeleted' : 'signedOutRemotely';
+}
+
 function addServerClients(session, token) {
     const options = {
         baseUrl: session.services.apiBaseUrl,
         token,
         signal: session.signal,
-        onSessionRejected: error =>
-            session.end(error.code === 'session_signed_out' ? 'signedOutRemotely' : 'expired').catch(reportBackgroundError),
+        onSessionRejected: error => session.end(getEndReason(error)).catch(reportBackgroundError),
     };
     session.api = createApiClient(options);
     session.socket = createSocket(options);

@@ -8,6 +8,7 @@ import CurrentPasswordField from '~/components/auth/CurrentPasswordField';
 import ExistingUsernameField from '~/components/auth/ExistingUsernameField';
 import { useDispatchSignIn } from '~/components/auth/useDispatchSignIn';
 import { useEraseDeviceData } from '~/components/auth/useEraseDeviceData';
+import { useRevokedSessionCheck } from '~/components/auth/useRevokedSessionCheck';
 import Button from '~/components/Button';
 import { getNextFieldProps } from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
@@ -33,6 +34,8 @@ export default function SignInScreen({ navigation }) {
         return dispatchSignIn(signIn, factors).catch(error => redirectIfTotpRequired(error, factors));
     });
     const submit = form.handleSubmit(signInAction.run);
+
+    useRevokedSessionCheck(isExpired);
 
     function openRecovery() {
         updateFlow({ typedUsername: form.getValues('username') });

@@ -15,6 +15,7 @@ import { selectUsername } from '~/store/reducers/session';
 const CONSEQUENCES = [
     { name: 'data', icon: 'delete-forever-outline', tone: 'error' },
     { name: 'addresses', icon: 'email-off-outline', tone: 'warning' },
+    { name: 'devices', icon: 'cellphone-remove', tone: 'neutral' },
     { name: 'cancellation', icon: 'history', tone: 'neutral' },
 ];
 

@@ -64,7 +64,9 @@ function DeviceRow({ device, onSignedOut }) {
     const confirm = useConfirm();
     const showSnackbar = useSnackbar();
     const name = device.deviceName || t('devices.unnamed');
-    const signInText = t('devices.signedInAt', { date: formatDate(device.createdAt) });
+    const signInText = device.isActive
+        ? t('devices.signedInAt', { date: formatDate(device.createdAt) })
+        : t('devices.inactive');
     const lastSeenText = t('devices.lastSeenAt', {
         date: formatDate(device.lastSeenAt),
         time: formatTime(device.lastSeenAt),
@@ -87,7 +89,12 @@ function DeviceRow({ device, onSignedOut }) {
 
     return (
         <ListRow
-            leading={<IconTile icon="cellphone" tone={device.isCurrent ? 'accent' : 'neutral'} />}
+            leading={
+                <IconTile
+                    icon={device.isActive ? 'cellphone' : 'cellphone-lock'}
+                    tone={device.isCurrent ? 'accent' : 'neutral'}
+                />
+            }
             title={name}
             subtitle={device.isCurrent ? signInText : `${signInText}\n${lastSeenText}`}
             trailing={

@@ -22,13 +22,16 @@ export default function NewRecoveryCodeScreen({ navigation }) {
     const [recoveryCode] = useState(() => createRecoveryCode(services));
     const [authVerifier, setAuthVerifier] = useState(null);
     const [step, setStep] = useState('password');
+    // After a failed request either code can be in use, because only the response may have been lost.
+    const [wasSubmitted, setWasSubmitted] = useState(false);
+    const leaveTextKey = wasSubmitted ? 'newRecoveryCode.leaveUnconfirmed' : 'newRecoveryCode.leave';
     const getEyebrow = stepNumber => t('auth:step', { step: stepNumber, stepCount: 3 });
 
     // A user who leaves after writing the words down would otherwise keep a code that does not work.
     usePreventRemove(step === 'display' || step === 'check', async ({ data }) => {
         if (step === 'check') {
             setStep('display');
-        } else if (await confirm(t('newRecoveryCode.leave', { returnObjects: true }))) {
+        } else if (await confirm(t(leaveTextKey, { returnObjects: true }))) {
             navigation.dispatch(data.action);
         }
     });
@@ -39,6 +42,7 @@ export default function NewRecoveryCodeScreen({ navigation }) {
     }
 
     async function submitRecoveryCode() {
+        setWasSubmitted(true);
         await dispatch(replaceRecoveryCode({ authVerifier, recoveryWords: recoveryCode.words }));
         setStep('done');
     }

@@ -1,10 +1,11 @@
 import { fetchAvailability } from '~/global/api/accounts';
 import * as accountSecurity from '~/global/security/accountSecurity';
 import * as recovery from '~/global/security/recovery';
+import * as revokedSession from '~/global/security/revokedSession';
 import { createPublicApi } from '~/global/session/authentication';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
-import { createSignInThunk } from './session';
+import { createSignInThunk, restoreSession } from './session';
 
 /** Resolves to `{ available }`. */
 export function checkAvailability(username) {
@@ -13,6 +14,15 @@ export function checkAvailability(username) {
 
 export function startRecovery(factors) {
     return (dispatch, getState, { services }) => recovery.startRecovery(services, factors);
+}
+
+export function checkRevokedSession() {
+    return async (dispatch, getState, { services }) => {
+        const endReason = await revokedSession.checkRevokedSession(services);
+        if (endReason !== 'expired') {
+            await dispatch(restoreSession(endReason));
+        }
+    };
 }
 
 export const resetPassword = createSignInThunk(recovery.resetPassword);

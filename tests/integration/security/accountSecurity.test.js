@@ -1,5 +1,7 @@
+import { deleteAccount } from '~/global/billing/accountDeletion';
 import { getPreferences, setPreference } from '~/global/records/preferences';
 import { changePassword, disableTotp, getDevices, signOutDevice } from '~/global/security/accountSecurity';
+import { checkRevokedSession } from '~/global/security/revokedSession';
 import { loadCredentials } from '~/global/session/accountStorage';
 import { signIn } from '~/global/session/authentication';
 import { getSessionHolder } from '~/global/session/sessionHolder';
@@ -62,6 +64,51 @@ test('a device that was signed out while offline erases its data when it connect
 
     expect(await loadCredentials(lostDevice.services)).toBeNull();
     expect(await lostDevice.services.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test('another device learns that the account awaits deletion', async () => {
+    const device = await signUpDevice();
+    const otherDevice = await signInDevice(device);
+    otherDevice.goOffline();
+
+    await deleteAccount(device.session, { username: device.username });
+
+    expect(await reconnectUntilEnded(otherDevice)).toBe('accountDeleted');
+});
+
+describe('a device whose session a password change revoked', () => {
+    let device;
+    let revokedDevice;
+
+    beforeEach(async () => {
+        device = await signUpDevice();
+        revokedDevice = await signInDevice(device);
+        revokedDevice.goOffline();
+        await changePassword(device.session, { currentPassword: device.password, newPassword: NEW_PASSWORD });
+        await reconnectUntilEnded(revokedDevice);
+    });
+
+    test('keeps its data while nobody signs it out', async () => {
+        await checkRevokedSession(revokedDevice.services);
+
+        expect(await loadCredentials(revokedDevice.services)).not.toBeNull();
+    });
+
+    test('erases its data after a later remote sign-out', async () => {
+        const [, revokedSession] = await getDevices(device.session);
+        await signOutDevice(device.session, revokedSession.id);
+
+        await checkRevokedSession(revokedDevice.services);
+
+        expect(await loadCredentials(revokedDevice.services)).toBeNull();
+    });
+
+    test('is listed once after it signs in again', async () => {
+        const session = await signIn(revokedDevice.services, { username: device.username, password: NEW_PASSWORD });
+        getSessionHolder(revokedDevice.services).setSession(session);
+
+        expect(await getDevices(device.session)).toMatchObject([{ isActive: true }, { isActive: true }]);
+    });
 });
 
 test('the password alone signs in after TOTP is turned off', async () => {

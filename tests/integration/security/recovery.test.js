@@ -5,6 +5,7 @@ import { resetPassword, startRecovery } from '~/global/security/recovery';
 import { getSessionHolder } from '~/global/session/sessionHolder';
 
 import { setUpAuthenticator } from '../../support/authenticator';
+import { createDirectChat, listSentTexts, sendText, signUpContacts } from '../../support/chat';
 import { createDevice, signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
 import { listFolder } from '../../support/mailbox';
 
@@ -30,6 +31,18 @@ test('mail to the account and to an alias decrypts after a password change and a
 
     const rows = await listFolder({ session });
     expect(rows.map(row => row.preview).sort()).toEqual(['To the account', 'To the alias']);
+});
+
+test('received and sent chat messages decrypt after a password change and a recovery', async () => {
+    const [peer, owner] = await signUpContacts('Peer', 'Owner');
+    const conversationId = await createDirectChat(peer, owner, 'Received');
+    await sendText(owner, conversationId, 'Sent');
+    await changePassword(owner.session, { currentPassword: owner.password, newPassword: 'a forgotten password' });
+    const newDevice = await createDevice({ crypto: owner.services.crypto });
+
+    await recoverOnDevice(newDevice, owner);
+
+    expect(await listSentTexts(newDevice, conversationId)).toEqual(['Received', 'Sent']);
 });
 
 test('the password set by a recovery signs in', async () => {
