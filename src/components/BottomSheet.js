@@ -15,7 +15,10 @@ import Text from './Text';
 
 const ANIMATION_CONFIG = { duration: motion.standard };
 
-/** A modal sheet sized to its content. The content is mounted only while the sheet is open or closing. */
+/**
+ * A modal sheet sized to its content. The content is mounted only while the sheet is open or closing.
+ * Text whose state is outside `children` needs a `SheetTextField`.
+ */
 export default function BottomSheet(props) {
     const wasVisible = useDebouncedValue(props.isVisible, motion.standard);
 

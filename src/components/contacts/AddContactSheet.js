@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import BottomSheet from '~/components/BottomSheet';
 import Button from '~/components/Button';
-import TextField from '~/components/TextField';
+import SheetTextField from '~/components/SheetTextField';
 import { MAX_CONTACT_NAME_LENGTH } from '~/global/contacts/contacts';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { addContact } from '~/store/actions/contacts';
@@ -32,7 +32,7 @@ export default function AddContactSheet({ isVisible, onClose }) {
 
     return (
         <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')}>
-            <TextField
+            <SheetTextField
                 label={t('addressField.label')}
                 placeholder={t('addressField.placeholder')}
                 value={addressText}
@@ -46,7 +46,7 @@ export default function AddContactSheet({ isVisible, onClose }) {
                 submitBehavior="submit"
                 onSubmitEditing={() => nameFieldRef.current.focus()}
             />
-            <TextField
+            <SheetTextField
                 ref={nameFieldRef}
                 label={t('add.nameLabel')}
                 helperText={t('namePrivacy')}
