@@ -6,6 +6,15 @@ import { compareGroups } from './memberChanges';
 import { getMembers } from './members';
 import { CONVERSATION_TOPIC } from './topics';
 
+/** Another spelling of a pinned address would get a pin of its own, and yet be shown as the same person. */
+function normalizeAddresses({ members, profile, ...entity }) {
+    return {
+        ...entity,
+        members: members.map(member => ({ ...member, address: member.address.toLowerCase() })),
+        profile: profile && { ...profile, authorAddress: profile.authorAddress.toLowerCase() },
+    };
+}
+
 async function loadStoredConversation(session, conversationId) {
     const row = await session.database.queryOne('SELECT * FROM conversations WHERE id = ?', [conversationId]);
     return row && { ...row, members: await getMembers(session, conversationId) };
@@ -116,14 +125,15 @@ async function storeEvents(transaction, conversationId, events) {
     }
 }
 
-export async function applyConversationChange(session, transaction, change) {
+export async function applyConversationChange(session, transaction, { entity, isInitialSync }) {
     // Leaving is a change of `state`. Applying a deletion would let the server reset the member comparison.
-    if (!change.entity) {
+    if (!entity) {
         return;
     }
     transaction.notify(CONVERSATION_TOPIC);
-    const stored = await loadStoredConversation(session, change.entity.id);
-    const isGroup = (stored ?? change.entity).type === 'group';
+    const change = { entity: normalizeAddresses(entity), isInitialSync };
+    const stored = await loadStoredConversation(session, entity.id);
+    const isGroup = (stored ?? entity).type === 'group';
     const conversation = isGroup
         ? await readGroupConversation(session, transaction, change, stored)
         : readDirectConversation(session, change, stored);

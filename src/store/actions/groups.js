@@ -1,12 +1,10 @@
 import * as conversations from '~/global/conversations/conversations';
-import * as requests from '~/global/conversations/requests';
 import * as groups from '~/global/groups/groups';
 import * as invites from '~/global/groups/invites';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
 export const startDirectChat = createSessionThunk(conversations.startDirectChat);
 export const setConversationMuted = createSessionThunk(conversations.setConversationMuted);
-export const acceptRequest = createSessionThunk(requests.acceptRequest);
 
 export const createConversationId = createSessionThunk(session => session.cipher.createId());
 export const createGroup = createSessionThunk(groups.createGroup);

@@ -80,6 +80,15 @@ describe('a replaced key', () => {
         });
     });
 
+    test('holds encryption when the address is listed in another letter case', async () => {
+        await addMembers(admin.session, groupId, [target.address]);
+        await replaceServerKeys(target);
+        await queryServerDatabase('UPDATE accounts SET username = upper(username) WHERE id = $1', [target.accountId]);
+        await republishGroup(admin, groupId);
+
+        await expect(wrapKeyForGroup(admin.session.cipher.createKey())).rejects.toMatchObject({ code: 'key_changed' });
+    });
+
     test('is used once the user accepts it', async () => {
         const { cipher } = admin.session;
         const key = cipher.createKey();
