@@ -5,11 +5,12 @@ from uuid import UUID
 from pydantic import Field
 
 from letterlock.chat.models import ConversationType, JoinPolicy, MemberRole, MemberState
-from letterlock.schemas import Address, Binary, Schema, WrappedKey, limit_size
+from letterlock.schemas import Address, Binary, Schema, Secret, WrappedKey, limit_size
 from letterlock.units import KIB
 
 MAX_MEMBER_COUNT = 200
-INVITE_TOKEN_PATTERN = "^[A-Za-z0-9_-]{21}$"
+INVITE_TOKEN_LENGTH = 21
+INVITE_TOKEN_PATTERN = f"^[A-Za-z0-9_-]{{{INVITE_TOKEN_LENGTH}}}$"
 
 SmallRecord = Annotated[Binary, limit_size(2 * KIB)]
 
@@ -123,4 +124,5 @@ class InvitePreview(Schema):
 
 
 class JoinGroupRequest(Schema):
+    verifier: Secret = Field(description="Derived from the link's secret. The token is the start of its base64url SHA-256.")
     enc_group_key: WrappedKey

@@ -1,12 +1,21 @@
 """Invite links. A group has at most one active invite, which all of its admins share."""
 
+import base64
+import hashlib
 import re
 from uuid import UUID
 
 from sqlalchemy import exists, select
 
 from letterlock.chat.conversation_entities import build_profile_entity, record_conversation_changes
-from letterlock.chat.conversation_schemas import INVITE_TOKEN_PATTERN, MAX_MEMBER_COUNT, CreateInviteRequest, InvitePreview
+from letterlock.chat.conversation_schemas import (
+    INVITE_TOKEN_LENGTH,
+    INVITE_TOKEN_PATTERN,
+    MAX_MEMBER_COUNT,
+    CreateInviteRequest,
+    InvitePreview,
+    JoinGroupRequest,
+)
 from letterlock.chat.errors import GroupClosedError, GroupFullError, InviteRevokedError, RemovedFromGroupError
 from letterlock.chat.group_members import admit_member
 from letterlock.chat.groups import require_profile_version
@@ -53,7 +62,10 @@ def preview_invite(account_id: UUID, token: str) -> InvitePreview:
     )
 
 
-def join_group(account_id: UUID, token: str, enc_group_key: bytes) -> None:
+def join_group(account_id: UUID, token: str, request: JoinGroupRequest) -> None:
+    # The database, its backups and proxy logs hold `token`, so it must not admit anyone by itself.
+    if derive_invite_token(request.verifier) != token:
+        raise NotFoundError("verifier does not belong to token.")
     with transaction():
         invite = _get_invite(token)
         conversation = lock_conversation(invite.conversation_id)
@@ -62,13 +74,17 @@ def join_group(account_id: UUID, token: str, enc_group_key: bytes) -> None:
         if find_active_member(conversation.id, account_id):
             return
         _require_admissible(account_id, conversation, invite)
-        admit_member(conversation.id, account_id, enc_group_key)
+        admit_member(conversation.id, account_id, request.enc_group_key)
         record_conversation_changes(list_active_members(conversation.id))
+
+
+def derive_invite_token(verifier: bytes) -> str:
+    return base64.urlsafe_b64encode(hashlib.sha256(verifier).digest()).decode()[:INVITE_TOKEN_LENGTH]
 
 
 def validate_token(token: str) -> None:
     if not re.fullmatch(INVITE_TOKEN_PATTERN, token):
-        raise NotFoundError("token must be 21 URL-safe characters.")
+        raise NotFoundError(f"token must be {INVITE_TOKEN_LENGTH} URL-safe characters.")
 
 
 def _get_invite(token: str) -> Invite:

@@ -132,7 +132,7 @@ def preview_invite(token: str) -> schemas.InvitePreview:
 @blueprint.output(EmptySchema, status_code=204)
 def join_group(token: str, body: schemas.JoinGroupRequest) -> None:
     """Join the invite's group."""
-    invites.join_group(get_caller().account_id, token, body.enc_group_key)
+    invites.join_group(get_caller().account_id, token, body)
 
 
 @blueprint.get("/join/<token>")

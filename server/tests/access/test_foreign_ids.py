@@ -10,9 +10,11 @@ from tests.chat.participant import (
     Participant,
     build_group,
     build_invite,
+    build_join_request,
     build_key_rotation,
     build_message,
     build_new_members,
+    create_invite_link,
 )
 from tests.factories import AccountFactory, get_address
 from tests.support.mail import receive_mail
@@ -23,7 +25,6 @@ from tests.support.payloads import (
     build_record,
     create_ciphertext,
     create_id,
-    create_wrapped_key,
 )
 from tests.support.vault import build_vault_item, build_vault_key, create_vault, create_vault_item
 
@@ -133,10 +134,10 @@ def build_chat_requests(ids, account):
         ("POST", f"/groups/{ids.group}/members/{ids.member}/remove", build_key_rotation([]), 404),
         ("POST", f"/groups/{ids.group}/members/{ids.member}/promote", None, 404),
         ("POST", f"/groups/{ids.group}/leave", None, 404),
-        ("POST", f"/groups/{ids.group}/invites", build_invite(), 404),
-        ("DELETE", f"/invites/{ids.invite}", None, 404),
-        ("GET", f"/invites/{ids.invite}", None, 403),
-        ("POST", f"/invites/{ids.invite}/join", {"encGroupKey": create_wrapped_key()}, 403),
+        ("POST", f"/groups/{ids.group}/invites", build_invite(create_invite_link()), 404),
+        ("DELETE", f"/invites/{ids.invite.token}", None, 404),
+        ("GET", f"/invites/{ids.invite.token}", None, 403),
+        ("POST", f"/invites/{ids.invite.token}/join", build_join_request(ids.invite), 403),
     ]
 
 

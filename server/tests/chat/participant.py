@@ -1,8 +1,11 @@
 """Drives the messenger as one account. Random bytes stand in for ciphertext."""
 
+import base64
 import secrets
+from dataclasses import dataclass
 from functools import cached_property
 
+from letterlock.chat.invites import derive_invite_token
 from tests.factories import get_address
 from tests.support.payloads import create_ciphertext, create_id, create_wrapped_key
 
@@ -42,9 +45,24 @@ def build_key_rotation(members, profile_version=2):
     }
 
 
-def build_invite(profile_version=1):
+@dataclass(frozen=True)
+class InviteLink:
+    token: str
+    verifier: bytes
+
+
+def create_invite_link():
+    verifier = secrets.token_bytes(32)
+    return InviteLink(derive_invite_token(verifier), verifier)
+
+
+def build_join_request(link):
+    return {"verifier": base64.b64encode(link.verifier).decode(), "encGroupKey": create_wrapped_key()}
+
+
+def build_invite(link, profile_version=1):
     return {
-        "token": secrets.token_urlsafe(32)[:21],
+        "token": link.token,
         "profileVersion": profile_version,
         "encGroupKey": create_ciphertext(),
         "encLink": create_ciphertext(),
@@ -91,12 +109,12 @@ class Participant:
         return self.api.post(f"/groups/{group_id}/members/{member.id}/remove", json=rotation)
 
     def create_invite(self, group_id, profile_version=1):
-        invite = build_invite(profile_version)
-        assert self.api.post(f"/groups/{group_id}/invites", json=invite).status_code == 204
-        return invite["token"]
+        link = create_invite_link()
+        assert self.api.post(f"/groups/{group_id}/invites", json=build_invite(link, profile_version)).status_code == 204
+        return link
 
-    def join_group(self, token):
-        return self.api.post(f"/invites/{token}/join", json={"encGroupKey": create_wrapped_key()})
+    def join_group(self, link):
+        return self.api.post(f"/invites/{link.token}/join", json=build_join_request(link))
 
     def send_message(self, conversation_id, recipients, **overrides):
         """Send a message that the server must accept, and return the request."""

@@ -1,7 +1,7 @@
 import pytest
 
 from letterlock.chat.conversation_schemas import MAX_MEMBER_COUNT
-from tests.chat.participant import build_group, build_invite, build_key_rotation, build_message
+from tests.chat.participant import build_group, build_invite, build_key_rotation, build_message, create_invite_link
 from tests.factories import AccountFactory, get_address
 from tests.support.concurrency import run_concurrently
 
@@ -85,7 +85,7 @@ def test_new_member_gets_no_earlier_message(alice, bob):
         ("POST", "members", {"profileVersion": 1, "members": []}),
         ("POST", "members/{member_id}/remove", build_key_rotation([])),
         ("POST", "members/{member_id}/promote", None),
-        ("POST", "invites", build_invite()),
+        ("POST", "invites", build_invite(create_invite_link())),
     ],
 )
 def test_ordinary_member_cannot_manage_the_group(bob, carol, group_id, method, path, body):

@@ -61,6 +61,7 @@ export function fetchInvitePreview(api, token) {
     return api.get(`/invites/${token}`);
 }
 
-export function postInviteJoin(api, token, encGroupKey) {
-    return api.post(`/invites/${token}/join`, { encGroupKey });
+/** @param {Schemas['JoinGroupRequest']} request */
+export function postInviteJoin(api, token, request) {
+    return api.post(`/invites/${token}/join`, request);
 }

@@ -8,19 +8,28 @@ function encodeBase64Url(cipher, bytes) {
     return cipher.encodeBase64(bytes).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }
 
-export function createInviteToken(cipher) {
-    return encodeBase64Url(cipher, cipher.createKey()).slice(0, TOKEN_LENGTH);
-}
-
 /** Returns 32 random bytes as 43 URL-safe characters. */
 export function createInviteSecret(cipher) {
     return encodeBase64Url(cipher, cipher.createKey());
 }
 
+function deriveFromSecret(cipher, secret, label) {
+    return cipher.deriveKey(cipher.decodeBase64(`${secret.replaceAll('-', '+').replaceAll('_', '/')}=`), label);
+}
+
 /** Derives the key under which an invite stores the group key. */
 export function deriveInviteKey(cipher, secret) {
-    const secretBytes = cipher.decodeBase64(`${secret.replaceAll('-', '+').replaceAll('_', '/')}=`);
-    return cipher.deriveKey(secretBytes, 'invite-key');
+    return deriveFromSecret(cipher, secret, 'invite-key');
+}
+
+/** Derives the bytes that prove to the server that a joiner has `secret`. */
+export function deriveInviteVerifier(cipher, secret) {
+    return deriveFromSecret(cipher, secret, 'invite-verifier');
+}
+
+/** The token is a hash of the verifier, so whoever reads it on the server cannot join with it. */
+export function deriveInviteToken(cipher, secret) {
+    return encodeBase64Url(cipher, cipher.hashSha256(deriveInviteVerifier(cipher, secret))).slice(0, TOKEN_LENGTH);
 }
 
 /** The secret is the URL fragment, which browsers do not send to the server. */
@@ -31,6 +40,11 @@ export function formatInviteLink({ publicUrl, token, secret }) {
 /** True for an incomplete invite link too, so that the join screen can explain what is wrong with it. */
 export function isInviteLink(text) {
     return /(?:letterlock:\/|https?:\/\/\S+)\/join\//i.test(text);
+}
+
+/** Unlike `isInviteLink`, false for another site's address that has `/join/` in its path. */
+export function isCompleteInviteLink(text) {
+    return INVITE_LINK_PATTERN.test(text);
 }
 
 export function parseInviteLink(text) {

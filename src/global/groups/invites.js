@@ -4,7 +4,14 @@ import { CryptoError } from '~/global/crypto/errors';
 import { AppError } from '~/global/errors';
 
 import { changeGroup, wrapGroupKey } from './groups';
-import { createInviteSecret, createInviteToken, deriveInviteKey, formatInviteLink, parseInviteLink } from './inviteLink';
+import {
+    createInviteSecret,
+    deriveInviteKey,
+    deriveInviteToken,
+    deriveInviteVerifier,
+    formatInviteLink,
+    parseInviteLink,
+} from './inviteLink';
 import { loadGroup, loadVerifiedGroup, readGroupName } from './profile';
 
 const GROUP_KEY_PURPOSE = 'invite-group-key';
@@ -25,8 +32,8 @@ async function createInviteLink(session, conversationId) {
     const { publicUrl } = await fetchConfig(api);
     await changeGroup(session, async () => {
         const { groupKey, profileVersion } = await loadVerifiedGroup(session, conversationId);
-        const token = createInviteToken(cipher);
         const secret = createInviteSecret(cipher);
+        const token = deriveInviteToken(cipher, secret);
         const inviteKey = deriveInviteKey(cipher, secret);
         const link = formatInviteLink({ publicUrl, token, secret });
         await postInvite(api, conversationId, {
@@ -64,6 +71,7 @@ async function openInvite({ api, cipher }, link) {
         return {
             ...preview,
             token,
+            verifier: cipher.encodeBase64(deriveInviteVerifier(cipher, secret)),
             groupKey,
             name: readGroupName(cipher, preview.conversationId, preview.profile, groupKey),
         };
@@ -81,9 +89,9 @@ export async function previewInvite(session, link) {
 
 /** Resolves to the conversation's id. Rejects like `previewInvite`. */
 export async function joinGroup(session, link) {
-    const { token, conversationId, profile, groupKey } = await openInvite(session, link);
+    const { token, verifier, conversationId, profile, groupKey } = await openInvite(session, link);
     const { publicKey } = session.keyring.identity;
     const encGroupKey = await wrapGroupKey(session.cipher, publicKey, { envelopeId: profile.envelopeId, groupKey });
-    await changeGroup(session, () => postInviteJoin(session.api, token, encGroupKey));
+    await changeGroup(session, () => postInviteJoin(session.api, token, { verifier, encGroupKey }));
     return conversationId;
 }

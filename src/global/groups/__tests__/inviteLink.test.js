@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import { createCipher } from '~/global/crypto/cipher';
 
 import { crypto } from '../../../../dev/fakes/crypto';
-import { createInviteSecret, createInviteToken, formatInviteLink, isInviteLink, parseInviteLink } from '../inviteLink';
+import {
+    createInviteSecret,
+    deriveInviteToken,
+    formatInviteLink,
+    isCompleteInviteLink,
+    isInviteLink,
+    parseInviteLink,
+} from '../inviteLink';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 const token = 'V1StGXR8_Z5jdHi6B-myT';
@@ -13,7 +20,8 @@ const link = `https://mail.example.org/join/${token}#${secret}`;
 test('parses the link of any token and secret', () => {
     const property = fc.property(fc.uint8Array({ minLength: 32, maxLength: 32 }), bytes => {
         const cipher = { ...createCipher(crypto), createKey: () => bytes };
-        const invite = { token: createInviteToken(cipher), secret: createInviteSecret(cipher) };
+        const randomSecret = createInviteSecret(cipher);
+        const invite = { token: deriveInviteToken(cipher, randomSecret), secret: randomSecret };
 
         expect(parseInviteLink(formatInviteLink({ publicUrl: 'https://example.org', ...invite }))).toEqual(invite);
     });
@@ -44,4 +52,11 @@ test('recognizes a link without its secret as an invite link', () => {
 
 test('does not recognize another web address as an invite link', () => {
     expect(isInviteLink('https://example.org/menu')).toBe(false);
+});
+
+test.each([
+    [link, true],
+    ['https://meet.example.org/join/1234567890', false],
+])('reports whether %s is a complete invite link', (text, expectedResult) => {
+    expect(isCompleteInviteLink(text)).toBe(expectedResult);
 });
