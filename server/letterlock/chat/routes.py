@@ -10,7 +10,9 @@ from letterlock.chat import conversation_schemas as schemas
 from letterlock.chat import conversations, groups, invites, protected_content
 from letterlock.rate_limits import limit_by_account
 
-HTML_RESPONSE: dict[str, Any] = {"description": "The page", "content": {"text/html": {"schema": {"type": "string"}}}}
+HTML_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"description": "The page", "content": {"text/html": {"schema": {"type": "string"}}}}
+}
 
 blueprint = APIBlueprint("chat", __name__, template_folder="templates")
 
@@ -136,7 +138,7 @@ def join_group(token: str, body: schemas.JoinGroupRequest) -> None:
 
 
 @blueprint.get("/join/<token>")
-@blueprint.doc(responses={200: HTML_RESPONSE})
+@blueprint.doc(responses=HTML_RESPONSES)
 def show_invite_page(token: str) -> Response:
     """Serve the page that opens an invite link in the app. It does not reveal whether the invite exists."""
     invites.validate_token(token)
