@@ -25,6 +25,7 @@ export function createFilePickers(fileSystem) {
     return {
         pickDocuments: ({ limit }) => selectFiles({ multiple: limit !== 1 }),
         pickPhotos: ({ limit }) => selectFiles({ multiple: limit !== 1, accept: 'image/*' }),
+        pickVideos: ({ limit }) => selectFiles({ multiple: limit !== 1, accept: 'video/*' }),
         takePhoto: () => selectFiles({ accept: 'image/*', capture: 'environment' }),
         saveFile,
     };

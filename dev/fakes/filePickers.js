@@ -19,6 +19,7 @@ export function createFilePickers(fileSystem) {
     return {
         pickDocuments: takeSelection,
         pickPhotos: takeSelection,
+        pickVideos: takeSelection,
         takePhoto: takeSelection,
         saveFile,
         queueSelection: files => selections.push(files),

@@ -22,9 +22,9 @@ async function pickDocuments({ limit }) {
     return documents.map(({ uri, name, type, size }) => ({ uri, fileName: name, contentType: type, sizeBytes: size }));
 }
 
-async function pickPhotos({ limit }) {
-    // `compatible` makes iOS convert HEIC to JPEG.
-    const options = { mediaType: 'photo', selectionLimit: limit, assetRepresentationMode: 'compatible' };
+async function pickFromLibrary(mediaType, { limit }) {
+    // `compatible` makes iOS convert HEIC to JPEG, and HEVC to H.264.
+    const options = { mediaType, selectionLimit: limit, assetRepresentationMode: 'compatible' };
     return describeAssets(await launchImageLibrary(options));
 }
 
@@ -43,5 +43,11 @@ async function saveFile({ path, fileName, contentType }) {
 }
 
 export function createFilePickers() {
-    return { pickDocuments, pickPhotos, takePhoto, saveFile };
+    return {
+        pickDocuments,
+        pickPhotos: options => pickFromLibrary('photo', options),
+        pickVideos: options => pickFromLibrary('video', options),
+        takePhoto,
+        saveFile,
+    };
 }

@@ -79,7 +79,7 @@ test('voice recording and timer', async ({ page }) => {
 test('sending photos and files', async ({ page }) => {
     await openNewChat(page);
     await clickButton(page, 'Attach');
-    await captureText(page, 'File or video', 'attach-sheet');
+    await captureText(page, 'Video', 'attach-sheet');
     await clickButton(page, 'Camera');
     await captureButton(page, 'Take photo', 'camera');
     await clickButton(page, 'Take photo');
@@ -94,13 +94,37 @@ test('sending photos and files', async ({ page }) => {
     await clickButton(page, 'Send 3 photos');
 
     const buffer = Buffer.from(await page.evaluate(recordVideo));
-    await attachFiles(page, 'File', { name: 'Summit.webm', mimeType: 'video/webm', buffer });
+    await attachFiles(page, 'Video', { name: 'Summit.webm', mimeType: 'video/webm', buffer });
     await captureText(page, 'Send this file?', 'file-confirmation');
     await clickButton(page, 'Send');
     await captureButton(page, /^Summit/, 'sent');
     await clickButton(page, /^Summit/);
     await page.waitForFunction(() => document.querySelector('video')?.ended);
     await captureScreen(page, 'video');
+});
+
+test('denied permissions and a running upload', async ({ page }) => {
+    await openNewChat(page);
+    await page.evaluate(() => {
+        const { audioRecorder, camera, fileTransfer } = window.services;
+        const deniedPermission = { getPermission: async () => 'denied', requestPermission: async () => 'denied' };
+        Object.assign(audioRecorder, deniedPermission);
+        Object.assign(camera, deniedPermission);
+        fileTransfer.upload = ({ onProgress }) => new Promise(() => onProgress(0.6));
+    });
+    await attachFiles(page, 'File', {
+        name: 'Trail survey.zip',
+        mimeType: 'application/zip',
+        buffer: Buffer.alloc(250_000),
+    });
+    await clickButton(page, 'Send');
+    await captureButton(page, /Uploading 60%/, 'uploading');
+    await clickButton(page, 'Record voice message');
+    await captureText(page, 'Microphone is off', 'microphone-denied');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Camera');
+    await expect(page.getByText(/needs camera access/)).toBeVisible();
+    await captureScreen(page, 'camera-denied');
 });
 
 test('notifications', async ({ page }) => {

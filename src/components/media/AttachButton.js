@@ -25,8 +25,8 @@ function useFileSending(onSend) {
     const dispatch = useDispatch();
     const confirm = useConfirm();
 
-    return useAsyncAction(async () => {
-        const [file] = await dispatch(pickFiles('documents', { limit: 1 }));
+    return useAsyncAction(async source => {
+        const [file] = await dispatch(pickFiles(source, { limit: 1 }));
         if (!file) {
             return;
         }
@@ -65,6 +65,7 @@ export default function AttachButton({ camera, initialCaption, onSend }) {
         async () => addPhotos(await dispatch(pickFiles('photos', { limit: MAX_ALBUM_PHOTO_COUNT - photoCount }))),
         ERROR_OPTIONS,
     );
+    const fileHint = t('attach.fileHint', { size: formatBytes(MAX_FILE_BYTES) });
     const actions = [
         {
             icon: 'image-multiple-outline',
@@ -74,10 +75,16 @@ export default function AttachButton({ camera, initialCaption, onSend }) {
         },
         { icon: 'camera-outline', label: t('attach.camera'), onPress: camera.open },
         {
+            icon: 'movie-open-outline',
+            label: t('attach.video'),
+            description: fileHint,
+            onPress: () => fileSending.run('videos'),
+        },
+        {
             icon: 'file-outline',
             label: t('attach.file'),
-            description: t('attach.fileHint', { size: formatBytes(MAX_FILE_BYTES) }),
-            onPress: fileSending.run,
+            description: fileHint,
+            onPress: () => fileSending.run('documents'),
         },
     ];
 

@@ -6,6 +6,7 @@ import { getBubbleColors } from '~/components/chat/bubbleColors';
 import MessageMeta from '~/components/chat/MessageMeta';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
+import { getVoiceFile } from '~/global/media/voiceTracks';
 import { radii, sizes, spacing } from '~/global/theme';
 
 import PlayButton from './PlayButton';
@@ -21,7 +22,7 @@ export default function VoiceBody({ message, status, pressableProps }) {
     const { t } = useTranslation('media');
     const width = useMediaWidth();
     const { transfer, download, cancel } = useMediaTransfer(message, status);
-    const [file] = message.files;
+    const file = getVoiceFile(message);
     const track = useVoiceTrack(file);
     const bubbleColors = getBubbleColors(message.isOutgoing);
 
@@ -38,6 +39,7 @@ export default function VoiceBody({ message, status, pressableProps }) {
             ) : (
                 <PlayButton
                     {...pressableProps}
+                    accessibilityHint={track.timeText}
                     isPlaying={track.isPlaying}
                     bubbleColors={bubbleColors}
                     onPress={togglePlayback}

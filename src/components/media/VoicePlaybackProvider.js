@@ -2,12 +2,15 @@ import { createContext, useEffect, useEffectEvent, useReducer, useRef } from 're
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { useDecryptedUri } from '~/components/files/useDecryptedUri';
 import { getErrorText } from '~/global/i18n/errorText';
+import { reportBackgroundError } from '~/global/logger';
 import { getPositionMs, INITIAL_PLAYBACK, isLoaded, reducePlayback } from '~/global/media/playback';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
+import { findNextVoiceFile } from '~/store/actions/media';
 import { useHasLocalFileQuery } from '~/store/queries/files';
 
 export const VoicePlaybackContext = createContext(null);
@@ -15,6 +18,7 @@ export const VoicePlaybackContext = createContext(null);
 function VoicePlayer({ playerRef, playback, dispatchPlayback }) {
     const { t } = useTranslation('media');
     const { MediaPlayer } = useServices();
+    const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const { file, isPaused, rate } = playback;
     const { uri, error } = useDecryptedUri(file);
@@ -26,6 +30,12 @@ function VoicePlayer({ playerRef, playback, dispatchPlayback }) {
         if (errorText) {
             showSnackbar({ message: errorText });
         }
+    }
+
+    async function playNextFile() {
+        // The preview of a recording has no `messageId`.
+        const nextFile = file.messageId && (await dispatch(findNextVoiceFile(file.messageId)).catch(reportBackgroundError));
+        dispatchPlayback({ type: 'ended', file, nextFile });
     }
 
     const handleUnavailableFile = useEffectEvent(() => endPlayback(error && getErrorText(error, 'files')));
@@ -46,7 +56,7 @@ function VoicePlayer({ playerRef, playback, dispatchPlayback }) {
             rate={rate}
             onLoad={() => playerRef.current.seek(getPositionMs(playback, file))}
             onProgress={({ positionMs }) => dispatchPlayback({ type: 'positionChanged', file, positionMs })}
-            onEnd={() => endPlayback()}
+            onEnd={playNextFile}
             onError={() => endPlayback(t('playbackFailed'))}
             style={styles.player}
         />

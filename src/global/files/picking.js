@@ -17,13 +17,14 @@ async function takePhoto({ camera, filePickers }) {
 const PICKERS = {
     documents: ({ filePickers }, limit) => filePickers.pickDocuments({ limit }),
     photos: ({ filePickers }, limit) => filePickers.pickPhotos({ limit }),
+    videos: ({ filePickers }, limit) => filePickers.pickVideos({ limit }),
     camera: takePhoto,
 };
 
 /**
  * Opens the system picker for `source` and returns the selection as temporary files; empty if the user cancels.
  *
- * @param {'documents' | 'photos' | 'camera'} source
+ * @param {'documents' | 'photos' | 'videos' | 'camera'} source
  */
 export async function pickFiles(session, source, { limit = NO_LIMIT, maxSizeBytes = MAX_FILE_BYTES } = {}) {
     const selection = await PICKERS[source](session.services, limit);

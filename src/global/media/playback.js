@@ -15,7 +15,7 @@ function setPosition(playback, file, positionMs) {
     return { ...playback, positionsMs: { ...playback.positionsMs, [file.storageKey]: positionMs } };
 }
 
-export function reducePlayback(playback, { type, file, positionMs }) {
+export function reducePlayback(playback, { type, file, positionMs, nextFile = null }) {
     switch (type) {
         case 'toggled':
             return { ...playback, file, isPaused: isLoaded(playback, file) && !playback.isPaused };
@@ -29,7 +29,9 @@ export function reducePlayback(playback, { type, file, positionMs }) {
                 rate: PLAYBACK_RATES[(PLAYBACK_RATES.indexOf(playback.rate) + 1) % PLAYBACK_RATES.length],
             };
         case 'ended':
-            return isLoaded(playback, file) ? { ...setPosition(playback, file, 0), file: null, isPaused: true } : playback;
+            return isLoaded(playback, file)
+                ? { ...setPosition(playback, file, 0), file: nextFile, isPaused: !nextFile }
+                : playback;
         default:
             throw new TypeError(`Unknown playback action type "${type}"`);
     }

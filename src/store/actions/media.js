@@ -6,6 +6,7 @@ import * as downloads from '~/global/media/downloads';
 import * as timers from '~/global/media/timers';
 import * as viewOnce from '~/global/media/viewOnce';
 import * as voiceRecorder from '~/global/media/voiceRecorder';
+import * as voiceTracks from '~/global/media/voiceTracks';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
 export const adoptTemporaryFile = createSessionThunk(temporaryFiles.adoptTemporaryFile);
@@ -15,6 +16,7 @@ export const createAttachment = createSessionThunk(attachments.createAttachment)
 export const sendAttachments = createSessionThunk(attachments.sendAttachments);
 export const downloadMessageMedia = createSessionThunk(downloads.downloadMessageMedia);
 export const cancelMessageDownload = createSessionThunk(downloads.cancelMessageDownload);
+export const findNextVoiceFile = createSessionThunk(voiceTracks.findNextVoiceFile);
 export const setChatTimer = createSessionThunk(timers.setChatTimer);
 export const openViewOncePhoto = createSessionThunk(viewOnce.openViewOncePhoto);
 export const reportCapture = createSessionThunk(captureNotices.reportCapture);

@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../../tests/support/authScreens';
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
 import { openChat } from '../../../../tests/support/chatScreens';
+import { createSampleVoice, sendMedia } from '../../../../tests/support/media';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 let sender;
@@ -50,4 +51,23 @@ test('pressing a notification opens its chat', async () => {
     await act(async () => notifications.emitPress(`chat/${conversationId}`));
 
     expect(await screen.findByText('On my way')).toBeOnTheScreen();
+});
+
+test('the end of a voice message starts the next one in the same player', async () => {
+    for (const durationMs of [3000, 7000]) {
+        await sendMedia(sender, conversationId, {
+            kind: 'voice',
+            files: [await createSampleVoice(sender.session, durationMs)],
+        });
+    }
+    const user = await renderApp(sender);
+    await openChat(user, 'Mara');
+    await user.press(await screen.findByHintText('0:03'));
+    const firstPlayer = await screen.findByTestId('media-player');
+    const firstUri = firstPlayer.props.uri;
+
+    await fireEvent(firstPlayer, 'end');
+
+    await waitFor(() => expect(screen.getByTestId('media-player').props.uri).not.toBe(firstUri));
+    expect(screen.getByTestId('media-player')).toHaveProp('isPaused', false);
 });
