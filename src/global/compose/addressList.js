@@ -90,6 +90,7 @@ export function isAddressInputComplete(previousText, text) {
         return false;
     }
     // A keyboard suggestion also inserts several characters, so only a list or a `Name <address>` counts as a paste.
-    const isPaste = text.length - previousText.length > 1 && /[,;\n>]/.test(text);
+    // A single-line field turns pasted line breaks into spaces.
+    const isPaste = text.length - previousText.length > 1 && /[,;\n>]|@\S+\s/.test(text);
     return isPaste || /[,;\s>]$/.test(text);
 }

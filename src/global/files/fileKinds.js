@@ -1,3 +1,5 @@
+import { getContentType } from './fileNames';
+
 const CONTENT_TYPE_PATTERNS = {
     // SVG is excluded because a renderer can fetch the remote resources that it refers to.
     image: /^image\/(jpe?g|png|gif|webp|heic|heif|avif|bmp)\b/i,
@@ -9,6 +11,7 @@ const CONTENT_TYPE_PATTERNS = {
 };
 
 /** @returns {'image' | 'video' | 'audio' | 'archive' | 'spreadsheet' | 'calendar' | 'document'} */
-export function getFileKind({ contentType }) {
+export function getFileKind(file) {
+    const contentType = getContentType(file);
     return Object.keys(CONTENT_TYPE_PATTERNS).find(kind => CONTENT_TYPE_PATTERNS[kind].test(contentType)) ?? 'document';
 }

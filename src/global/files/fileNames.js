@@ -1,6 +1,7 @@
 // File systems allow 255 bytes; the remainder leaves room for the extension and a duplicate counter.
 const MAX_STEM_BYTES = 200;
 const DEFAULT_STEM = 'file';
+const GENERIC_CONTENT_TYPE = 'application/octet-stream';
 // Path separators, characters that Windows reserves, control characters, lone surrogates and bidirectional overrides.
 const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 const EXTENSIONS_BY_CONTENT_TYPE = new Map([
@@ -44,4 +45,14 @@ export function sanitizeFileName(fileName) {
 /** Returns the name under which a file is shown and saved. An unnamed mail part gets one from its `contentType`. */
 export function getSafeFileName({ fileName, contentType }) {
     return fileName ? sanitizeFileName(fileName) : DEFAULT_STEM + (EXTENSIONS_BY_CONTENT_TYPE.get(contentType) ?? '');
+}
+
+/** Many mail senders label every attachment as generic binary data, so the extension then decides the type. */
+export function getContentType({ fileName, contentType }) {
+    if (contentType && contentType !== GENERIC_CONTENT_TYPE) {
+        return contentType;
+    }
+    const extension = splitFileName(String(fileName)).extension.toLowerCase().replace('.jpeg', '.jpg');
+    const contentTypes = [...EXTENSIONS_BY_CONTENT_TYPE.keys()];
+    return contentTypes.find(type => EXTENSIONS_BY_CONTENT_TYPE.get(type) === extension) ?? GENERIC_CONTENT_TYPE;
 }

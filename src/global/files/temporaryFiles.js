@@ -1,14 +1,12 @@
 import { getFileDirectories } from './directories';
 import { convertFileError, throwIfCancelled } from './errors';
-import { getSafeFileName } from './fileNames';
+import { getContentType, getSafeFileName } from './fileNames';
 
 /**
  * A plaintext file, alone in a directory of its own.
  *
  * @typedef {{path: string, fileName: string, contentType: string, sizeBytes: number}} TemporaryFile
  */
-
-const DEFAULT_CONTENT_TYPE = 'application/octet-stream';
 
 export async function removeTemporaryFile(session, { path }) {
     session.files.storageKeysByDecryptedPath.delete(path);
@@ -31,7 +29,7 @@ export async function writeTemporaryFile(session, { fileName, contentType }, wri
         const sizeBytes = await fileSystem.getSize(path);
         // A closed session has already removed its temporary files, and would leave this one behind.
         throwIfCancelled(session.signal);
-        return { path, fileName: safeFileName, contentType: contentType || DEFAULT_CONTENT_TYPE, sizeBytes };
+        return { path, fileName: safeFileName, contentType: getContentType({ fileName, contentType }), sizeBytes };
     } catch (error) {
         await fileSystem.remove(directory);
         throw convertFileError(error);

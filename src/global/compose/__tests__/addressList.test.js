@@ -97,6 +97,7 @@ describe('isAddressInputComplete', () => {
         ['a@example.com', 'a@example.com,'],
         ['a@example.com', 'a@example.com '],
         ['', 'a@example.com; b@example.com'],
+        ['', 'a@example.com b@example.com'],
         ['', 'Ana <a@example.com>'],
     ])('is true from %j to %j', (previousText, text) => {
         expect(isAddressInputComplete(previousText, text)).toBe(true);

@@ -16,6 +16,10 @@ import { getOutboxItems } from '../outboxItems';
 import { undoSend } from '../queuedMail';
 import { MAX_ATTACHMENT_BYTES } from '../sendChecks';
 
+const PIXEL_PNG = Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==',
+    'base64',
+);
 const to = [{ name: '', address: 'mara@letterlock.test' }];
 
 let session;
@@ -198,5 +202,22 @@ describe('attachments', () => {
 
         const attachedBytes = await readPlaintext(session, editor.getState().draft.attachments[0]);
         expect(attachedBytes.includes('Exif')).toBe(false);
+    });
+
+    test('a PNG loses its EXIF chunk and nothing else', async () => {
+        const exifChunk = Buffer.from('\0\0\0\x08eXIfGPS 51.5\0\0\0\0', 'latin1');
+        const bytes = Buffer.concat([PIXEL_PNG.subarray(0, -12), exifChunk, PIXEL_PNG.subarray(-12)]);
+
+        await editor.addFiles([await createFile('logo.png', bytes, 'image/png')]);
+
+        expect(await readPlaintext(session, editor.getState().draft.attachments[0])).toEqual(PIXEL_PNG);
+    });
+
+    test('a JPEG that is labelled as a PNG is encoded again', async () => {
+        const bytes = await drawSamplePhoto({ width: 16, height: 16 });
+
+        await editor.addFiles([await createFile('ridge.png', bytes, 'image/png')]);
+
+        expect(editor.getState().draft.attachments).toMatchObject([{ fileName: 'ridge.jpg' }]);
     });
 });

@@ -1,4 +1,4 @@
-import { getSafeFileName, sanitizeFileName } from '../fileNames';
+import { getContentType, getSafeFileName, sanitizeFileName } from '../fileNames';
 
 test.each([
     ['../../databases/letterlock.db', '_.._databases_letterlock.db'],
@@ -22,4 +22,13 @@ test('a long name is cut between characters and keeps its extension', () => {
 
 test('an unnamed part is named after its content type', () => {
     expect(getSafeFileName({ fileName: null, contentType: 'text/calendar' })).toBe('file.ics');
+});
+
+test.each([
+    ['Invoice.PDF', 'application/octet-stream', 'application/pdf'],
+    ['ridge.jpeg', null, 'image/jpeg'],
+    ['ridge.jpg', 'image/png', 'image/png'],
+    [null, '', 'application/octet-stream'],
+])('the file %j labelled %j has the type %s', (fileName, contentType, expectedType) => {
+    expect(getContentType({ fileName, contentType })).toBe(expectedType);
 });
