@@ -7,10 +7,22 @@ import StateIcon from './StateIcon';
 import Text from './Text';
 
 /** Fills the space of the missing content, and scrolls when a small screen or large text needs it. */
-export default function EmptyState({ icon, tone, title, message, actionLabel, actionIcon, onAction, style, children }) {
+export default function EmptyState({
+    icon,
+    tone,
+    title,
+    message,
+    actionLabel,
+    actionIcon,
+    onAction,
+    refreshControl,
+    style,
+    children,
+}) {
     return (
         <ScrollView
-            alwaysBounceVertical={false}
+            alwaysBounceVertical={Boolean(refreshControl)}
+            refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, style]}
         >

@@ -18,6 +18,17 @@ async function openInbox(page, subjects) {
     return device;
 }
 
+function createSubjects(count) {
+    return Array.from({ length: count }, (_, index) => `Mail ${index}`);
+}
+
+function scrollToRow(page, subject, stepDistance) {
+    return expect(async () => {
+        await page.mouse.wheel(0, stepDistance);
+        await expect(getRow(page, subject)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+}
+
 async function swipeRow(page, subject, distance) {
     const { x, y, width, height } = await getRow(page, subject).boundingBox();
     await page.mouse.move(x + width / 2, y + height / 2);
@@ -55,27 +66,21 @@ test('selected mail is archived together', async ({ page }) => {
 });
 
 test('arriving mail appears at the top of a full list', async ({ page }) => {
-    const device = await openInbox(
-        page,
-        Array.from({ length: 15 }, (_, index) => `Mail ${index}`),
-    );
+    const device = await openInbox(page, createSubjects(15));
 
     await sendExternalMail({ to: device.address, subject: 'Just arrived', text: 'Body' });
 
     await expect(getRow(page, 'Just arrived')).toBeInViewport({ ratio: 1 });
 });
 
-test('scrolling loads mail beyond the first page', async ({ page }) => {
-    await openInbox(
-        page,
-        Array.from({ length: 60 }, (_, index) => `Mail ${index}`),
-    );
-    await getRow(page, 'Mail 59').hover();
+test('a list longer than the loaded range scrolls to its end and back', async ({ page }) => {
+    await openInbox(page, createSubjects(160));
+    await getRow(page, 'Mail 159').hover();
+    await scrollToRow(page, 'Mail 0', 1000);
 
-    await expect(async () => {
-        await page.mouse.wheel(0, 2000);
-        await expect(getRow(page, 'Mail 0')).toBeInViewport({ timeout: 200 });
-    }).toPass();
+    await page.mouse.wheel(0, -100_000);
+
+    await expect(getRow(page, 'Mail 159')).toBeInViewport({ ratio: 1 });
 });
 
 test('a restart without a reachable server shows the saved mail under a banner', async ({ page }) => {

@@ -27,11 +27,14 @@ test('folders', async ({ page }) => {
 test('alias filter', async ({ page }) => {
     await openSignedInApp(page);
     await page.getByRole('button', { name: 'Alias', exact: true }).click();
-    await expect(page.getByText('Show mail sent to')).toBeVisible();
+    await expect(page.getByText('Show mail for')).toBeVisible();
     await captureScreen(page, 'alias-sheet');
     await page.getByRole('radio', { name: 'Travel' }).click();
-    await expect(page.getByText('Show mail sent to')).toBeHidden();
+    await expect(page.getByText('Show mail for')).toBeHidden();
     await captureScreen(page, 'alias-filter');
+    await page.getByRole('tab', { name: 'Spam' }).click();
+    await expect(page.getByText('No mail for this alias')).toBeVisible();
+    await captureScreen(page, 'alias-filter-empty');
 });
 
 test('selection', async ({ page }) => {

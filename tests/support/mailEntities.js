@@ -21,6 +21,7 @@ export async function buildMailEntity(session, { sender, content, ...entityField
         purpose,
         content: fullContent,
         identity: sender?.identity,
+        envelopeId: entityFields.envelopeId,
     });
     return {
         id: cipher.createId(),

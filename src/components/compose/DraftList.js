@@ -7,6 +7,7 @@ import { useDispatch } from 'react-redux';
 
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
+import MailRefreshControl from '~/components/mail/MailRefreshControl';
 import MailRow from '~/components/mail/MailRow';
 import SwipeableRow, { getSwipeAccessibilityProps } from '~/components/SwipeableRow';
 import { formatRecipientNames } from '~/global/compose/recipients';
@@ -14,28 +15,34 @@ import { sizes } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { deleteSavedDraft } from '~/store/actions/compose';
-import { refreshConnection } from '~/store/actions/session';
 import { useListDraftsQuery } from '~/store/queries/compose';
 
 export default function DraftList() {
     const { t } = useTranslation('compose');
-    const dispatch = useDispatch();
+    const navigation = useNavigation();
     const { data: rows, error, refetch } = useListDraftsQuery();
-    const refresh = useAsyncAction(() => dispatch(refreshConnection()));
 
     if (error) {
         return <ErrorState error={error} onRetry={refetch} />;
     }
     if (rows?.length === 0) {
-        return <EmptyState icon="file-edit-outline" title={t('drafts.empty.title')} message={t('drafts.empty.message')} />;
+        return (
+            <EmptyState
+                icon="file-edit-outline"
+                title={t('drafts.empty.title')}
+                message={t('drafts.empty.message')}
+                actionLabel={t('writeMail')}
+                onAction={() => navigation.navigate('Compose')}
+                refreshControl={<MailRefreshControl />}
+            />
+        );
     }
     return (
         <FlashList
             data={rows}
             keyExtractor={row => row.id}
             renderItem={({ item: row }) => <DraftRow row={row} />}
-            refreshing={refresh.isBusy}
-            onRefresh={refresh.run}
+            refreshControl={<MailRefreshControl />}
             contentContainerStyle={styles.content}
         />
     );

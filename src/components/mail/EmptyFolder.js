@@ -9,19 +9,33 @@ import { useCopyText } from '~/hooks/useCopyText';
 import { selectAddress } from '~/store/reducers/session';
 
 import { FOLDER_ICONS } from './folderIcons';
+import MailRefreshControl from './MailRefreshControl';
 
-export default function EmptyFolder({ folder, alias, onShowInbox }) {
+export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }) {
     const { t } = useTranslation('mail');
     const navigation = useNavigation();
     const copyText = useCopyText();
-    const mainAddress = useSelector(selectAddress);
+    const address = useSelector(selectAddress);
     const textKey = `empty.${alias ? 'alias' : folder}`;
-    const texts = { title: t(`${textKey}.title`), message: t(`${textKey}.message`) };
+    const stateProps = {
+        title: t(`${textKey}.title`),
+        message: t(`${textKey}.message`, { folder: t(`folders.${folder}`), address: alias?.address }),
+        refreshControl: <MailRefreshControl />,
+    };
 
-    if (folder === 'inbox') {
-        const address = alias?.address ?? mainAddress;
+    if (alias) {
         return (
-            <EmptyState icon="email-open-outline" {...texts}>
+            <EmptyState
+                icon="shield-account-outline"
+                {...stateProps}
+                actionLabel={t('empty.clearAliasFilter')}
+                onAction={onClearAlias}
+            />
+        );
+    }
+    if (folder === 'inbox') {
+        return (
+            <EmptyState icon="email-open-outline" {...stateProps}>
                 <Button
                     variant="secondary"
                     size="small"
@@ -37,7 +51,7 @@ export default function EmptyFolder({ folder, alias, onShowInbox }) {
         folder === 'sent'
             ? { actionLabel: t('empty.writeMail'), onAction: () => navigation.navigate('Compose') }
             : { actionLabel: t('empty.showInbox'), onAction: onShowInbox };
-    return <EmptyState icon={FOLDER_ICONS[folder]} {...texts} {...action} />;
+    return <EmptyState icon={FOLDER_ICONS[folder]} {...stateProps} {...action} />;
 }
 
 const styles = StyleSheet.create({

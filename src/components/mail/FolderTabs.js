@@ -15,7 +15,7 @@ export default function FolderTabs({ folder, aliases, selectedAlias, onFolderCha
     const { t } = useTranslation('mail');
     const styles = useStyles();
     const aliasSheet = useDisclosure();
-    const { data: unreadCounts } = useCountUnreadMailQuery();
+    const { data: unreadCounts } = useCountUnreadMailQuery(selectedAlias?.id);
     const { data: draftCount } = useGetDraftCountQuery();
     const counts = { ...unreadCounts, drafts: draftCount };
     const folderOptions = FOLDERS.map(value => ({ value, label: t(`folders.${value}`), count: counts[value] }));

@@ -1,61 +1,73 @@
-import { useCallback } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDispatch } from 'react-redux';
 
-import { sizes, useTheme } from '~/global/theme';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
-import { refreshConnection } from '~/store/actions/session';
+import SkeletonRows from '~/components/SkeletonRows';
+import { sizes } from '~/global/theme';
 
+import MailRefreshControl from './MailRefreshControl';
+import { MIN_ROW_HEIGHT } from './MailRow';
 import SwipeableMailRow from './SwipeableMailRow';
 
 // New mail keeps the scroll position, unless the list is at its top.
 const VISIBLE_CONTENT_POSITION = { autoscrollToTopThreshold: 1 };
+// With FlashList's default of 250 ms, a fast scroll reports no row.
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+const UNLOADED_ROW = {};
 
-/** `getMailIds(rowIds)` resolves to the messages that the rows stand for; `getTagLabel(row)` names a row's alias or folder. */
-export default function MailList({ rows, selection, searchText, getMailIds, getTagLabel, ...listProps }) {
-    const dispatch = useDispatch();
+/**
+ * Shows `rows` from index `offset`. Earlier indexes stay in the list as skeletons, so unloading rows never moves the
+ * scroll position. `getMailIds(rowIds)` resolves to the messages that the rows stand for; `getTagLabel(row)` names a
+ * row's alias or folder.
+ */
+export default function MailList({ rows, offset, selection, searchText, getMailIds, getTagLabel, loadRowsAround }) {
     const navigation = useNavigation();
-    const { colors } = useTheme();
-    const refresh = useAsyncAction(() => dispatch(refreshConnection()));
     const openMail = useCallback(row => navigation.navigate('Message', { mailId: row.id }), [navigation]);
+    const items = useMemo(() => [...Array(offset).fill(UNLOADED_ROW), ...rows], [offset, rows]);
+
+    function handleViewableItemsChange({ viewableItems }) {
+        if (viewableItems.length > 0) {
+            // An unloaded row would leave the selection.
+            loadRowsAround(viewableItems[0].index, { keepsLoadedRows: selection.isActive });
+        }
+    }
+
+    function renderRow({ item: row }) {
+        if (row === UNLOADED_ROW) {
+            return <SkeletonRows rowCount={1} lineCount={3} style={styles.unloadedRow} />;
+        }
+        return (
+            <SwipeableMailRow
+                row={row}
+                tagLabel={getTagLabel(row)}
+                searchText={searchText}
+                isSelected={selection.selectedIds.has(row.id)}
+                isSwipeEnabled={!selection.isActive}
+                getMailIds={getMailIds}
+                onPress={selection.isActive ? selection.toggleRow : openMail}
+                onLongPress={selection.toggleRow}
+            />
+        );
+    }
 
     return (
         <FlashList
-            data={rows}
-            keyExtractor={row => row.id}
-            renderItem={({ item: row }) => (
-                <SwipeableMailRow
-                    row={row}
-                    tagLabel={getTagLabel(row)}
-                    searchText={searchText}
-                    isSelected={selection.selectedIds.has(row.id)}
-                    isSwipeEnabled={!selection.isActive}
-                    getMailIds={getMailIds}
-                    onPress={selection.isActive ? selection.toggleRow : openMail}
-                    onLongPress={selection.toggleRow}
-                />
-            )}
-            refreshControl={
-                <RefreshControl
-                    refreshing={refresh.isBusy}
-                    onRefresh={refresh.run}
-                    tintColor={colors.primary}
-                    colors={[colors.primary]}
-                    progressBackgroundColor={colors.surface}
-                />
-            }
+            data={items}
+            keyExtractor={(row, index) => row.id ?? String(index)}
+            renderItem={renderRow}
+            refreshControl={<MailRefreshControl />}
+            viewabilityConfig={VIEWABILITY_CONFIG}
+            onViewableItemsChanged={handleViewableItemsChange}
             maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
-            onEndReachedThreshold={2}
-            {...listProps}
         />
     );
 }
 
 const styles = StyleSheet.create({
     content: { paddingBottom: sizes.fabClearance },
+    unloadedRow: { height: MIN_ROW_HEIGHT },
 });

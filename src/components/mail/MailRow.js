@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Avatar from '~/components/Avatar';
 import Badge from '~/components/Badge';
+import VerifiedMark from '~/components/contacts/VerifiedMark';
 import HighlightedText from '~/components/HighlightedText';
 import Icon from '~/components/Icon';
 import Text from '~/components/Text';
@@ -12,9 +13,13 @@ import { makeStyles, radii, sizes, spacing } from '~/global/theme';
 
 import SecurityIcon from './SecurityIcon';
 
+const LINE_HEIGHT = 23;
+const VERTICAL_PADDING = 10;
+export const MIN_ROW_HEIGHT = 3 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
+
 function getRowTexts(t, row) {
     return {
-        title: row.title || t('row.noSender'),
+        title: row.isOutgoing ? t('row.recipients', { names: row.title }) : row.title || t('row.noSender'),
         subject: row.subject || t('row.noSubject'),
         preview: row.security === 'unreadable' ? t('row.unreadablePreview') : row.preview,
         time: formatListTime(row.time),
@@ -26,6 +31,7 @@ function getAccessibleName(t, row, tagLabel) {
     return [
         row.isUnread && t('row.unread'),
         title,
+        row.isSenderVerified && t('contacts:verified'),
         subject,
         time,
         row.messageCount > 1 && t('row.messageCount', { count: row.messageCount }),
@@ -66,6 +72,7 @@ export default function MailRow({ row, tagLabel, searchText, isSelected = false,
             <View style={styles.lines}>
                 <View style={styles.line}>
                     <HighlightedText text={title} weight={weight} style={styles.title} {...lineProps} />
+                    {row.isSenderVerified && <VerifiedMark />}
                     {row.messageCount > 1 && (
                         <Text variant="secondary" weight="medium" color="onSurfaceVariant">
                             {row.messageCount}
@@ -101,7 +108,7 @@ export default function MailRow({ row, tagLabel, searchText, isSelected = false,
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+    row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: VERTICAL_PADDING },
     selectedRow: { backgroundColor: colors.primaryContainer },
     selectionMark: {
         alignItems: 'center',
@@ -112,7 +119,7 @@ const useStyles = makeStyles(({ colors }) => ({
         backgroundColor: colors.primary,
     },
     lines: { flex: 1 },
-    line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 23 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: LINE_HEIGHT },
     title: { flexShrink: 1 },
     time: { flexShrink: 0, marginLeft: 'auto' },
     unreadDot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.primary },

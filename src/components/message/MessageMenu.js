@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionSheet from '~/components/ActionSheet';
 import MoveSheet from '~/components/mail/MoveSheet';
-import { hasSeveralRecipients } from '~/global/message/messageDetails';
+import { canReplyAll } from '~/global/message/messageDetails';
 import { useDisclosure } from '~/hooks/useDisclosure';
 
 import HeadersSheet from './HeadersSheet';
@@ -38,7 +38,7 @@ export default function MessageMenu({ message, isForThread, threadActions, isVis
         }
         return [
             { icon: 'reply-outline', label: t('commands.reply'), onPress: () => openCompose({ replyToMailId: id }) },
-            hasSeveralRecipients(message) && {
+            canReplyAll(message) && {
                 icon: 'reply-all-outline',
                 label: t('commands.replyAll'),
                 onPress: () => openCompose({ replyToMailId: id, replyAll: true }),
@@ -55,7 +55,7 @@ export default function MessageMenu({ message, isForThread, threadActions, isVis
             icon: 'trash-can-outline',
             label: t('commands.deleteMessage'),
             isDestructive: true,
-            onPress: () => threadActions.removeMessage(id),
+            onPress: () => threadActions.removeMessage(message),
         },
     ];
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '~/components/Button';
 import IconButton from '~/components/IconButton';
-import { hasSeveralRecipients } from '~/global/message/messageDetails';
+import { canReplyAll } from '~/global/message/messageDetails';
 import { sizes, spacing } from '~/global/theme';
 
 export default function ReplyBar({ message }) {
@@ -20,7 +20,7 @@ export default function ReplyBar({ message }) {
                 onPress={() => openCompose({ replyToMailId: message.id })}
                 style={styles.button}
             />
-            {hasSeveralRecipients(message) && (
+            {canReplyAll(message) && (
                 <IconButton
                     variant="surface"
                     icon="reply-all"

@@ -28,11 +28,13 @@ function listInitiallyHiddenIds(messages, collapsedIds) {
     return middleIds.length >= MIN_HIDDEN_COUNT ? middleIds : [];
 }
 
-/** Shows `messages`, oldest first. A message that arrives later is expanded. */
+/** Shows `messages`, oldest first. The latest message is always expanded. */
 export default function Thread({ messages, openedMailId, onMenuPress }) {
     const { t } = useTranslation('message');
     const [collapsedIds, setCollapsedIds] = useState(() => listInitiallyCollapsedIds(messages, openedMailId));
-    const [hiddenIds, setHiddenIds] = useState(() => listInitiallyHiddenIds(messages, collapsedIds));
+    const [hideableIds, setHideableIds] = useState(() => listInitiallyHiddenIds(messages, collapsedIds));
+    // A deletion can make any message the first or the latest, and those two are always shown.
+    const hiddenMessages = messages.slice(1, -1).filter(message => hideableIds.includes(message.id));
     const [firstMessage] = messages;
     // One badge under the subject would overstate the protection of a thread whose messages differ.
     const hasSharedBadges = messages.every(
@@ -40,14 +42,14 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
     );
 
     function renderSeparator(index) {
-        if (index === 1 && hiddenIds.length > 0) {
+        if (index === 1 && hiddenMessages.length > 0) {
             return (
                 <View style={styles.hiddenMessages}>
                     <Divider style={styles.line} />
                     <Chip
                         icon="unfold-more-horizontal"
-                        label={t('earlierMessages', { count: hiddenIds.length })}
-                        onPress={() => setHiddenIds([])}
+                        label={t('earlierMessages', { count: hiddenMessages.length })}
+                        onPress={() => setHideableIds([])}
                     />
                     <Divider style={styles.line} />
                 </View>
@@ -57,7 +59,7 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
     }
 
     function renderMessage(message) {
-        if (collapsedIds.includes(message.id)) {
+        if (collapsedIds.includes(message.id) && message !== messages.at(-1)) {
             return (
                 <CollapsedMessage
                     message={message}
@@ -83,7 +85,7 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
                 {hasSharedBadges && <MessageBadges message={firstMessage} />}
             </View>
             {messages
-                .filter(message => !hiddenIds.includes(message.id))
+                .filter(message => !hiddenMessages.includes(message))
                 .map((message, index) => (
                     <Fragment key={message.id}>
                         {renderSeparator(index)}

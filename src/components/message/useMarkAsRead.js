@@ -18,7 +18,9 @@ export function useMarkAsRead(messages) {
         if (!isFocused || !isForeground) {
             return;
         }
-        const unreadIds = messages.filter(({ id, isRead }) => !isRead && !seenIdsRef.current.has(id)).map(({ id }) => id);
+        const unreadIds = messages
+            .filter(({ id, isRead }) => !isRead && !seenIdsRef.current.has(id))
+            .flatMap(({ copyIds }) => copyIds);
         seenIdsRef.current = new Set(messages.map(({ id }) => id));
         if (unreadIds.length > 0) {
             dispatch(updateMail(unreadIds, { read: true })).catch(reportBackgroundError);

@@ -6,8 +6,8 @@ import { useMailActions } from '~/components/mail/useMailActions';
 export function useThreadActions(messages, openedMessage) {
     const navigation = useNavigation();
     const mailActions = useMailActions();
-    const mailIds = messages.filter(message => message.folder === openedMessage.folder).map(message => message.id);
-    const starredIds = messages.filter(message => message.isStarred).map(message => message.id);
+    const mailIds = messages.filter(message => message.folder === openedMessage.folder).flatMap(message => message.copyIds);
+    const starredIds = messages.filter(message => message.isStarred).flatMap(message => message.copyIds);
     const isStarred = starredIds.length > 0;
 
     async function closeAfter(action) {
@@ -17,14 +17,14 @@ export function useThreadActions(messages, openedMessage) {
         }
     }
 
-    function removeMessage(mailId) {
+    function removeMessage({ id, copyIds }) {
         // The route's message decides which thread is shown, and the deleted one is about to leave it.
-        if (mailId === openedMessage.id) {
-            const otherMessages = messages.filter(message => message.id !== mailId);
+        if (id === openedMessage.id) {
+            const otherMessages = messages.filter(message => message.id !== id);
             const nextMessage = otherMessages.findLast(message => mailIds.includes(message.id)) ?? otherMessages.at(-1);
             navigation.setParams({ mailId: nextMessage.id });
         }
-        return mailActions.remove([mailId]);
+        return mailActions.remove(copyIds);
     }
 
     return {

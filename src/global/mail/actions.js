@@ -30,9 +30,12 @@ export async function assignMailFields(session, assignments) {
     }
 }
 
-// A thread mixes received and sent mail, and the user's own mail belongs in Sent instead of the Inbox or Spam.
+// A thread mixes received and sent mail. Sent holds only the user's own, and the Inbox and Spam only other people's.
 function resolveFolder(folder, { deliveredTo }) {
-    return deliveredTo === null && ['inbox', 'spam'].includes(folder) ? 'sent' : folder;
+    if (deliveredTo === null) {
+        return ['inbox', 'spam'].includes(folder) ? 'sent' : folder;
+    }
+    return folder === 'sent' ? 'inbox' : folder;
 }
 
 /** Sets `changes` (`folder`, `read`, `starred`) on every device, and returns the assignments that undo it. */

@@ -1,54 +1,30 @@
 import { SHOWN_IN_THREAD } from './folders';
-import { addSecurity } from './security';
-
-/** Reduces a mail row with its `security` to the flat fields that a list row shows. */
-export function buildListRow(row) {
-    return {
-        id: row.id,
-        folder: row.folder,
-        aliasId: row.aliasId,
-        title: row.title,
-        avatarAddress: row.avatarAddress,
-        subject: row.subject,
-        preview: row.preview,
-        time: row.receivedAt,
-        isOutgoing: row.deliveredTo === null,
-        isUnread: row.isRead === 0,
-        isStarred: row.isStarred === 1,
-        hasAttachments: row.hasAttachments === 1,
-        security: row.security,
-        isSenderVerified: row.isSenderVerified,
-        messageCount: 1,
-    };
-}
+import { loadListPage } from './listPage';
 
 // SQL condition: the list row of `mail` stands for the row `other` too.
 function buildListedCondition(aliasId) {
     return `other.threadId = mail.threadId AND other.folder = mail.folder ${aliasId ? 'AND other.aliasId = mail.aliasId' : ''}`;
 }
 
-/** Returns the newest `limit` threads of `folder`, each as its latest message. `aliasId` is an optional filter. */
-export async function listThreads(session, { folder, aliasId, limit }) {
+async function queryThreads({ database }, { folder, aliasId, limit, offset }) {
     const listedTogether = `mail AS other INDEXED BY mailByThread WHERE ${buildListedCondition(aliasId)}`;
-    const rows = await session.database.query(
+    const rows = await database.query(
         `SELECT mail.*,
-            (SELECT COUNT(DISTINCT envelopeId) FROM mail AS other WHERE ${SHOWN_IN_THREAD}) AS messageCount,
+            (SELECT COUNT(DISTINCT envelopeId || fromAddress) FROM mail AS other WHERE ${SHOWN_IN_THREAD}) AS messageCount,
             (SELECT json_object('isRead', MIN(isRead), 'isStarred', MAX(isStarred), 'hasAttachments', MAX(hasAttachments))
                 FROM ${listedTogether}) AS threadFlags
         FROM mail
         WHERE folder = ? ${aliasId ? 'AND aliasId = ?' : ''}
             AND NOT EXISTS (SELECT 1 FROM ${listedTogether} AND other.sortKey > mail.sortKey)
-        ORDER BY sortKey DESC LIMIT ?`,
-        [folder, ...(aliasId ? [aliasId] : []), limit + 1],
+        ORDER BY sortKey DESC LIMIT ? OFFSET ?`,
+        [folder, ...(aliasId ? [aliasId] : []), limit, offset],
     );
-    const pageRows = await addSecurity(session, rows.slice(0, limit));
-    return {
-        rows: pageRows.map(row => ({
-            ...buildListRow({ ...row, ...JSON.parse(row.threadFlags) }),
-            messageCount: row.messageCount,
-        })),
-        hasMore: rows.length > limit,
-    };
+    return rows.map(row => ({ ...row, ...JSON.parse(row.threadFlags) }));
+}
+
+/** Returns a page of the threads of `folder`, newest first, each as its latest message. `aliasId` is an optional filter. */
+export function listThreads(session, { folder, aliasId, ...range }) {
+    return loadListPage(session, range, (limit, offset) => queryThreads(session, { folder, aliasId, limit, offset }));
 }
 
 /** Returns the id of every message that the list rows `rowIds` stand for, under the same `aliasId` filter. */
@@ -61,9 +37,12 @@ export async function getListedMailIds({ database }, rowIds, aliasId) {
     return rows.map(row => row.id);
 }
 
-/** Returns the number of unread messages, keyed by folder. */
-export async function countUnreadMail({ database }) {
-    const rows = await database.query('SELECT folder, COUNT(*) AS unreadCount FROM mail WHERE isRead = 0 GROUP BY folder');
+/** Returns the number of unread messages, keyed by folder. `aliasId` is an optional filter. */
+export async function countUnreadMail({ database }, aliasId) {
+    const rows = await database.query(
+        `SELECT folder, COUNT(*) AS unreadCount FROM mail WHERE isRead = 0 ${aliasId ? 'AND aliasId = ?' : ''} GROUP BY folder`,
+        aliasId ? [aliasId] : [],
+    );
     return Object.fromEntries(rows.map(row => [row.folder, row.unreadCount]));
 }
 

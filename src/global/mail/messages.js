@@ -44,7 +44,22 @@ export async function getMail(session, mailId) {
     return message ?? null;
 }
 
-/** Returns the messages shown with `mailId`, oldest first. Mail that the user sent to themselves appears once. */
+/** Merges the `copies` of one message into the copy `mailId`, or else a received one. */
+function mergeCopies(copies, mailId) {
+    const message = copies.find(copy => copy.id === mailId) ?? copies.find(copy => !copy.isOutgoing) ?? copies[0];
+    const folderCopies = copies.filter(copy => copy.folder === message.folder);
+    return {
+        ...message,
+        copyIds: folderCopies.map(copy => copy.id),
+        isRead: folderCopies.every(copy => copy.isRead),
+        isStarred: folderCopies.some(copy => copy.isStarred),
+    };
+}
+
+/**
+ * Returns the messages shown with `mailId`, oldest first. A message that is stored for several of the account's addresses
+ * appears once, and its `copyIds` lists the rows that an action on it must change.
+ */
 export async function getThread(session, mailId) {
     const messages = await queryMessages(
         session,
@@ -52,14 +67,13 @@ export async function getThread(session, mailId) {
         ORDER BY sortKey`,
         [mailId],
     );
-    const shownCopies = new Map();
+    const copiesByKey = new Map();
     for (const message of messages) {
-        const shownCopy = shownCopies.get(message.envelopeId);
-        if (!shownCopy || message.id === mailId || (shownCopy.isOutgoing && shownCopy.id !== mailId)) {
-            shownCopies.set(message.envelopeId, message);
-        }
+        // A sender chooses `envelopeId`, and must not be able to hide another sender's message by repeating it.
+        const key = `${message.envelopeId} ${message.from.address}`;
+        copiesByKey.set(key, [...(copiesByKey.get(key) ?? []), message]);
     }
-    return [...shownCopies.values()];
+    return [...copiesByKey.values()].map(copies => mergeCopies(copies, mailId));
 }
 
 /** Yields every message, oldest first, and holds only one batch in memory. */

@@ -1,9 +1,8 @@
 import { buildMatchExpression } from '~/global/database/fullTextSearch';
 import { buildExcerpt } from '~/global/highlights';
 
-import { buildListRow } from './mailList';
+import { loadListPage } from './listPage';
 import { collapseWhitespace } from './preview';
-import { addSecurity } from './security';
 
 const FILTER_CONDITIONS = {
     all: 'TRUE',
@@ -14,33 +13,30 @@ const FILTER_CONDITIONS = {
 
 export const SEARCH_FILTERS = Object.keys(FILTER_CONDITIONS);
 
-function queryMatches({ database }, { expression, filter, limit }) {
-    return database.query(
-        `SELECT mail.*, bodyText, mailContents.fileNames FROM mailSearch
-        CROSS JOIN mail ON mail.sortKey = mailSearch.rowid JOIN mailContents USING (sortKey)
-        WHERE mailSearch MATCH ? AND ${FILTER_CONDITIONS[filter]} ORDER BY mailSearch.rowid DESC LIMIT ?`,
-        [expression, limit],
-    );
-}
-
-function queryFiltered({ database }, { filter, limit }) {
-    return database.query(`SELECT * FROM mail WHERE ${FILTER_CONDITIONS[filter]} ORDER BY sortKey DESC LIMIT ?`, [limit]);
-}
-
 function getMatchPreview({ bodyText, fileNames, preview }, searchText) {
     return collapseWhitespace(buildExcerpt(bodyText, searchText) ?? buildExcerpt(fileNames, searchText) ?? preview);
 }
 
-/** Returns the newest `limit` messages of any folder that match `searchText` and `filter`, previewed at their first match. */
-export async function searchMail(session, { searchText, filter = 'all', limit }) {
-    const expression = buildMatchExpression(searchText);
-    if (!expression && filter === 'all') {
-        return { rows: [], hasMore: false };
+async function queryMatches({ database }, { searchText, filter, limit, offset }) {
+    const rows = await database.query(
+        `SELECT mail.*, bodyText, mailContents.fileNames FROM mailSearch
+        CROSS JOIN mail ON mail.sortKey = mailSearch.rowid JOIN mailContents USING (sortKey)
+        WHERE mailSearch MATCH ? AND ${FILTER_CONDITIONS[filter]} ORDER BY mailSearch.rowid DESC LIMIT ? OFFSET ?`,
+        [buildMatchExpression(searchText), limit, offset],
+    );
+    return rows.map(row => ({ ...row, preview: getMatchPreview(row, searchText) }));
+}
+
+function queryFiltered({ database }, { filter, limit, offset }) {
+    if (filter === 'all') {
+        return [];
     }
-    const rows = await (expression ? queryMatches : queryFiltered)(session, { expression, filter, limit: limit + 1 });
-    const pageRows = await addSecurity(session, rows.slice(0, limit));
-    return {
-        rows: pageRows.map(row => buildListRow(expression ? { ...row, preview: getMatchPreview(row, searchText) } : row)),
-        hasMore: rows.length > limit,
-    };
+    const sql = `SELECT * FROM mail WHERE ${FILTER_CONDITIONS[filter]} ORDER BY sortKey DESC LIMIT ? OFFSET ?`;
+    return database.query(sql, [limit, offset]);
+}
+
+/** Returns a page of the messages that match `searchText` and `filter`, newest first, previewed at their first match. */
+export function searchMail(session, { searchText, filter = 'all', ...range }) {
+    const queryRows = buildMatchExpression(searchText) ? queryMatches : queryFiltered;
+    return loadListPage(session, range, (limit, offset) => queryRows(session, { searchText, filter, limit, offset }));
 }

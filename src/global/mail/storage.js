@@ -1,5 +1,6 @@
 import { buildIndexText } from '~/global/database/fullTextSearch';
 import { insertRow } from '~/global/database/insertRow';
+import { splitAttachments } from '~/global/message/messageDetails';
 import { observeSenderKeys } from '~/global/trust/keyPins';
 
 import { isOutgoingMail, openMail } from './decryption';
@@ -41,7 +42,7 @@ function buildMailRow(entity, { content, bcc, protection }) {
             .join(', '),
         avatarAddress: correspondents[0]?.address ?? '',
         subject: content.subject,
-        hasAttachments: Number(content.attachments.some(file => !content.html?.includes(`cid:${file.contentId}`))),
+        hasAttachments: Number(splitAttachments(content).files.length > 0),
         sizeBytes: entity.sizeBytes,
         spamReason: entity.spamReason,
         protection,

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -15,13 +15,13 @@ import MailList from '~/components/mail/MailList';
 import SelectionHeader from '~/components/mail/SelectionHeader';
 import SyncProgress from '~/components/mail/SyncProgress';
 import { useMailActions } from '~/components/mail/useMailActions';
+import { useRowRange } from '~/components/mail/useRowRange';
 import { useRowSelection } from '~/components/mail/useRowSelection';
 import NotificationPrompt from '~/components/notifications/NotificationPrompt';
 import PlanBanner from '~/components/PlanBanner';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
 import { isPurgedFolder } from '~/global/mail/folders';
-import { usePageLimit } from '~/hooks/usePageLimit';
 import { getListedMailIds } from '~/store/actions/mail';
 import { useGetSyncProgressQuery } from '~/store/queries/account';
 import { useGetAliasesQuery } from '~/store/queries/aliases';
@@ -33,25 +33,27 @@ export default function MailScreen({ navigation, route }) {
     const mailActions = useMailActions();
     const { data: aliases = [] } = useGetAliasesQuery();
     const { data: syncProgress } = useGetSyncProgressQuery();
-    const [selectedFolder, setSelectedFolder] = useState('inbox');
     const alias = aliases.find(({ id }) => id === route.params?.aliasId);
     const aliasId = alias?.id;
-    const folder = alias ? 'inbox' : selectedFolder;
+    const folder = route.params?.folder ?? 'inbox';
 
-    const listKey = aliasId ?? folder;
-    const { limit, isFirstPage, loadNextPage } = usePageLimit(listKey);
-    const query = useListThreadsQuery({ folder, aliasId, limit });
-    // `data` keeps the previous result, which suits a further page but not another folder.
-    const page = isFirstPage ? query.currentData : query.data;
+    const listKey = `${folder}/${aliasId}`;
+    const { offset, limit, isInitialRange, loadRowsAround } = useRowRange(listKey);
+    const query = useListThreadsQuery({ folder, aliasId, offset, limit });
+    // `data` keeps the previous result, which suits another range but not another folder.
+    const page = isInitialRange ? query.currentData : query.data;
     const rows = page?.rows ?? [];
     const selection = useRowSelection(rows);
     const getMailIds = useCallback(rowIds => dispatch(getListedMailIds(rowIds, aliasId)), [dispatch, aliasId]);
 
-    function showList(nextFolder, nextAliasId = null) {
+    function showList(nextFolder, nextAliasId) {
         selection.clear();
-        setSelectedFolder(nextFolder);
-        navigation.setParams({ aliasId: nextAliasId });
+        navigation.setParams({ folder: nextFolder, aliasId: nextAliasId });
     }
+
+    // The alias filter applies to every folder but Drafts.
+    const selectFolder = nextFolder => showList(nextFolder, nextFolder === 'drafts' ? null : aliasId);
+    const selectAlias = nextAliasId => showList(folder === 'drafts' ? 'inbox' : folder, nextAliasId);
 
     function getAliasLabel(row) {
         const rowAlias = aliases.find(({ id }) => id === row.aliasId);
@@ -72,17 +74,23 @@ export default function MailScreen({ navigation, route }) {
             return syncProgress.isInitialSync ? (
                 <SkeletonRows lineCount={3} />
             ) : (
-                <EmptyFolder folder={folder} alias={alias} onShowInbox={() => showList('inbox')} />
+                <EmptyFolder
+                    folder={folder}
+                    alias={alias}
+                    onShowInbox={() => showList('inbox', null)}
+                    onClearAlias={() => showList(folder, null)}
+                />
             );
         }
         return (
             <MailList
                 key={listKey}
                 rows={rows}
+                offset={page.offset}
                 selection={selection}
                 getMailIds={getMailIds}
                 getTagLabel={getAliasLabel}
-                onEndReached={() => loadNextPage(rows.length)}
+                loadRowsAround={loadRowsAround}
             />
         );
     }
@@ -108,15 +116,15 @@ export default function MailScreen({ navigation, route }) {
                 folder={folder}
                 aliases={aliases}
                 selectedAlias={alias}
-                onFolderChange={nextFolder => showList(nextFolder)}
-                onAliasChange={nextAliasId => showList('inbox', nextAliasId)}
+                onFolderChange={selectFolder}
+                onAliasChange={selectAlias}
             />
             <ConnectionBanner offlineMessage={t('offline')} />
             <PlanBanner showsTrial={folder === 'inbox'} />
             <OutboxBanner />
             {folder === 'inbox' && rows.length > 0 && <NotificationPrompt />}
             <SyncProgress />
-            {isPurgedFolder(folder) && rows.length > 0 && (
+            {isPurgedFolder(folder) && !alias && rows.length > 0 && (
                 <Banner
                     icon="delete-clock-outline"
                     message={t('purge.notice')}

@@ -9,6 +9,7 @@ import ErrorState from '~/components/ErrorState';
 import MailList from '~/components/mail/MailList';
 import SelectionHeader from '~/components/mail/SelectionHeader';
 import SyncProgress from '~/components/mail/SyncProgress';
+import { useRowRange } from '~/components/mail/useRowRange';
 import { useRowSelection } from '~/components/mail/useRowSelection';
 import Screen from '~/components/Screen';
 import SearchHeader from '~/components/SearchHeader';
@@ -16,7 +17,6 @@ import Text from '~/components/Text';
 import { SEARCH_FILTERS } from '~/global/mail/search';
 import { spacing } from '~/global/theme';
 import { useDebouncedValue } from '~/hooks/useDebouncedValue';
-import { usePageLimit } from '~/hooks/usePageLimit';
 import { useSearchMailQuery } from '~/store/queries/mail';
 
 const SEARCH_DELAY_MS = 120;
@@ -29,8 +29,14 @@ export default function MailSearchScreen({ navigation }) {
     const [inputText, setInputText] = useState('');
     const [filter, setFilter] = useState('all');
     const searchText = useDebouncedValue(inputText.trim(), SEARCH_DELAY_MS);
-    const { limit, loadNextPage } = usePageLimit(`${filter}/${searchText}`);
-    const { data: page, currentData: currentPage, error, refetch } = useSearchMailQuery({ searchText, filter, limit });
+    const listKey = `${filter}/${searchText}`;
+    const { offset, limit, loadRowsAround } = useRowRange(listKey);
+    const {
+        data: page,
+        currentData: currentPage,
+        error,
+        refetch,
+    } = useSearchMailQuery({ searchText, filter, offset, limit });
     const rows = page?.rows ?? [];
     const selection = useRowSelection(rows);
 
@@ -66,16 +72,19 @@ export default function MailSearchScreen({ navigation }) {
                     aria-live="polite"
                     style={styles.resultCount}
                 >
-                    {t(page.hasMore ? 'search.partialResultCount' : 'search.resultCount', { count: rows.length })}
+                    {t(page.hasMore ? 'search.partialResultCount' : 'search.resultCount', {
+                        count: page.offset + rows.length,
+                    })}
                 </Text>
                 <MailList
-                    key={`${filter}/${searchText}`}
+                    key={listKey}
                     rows={rows}
+                    offset={page.offset}
                     selection={selection}
                     searchText={searchText}
                     getMailIds={getMailIds}
                     getTagLabel={row => (row.folder === 'inbox' ? null : t(`folders.${row.folder}`))}
-                    onEndReached={() => loadNextPage(rows.length)}
+                    loadRowsAround={loadRowsAround}
                 />
             </>
         );

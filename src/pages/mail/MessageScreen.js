@@ -12,6 +12,7 @@ import { useMarkAsRead } from '~/components/message/useMarkAsRead';
 import { useThreadActions } from '~/components/message/useThreadActions';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
+import { findReplyTarget } from '~/global/message/messageDetails';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetThreadQuery } from '~/store/queries/mail';
 
@@ -36,7 +37,7 @@ function LoadedMessageScreen({ messages, openedMessage }) {
     // Null while the menu is for the whole thread.
     const [menuMessage, setMenuMessage] = useState(null);
     const primaryMove = getPrimaryMove(openedMessage);
-    const replyTarget = messages.findLast(message => message.content);
+    const replyTarget = findReplyTarget(messages);
     useMarkAsRead(messages);
 
     function openMenu(message) {

@@ -39,14 +39,14 @@ test('undo returns each message to its own folder', async () => {
     expect(await getFolders(mailIds)).toEqual(['inbox', 'archive']);
 });
 
-test("moving a thread to the Inbox returns the user's own mail to Sent", async () => {
+test.each(['inbox', 'sent'])('moving a thread to %s separates received and sent mail', async folder => {
     const sender = { address: session.address, identity: session.keyring.identity };
     const mailIds = [
         await storeMail(session, { folder: 'trash' }),
         await storeMail(session, { sender, folder: 'trash', deliveredTo: null }),
     ];
 
-    await updateMail(session, mailIds, { folder: 'inbox' });
+    await updateMail(session, mailIds, { folder });
 
     expect(await getFolders(mailIds)).toEqual(['inbox', 'sent']);
 });

@@ -1,5 +1,5 @@
-import { storeMail } from '../../../../tests/support/mailEntities';
-import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
+import { buildMailEntity, createSender, storeMail } from '../../../../tests/support/mailEntities';
+import { closeOfflineSessions, openOfflineSession, storeEntities } from '../../../../tests/support/offlineSession';
 import { countUnreadMail, getListedMailIds, listThreads } from '../mailList';
 import { getThread } from '../messages';
 
@@ -106,4 +106,44 @@ test('unread mail is counted by folder', async () => {
     await storeMail(session, { folder: 'spam' });
 
     expect(await countUnreadMail(session)).toEqual({ inbox: 1, spam: 1 });
+});
+
+test('the alias filter applies to the unread counts', async () => {
+    const aliasId = session.cipher.createId();
+    await storeMail(session);
+    await storeMail(session, { aliasId, folder: 'archive' });
+
+    expect(await countUnreadMail(session, aliasId)).toEqual({ archive: 1 });
+});
+
+test('a page starts at its offset', async () => {
+    const olderId = await storeMail(session);
+    await storeMail(session);
+
+    expect(await listInbox({ offset: 1 })).toMatchObject([{ id: olderId }]);
+});
+
+test('an offset beyond the last thread gives the first page', async () => {
+    const mailId = await storeMail(session);
+
+    const page = await listThreads(session, { folder: 'inbox', offset: 50, limit: 50 });
+
+    expect(page).toMatchObject({ offset: 0, rows: [{ id: mailId }] });
+});
+
+test('mail to two addresses of the account is one message that stands for both copies', async () => {
+    const copy = await buildMailEntity(session, { content: ROOT, read: true });
+    const otherCopy = { ...copy, id: session.cipher.createId(), read: false };
+
+    await storeEntities(session, 'mail', [copy, otherCopy]);
+
+    expect(await getThread(session, copy.id)).toMatchObject([{ copyIds: [copy.id, otherCopy.id], isRead: false }]);
+});
+
+test("a repeated envelopeId does not hide another sender's message", async () => {
+    const envelopeId = session.cipher.createId();
+    const rootId = await storeMail(session, { content: ROOT, envelopeId });
+    const replyId = await storeMail(session, { content: REPLY, envelopeId, sender: createSender(session) });
+
+    expect(await getThreadIds(replyId)).toEqual([rootId, replyId]);
 });

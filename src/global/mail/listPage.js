@@ -1,0 +1,35 @@
+import { addSecurity } from './security';
+
+/** Reduces a mail row with its `security` to the flat fields that a list row shows. */
+function buildListRow(row) {
+    return {
+        id: row.id,
+        folder: row.folder,
+        aliasId: row.aliasId,
+        title: row.title,
+        avatarAddress: row.avatarAddress,
+        subject: row.subject,
+        preview: row.preview,
+        time: row.receivedAt,
+        isOutgoing: row.deliveredTo === null,
+        isUnread: row.isRead === 0,
+        isStarred: row.isStarred === 1,
+        hasAttachments: row.hasAttachments === 1,
+        security: row.security,
+        isSenderVerified: row.isSenderVerified,
+        messageCount: row.messageCount ?? 1,
+    };
+}
+
+/**
+ * Returns `{rows, offset, hasMore}` for at most `limit` of the mail rows that `queryRows(limit, offset)` selects. If the
+ * list has become shorter than `offset`, the page starts at 0.
+ */
+export async function loadListPage(session, { offset = 0, limit }, queryRows) {
+    const rows = await queryRows(limit + 1, offset);
+    if (rows.length === 0 && offset > 0) {
+        return loadListPage(session, { limit }, queryRows);
+    }
+    const pageRows = await addSecurity(session, rows.slice(0, limit));
+    return { rows: pageRows.map(buildListRow), offset, hasMore: rows.length > limit };
+}
