@@ -1,3 +1,4 @@
+import { isValidAddress, removeAddressTag } from '~/global/compose/recipients';
 import { CryptoError, SignatureError } from '~/global/crypto/errors';
 
 import { normalizeMailContent } from './content';
@@ -25,6 +26,10 @@ async function openSignedContent({ cipher, keyring }, entity) {
     const content = normalizeMailContent(envelope.content, entity);
     if (content.from.address !== entity.fromAddr) {
         throw new SignatureError(`Signed sender of mail ${entity.id} differs from its fromAddr`);
+    }
+    // Pins are stored by address, so another spelling of a pinned address would get a new pin without a warning.
+    if (!isValidAddress(entity.fromAddr) || entity.fromAddr !== removeAddressTag(entity.fromAddr.toLowerCase())) {
+        throw new SignatureError(`fromAddr of mail ${entity.id} is not a lower-case address without a tag`);
     }
     return content;
 }

@@ -103,3 +103,12 @@ test('signed content with fields of any JSON type is stored', async () => {
 
     await fc.assert(property, { seed: 1 });
 });
+
+test.each(['Mara@letterlock.test', 'mara+x@letterlock.test', 'mara@letterlock.test '])(
+    'mail signed as %j is unreadable',
+    async address => {
+        const mail = await receiveMail({ sender: createSender(session, address) });
+
+        expect(mail.security).toBe('unreadable');
+    },
+);
