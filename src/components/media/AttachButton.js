@@ -65,7 +65,7 @@ export default function AttachButton({ camera, initialCaption, onSend }) {
         async () => addPhotos(await dispatch(pickFiles('photos', { limit: MAX_ALBUM_PHOTO_COUNT - photoCount }))),
         ERROR_OPTIONS,
     );
-    const fileHint = t('attach.fileHint', { size: formatBytes(MAX_FILE_BYTES) });
+    const size = formatBytes(MAX_FILE_BYTES);
     const actions = [
         {
             icon: 'image-multiple-outline',
@@ -77,13 +77,13 @@ export default function AttachButton({ camera, initialCaption, onSend }) {
         {
             icon: 'movie-open-outline',
             label: t('attach.video'),
-            description: fileHint,
+            description: t('attach.videoHint', { size }),
             onPress: () => fileSending.run('videos'),
         },
         {
             icon: 'file-outline',
             label: t('attach.file'),
-            description: fileHint,
+            description: t('attach.fileHint', { size }),
             onPress: () => fileSending.run('documents'),
         },
     ];
