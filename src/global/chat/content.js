@@ -15,6 +15,7 @@ import { AppError } from '~/global/errors';
  * @property {string | null} replyToId
  * @property {number | null} expiresAfterSec
  * @property {boolean} viewOnce
+ * @property {number} [latestJoinedAt] The latest `joinedAt` among the members that the message is encrypted to.
  */
 
 export const MESSAGE_PURPOSE = 'chat-message';
@@ -40,10 +41,11 @@ function isValidFile(file) {
 }
 
 /** Another user's device writes `content`, so no field can be assumed to have its type. */
-export function isValidContent({ kind, text, files, replyToId }) {
+export function isValidContent({ kind, text, files, replyToId, latestJoinedAt }) {
     return (
         isString(text) &&
         (replyToId === null || isString(replyToId)) &&
+        Number.isFinite(latestJoinedAt ?? 0) &&
         Array.isArray(files) &&
         (kind === 'text' || files.length > 0) &&
         files.length <= MAX_FILE_COUNTS[kind] &&

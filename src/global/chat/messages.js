@@ -34,18 +34,21 @@ import { isUnsent, UNSENT_POSITION } from './storage';
 
 const ITERATION_PAGE_SIZE = 200;
 const DELIVERY_STATES_BY_RANK = ['sent', 'delivered', 'read'];
+const RECEIPT_RANK = "CASE receipt.state WHEN 'read' THEN 2 WHEN 'delivered' THEN 1 ELSE 0 END";
 
-// The recipients of `message` are the other current members who had joined when it was sent.
+// The recipients of `message` are the other current members whom the sender's app listed when it was written.
 const RECIPIENT_SOURCE = `
     conversationMembers AS member
     LEFT JOIN chatReceipts AS receipt ON receipt.messageId = message.id AND receipt.accountId = member.accountId
     WHERE member.conversationId = message.conversationId AND member.address != message.senderAddress
-        AND (member.joinedAt <= message.sentAt OR receipt.state IS NOT NULL)`;
+        AND (member.joinedAt <= message.latestJoinedAt OR receipt.state IS NOT NULL)`;
 
+// A former member has no member list, and a deleted peer is not in it. The stored receipts then decide alone.
 const MESSAGE_QUERY = `
     SELECT message.*, conversation.type AS conversationType, conversation.peerAddress,
-        CASE WHEN message.senderAddress = ? THEN (
-            SELECT MIN(CASE receipt.state WHEN 'read' THEN 2 WHEN 'delivered' THEN 1 ELSE 0 END) FROM ${RECIPIENT_SOURCE}
+        CASE WHEN message.senderAddress = ? THEN COALESCE(
+            (SELECT MIN(${RECEIPT_RANK}) FROM ${RECIPIENT_SOURCE}),
+            (SELECT MIN(${RECEIPT_RANK}) FROM chatReceipts AS receipt WHERE receipt.messageId = message.id)
         ) END AS deliveryRank,
         CASE WHEN message.viewOnce THEN (
             SELECT MIN(receipt.viewedAt) FROM chatReceipts AS receipt WHERE receipt.messageId = message.id

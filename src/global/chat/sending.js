@@ -22,6 +22,7 @@ export async function sendMessage(
     { conversationId, kind = 'text', text = '', files = [], replyToId = null, expiresAfterSec = null, viewOnce = false },
 ) {
     const { cipher } = session;
+    const members = await getMembers(session, conversationId);
     const content = {
         messageId: cipher.createId(),
         conversationId,
@@ -32,11 +33,11 @@ export async function sendMessage(
         replyToId,
         expiresAfterSec,
         viewOnce,
+        latestJoinedAt: Math.max(0, ...members.map(member => member.joinedAt)),
     };
     if (!isValidContent(content)) {
         throw new TypeError(`files (length ${files.length}) is not valid for kind "${kind}"`);
     }
-    const members = await getMembers(session, conversationId);
     return session.outbox.enqueue({
         id: content.messageId,
         type: 'chat.send',

@@ -38,6 +38,7 @@ export async function insertMessage(transaction, { content, contentState, sessio
         senderAddress: content.senderAddress,
         senderSigningKey: columns.senderSigningKey,
         sentAt: columns.sentAt,
+        latestJoinedAt: content.latestJoinedAt ?? columns.sentAt,
         kind: content.kind,
         contentState,
         text: isReadable ? content.text : '',

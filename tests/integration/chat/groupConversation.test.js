@@ -88,6 +88,12 @@ test('the removed member receives nothing after the removal', async () => {
     expect(await listSentTexts(removedMember, groupId)).toEqual([TEXTS.original, TEXTS.beforeRemoval]);
 });
 
+test("the removed member's earlier message keeps its delivery state", async () => {
+    const messages = await listSentMessages(removedMember, groupId);
+
+    expect(messages.at(-1)).toMatchObject({ text: TEXTS.beforeRemoval, deliveryState: 'delivered' });
+});
+
 test('the removed member cannot send', async () => {
     expect((await getMessage(removedMember.session, refusedMessageId)).sendError.code).toBe('not_a_member');
 });
@@ -104,6 +110,12 @@ test('a group message has the lowest state of its recipients', async () => {
         [member.address]: 'delivered',
     });
     expect((await getMessage(joiner.session, joinerMessageId)).deliveryState).toBe('delivered');
+});
+
+test('a message that was written before a join does not wait for the joiner to read it', async () => {
+    const messages = await listSentMessages(member, groupId);
+
+    expect(messages.at(-1)).toMatchObject({ text: TEXTS.fromOffline, deliveryState: 'read' });
 });
 
 test('different emojis have ciphertexts of one length', async () => {

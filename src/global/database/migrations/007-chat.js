@@ -8,6 +8,7 @@ export const chatMigration = [
         senderAddress TEXT NOT NULL,
         senderSigningKey TEXT NOT NULL,
         sentAt INTEGER NOT NULL,
+        latestJoinedAt INTEGER NOT NULL,
         kind TEXT NOT NULL,
         contentState TEXT NOT NULL,
         text TEXT NOT NULL,
