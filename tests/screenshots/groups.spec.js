@@ -3,9 +3,9 @@ import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { promoteMember, removeMember, renameGroup, setJoinPolicy } from '~/global/groups/groups';
 import { getOrCreateInviteLink, revokeInviteLink } from '~/global/groups/invites';
 
-import { openSignedInApp, test } from '../support/browser';
+import { expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
-import { createTestGroup, GROUP_NAME, signUpDevices } from '../support/groups';
+import { createTestGroup, fillGroup, GROUP_NAME, signUpDevices } from '../support/groups';
 import { captureText, clickButton } from '../support/playwright/forms';
 
 const CONTACT_NAMES = ['Jonas Lind', 'Mara Okafor', 'Priya Raman'];
@@ -116,4 +116,29 @@ test('invites', async ({ page }) => {
     await captureText(page, 'This link isn’t valid', 'join-malformed');
     await page.goto(`/#${appLink}`);
     await captureText(page, 'This link was revoked', 'join-revoked');
+});
+
+test('an invite that is opened again after joining', async ({ page }) => {
+    const [owner, joiner] = await signUpDevices(2);
+    const link = await getOrCreateInviteLink(owner.session, await createTestGroup(owner));
+
+    await openSignedInApp(page, joiner);
+    await page.goto(`/#${link}`);
+    await clickButton(page, 'Join');
+    await captureText(page, /You’re in this group with/, 'joined');
+    await page.goto('/#');
+    await page.goto(`/#${link}`);
+    await captureText(page, 'You’re already in this group', 'join-again');
+    await clickButton(page, 'Open chat');
+    await expect(page.getByRole('textbox', { name: 'Message', exact: true })).toBeVisible();
+});
+
+test('a full group', async ({ page }) => {
+    const [owner, joiner] = await signUpDevices(2);
+    const groupId = await createTestGroup(owner);
+    await fillGroup(owner, groupId);
+
+    await openSignedInApp(page, joiner);
+    await page.goto(`/#${await getOrCreateInviteLink(owner.session, groupId)}`);
+    await captureText(page, 'This group is full', 'join-full');
 });

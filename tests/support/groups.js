@@ -1,5 +1,5 @@
 import { getConversation } from '~/global/conversations/conversations';
-import { createGroup, setJoinPolicy } from '~/global/groups/groups';
+import { createGroup, MAX_MEMBER_COUNT, setJoinPolicy } from '~/global/groups/groups';
 
 import { signUpDevice, synchronizeDevices } from './devices';
 import { queryServerDatabase } from './server';
@@ -36,4 +36,21 @@ export async function replaceServerKeys({ session: { cipher }, accountId }) {
 /** Makes the server send the group to its members again, with any rows that the test has edited. */
 export function republishGroup(admin, conversationId) {
     return setJoinPolicy(admin.session, conversationId, 'link');
+}
+
+/** Fills a group whose only member is `admin`, with copies of that account's row. */
+export async function fillGroup(admin, conversationId) {
+    await queryServerDatabase(
+        `WITH copies AS (
+            INSERT INTO accounts
+            SELECT copy.* FROM accounts AS original, generate_series(2, $3) AS number, jsonb_populate_record(
+                original, jsonb_build_object('id', gen_random_uuid(), 'username', original.username || '.' || number)
+            ) AS copy
+            WHERE original.id = $2 RETURNING id
+        )
+        INSERT INTO members (conversation_id, account_id, role, state, joined_at, is_request, cleared_position)
+        SELECT $1, id, 'member', 'active', now(), false, 0 FROM copies`,
+        [conversationId, admin.accountId, MAX_MEMBER_COUNT],
+    );
+    await republishGroup(admin, conversationId);
 }
