@@ -1,5 +1,7 @@
-import { Component } from 'react';
+import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useServices } from '~/hooks/useServices';
 
 import ErrorState from './ErrorState';
 import Screen from './Screen';
@@ -23,6 +25,12 @@ export default class ErrorBoundary extends Component {
 
 function RecoveryScreen({ onRestart }) {
     const { t } = useTranslation();
+    const { splashScreen } = useServices();
+
+    // After an error in the first render, the navigator has not hidden the splash screen, which would cover this one.
+    useEffect(() => {
+        splashScreen.hide();
+    }, [splashScreen]);
 
     return (
         <Screen>

@@ -18,10 +18,9 @@ export default function Fab({ icon, label, onPress, isBusy = false, style }) {
     // Without a tab bar the button already sits below the snackbar.
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
     const offsetY = useContext(SnackbarVisibilityContext) && isAboveTabBar ? -SNACKBAR_CLEARANCE : 0;
-    const position = useAnimatedStyle(
-        () => ({ transform: [{ translateY: withTiming(offsetY, { duration: motion.fast }) }] }),
-        [offsetY],
-    );
+    const position = useAnimatedStyle(() => ({
+        transform: [{ translateY: withTiming(offsetY, { duration: motion.fast }) }],
+    }));
 
     return (
         <Animated.View style={[styles.container, position, style]}>

@@ -10,10 +10,9 @@ const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * spacing.xs;
 /** The drawing of a Material 3 switch, which Paper lacks. `Switch` and `SwitchRow` handle the presses. */
 export default function SwitchTrack({ value }) {
     const styles = useStyles();
-    const thumbPosition = useAnimatedStyle(
-        () => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.fast }) }] }),
-        [value],
-    );
+    const thumbPosition = useAnimatedStyle(() => ({
+        transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.fast }) }],
+    }));
 
     return (
         <View style={[styles.track, value && styles.checkedTrack]}>

@@ -1,3 +1,4 @@
+import { Profiler, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
@@ -12,13 +13,14 @@ import { createStore } from '~/store/createStore';
 import Button from '../Button';
 import InterfaceProviders from '../InterfaceProviders';
 import OptionRow from '../OptionRow';
+import SheetTextField from '../SheetTextField';
 import SubmitButton from '../SubmitButton';
 import SwipeableRow, { getSwipeAccessibilityProps } from '../SwipeableRow';
 import Text from '../Text';
 import TextPromptDialog from '../TextPromptDialog';
 
 async function renderComponent(element) {
-    const services = {};
+    const services = { splashScreen: { hide: jest.fn() } };
     await render(
         <ServicesContext value={services}>
             <StoreProvider store={createStore(services)}>
@@ -28,6 +30,7 @@ async function renderComponent(element) {
             </StoreProvider>
         </ServicesContext>,
     );
+    return services;
 }
 
 async function pressButton(name) {
@@ -37,6 +40,18 @@ async function pressButton(name) {
 function SaveButton({ onSave }) {
     const action = useAsyncAction(onSave);
     return <SubmitButton label="Save" action={action} onPress={() => void action.run()} />;
+}
+
+function PortalNameForm({ onFieldRender = () => {} }) {
+    const [name, setName] = useState('Mar');
+    return (
+        <Portal>
+            <Profiler id="field" onRender={onFieldRender}>
+                <SheetTextField label="Name" value={name} onChangeText={setName} />
+            </Profiler>
+            <Button label="Clear" onPress={() => setName('')} />
+        </Portal>
+    );
 }
 
 function DeleteButton({ onUndo }) {
@@ -132,4 +147,39 @@ test('the recovery screen mounts the app again after a render error', async () =
     await pressButton('Reopen Letterlock');
 
     expect(screen.getByText('Inbox')).toBeOnTheScreen();
+});
+
+test('an error in the first render hides the splash screen', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const Content = () => {
+        throw new Error('Render failed');
+    };
+
+    const { splashScreen } = await renderComponent(<Content />);
+
+    expect(splashScreen.hide).toHaveBeenCalled();
+});
+
+test('a field in a sheet never renders the text from before a keystroke', async () => {
+    const onFieldRender = jest.fn();
+    await renderComponent(<PortalNameForm onFieldRender={onFieldRender} />);
+    const field = screen.getByLabelText('Name');
+    const renderedTexts = new Set();
+    onFieldRender.mockImplementation(() => renderedTexts.add(field.props.value));
+
+    // Like a native input, the field renders in the same batch as its change event; here the focus event causes that.
+    await act(() => {
+        field.props.onFocus();
+        field.props.onChangeText('Mara');
+    });
+
+    expect([...renderedTexts]).toEqual(['Mara']);
+});
+
+test('a field in a sheet follows a change of its value', async () => {
+    await renderComponent(<PortalNameForm />);
+
+    await pressButton('Clear');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
