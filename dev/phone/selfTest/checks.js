@@ -3,6 +3,7 @@ import { wordlist } from '@scure/bip39/wordlists/english.js';
 
 import { createCipher } from '~/global/crypto/cipher';
 import { DecryptionError } from '~/global/crypto/errors';
+import { migrations } from '~/global/database/migrations';
 import { renderMailDocument } from '~/global/html/document';
 import { inspectLink } from '~/global/html/links';
 
@@ -11,6 +12,8 @@ import { listRemoteContent } from '../../../tests/fixtures/remoteContent';
 
 const STORAGE_NAME = 'self-test';
 const LARGE_FILE_BYTES = 100 * 2 ** 20;
+// A mail's sort key. op-sqlite binds a number above 2^31 as a float, unlike the stand-ins.
+const LARGE_ROW_ID = 1_800_000_000_000_001;
 const { account } = vectors;
 
 function assertEqual(name, actual, expected) {
@@ -92,32 +95,31 @@ async function checkSecureStore(cipher, { secureStore }) {
     assertEqual('removed value', await secureStore.getItem(STORAGE_NAME), null);
 }
 
-/** Runs `statements` on the scratch database and resolves to the rows of the last one. */
-async function executeStatements({ openDatabase }, encryptionKey, statements) {
-    const database = await openDatabase({ name: STORAGE_NAME, encryptionKey });
+/** Opens the scratch database with a new key and resolves to the result of `operation(database)`. */
+async function runWithDatabase(cipher, { openDatabase }, operation) {
+    const database = await openDatabase({ name: STORAGE_NAME, encryptionKey: cipher.encodeBase64(cipher.createKey()) });
     try {
-        let rows;
-        for (const statement of statements) {
-            rows = await database.execute(statement, []);
-        }
-        return rows;
+        return await operation(database);
     } finally {
         await database.close();
     }
 }
 
 async function checkFullTextSearch(cipher, services) {
-    const rows = await executeStatements(services, cipher.createSalt(), [
-        'CREATE VIRTUAL TABLE notes USING fts5(body)',
-        "INSERT INTO notes VALUES ('Café by the canal'), ('Train tickets')",
-        "SELECT body FROM notes WHERE notes MATCH 'cafe'",
-    ]).finally(() => services.deleteDatabase(STORAGE_NAME));
-    assertEqual('match count', rows.length, 1);
+    const rows = await runWithDatabase(cipher, services, async ({ execute }) => {
+        for (const statement of migrations.flat()) {
+            await execute(statement);
+        }
+        await execute('INSERT INTO mailSearch (rowid, body) VALUES (?, ?)', [LARGE_ROW_ID, 'Café by the canal']);
+        return execute("SELECT rowid FROM mailSearch WHERE mailSearch MATCH 'cafe'");
+    }).finally(() => services.deleteDatabase(STORAGE_NAME));
+    assertEqual('matched rowid', rows[0]?.rowid, LARGE_ROW_ID);
 }
 
 async function checkDatabaseEncryption(cipher, services) {
-    await executeStatements(services, cipher.createSalt(), ['CREATE TABLE notes (body)']);
-    const [read] = await Promise.allSettled([executeStatements(services, cipher.createSalt(), ['SELECT * FROM notes'])]);
+    const executeWithNewKey = sql => runWithDatabase(cipher, services, ({ execute }) => execute(sql));
+    await executeWithNewKey('CREATE TABLE notes (body)');
+    const [read] = await Promise.allSettled([executeWithNewKey('SELECT * FROM notes')]);
     await services.deleteDatabase(STORAGE_NAME);
     assertEqual('status of a read with the wrong key', read.status, 'rejected');
 }
@@ -167,7 +169,7 @@ export const CHECKS = [
     { name: 'Wrong context is rejected', run: checkWrongContext },
     { name: 'File vectors', run: checkFileVectors },
     { name: 'Secure storage', run: checkSecureStore },
-    { name: 'FTS5 search', run: checkFullTextSearch },
+    { name: 'Migrations and FTS5 search', run: checkFullTextSearch },
     { name: 'SQLCipher rejects a wrong key', run: checkDatabaseEncryption },
     { name: 'Mail sanitizer', run: checkMailSanitizer },
     { name: '100 MB file round trip', run: checkLargeFile },
