@@ -15,6 +15,7 @@ function createChatState() {
     return {
         isUnlocked: false,
         backgroundedAt: null,
+        lockTimeoutMs: null,
         receiptMutex: new Mutex(),
         typingTimers: new Map(),
         typingReportTimes: new Map(),

@@ -3,8 +3,10 @@ import { AppError } from '~/global/errors';
 
 import { CHAT_LOCK_TOPIC } from './topics';
 
-// Not zero: on Android a picker or a permission prompt also moves the app to the background.
+// Not zero: on Android a permission prompt also moves the app to the background.
 export const CHAT_LOCK_TIMEOUT_MS = 60 * 1000;
+// So does a picker, whose selection a lock would discard. It is finite because the phone can be left with the picker open.
+export const PICKER_LOCK_TIMEOUT_MS = 5 * 60 * 1000;
 
 /**
  * Returns `off`, `locked`, `unlocked`, or `concealed`: unlocked, but in the background and so possibly due to lock.
@@ -33,6 +35,8 @@ export async function unlockChats(session, promptTexts) {
     const isAuthenticated = await biometrics.authenticate(promptTexts);
     if (isAuthenticated) {
         session.chat.isUnlocked = true;
+        // Android's passcode screen moves the app to the background, and can report its result before the app is active.
+        session.chat.backgroundedAt &&= Date.now();
         session.notify(CHAT_LOCK_TOPIC);
     }
     return isAuthenticated;
@@ -46,13 +50,14 @@ export async function setChatLockEnabled(session, isEnabled, promptTexts) {
     }
 }
 
-function handleAppState({ chat, notify }, appState) {
-    if (appState === 'background') {
-        chat.backgroundedAt ??= Date.now();
+function handleAppState({ chat, files, notify }, appState) {
+    if (appState === 'background' && chat.backgroundedAt === null) {
+        chat.backgroundedAt = Date.now();
+        chat.lockTimeoutMs = files.isPickerOpen ? PICKER_LOCK_TIMEOUT_MS : CHAT_LOCK_TIMEOUT_MS;
     } else if (appState === 'active' && chat.backgroundedAt !== null) {
         // A negative `elapsedMs` means that the clock was set back.
         const elapsedMs = Date.now() - chat.backgroundedAt;
-        chat.isUnlocked &&= elapsedMs >= 0 && elapsedMs < CHAT_LOCK_TIMEOUT_MS;
+        chat.isUnlocked &&= elapsedMs >= 0 && elapsedMs < chat.lockTimeoutMs;
         chat.backgroundedAt = null;
     }
     notify(CHAT_LOCK_TOPIC);

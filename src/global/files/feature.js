@@ -5,7 +5,13 @@ import { removeTemporaryFiles } from './temporaryFiles';
 
 export const filesFeature = {
     extendSession: () => ({
-        files: { mutex: new Mutex(), transfers: new Map(), downloads: new Map(), storageKeysByDecryptedPath: new Map() },
+        files: {
+            mutex: new Mutex(),
+            transfers: new Map(),
+            downloads: new Map(),
+            storageKeysByDecryptedPath: new Map(),
+            isPickerOpen: false,
+        },
     }),
     async start(session) {
         // A killed process leaves both directories behind.

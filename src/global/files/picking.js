@@ -21,13 +21,23 @@ const PICKERS = {
     camera: takePhoto,
 };
 
+/** The chat lock reads `isPickerOpen`, because a picker moves the app to the background on Android. */
+async function openPicker({ files, services }, source, limit) {
+    files.isPickerOpen = true;
+    try {
+        return await PICKERS[source](services, limit);
+    } finally {
+        files.isPickerOpen = false;
+    }
+}
+
 /**
  * Opens the system picker for `source` and returns the selection as temporary files; empty if the user cancels.
  *
  * @param {'documents' | 'photos' | 'videos' | 'camera'} source
  */
 export async function pickFiles(session, source, { limit = NO_LIMIT, maxSizeBytes = MAX_FILE_BYTES } = {}) {
-    const selection = await PICKERS[source](session.services, limit);
+    const selection = await openPicker(session, source, limit);
     selection.forEach(selectedFile => checkFileSize(selectedFile, maxSizeBytes));
 
     const files = [];

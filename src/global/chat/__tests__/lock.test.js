@@ -1,8 +1,15 @@
-import { CHAT_LOCK_TIMEOUT_MS, getChatLockState, setChatLockEnabled, unlockChats } from '~/global/chat/lock';
+import {
+    CHAT_LOCK_TIMEOUT_MS,
+    getChatLockState,
+    PICKER_LOCK_TIMEOUT_MS,
+    setChatLockEnabled,
+    unlockChats,
+} from '~/global/chat/lock';
 import { getMessage } from '~/global/chat/messages';
 import { markMessagesRead } from '~/global/chat/receipts';
 import { searchChats } from '~/global/chat/search';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
+import { pickFiles } from '~/global/files/picking';
 
 import { openOfflineChat, receiveMessage } from '../../../../tests/support/chatEntities';
 import { closeOfflineSessions, restartOfflineSession } from '../../../../tests/support/offlineSession';
@@ -22,6 +29,13 @@ afterEach(async () => {
     jest.restoreAllMocks();
     await closeOfflineSessions();
 });
+
+function spendTimeInBackground(elapsedMs) {
+    const backgroundedAt = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(backgroundedAt);
+    session.services.appState.setState('background');
+    clock.mockReturnValue(backgroundedAt + elapsedMs);
+}
 
 test('a failed prompt leaves the messenger locked', async () => {
     session.services.biometrics.setResult(false);
@@ -51,14 +65,46 @@ test.each([
     [-1, 'locked'],
 ])('after %i ms in the background the messenger is %s', async (elapsedMs, expectedState) => {
     await unlockChats(session, PROMPT_TEXTS);
-    const backgroundedAt = Date.now();
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(backgroundedAt);
-    session.services.appState.setState('background');
 
-    clock.mockReturnValue(backgroundedAt + elapsedMs);
+    spendTimeInBackground(elapsedMs);
     session.services.appState.setState('active');
 
     expect(await getChatLockState(session)).toBe(expectedState);
+});
+
+test.each([
+    [PICKER_LOCK_TIMEOUT_MS - 1, 'unlocked'],
+    [PICKER_LOCK_TIMEOUT_MS, 'locked'],
+])('after %i ms in a system picker the messenger is %s', async (elapsedMs, expectedState) => {
+    await unlockChats(session, PROMPT_TEXTS);
+    jest.spyOn(session.services.filePickers, 'pickPhotos').mockImplementation(async () => {
+        spendTimeInBackground(elapsedMs);
+        return [];
+    });
+
+    await pickFiles(session, 'photos');
+    session.services.appState.setState('active');
+
+    expect(await getChatLockState(session)).toBe(expectedState);
+});
+
+test('a closed picker no longer extends the timeout', async () => {
+    await unlockChats(session, PROMPT_TEXTS);
+    await pickFiles(session, 'photos');
+
+    spendTimeInBackground(CHAT_LOCK_TIMEOUT_MS);
+    session.services.appState.setState('active');
+
+    expect(await getChatLockState(session)).toBe('locked');
+});
+
+test('time spent on the passcode screen does not lock the messenger again', async () => {
+    spendTimeInBackground(CHAT_LOCK_TIMEOUT_MS);
+
+    await unlockChats(session, PROMPT_TEXTS);
+    session.services.appState.setState('active');
+
+    expect(await getChatLockState(session)).toBe('unlocked');
 });
 
 test('search finds nothing while locked', async () => {
