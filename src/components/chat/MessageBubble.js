@@ -62,7 +62,7 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
 
     if (placeholder) {
         return (
-            <Pressable {...pressableProps} style={styles.container}>
+            <Pressable {...pressableProps} role="article" style={styles.container}>
                 <MessagePlaceholder icon={placeholder.icon} label={placeholder.text} />
             </Pressable>
         );
@@ -77,6 +77,7 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
         // A media bubble has controls of its own, which an accessible parent would hide from screen readers.
         <Pressable
             {...pressableProps}
+            role="article"
             accessible={message.kind === 'text'}
             style={({ pressed }) => [bubbleStyle, pressed && styles.pressed]}
         >
