@@ -1,3 +1,4 @@
+import socket
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -10,7 +11,9 @@ from letterlock.gateway.inbound import receive_message, resolve_recipient
 from letterlock.gateway.models import UnacknowledgedMail
 from letterlock.gateway.tasks import FINGERPRINT_LIFETIME, delete_expired_fingerprints
 from tests.factories import AliasFactory
+from tests.gateway.blocking_resolver import BlockingResolver
 from tests.gateway.messages import build_part
+from tests.support.clients import TIMEOUT_SECONDS
 from tests.support.clock import advance_time
 from tests.support.deployment import wait_until
 
@@ -35,6 +38,26 @@ def test_retry_of_an_unacknowledged_message_is_accepted_without_a_second_copy(st
     store_without_reply(user.address, MESSAGE)
 
     smtp_client.sendmail(SENDER, user.address, MESSAGE)
+
+    assert len(user.list_mail()) == 1
+
+
+def test_retry_after_the_sender_timed_out_stores_no_second_copy(connect_smtp, user, override_services):
+    resolver = BlockingResolver()
+    override_services(resolver=resolver)
+    first_client = connect_smtp()
+    first_client.mail("joe@slow.example")
+    first_client.rcpt(user.address)
+    first_client.docmd("DATA")
+    first_client.send(MESSAGE + b".\r\n")
+    resolver.blocked.wait(TIMEOUT_SECONDS)
+    first_client.sock.shutdown(socket.SHUT_WR)
+    first_client.sock.recv(1)
+    resolver.released.set()
+    wait_until(user.list_mail, "the first attempt is stored")
+
+    with advance_time(ACKNOWLEDGEMENT_TIMEOUT):
+        connect_smtp().sendmail("joe@slow.example", user.address, MESSAGE)
 
     assert len(user.list_mail()) == 1
 

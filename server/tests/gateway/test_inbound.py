@@ -2,7 +2,6 @@ import hashlib
 import logging
 import random
 import smtplib
-import threading
 import tracemalloc
 from base64 import b64decode, encodebytes
 from concurrent.futures import ThreadPoolExecutor
@@ -13,6 +12,7 @@ from dev.resolver import FakeResolver
 from letterlock.gateway.encryption import store_encrypted_attachment
 from letterlock.units import MIB
 from tests.factories import AliasFactory
+from tests.gateway.blocking_resolver import BlockingResolver
 from tests.gateway.messages import build_multipart, build_part, parse_bytes
 from tests.gateway.users import User
 from tests.support.clients import TIMEOUT_SECONDS
@@ -24,20 +24,6 @@ def build_message_with_file(content):
     header_lines = ["Content-Type: application/pdf; name=report.pdf", "Content-Transfer-Encoding: base64"]
     file_part = build_part(*header_lines, body=encodebytes(content).replace(b"\n", b"\r\n"))
     return build_multipart("mixed", build_part(), file_part)
-
-
-class BlockingResolver:
-    """Holds lookups of slow.example until `released` is set."""
-
-    def __init__(self):
-        self.blocked = threading.Event()
-        self.released = threading.Event()
-
-    def resolve(self, name, record_type):
-        if name == "slow.example":
-            self.blocked.set()
-            self.released.wait(2 * TIMEOUT_SECONDS)
-        return []
 
 
 def test_mail_decrypts_to_the_content_json(smtp_client, user):
