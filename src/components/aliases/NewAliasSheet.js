@@ -48,6 +48,7 @@ export default function NewAliasSheet({ isVisible, onClose }) {
     );
 
     function closeSheet() {
+        aliasIdRef.current = null;
         creation.clearError();
         onClose();
     }

@@ -28,6 +28,21 @@ test('a new alias is copied to the clipboard', async () => {
     expect(await getAliases(device.session)).toMatchObject([{ label: 'Travel', address }]);
 });
 
+test('an abandoned creation does not return its alias to the next one', async () => {
+    const { device, pressButton } = await openAliases([]);
+    device.network.loseNextResponse('POST /aliases');
+    await pressButton('New alias');
+    await pressButton('Create and copy');
+    await screen.findByText(/A new alias needs a connection/);
+    await pressButton('Dismiss');
+
+    await pressButton('New alias');
+    await pressButton('Create and copy');
+
+    await screen.findByText('Alias created and copied');
+    expect((await device.session.api.get('/aliases')).items).toHaveLength(2);
+});
+
 test('the trial limit is explained with a link to the plans', async () => {
     const { pressButton } = await openAliases(Array(TRIAL_ALIAS_LIMIT).fill(''));
 
