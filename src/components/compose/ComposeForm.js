@@ -133,7 +133,7 @@ export default function ComposeForm({ editor }) {
                 <View style={styles.extras}>
                     <SignaturePreview editor={editor} alias={draft.alias} includesSignature={draft.includesSignature} />
                     <DraftAttachments editor={editor} attachments={draft.attachments} quote={draft.quote} />
-                    {draft.quote && <QuotePreview editor={editor} quote={draft.quote} />}
+                    {draft.quote && <QuotePreview editor={editor} quote={draft.quote} alias={draft.alias} />}
                 </View>
             </KeyboardAwareScrollView>
             {activeField === 'body' && (

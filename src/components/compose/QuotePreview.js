@@ -9,7 +9,7 @@ import { makeStyles, spacing } from '~/global/theme';
 import { useSnackbar } from '~/hooks/useSnackbar';
 
 /** Quoted mail is shown by the sandboxed viewer, because the editor would download its remote images. */
-function QuotePreview({ editor, quote }) {
+function QuotePreview({ editor, quote, alias }) {
     const { t } = useTranslation('compose');
     const styles = useStyles();
     const showSnackbar = useSnackbar();
@@ -33,7 +33,7 @@ function QuotePreview({ editor, quote }) {
                     onPress={removeQuote}
                 />
             </View>
-            <MailBody content={quote} />
+            <MailBody content={quote} alias={alias} />
         </View>
     );
 }

@@ -5,6 +5,7 @@ import Banner from '~/components/Banner';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import AttachmentList from '~/components/files/AttachmentList';
 import Text from '~/components/Text';
+import { getMailAlias } from '~/global/compose/replies';
 import { isForward, splitAttachments } from '~/global/message/messageDetails';
 import { spacing } from '~/global/theme';
 import { useGetPersonQuery } from '~/store/queries/contacts';
@@ -44,7 +45,12 @@ function MessageContent({ message }) {
         <>
             <UnsubscribeNotice message={message} />
             {content.html || content.text.trim() ? (
-                <MailBody content={content} canLoadRemoteImages isHistoryCollapsible={!isForward(message)} />
+                <MailBody
+                    content={content}
+                    alias={getMailAlias(message)}
+                    canLoadRemoteImages
+                    isHistoryCollapsible={!isForward(message)}
+                />
             ) : (
                 <Text color="onSurfaceVariant">{t('body.empty')}</Text>
             )}

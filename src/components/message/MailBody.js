@@ -21,15 +21,18 @@ const LIGHT_COLORS = createTheme('light', DEFAULT_ACCENT_NAME).colors;
 const INITIAL_HEIGHT = 48;
 const MAX_HEIGHT = 200000;
 
-/** Shows the body of mail `content` (`{html, text, attachments}`) without running or loading anything that it refers to. */
-export default function MailBody({ content, canLoadRemoteImages = false, isHistoryCollapsible = false, style }) {
+/**
+ * Shows the body of mail `content` (`{html, text, attachments}`) without running or loading anything that it refers to.
+ * `alias` is the sender for its mailto links.
+ */
+export default function MailBody({ content, alias, canLoadRemoteImages = false, isHistoryCollapsible = false, style }) {
     const { html, text, attachments } = content;
     const { t } = useTranslation('message');
     const styles = useStyles();
     const { colors } = useTheme();
     const { fontScale } = useWindowDimensions();
     const { HtmlView } = useServices();
-    const { handleLinkPress, linkSheetProps } = useLinkPress();
+    const { handleLinkPress, linkSheetProps } = useLinkPress(alias);
     const remoteLoader = useImageLoader(loadRemoteImages);
     const { images: inlineImages, load: loadAttachments, error: inlineError } = useImageLoader(loadInlineImages);
     const [height, setHeight] = useState(INITIAL_HEIGHT);

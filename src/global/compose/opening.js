@@ -34,7 +34,7 @@ async function loadOriginalMail(session, mailId) {
     return mail;
 }
 
-async function createInitialDraft(session, { replyToMailId, replyAll, forwardMailId, mailto }, translate) {
+async function createInitialDraft(session, { replyToMailId, replyAll, forwardMailId, mailto, alias = null }, translate) {
     if (replyToMailId) {
         const ownAddresses = [session.address, ...(await getAliases(session)).map(alias => alias.address)];
         return createReplyDraft(await loadOriginalMail(session, replyToMailId), { replyAll, ownAddresses, translate });
@@ -42,12 +42,12 @@ async function createInitialDraft(session, { replyToMailId, replyAll, forwardMai
     if (forwardMailId) {
         return createForwardDraft(await loadOriginalMail(session, forwardMailId), { translate });
     }
-    return createDraft({ ...(mailto && parseMailto(mailto)) });
+    return createDraft({ ...(mailto && parseMailto(mailto)), alias });
 }
 
 /**
- * Opens an editor for `source`, which holds `draftId`, `replyToMailId` with `replyAll`, `forwardMailId`, `mailto`, or
- * nothing for a new mail. `translate` looks up a string of the `compose` namespace.
+ * Opens an editor for `source`, which holds `draftId`, `replyToMailId` with `replyAll`, `forwardMailId`, `mailto` with
+ * `alias`, or nothing for a new mail. `translate` looks up a string of the `compose` namespace.
  */
 export async function openDraftEditor(session, source, translate) {
     if (source.draftId) {

@@ -12,7 +12,7 @@ const REPLY_PREFIX = /^(re|aw|sv)\s*:/i;
 const FORWARD_PREFIX = /^fwd?\s*:/i;
 
 /** The SMTP envelope decides, because Bcc and list mail do not name the alias in a header. */
-function getMailAlias({ aliasId, isOutgoing, from, deliveredTo }) {
+export function getMailAlias({ aliasId, isOutgoing, from, deliveredTo }) {
     return aliasId ? { id: aliasId, address: removeAddressTag(isOutgoing ? from.address : deliveredTo) } : null;
 }
 
