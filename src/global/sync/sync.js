@@ -18,6 +18,7 @@ const INITIAL_CURSOR = { syncEpoch: null, sequenceNumber: 0, isInitialSync: true
 export async function createSync(session, handlers) {
     const { database, events } = session;
     const mutex = new Mutex();
+    const pendingEvents = [];
     const storedCursor = await database.queryOne('SELECT syncEpoch, sequenceNumber, isInitialSync FROM syncCursor');
     let cursor = { ...storedCursor, isInitialSync: storedCursor.isInitialSync === 1 };
     let latestSequenceNumber = null;
@@ -82,15 +83,25 @@ export async function createSync(session, handlers) {
         return queuedFetch;
     }
 
-    async function applyEvent({ syncEpoch, ...change }) {
-        const isStored = await mutex.runExclusive(async () => {
-            if (syncEpoch === cursor.syncEpoch && change.sequenceNumber === cursor.sequenceNumber + 1) {
-                await storePage([change], { ...cursor, sequenceNumber: change.sequenceNumber });
+    /** Events that arrived during the previous write share a transaction, so a burst refreshes the screens once. */
+    async function storePendingEvents() {
+        const sortedEvents = pendingEvents.splice(0).sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+        const changes = [];
+        for (const { syncEpoch, ...change } of sortedEvents) {
+            if (syncEpoch === cursor.syncEpoch && change.sequenceNumber === cursor.sequenceNumber + changes.length + 1) {
+                changes.push(change);
             }
-            return syncEpoch === cursor.syncEpoch && change.sequenceNumber <= cursor.sequenceNumber;
-        });
+        }
+        if (changes.length > 0) {
+            await storePage(changes, { ...cursor, sequenceNumber: changes.at(-1).sequenceNumber });
+        }
+    }
+
+    async function applyEvent(event) {
+        pendingEvents.push(event);
+        await mutex.runExclusive(storePendingEvents);
         // A gap before `sequenceNumber` means a missed event.
-        if (!isStored) {
+        if (event.syncEpoch !== cursor.syncEpoch || event.sequenceNumber > cursor.sequenceNumber) {
             await fetchChanges();
         }
     }

@@ -26,6 +26,10 @@ function getRequestedCursors() {
     return requestPage.mock.calls.map(([, options]) => options.params.cursor);
 }
 
+function applyEvents(sequenceNumbers) {
+    return Promise.all(sequenceNumbers.map(number => sync.applyEvent({ ...buildChange(number), syncEpoch: 'epoch' })));
+}
+
 async function syncFirstChange() {
     requestPage.mockResolvedValueOnce(buildPage([1]));
     await sync.fetchChanges();
@@ -67,6 +71,23 @@ test('the next event is applied without a request', async () => {
     await sync.applyEvent({ ...buildChange(2), syncEpoch: 'epoch' });
 
     expect(getAppliedNumbers()).toEqual([1, 2]);
+});
+
+test('a burst of events is stored in one transaction', async () => {
+    await syncFirstChange();
+    applyChange.mockClear();
+
+    await applyEvents([2, 3, 4]);
+
+    expect(new Set(applyChange.mock.calls.map(([, transaction]) => transaction)).size).toBe(1);
+});
+
+test('a burst that arrives out of order is applied in order without a request', async () => {
+    await syncFirstChange();
+
+    await applyEvents([3, 2, 2, 4]);
+
+    expect(getAppliedNumbers()).toEqual([1, 2, 3, 4]);
 });
 
 test('a repeated event is ignored', async () => {
