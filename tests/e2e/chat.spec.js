@@ -1,6 +1,7 @@
 import { getMessage } from '~/global/chat/messages';
 import { markMessagesRead } from '~/global/chat/receipts';
 import { sendMessage } from '~/global/chat/sending';
+import { TIMELINE_PAGE_SIZE } from '~/global/chat/timeline';
 
 import { expect, test } from '../support/browser';
 import { createDirectChat, listSentMessages, sendText, signUpContacts, synchronizeChats } from '../support/chat';
@@ -16,6 +17,10 @@ async function swipeRight(page, locator) {
     await page.mouse.down();
     await page.mouse.move(x + 180, y + height / 2, { steps: 6 });
     await page.mouse.up();
+}
+
+function waitUntilRead(sender, messageId) {
+    return expect.poll(() => getMessage(sender.session, messageId)).toMatchObject({ deliveryState: 'read' });
 }
 
 test('reads, reacts to and answers a message, and keeps unsent text', async ({ page }) => {
@@ -65,8 +70,7 @@ test('moves through a long history without losing its position', async ({ page }
     await test.step('follows a new message at the end', async () => {
         await clickButton(page, 'Jump to latest');
         await expect(getMessageText(page, 'Any answer?')).toBeInViewport();
-        const messageId = await sendText(mara, conversationId, 'Just arrived');
-        await expect.poll(() => getMessage(mara.session, messageId)).toMatchObject({ deliveryState: 'read' });
+        await waitUntilRead(mara, await sendText(mara, conversationId, 'Just arrived'));
         await expect(getMessageText(page, 'Just arrived')).toBeInViewport();
     });
 
@@ -84,4 +88,21 @@ test('moves through a long history without losing its position', async ({ page }
             await expect(getMessageText(page, `Message ${index}`)).toBeInViewport();
         }
     });
+});
+
+test('keeps showing new messages after more than a page of them', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createDirectChat(mara, robin);
+    await robin.session.close();
+    await openChatsTab(page, robin);
+    await openChat(page, 'Mara Okafor');
+    await expect(page.getByText('Today')).toBeVisible();
+    for (let index = 1; index < TIMELINE_PAGE_SIZE; index += 1) {
+        await sendText(mara, conversationId, `Message ${index}`);
+    }
+    await waitUntilRead(mara, await sendText(mara, conversationId, 'Last of the page'));
+
+    await waitUntilRead(mara, await sendText(mara, conversationId, 'First of the next page'));
+
+    await expect(getMessageText(page, 'First of the next page')).toBeInViewport();
 });

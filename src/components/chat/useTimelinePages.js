@@ -14,6 +14,12 @@ export function useTimelinePages(conversationId, anchorPosition) {
         newerCount,
     });
 
+    // At the end of the history, `newerCount` grows before it is reached. A message beyond it would leave the items
+    // unchanged, and the list requests a page only after a scroll or a change of its items.
+    if (currentData?.hasNewer === false && newerCount - currentData.loadedNewerCount < TIMELINE_PAGE_SIZE / 2) {
+        setNewerCount(newerCount + TIMELINE_PAGE_SIZE);
+    }
+
     // `currentData` is undefined while a page loads, so a repeated request is ignored.
     return {
         timeline: data,

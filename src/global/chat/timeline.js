@@ -31,8 +31,8 @@ export async function getTimelineStart(session, { conversationId, messageId }) {
 }
 
 /**
- * Returns `{items, hasOlder, hasNewer}` for `olderCount` messages up to `anchorPosition` and `newerCount` after it.
- * Both are index range scans, so the cost does not depend on the length of the history.
+ * Returns `{items, hasOlder, hasNewer, loadedNewerCount}` for at most `olderCount` messages up to `anchorPosition` and
+ * `newerCount` after it. Both are index range scans, so the cost does not depend on the length of the history.
  */
 export async function getTimeline(
     session,
@@ -60,5 +60,6 @@ export async function getTimeline(
         items: buildTimelineItems(messages, eventsInRange).filter(item => item.key !== precedingRow?.id),
         hasOlder: Boolean(precedingRow),
         hasNewer: Boolean(followingRow),
+        loadedNewerCount: Math.min(newerRows.length, newerCount),
     };
 }

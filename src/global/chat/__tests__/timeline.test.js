@@ -28,7 +28,7 @@ describe('paging', () => {
     test('a page in the middle of the history has more on both sides', async () => {
         const page = await loadPage({ anchorPosition: 3, olderCount: 2, newerCount: 2 });
 
-        expect(page).toEqual({ texts: ['2', '3', '4', '5'], hasOlder: true, hasNewer: true });
+        expect(page).toEqual({ texts: ['2', '3', '4', '5'], hasOlder: true, hasNewer: true, loadedNewerCount: 2 });
     });
 
     test('a queued message stays below a message that arrives later', async () => {
