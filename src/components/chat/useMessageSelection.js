@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
 import { useLinkPress } from '~/components/message/useLinkPress';
-import { isInviteLink } from '~/global/groups/inviteLink';
+import { isCompleteInviteLink } from '~/global/groups/inviteLink';
 import { useServices } from '~/hooks/useServices';
 import { useGetChatMessageQuery } from '~/store/queries/chat';
 
@@ -25,7 +25,7 @@ export function useMessageSelection() {
             openDetails: message => setSheet({ name: 'details', messageId: message.id }),
             startReply: message => setReplyToId(message.id),
             openLink: href =>
-                isInviteLink(href) ? navigation.navigate('JoinGroup', { link: href }) : handleLinkPress(href),
+                isCompleteInviteLink(href) ? navigation.navigate('JoinGroup', { link: href }) : handleLinkPress(href),
         }),
         [handleLinkPress, haptics, navigation],
     );

@@ -62,6 +62,16 @@ describe('between contacts', () => {
         expect(MessageBubble.mock.calls.map(([{ item }]) => item.key)).toEqual([messageId]);
     });
 
+    test('a link to another site with /join/ in its path is not taken for an invite', async () => {
+        await sendText(mara, conversationId, 'https://meet.example.org/join/1234');
+        await synchronizeChats(robin);
+        const user = await openOnlyChat(robin, /meet\.example/);
+
+        await user.press(await screen.findByRole('link', { name: /meet\.example/ }));
+
+        expect(await screen.findByRole('button', { name: 'Open link' })).toBeOnTheScreen();
+    });
+
     test('a locked messenger renders no chat until a repeated prompt succeeds', async () => {
         await updatePrivacySettings(robin.session, { biometricLock: true });
         robin.services.biometrics.setResult(false);
