@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
+import SectionLabel from '~/components/chat/SectionLabel';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import SkeletonRows from '~/components/SkeletonRows';
@@ -39,7 +40,12 @@ export default function CandidateList({ searchText, renderPerson }) {
         <FlashList
             data={people}
             keyExtractor={person => person.address}
-            renderItem={({ item }) => renderPerson(item)}
+            renderItem={({ item }) => (
+                <>
+                    {!item.isContact && <SectionLabel label={t('candidates.notContact')} />}
+                    {renderPerson(item)}
+                </>
+            )}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
         />

@@ -5,21 +5,25 @@ import { filterPeople } from '~/global/contacts/people';
 import { parseTypedAddress } from '~/global/contacts/typedAddress';
 import { useGetContactsQuery, useGetPersonQuery } from '~/store/queries/contacts';
 
+function canChat(person) {
+    return person.isInternal && !person.isSelf;
+}
+
 /**
- * Returns the `people` who can be chatted with for `searchText`: the matching contacts, or else the typed address itself.
- * `people` is undefined while loading.
+ * Returns the `people` who can be chatted with for `searchText`: the matching contacts, and then the typed address itself,
+ * because a stranger's username can be part of a contact's. `people` is undefined while loading.
  */
 export function useChatCandidates(searchText) {
     const typedAddress = parseTypedAddress(searchText, useMailDomain());
     const { data: contacts, error, refetch } = useGetContactsQuery();
     const { data: latestTypedPerson } = useGetPersonQuery(typedAddress ?? skipToken);
-    const typedPeople = typedAddress && latestTypedPerson ? [latestTypedPerson] : [];
-    const canChat = person => person.isInternal && !person.isSelf;
-    const matches = contacts && filterPeople(contacts, searchText).filter(canChat);
+    const typedPerson = typedAddress && latestTypedPerson;
+    const matches = filterPeople(contacts ?? [], searchText);
+    const needsTypedPerson = typedPerson && !matches.some(({ address }) => address === typedPerson.address);
 
     return {
-        people: matches?.length === 0 ? typedPeople.filter(canChat) : matches,
-        isExternalAddress: typedPeople.some(person => !person.isInternal),
+        people: contacts && (needsTypedPerson ? [...matches, typedPerson] : matches).filter(canChat),
+        isExternalAddress: typedPerson?.isInternal === false,
         error,
         refetch,
     };

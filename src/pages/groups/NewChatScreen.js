@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import SectionLabel from '~/components/chat/SectionLabel';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import PersonRow from '~/components/contacts/PersonRow';
 import CandidateList from '~/components/groups/CandidateList';
@@ -12,7 +13,6 @@ import IconTile from '~/components/IconTile';
 import ListRow from '~/components/ListRow';
 import Screen from '~/components/Screen';
 import SearchField from '~/components/SearchField';
-import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { startDirectChat } from '~/store/actions/groups';
@@ -61,15 +61,7 @@ export default function NewChatScreen({ navigation }) {
                         title={t('newChat.scan')}
                         onPress={() => navigation.navigate('ScanCode')}
                     />
-                    <Text
-                        variant="secondary"
-                        weight="semibold"
-                        color="onSurfaceVariant"
-                        role="heading"
-                        style={styles.heading}
-                    >
-                        {t('contacts:list.title')}
-                    </Text>
+                    <SectionLabel label={t('contacts:list.title')} />
                 </>
             )}
             <CandidateList
@@ -88,5 +80,4 @@ export default function NewChatScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
-    heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
 });
