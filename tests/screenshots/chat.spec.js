@@ -99,6 +99,26 @@ test('states of a chat', async ({ page }) => {
     await expect(page.getByText('Ridge walkers')).toHaveCount(0);
 });
 
+test('chat messages in the outbox', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const groupId = await createTestGroup(mara, robin);
+    await createDirectChat(mara, robin);
+    await openChatsTab(page, robin);
+    await openChat(page, 'Mara Okafor');
+    await replaceServerKeys(mara);
+    await republishGroup(mara, groupId);
+    await expect(page.getByText(/safety number.*changed/i)).toBeVisible();
+    await sendFromComposer(page, 'Is that really you?');
+    await expect(page.getByText(/^Held until/)).toBeVisible();
+    await page.context().setOffline(true);
+    await sendFromComposer(page, 'Call me when you can');
+    await clickButton(page, 'Back');
+
+    await clickButton(page, 'Open menu');
+    await page.getByText('Outbox', { exact: true }).click();
+    await captureText(page, 'To Mara Okafor', 'outbox');
+});
+
 test('empty and locked', async ({ page }) => {
     const device = await signUpDevice();
     await openSignedInApp(page, device);

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '~/components/Badge';
@@ -10,21 +11,38 @@ import Card from '~/components/Card';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import FileTransferProgress from '~/components/files/FileTransferProgress';
 import { useFileTransfer } from '~/components/files/useFileTransfer';
+import { getConversationTitle } from '~/components/groups/conversationText';
 import Text from '~/components/Text';
 import { formatRecipientNames } from '~/global/compose/recipients';
 import { isPlanError } from '~/global/compose/sendChecks';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
+import { useGetChatLockStateQuery } from '~/store/queries/chat';
+import { useGetConversationQuery } from '~/store/queries/groups';
 
 import { getFailureText, getShownState, STATE_APPEARANCES } from './outboxState';
 import { useOutboxActions } from './useOutboxActions';
+
+/** Returns whom a mail or chat message is for. The Outbox is outside the biometric lock, so it names no chat under one. */
+function useRecipientNames({ mail, conversationId }) {
+    const { t } = useTranslation('compose');
+    const { data: lockState } = useGetChatLockStateQuery();
+    const namesChat = conversationId && lockState === 'off';
+    const { currentData: conversation } = useGetConversationQuery(namesChat ? conversationId : skipToken);
+
+    if (mail) {
+        return formatRecipientNames(mail.recipients);
+    }
+    return conversation ? getConversationTitle(t, conversation) : null;
+}
 
 function OutboxCard({ item }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const { editing, retrying, discarding } = useOutboxActions(item);
     const { data: connectionStatus } = useGetConnectionStatusQuery();
+    const recipientNames = useRecipientNames(item);
     const { mail, conversationId, error } = item;
     const state = getShownState(item, connectionStatus);
     const isPartlyDelivered = state === 'partlyDelivered';
@@ -42,16 +60,18 @@ function OutboxCard({ item }) {
                 <Text weight="semibold" numberOfLines={2}>
                     {mail ? mail.subject || t('mail:row.noSubject') : t([`outbox.kinds.${item.kind}`, 'outbox.kinds.other'])}
                 </Text>
-                {mail && (
+                {recipientNames !== null && (
                     <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
-                        {t('outbox.recipients', { names: formatRecipientNames(mail.recipients) })}
+                        {t('outbox.recipients', { names: recipientNames })}
                     </Text>
                 )}
                 {mail?.storageKeys.map(storageKey => (
                     <UploadProgress key={storageKey} storageKey={storageKey} />
                 ))}
             </View>
-            {error && <FailureReason item={item} tone={STATE_APPEARANCES[state].tone} />}
+            {error && (
+                <FailureReason item={item} namesRecipients={recipientNames !== null} tone={STATE_APPEARANCES[state].tone} />
+            )}
             <View style={styles.buttons}>
                 <Button
                     variant={isPartlyDelivered ? 'text' : 'dangerText'}
@@ -87,11 +107,11 @@ function UploadProgress({ storageKey }) {
     return transfer && <FileTransferProgress transfer={transfer} />;
 }
 
-function FailureReason({ item, tone }) {
+function FailureReason({ item, namesRecipients, tone }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
 
-    if (item.mail && item.error.code === 'key_changed') {
+    if (namesRecipients && item.error.code === 'key_changed') {
         return <KeyChangeNotice addresses={item.error.details.addresses} />;
     }
     return (

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { updatePrivacySettings } from '~/global/contacts/privacy';
+import { lookUpKeys } from '~/global/trust/keyPins';
+
+import { pressButton, pressDrawerEntry } from '../../../../tests/support/authScreens';
+import { createDirectChat, listSentTexts, sendText, signUpContacts } from '../../../../tests/support/chat';
+import { replaceServerKeys } from '../../../../tests/support/groups';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+describe('a chat message that a key change holds', () => {
+    let robin;
+    let conversationId;
+
+    beforeEach(async () => {
+        const [sender, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+        robin = sender;
+        conversationId = await createDirectChat(mara, robin, 'Hello');
+        await replaceServerKeys(mara);
+        await lookUpKeys(robin.session, [mara.address]);
+        await sendText(robin, conversationId, 'Is that you?');
+    });
+
+    test('is sent once the change is accepted', async () => {
+        const user = await renderApp(robin);
+        await pressDrawerEntry(user, 'Outbox');
+        await screen.findByText('To Mara Okafor');
+
+        await pressButton(user, 'Accept');
+
+        await screen.findByText('Nothing to send');
+        expect(await listSentTexts(robin, conversationId)).toEqual(['Hello', 'Is that you?']);
+    });
+
+    test('shows neither its text nor its recipient under the biometric lock', async () => {
+        await updatePrivacySettings(robin.session, { biometricLock: true });
+        const user = await renderApp(robin);
+
+        await pressDrawerEntry(user, 'Outbox');
+
+        await screen.findByText('Held until you accept the new safety number.');
+        expect(screen.queryByText(/Mara|Is that you/, { includeHiddenElements: true })).toBeNull();
+    });
+});
