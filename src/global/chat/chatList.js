@@ -53,7 +53,7 @@ export async function getChats(session) {
     return chats.sort(compareChats);
 }
 
-export function isPendingRequest({ isRequest, state, peer }) {
+function isPendingRequest({ isRequest, state, peer }) {
     return isRequest && state === 'active' && !peer?.isBlocked;
 }
 

@@ -6,7 +6,7 @@ function getAddresses(members) {
  * Returns the `{type, addresses}` events that lead from `previousMembers` to `members`. Members are matched by address,
  * because the address selects the key that messages are encrypted to.
  */
-export function compareMembers(previousMembers, members) {
+function compareMembers(previousMembers, members) {
     const previousRoles = new Map(previousMembers.map(member => [member.address, member.role]));
     const currentAddresses = new Set(getAddresses(members));
     const joined = members.filter(member => !previousRoles.has(member.address));

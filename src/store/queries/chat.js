@@ -33,7 +33,7 @@ function isChatPinned(session, conversationId) {
     return getRecord(session, CHAT_PIN_TOPIC, conversationId);
 }
 
-export const chatQueries = localQueries.injectEndpoints({
+const chatQueries = localQueries.injectEndpoints({
     endpoints: build => ({
         listChats: build.query(
             defineMessageQuery(listChats, LIST_TOPICS, ({ chats }) => chats.map(chat => chat.lastMessage)),
