@@ -4,5 +4,6 @@ async function doNothing() {}
 export const noOpServices = {
     backgroundTasks: { register: doNothing, unregister: doNothing },
     haptics: { playImpact: doNothing, playSelection: doNothing },
+    keepAwake: { activate: doNothing, deactivate: doNothing },
     splashScreen: { hide: doNothing },
 };

@@ -10,6 +10,7 @@ import { deleteDatabase, openDatabase } from './database';
 import { createDeviceServices } from './deviceServices';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
+import { keepAwake } from './keepAwake';
 import { keyValueStore } from './keyValueStore';
 import { linking } from './linking';
 import { createNetworkMonitor } from './networkMonitor';
@@ -31,6 +32,7 @@ export function createNativeServices({ apiBaseUrl }) {
         deviceName: modelName ?? osName,
         haptics,
         HtmlView,
+        keepAwake,
         keyValueStore,
         linking,
         networkMonitor: createNetworkMonitor(),

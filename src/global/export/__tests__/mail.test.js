@@ -31,6 +31,15 @@ test('a draft is exported in the folder drafts', async () => {
     expect([message.headers['X-Letterlock-Folder'], message.parts[0].text]).toEqual(['drafts', 'Not finished']);
 });
 
+test('a cancelled export lets the screen turn off again', async () => {
+    const deactivate = jest.spyOn(session.services.keepAwake, 'deactivate');
+    await storeMail(session, {});
+
+    await expect(exportCategory(session, 'mail', { signal: AbortSignal.abort() })).rejects.toThrow();
+
+    expect(deactivate).toHaveBeenCalledWith('export/mail');
+});
+
 test('a body line that starts with "From " neither splits nor changes the message', async () => {
     const text = 'Hello,\n\nFrom here on it is uphill.\r\n>From a quote\n';
     await storeMail(session, { content: { text } });
