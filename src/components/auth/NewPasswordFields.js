@@ -7,7 +7,7 @@ import StrengthMeter from '~/components/StrengthMeter';
 import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '~/global/security/credentialRules';
 
 /** The fields `password` and `confirmation` of `form`, with the strength meter. */
-export default function NewPasswordFields({ form, username, label, confirmationLabel, onSubmit }) {
+export default function NewPasswordFields({ form, username, label, confirmationLabel, onSubmit, ...fieldProps }) {
     const { t } = useTranslation('auth');
     const [password, confirmation] = useWatch({ control: form.control, name: ['password', 'confirmation'] });
     const lengthRequirement = t('fields.passwordLength', { count: MIN_PASSWORD_LENGTH });
@@ -27,6 +27,7 @@ export default function NewPasswordFields({ form, username, label, confirmationL
                 helperText={isPasswordLongEnough(password) ? undefined : lengthRequirement}
                 passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
                 {...getNextFieldProps(form, 'confirmation')}
+                {...fieldProps}
             >
                 <StrengthMeter password={password} userInputs={[username]} />
             </FormField>
@@ -39,6 +40,7 @@ export default function NewPasswordFields({ form, username, label, confirmationL
                 label={confirmationLabel ?? t('fields.confirmNewPassword')}
                 returnKeyType="done"
                 onSubmitEditing={onSubmit}
+                {...fieldProps}
             />
         </>
     );

@@ -22,6 +22,7 @@ export default function LockedVaultCard() {
                 area="vault"
                 title={t('locked.title')}
                 label={t('password')}
+                autoComplete="off"
                 submitLabel={t('locked.unlock')}
                 onSubmit={password => dispatch(unlockVault(password))}
             />

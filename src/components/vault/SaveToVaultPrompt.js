@@ -26,6 +26,7 @@ export default function SaveToVaultPrompt() {
             title={t('saveToVault.title')}
             message={t('saveToVault.message', { fileName })}
             label={t('password')}
+            autoComplete="off"
             onSubmit={saveFile}
             onClose={() => dispatch(cancelSaveToVault())}
         />

@@ -38,6 +38,7 @@ export default function VaultSetupForm({ header }) {
                 form={form}
                 username={username}
                 label={t('password')}
+                autoComplete="off"
                 confirmationLabel={t('setup.confirmation')}
                 onSubmit={submitForm}
             />

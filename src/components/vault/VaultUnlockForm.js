@@ -35,6 +35,7 @@ export default function VaultUnlockForm({ header }) {
             />
             <PasswordField
                 label={t('password')}
+                autoComplete="off"
                 value={password}
                 onChangeText={handleChangeText}
                 errorText={unlocking.errorText}

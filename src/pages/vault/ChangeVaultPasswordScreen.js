@@ -44,6 +44,7 @@ export default function ChangeVaultPasswordScreen({ navigation }) {
                 name="currentPassword"
                 rules={{ required: t('changePassword.currentRequired') }}
                 label={t('changePassword.current')}
+                autoComplete="off"
                 {...getNextFieldProps(form, 'password')}
             />
             <NewPasswordFields
@@ -51,6 +52,7 @@ export default function ChangeVaultPasswordScreen({ navigation }) {
                 username={username}
                 label={t('changePassword.new')}
                 confirmationLabel={t('changePassword.confirmation')}
+                autoComplete="off"
                 onSubmit={submitForm}
             />
         </FormScreen>
