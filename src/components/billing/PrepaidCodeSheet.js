@@ -5,8 +5,8 @@ import { useDispatch } from 'react-redux';
 import BottomSheet from '~/components/BottomSheet';
 import Button from '~/components/Button';
 import { useMailDomain } from '~/components/contacts/useMailDomain';
+import SheetTextField from '~/components/SheetTextField';
 import Text from '~/components/Text';
-import TextField from '~/components/TextField';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 import { subscribeToCodeRequests } from '~/store/actions/billing';
@@ -52,7 +52,7 @@ export default function PrepaidCodeSheet({ product, price, shopUrl }) {
             title={t('code.title')}
             description={t('code.description', { product: formatProduct(product), price })}
         >
-            <TextField
+            <SheetTextField
                 label={t('code.label')}
                 placeholder={t('code.placeholder')}
                 value={code}

@@ -33,13 +33,25 @@ export default function DeleteAccountScreen({ navigation }) {
         <FormScreen
             header={<Header title={t('deleteAccount.title')} />}
             footer={
-                <SubmitButton
-                    variant="danger"
-                    label={t('deleteAccount.submit')}
-                    action={deletion}
-                    disabled={enteredUsername.trim().toLowerCase() !== username}
-                    onPress={deletion.run}
-                />
+                <>
+                    <TextField
+                        label={t('deleteAccount.usernameLabel')}
+                        helperText={t('deleteAccount.usernameHint', { username })}
+                        value={enteredUsername}
+                        autoCapitalize="none"
+                        autoComplete="off"
+                        autoCorrect={false}
+                        returnKeyType="done"
+                        onChangeText={setEnteredUsername}
+                    />
+                    <SubmitButton
+                        variant="danger"
+                        label={t('deleteAccount.submit')}
+                        action={deletion}
+                        disabled={enteredUsername.trim().toLowerCase() !== username}
+                        onPress={deletion.run}
+                    />
+                </>
             }
         >
             {CONSEQUENCES.map(({ name, ...appearance }) => (
@@ -55,16 +67,6 @@ export default function DeleteAccountScreen({ navigation }) {
                 icon="tray-arrow-down"
                 message={t('deleteAccount.export')}
                 onPress={() => navigation.navigate('Export')}
-            />
-            <TextField
-                label={t('deleteAccount.usernameLabel')}
-                helperText={t('deleteAccount.usernameHint', { username })}
-                value={enteredUsername}
-                autoCapitalize="none"
-                autoComplete="off"
-                autoCorrect={false}
-                returnKeyType="done"
-                onChangeText={setEnteredUsername}
             />
         </FormScreen>
     );
