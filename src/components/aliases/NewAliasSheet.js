@@ -8,8 +8,8 @@ import Banner from '~/components/Banner';
 import BottomSheet from '~/components/BottomSheet';
 import Button from '~/components/Button';
 import Chip from '~/components/Chip';
+import SheetTextField from '~/components/SheetTextField';
 import Text from '~/components/Text';
-import TextField from '~/components/TextField';
 import { AUTO_DISABLE_OPTIONS, MAX_LABEL_LENGTH, PAID_ALIAS_LIMIT } from '~/global/aliases/aliases';
 import { makeStyles, spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -65,7 +65,7 @@ export default function NewAliasSheet({ isVisible, onClose }) {
             title={t('create.title')}
             description={t('create.description')}
         >
-            <TextField
+            <SheetTextField
                 label={t('label.field')}
                 placeholder={t('label.placeholder')}
                 helperText={t('label.help')}
