@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 
 import App from '../../App';
 import { createBrowserServices } from './createBrowserServices';
+import { ignoreClicksAfterDrag } from './dragClicks';
 
 async function startPreview() {
     // `apiBaseUrl` is read at run time, so that one export works with a server on any port.
@@ -15,4 +16,5 @@ async function startPreview() {
     registerRootComponent(() => <App services={services} />);
 }
 
+ignoreClicksAfterDrag();
 startPreview();

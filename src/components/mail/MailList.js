@@ -9,9 +9,8 @@ import { sizes } from '~/global/theme';
 import MailRefreshControl from './MailRefreshControl';
 import { MIN_ROW_HEIGHT } from './MailRow';
 import SwipeableMailRow from './SwipeableMailRow';
+import { useStayAtTop } from './useStayAtTop';
 
-// New mail keeps the scroll position, unless the list is at its top.
-const VISIBLE_CONTENT_POSITION = { autoscrollToTopThreshold: 1 };
 // With FlashList's default of 250 ms, a fast scroll reports no row.
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const UNLOADED_ROW = {};
@@ -25,6 +24,7 @@ export default function MailList({ rows, offset, selection, searchText, getMailI
     const navigation = useNavigation();
     const openMail = useCallback(row => navigation.navigate('Message', { mailId: row.id }), [navigation]);
     const items = useMemo(() => [...Array(offset).fill(UNLOADED_ROW), ...rows], [offset, rows]);
+    const scrollProps = useStayAtTop(items[0].id);
 
     function handleViewableItemsChange({ viewableItems }) {
         if (viewableItems.length > 0) {
@@ -59,10 +59,10 @@ export default function MailList({ rows, offset, selection, searchText, getMailI
             refreshControl={<MailRefreshControl />}
             viewabilityConfig={VIEWABILITY_CONFIG}
             onViewableItemsChanged={handleViewableItemsChange}
-            maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            {...scrollProps}
         />
     );
 }
