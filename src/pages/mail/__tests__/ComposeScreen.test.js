@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import Touchable from '~/components/Touchable';
 import { createAlias } from '~/global/aliases/aliases';
 import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 
@@ -8,6 +9,9 @@ import { sendDraft } from '../../../../tests/support/compose';
 import { writeMail } from '../../../../tests/support/composeScreen';
 import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
 import { renderApp } from '../../../../tests/support/renderApp';
+
+// The real component, wrapped to count its renders.
+jest.mock('~/components/Touchable', () => jest.fn(jest.requireActual('~/components/Touchable').default));
 
 let device;
 let user;
@@ -49,6 +53,20 @@ test('sending from an alias warns when the text holds the main address', async (
     await pressButton('Send');
 
     expect(await screen.findByText('This reveals your main address')).toBeOnTheScreen();
+});
+
+test('typing the subject and the body renders no recipient again', async () => {
+    const chipPattern = /^office@example\.com, /;
+    const countChipRenders = () => Touchable.mock.calls.filter(([{ label }]) => chipPattern.test(label)).length;
+    user = await renderApp(device);
+    await writeMail(user, { To: 'office@example.com', Subject: 'Lunch' });
+    await screen.findByRole('button', { name: chipPattern });
+    const initialRenderCount = countChipRenders();
+
+    await user.type(screen.getByLabelText('Subject'), ' plan');
+    await user.type(screen.getByLabelText('Message'), 'Noon?');
+
+    expect(countChipRenders()).toBe(initialRenderCount);
 });
 
 test('a file above 25 MB is refused by name', async () => {
