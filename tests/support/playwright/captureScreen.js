@@ -1,7 +1,8 @@
 import path from 'node:path';
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../../dev/environment/settings';
+import { listInaccessibleControls } from './accessibility';
 
 // The last entries are the defaults, so a capture leaves the page as it found it.
 const VIEWPORTS = [
@@ -29,8 +30,12 @@ async function saveStableScreenshot(page, filePath) {
     }
 }
 
-/** Saves `screenshots/<spec file name>/<name>-<theme>-<width>.png` in both themes and sizes. */
+/**
+ * Saves `screenshots/<spec file name>/<name>-<theme>-<width>.png` in both themes and sizes.
+ * A control without an accessible role or name fails the test, but does not stop it.
+ */
 export async function captureScreen(page, name) {
+    expect.soft(await listInaccessibleControls(page), `Controls of ${name}`).toEqual([]);
     const directory = path.join(PROJECT_DIRECTORY, 'screenshots', path.basename(test.info().file, '.spec.js'));
     for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
