@@ -67,7 +67,8 @@ const useStyles = makeStyles(({ colors }) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.xs,
-        maxWidth: '100%',
+        // Leaves room for the empty input, which would otherwise wrap to a blank line.
+        maxWidth: '92%',
         minHeight: CHIP_HEIGHT,
         marginVertical: VERTICAL_HIT_SLOP,
         paddingHorizontal: spacing.md,
