@@ -1,0 +1,39 @@
+import { RefreshControl } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { createAlias } from '~/global/aliases/aliases';
+
+import { signUpDevice } from '../../../../tests/support/devices';
+import { storeMail } from '../../../../tests/support/mailEntities';
+import { renderApp } from '../../../../tests/support/renderApp';
+
+let device;
+
+beforeEach(async () => {
+    device = await signUpDevice();
+});
+
+test('pulling an empty folder syncs', async () => {
+    await renderApp(device);
+    await screen.findByText('No mail yet');
+    const refresh = jest.spyOn(device.session.connection, 'refresh');
+
+    // React Native's Jest mock renders no props, and exposes the mounted control as `latestRef`.
+    await act(() => RefreshControl.latestRef.props.onRefresh());
+
+    expect(refresh).toHaveBeenCalled();
+});
+
+test('the alias filter stays on in another folder', async () => {
+    const alias = await createAlias(device.session, { label: 'Travel' });
+    await storeMail(device.session, { folder: 'archive', aliasId: alias.id, content: { subject: 'Tickets' } });
+    await storeMail(device.session, { folder: 'archive', content: { subject: 'Lease' } });
+    const user = await renderApp(device);
+    await user.press(await screen.findByRole('button', { name: 'Alias' }));
+    await user.press(await screen.findByRole('radio', { name: /Travel/ }));
+
+    await user.press(await screen.findByRole('tab', { name: /Archive/ }));
+
+    expect(await screen.findByText('Tickets')).toBeOnTheScreen();
+    expect(screen.queryByText('Lease')).not.toBeOnTheScreen();
+});
