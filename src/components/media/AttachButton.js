@@ -12,7 +12,7 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { pickFiles, removeTemporaryFile } from '~/store/actions/files';
-import { createAlbumDraft, createAttachment } from '~/store/actions/media';
+import { createAlbumDraft, createAttachment, createVideoAttachment } from '~/store/actions/media';
 
 import CameraOverlay from './CameraOverlay';
 import PhotoReview from './PhotoReview';
@@ -34,7 +34,8 @@ function useFileSending(onSend) {
         if (
             await confirm({ title: t('sendFile.title'), message, confirmLabel: t('sendFile.confirm'), isDestructive: false })
         ) {
-            await onSend({ kind: 'file', files: [await dispatch(createAttachment(file))] });
+            const attachment = await dispatch(source === 'videos' ? createVideoAttachment(file) : createAttachment(file));
+            await onSend({ kind: 'file', files: [attachment] });
         } else {
             await dispatch(removeTemporaryFile(file));
         }

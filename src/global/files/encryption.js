@@ -22,10 +22,11 @@ import { removeTemporaryFile, writeTemporaryFile } from './temporaryFiles';
 
 /**
  * Encrypts `temporaryFile` under a new key into a kept file, then removes the plaintext.
+ * `transformChunk(bytes, offset)` returns the bytes to encrypt instead of each chunk, with the same length.
  *
  * @returns {Promise<FileReference>}
  */
-export async function encryptFile(session, temporaryFile) {
+export async function encryptFile(session, temporaryFile, { transformChunk = bytes => bytes } = {}) {
     const { fileSystem } = session.services;
     const { path, fileName, contentType, sizeBytes } = temporaryFile;
     checkFileSize(temporaryFile, MAX_FILE_BYTES);
@@ -33,7 +34,8 @@ export async function encryptFile(session, temporaryFile) {
     const { fileKey, ciphertextSha256 } = await writeLocalFile(session, { storageKey, isKept: true }, targetPath =>
         session.cipher.encryptFile({
             sizeBytes,
-            readBytes: (offset, byteCount) => fileSystem.readBytes(path, offset, byteCount),
+            readBytes: async (offset, byteCount) =>
+                transformChunk(await fileSystem.readBytes(path, offset, byteCount), offset),
             writeBytes: bytes => fileSystem.appendBytes(targetPath, bytes),
         }),
     );

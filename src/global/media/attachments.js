@@ -5,6 +5,7 @@ import { encryptFile } from '~/global/files/encryption';
 import { checkFileSize } from '~/global/files/errors';
 import { MAX_DATA_URI_BYTES } from '~/global/files/limits';
 import { keepFile, releaseFile } from '~/global/files/localFiles';
+import { eraseBoxes, findMetadataBoxes } from '~/global/files/mp4';
 import { createThumbnail, preparePhoto } from '~/global/files/photos';
 import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 
@@ -14,9 +15,9 @@ export const MAX_ALBUM_PHOTO_COUNT = 10;
  * Encrypts and consumes `temporaryFile`. Until it is sent, the ciphertext is in the evictable cache, so an attachment
  * that a killed process leaves behind does not occupy storage permanently.
  */
-export async function createAttachment(session, temporaryFile) {
+export async function createAttachment(session, temporaryFile, encryptionOptions) {
     try {
-        const reference = await encryptFile(session, temporaryFile);
+        const reference = await encryptFile(session, temporaryFile, encryptionOptions);
         await releaseFile(session, reference.storageKey);
         return reference;
     } finally {
@@ -26,16 +27,27 @@ export async function createAttachment(session, temporaryFile) {
 
 /** Like `createAttachment`, with compression, metadata removal and a thumbnail. A GIF keeps its bytes and so its animation. */
 export async function createPhotoAttachment(session, temporaryFile) {
+    const isGif = temporaryFile.contentType === 'image/gif';
+    let photo = temporaryFile;
     try {
-        const isGif = temporaryFile.contentType === 'image/gif';
-        const photo = isGif ? temporaryFile : await preparePhoto(session, temporaryFile);
+        if (!isGif) {
+            photo = await preparePhoto(session, temporaryFile);
+        }
         const thumbnailFile = await createThumbnail(session, photo);
         const { width, height } = isGif ? thumbnailFile : photo;
         const thumbnail = await createAttachment(session, thumbnailFile);
         return { ...(await createAttachment(session, photo)), width, height, thumbnail };
     } finally {
-        await removeTemporaryFile(session, temporaryFile);
+        await removeTemporaryFile(session, photo);
     }
+}
+
+/** Like `createAttachment`, without the video's metadata, which holds its GPS position. */
+export async function createVideoAttachment(session, temporaryFile) {
+    const { path, sizeBytes } = temporaryFile;
+    const readBytes = (offset, byteCount) => session.services.fileSystem.readBytes(path, offset, byteCount);
+    const boxes = await findMetadataBoxes(readBytes, { endOffset: sizeBytes });
+    return createAttachment(session, temporaryFile, { transformChunk: (chunk, offset) => eraseBoxes(boxes, chunk, offset) });
 }
 
 /** Like `sendMessage`, for `files` that are attachments. If it rejects, they can be sent again. */

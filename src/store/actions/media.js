@@ -13,6 +13,7 @@ export const adoptTemporaryFile = createSessionThunk(temporaryFiles.adoptTempora
 export const createAlbumDraft = createSessionThunk(albumDraft.createAlbumDraft);
 export const createVoiceRecorder = createSessionThunk(voiceRecorder.createVoiceRecorder);
 export const createAttachment = createSessionThunk(attachments.createAttachment);
+export const createVideoAttachment = createSessionThunk(attachments.createVideoAttachment);
 export const sendAttachments = createSessionThunk(attachments.sendAttachments);
 export const downloadMessageMedia = createSessionThunk(downloads.downloadMessageMedia);
 export const cancelMessageDownload = createSessionThunk(downloads.cancelMessageDownload);

@@ -34,6 +34,18 @@ test('an unreadable photo is reported, and the others are added', async () => {
     expect(album).toMatchObject({ photos: [{ fileName: 'ridge.jpg' }], pendingCount: 0 });
 });
 
+test('a photo whose thumbnail fails leaves no plaintext file', async () => {
+    const { imageProcessor } = session.services;
+    const { encodeJpeg } = imageProcessor;
+    jest.spyOn(imageProcessor, 'encodeJpeg')
+        .mockImplementationOnce(encodeJpeg)
+        .mockRejectedValueOnce(new Error('Out of memory'));
+
+    await draft.add([await createTemporaryPhoto(session)]);
+
+    expect(countTemporaryFiles(session)).toBe(0);
+});
+
 test('discarding also deletes a photo that is still being prepared', async () => {
     await draft.add([await createTemporaryPhoto(session)]);
 
