@@ -111,14 +111,21 @@ export async function deleteMessageFiles(session, files) {
     }
 }
 
-function releaseContent(session, transaction, rows) {
+function isDisappearing({ expiresAfterSec, viewOnce }) {
+    return Boolean(expiresAfterSec || viewOnce);
+}
+
+async function releaseContent(session, transaction, rows) {
     if (rows.length === 0) {
         return;
     }
-    const files = rows.flatMap(row => JSON.parse(row.files));
+    const listFiles = isIncluded => rows.filter(isIncluded).flatMap(row => JSON.parse(row.files));
+    // Deleting these after the commit would leave them behind if the process is killed in between.
+    await deleteMessageFiles(session, listFiles(isDisappearing));
+    const otherFiles = listFiles(row => !isDisappearing(row));
     transaction.notify(CHAT_TOPIC);
     transaction.afterCommit(() => session.events.emit('chat:removed', { messageIds: rows.map(row => row.id) }));
-    transaction.afterCommit(() => deleteMessageFiles(session, files));
+    transaction.afterCommit(() => deleteMessageFiles(session, otherFiles));
 }
 
 /** Erases the text, files, key and reactions of `row`, and keeps it as a placeholder: `deleted` or `consumed`. */
@@ -130,13 +137,16 @@ export async function eraseMessageContent(session, transaction, row, contentStat
     await transaction.query('DELETE FROM chatSearch WHERE rowid = ?', [row.searchKey]);
     await transaction.query('DELETE FROM chatReactions WHERE messageId = ?', [row.id]);
     await markRowsRead(transaction, [row.id], Date.now());
-    releaseContent(session, transaction, [row]);
+    await releaseContent(session, transaction, [row]);
 }
 
 /** Deletes the messages that match the SQL `condition`, with their files. Sync can store them again. */
 export async function deleteMessageRows(session, transaction, condition, parameters) {
-    const rows = await transaction.query(`DELETE FROM chatMessages WHERE ${condition} RETURNING id, files`, parameters);
-    releaseContent(session, transaction, rows);
+    const rows = await transaction.query(
+        `DELETE FROM chatMessages WHERE ${condition} RETURNING id, files, expiresAfterSec, viewOnce`,
+        parameters,
+    );
+    await releaseContent(session, transaction, rows);
 }
 
 /** Like `deleteMessageRows`, but permanent. */

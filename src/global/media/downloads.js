@@ -151,7 +151,12 @@ export function createDownloadTask(session) {
     return task;
 }
 
-export function startAutomaticDownloads({ events, media: { downloadTask } }) {
+export function startAutomaticDownloads(session) {
+    const { events } = session;
+    const { downloadTask } = session.media;
     downloadTask.scheduleOnChange([CHAT_TOPIC, CONVERSATION_TOPIC]);
     events.on('sync:completed', downloadTask.schedule);
+    events.on('chat:removed', ({ messageIds }) =>
+        messageIds.forEach(messageId => cancelMessageDownload(session, messageId)),
+    );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getSenderName, isPlaceholder } from '~/components/chat/messageSummary';
 import ImageViewer from '~/components/files/ImageViewer';
+import { useIsConcealed } from '~/components/media/useIsConcealed';
 import { useMessageProtection } from '~/components/media/useMessageProtection';
 import VideoViewer from '~/components/media/VideoViewer';
 import ViewOnceViewer from '~/components/media/ViewOnceViewer';
@@ -16,6 +17,7 @@ import { useGetChatMessageQuery } from '~/store/queries/chat';
 function MessageViewer({ message, fileIndex, onClose }) {
     const { t } = useTranslation('media');
     const protection = useMessageProtection(message);
+    const isConcealed = useIsConcealed(message);
     const viewerProps = { title: getSenderName(t, message), onClose };
 
     if (protection === 'pending') {
@@ -30,6 +32,9 @@ function MessageViewer({ message, fileIndex, onClose }) {
     }
     if (message.viewOnce) {
         return <ViewOnceViewer {...viewerProps} messageId={message.id} />;
+    }
+    if (isConcealed) {
+        return <MediaOverlay {...viewerProps} />;
     }
     if (message.kind === 'album' || getFileKind(message.files[0]) === 'image') {
         return (

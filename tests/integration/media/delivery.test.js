@@ -181,6 +181,16 @@ test('a cancelled download does not restart by itself', async () => {
     expect(await getSettledStatus(messageId)).toMatchObject({ localKeys: [], isDownloading: false });
 });
 
+test('deleting a message aborts its download', async () => {
+    const download = jest.spyOn(recipient.services.fileTransfer, 'download').mockImplementationOnce(stallUntilAborted);
+    const messageId = await sendPhotos(sender, conversationId);
+    const [{ signal }] = await waitUntil(() => download.mock.lastCall);
+
+    await deleteMessage(recipient.session, messageId, 'me');
+
+    expect(signal.aborted).toBe(true);
+});
+
 test('an interrupted download is retried', async () => {
     recipient.network.loseNextResponse('GET /media/');
 

@@ -1,6 +1,7 @@
 import { getChats } from '~/global/chat/chatList';
 import { getMessage } from '~/global/chat/messages';
 import { markMessagesRead } from '~/global/chat/receipts';
+import { sendMessage } from '~/global/chat/sending';
 
 import { openOfflineChat, receiveMessage } from '../../../../tests/support/chatEntities';
 import { createSampleVoice, getStoredByteCount } from '../../../../tests/support/media';
@@ -16,6 +17,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
     await closeOfflineSessions();
+    jest.restoreAllMocks();
     jest.useRealTimers();
 });
 
@@ -34,6 +36,13 @@ async function restartAfter(durationMs) {
     await chat.session.close();
     jest.setSystemTime(Date.now() + durationMs);
     return restartOfflineSession(chat.session);
+}
+
+/** Sends a timed message that sync confirms while its outbox entry still waits for an acknowledgement. */
+async function sendWithoutAcknowledgement() {
+    const { session, conversationId } = chat;
+    const id = await sendMessage(session, { conversationId, ...TIMED_MESSAGE });
+    await storeEntities(session, 'chatMessage', [{ id, conversationId, position: 1, sentAt: new Date().toISOString() }]);
 }
 
 async function dumpDatabase({ database }) {
@@ -105,4 +114,38 @@ test('a repeated change does not restore an expired message', async () => {
     await storeEntities(chat.session, 'chatMessage', [entity]);
 
     expect(await getMessage(chat.session, entity.id)).toBeNull();
+});
+
+test('the files of an expired message are deleted before the deletion of its row is committed', async () => {
+    const { events, services } = chat.session;
+    const files = [await createSampleVoice(chat.session, 1000)];
+    const { id } = await receiveAndRead({ ...TIMED_MESSAGE, kind: 'voice', content: { files } });
+    const removeFile = jest.spyOn(services.fileSystem, 'remove');
+    const removalCountAtCommit = new Promise(resolve =>
+        events.on('chat:removed', () => resolve(removeFile.mock.calls.length)),
+    );
+
+    await waitForExpiry(id);
+
+    expect(await removalCountAtCommit).toBe(1);
+});
+
+test('an expired message leaves the outbox', async () => {
+    await sendWithoutAcknowledgement();
+
+    const session = await restartAfter(30_000);
+
+    expect(session.outbox.getEntries()).not.toContainEqual(expect.objectContaining({ type: 'chat.send' }));
+});
+
+test('a failed deletion is retried', async () => {
+    const { id } = await receiveAndRead();
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(chat.session.database, 'runTransaction').mockRejectedValueOnce(new Error('Disk full'));
+    await jest.advanceTimersByTimeAsync(30_000);
+    await waitUntil(() => warn.mock.calls.length > 0);
+
+    await waitForExpiry(id);
+
+    expect(await dumpDatabase(chat.session)).not.toContain('quokka');
 });
