@@ -2,7 +2,7 @@ import { postViewOnceClaim } from '~/global/api/media';
 import { getMessage } from '~/global/chat/messages';
 import { markMessagesRead } from '~/global/chat/receipts';
 import { eraseMessageContent, findMessageRow } from '~/global/chat/storage';
-import { AppError } from '~/global/errors';
+import { ApiError, AppError } from '~/global/errors';
 import { readFileAsDataUri } from '~/global/files/encryption';
 import { throwIfCancelled } from '~/global/files/errors';
 
@@ -24,6 +24,9 @@ function consumePhoto(session, messageId) {
 }
 
 async function claimPhoto(session, messageId) {
+    if (session.connection.getStatus() === 'offline') {
+        throw new ApiError({ code: 'network_unreachable', message: `Cannot claim message ${messageId} while offline` });
+    }
     // With `viewedAt` set, sync leaves this device's copy in place, so a claim whose response is lost can be repeated.
     await session.database.runTransaction(transaction =>
         transaction.query('UPDATE chatMessages SET viewedAt = ? WHERE id = ?', [Date.now(), messageId]),
@@ -41,7 +44,7 @@ async function claimPhoto(session, messageId) {
 /**
  * Resolves to the photo's `{uri, caption}`, at most once per account. `uri` is a data URI, and the stored copy is erased
  * before this resolves, so the photo cannot be reopened even if the process is killed while it is on screen.
- * Aborting `signal` during the download leaves the photo unopened.
+ * Aborting `signal` leaves the photo unopened. Once the claim is sent, only this device can still open it.
  */
 export async function openViewOncePhoto(session, messageId, { signal } = {}) {
     const message = await getMessage(session, messageId);
@@ -54,6 +57,7 @@ export async function openViewOncePhoto(session, messageId, { signal } = {}) {
     await markMessagesRead(session, { conversationId, fromPosition: position, throughPosition: position });
     throwIfCancelled(signal);
     await claimPhoto(session, messageId);
+    throwIfCancelled(signal);
     await consumePhoto(session, messageId);
     return { uri, caption: text };
 }

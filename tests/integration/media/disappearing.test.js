@@ -21,6 +21,7 @@ beforeAll(async () => {
     conversationId = await createDirectChat(sender, recipient);
     secondDevice = await signInDevice(recipient);
 });
+afterEach(() => jest.restoreAllMocks());
 
 async function deliverViewOncePhoto() {
     const messageId = await sendPhotos(sender, conversationId, { viewOnce: true, text: 'Only once' });
@@ -81,6 +82,30 @@ test('closing the viewer before the photo has loaded leaves it unopened', async 
 
     await expect(opening).rejects.toMatchObject({ code: 'transfer_cancelled' });
     expect(await openViewOncePhoto(secondDevice.session, messageId)).toEqual(OPENED_PHOTO);
+});
+
+test('closing the viewer during the claim leaves the photo for this device to open', async () => {
+    const messageId = await deliverViewOncePhoto();
+    const controller = new AbortController();
+    const { post } = recipient.session.api;
+    jest.spyOn(recipient.session.api, 'post').mockImplementationOnce(path => post(path).finally(() => controller.abort()));
+
+    const opening = openViewOncePhoto(recipient.session, messageId, { signal: controller.signal });
+
+    await expect(opening).rejects.toMatchObject({ code: 'transfer_cancelled' });
+    expect(await openViewOncePhoto(recipient.session, messageId)).toEqual(OPENED_PHOTO);
+});
+
+test('a device that tried to open a photo offline erases it once another device opens it', async () => {
+    const messageId = await deliverViewOncePhoto();
+    recipient.goOffline();
+    await expect(openViewOncePhoto(recipient.session, messageId)).rejects.toMatchObject({ code: 'network_unreachable' });
+    await recipient.goOnline();
+
+    await openViewOncePhoto(secondDevice.session, messageId);
+    await synchronizeChats(recipient);
+
+    expect(await getMessage(recipient.session, messageId)).toMatchObject({ contentState: 'consumed', files: [] });
 });
 
 test('the sender learns that the photo was viewed', async () => {
