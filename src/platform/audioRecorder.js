@@ -23,13 +23,27 @@ const RECORDING_OPTIONS = {
     ...PRESET[Platform.OS],
 };
 
+/** Releasing the recorder turns the microphone off, whatever its state. */
+async function releaseRecorder(recorder) {
+    recorder.release();
+    await Promise.allSettled([
+        deactivateKeepAwake(KEEP_AWAKE_TAG),
+        setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+    ]);
+}
+
 async function start() {
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
-    await recorder.prepareToRecordAsync();
-    // A screen timeout would move the app to the background, which ends the recording.
-    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    recorder.record();
+    try {
+        await recorder.prepareToRecordAsync();
+        // A screen timeout would move the app to the background, which ends the recording.
+        await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+        recorder.record();
+    } catch (error) {
+        await releaseRecorder(recorder);
+        throw error;
+    }
 
     function getLevel() {
         const { metering = SILENCE_DECIBELS } = recorder.getStatus();
@@ -37,14 +51,14 @@ async function start() {
     }
 
     async function stop() {
-        // Stopping resets the duration.
-        const { durationMillis } = recorder.getStatus();
-        await recorder.stop();
-        const { uri } = recorder;
-        recorder.release();
-        await deactivateKeepAwake(KEEP_AWAKE_TAG);
-        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-        return { uri, fileName: 'voice.m4a', contentType: 'audio/mp4', durationMs: durationMillis };
+        try {
+            // Stopping resets the duration.
+            const { durationMillis } = recorder.getStatus();
+            await recorder.stop();
+            return { uri: recorder.uri, fileName: 'voice.m4a', contentType: 'audio/mp4', durationMs: durationMillis };
+        } finally {
+            await releaseRecorder(recorder);
+        }
     }
 
     return { getLevel, stop };
