@@ -10,6 +10,7 @@ from letterlock.chat.errors import StaleGroupError
 from letterlock.chat.group_members import admit_member, admit_members, end_membership, list_absent_members, revoke_invites
 from letterlock.chat.membership import find_active_member, list_active_members, lock_group_as_admin, lock_membership
 from letterlock.chat.models import Conversation, ConversationType, GroupProfile, JoinPolicy, MemberRole, MemberState
+from letterlock.chat.payloads import release_member_media
 from letterlock.database import db, transaction
 from letterlock.errors import ConflictError, NotFoundError, ValidationFailedError
 
@@ -56,6 +57,7 @@ def remove_member(account_id: UUID, conversation_id: UUID, member_id: UUID, requ
         _rotate_group_key(conversation_id, request.enc_group_keys)
         _store_profile(account_id, conversation_id, request)
         record_conversation_changes([member, *list_active_members(conversation_id)])
+        release_member_media(member)
 
 
 def replace_profile(account_id: UUID, conversation_id: UUID, request: ProfileRequest) -> None:
@@ -93,6 +95,7 @@ def leave_group(account_id: UUID, conversation_id: UUID) -> None:
         if member.state is MemberState.ACTIVE:
             end_membership(member, MemberState.LEFT)
             record_conversation_changes([member, *list_active_members(conversation_id)])
+            release_member_media(member)
 
 
 def require_profile_version(conversation_id: UUID, expected_version: int) -> GroupProfile:

@@ -14,7 +14,7 @@ from letterlock.clock import get_current_time
 from letterlock.contacts.blocking import get_blocking_account_ids
 from letterlock.database import db, match_any
 from letterlock.errors import NotFoundError
-from letterlock.media.models import MediaPurpose
+from letterlock.media.models import MediaPurpose, MediaReference
 from letterlock.media.references import release_media
 from letterlock.sync.change_log import Change
 
@@ -92,6 +92,16 @@ def delete_payloads(*conditions: ColumnElement[bool]) -> None:
         release_media(MediaPurpose.CHAT, message_ids, account_id)
     has_payload = exists().where(Payload.message_id == ChatMessage.id)
     erase_messages(match_any(ChatMessage.id, {row.message_id for row in deleted_rows}), ~has_payload)
+
+
+def release_member_media(member: Member) -> None:
+    """End a former member's access to the conversation's media. The caller has already logged its changes."""
+    message_ids = db.session.scalars(
+        select(ChatMessage.id)
+        .join(MediaReference, MediaReference.entity_id == ChatMessage.id)
+        .where(ChatMessage.conversation_id == member.conversation_id, MediaReference.account_id == member.account_id)
+    ).all()
+    release_media(MediaPurpose.CHAT, set(message_ids), member.account_id)
 
 
 def erase_messages(*conditions: ColumnElement[bool]) -> None:

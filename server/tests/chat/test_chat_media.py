@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from letterlock.clock import get_current_time
 from letterlock.media.tasks import clean_up_media
-from tests.chat.participant import build_message
+from tests.chat.participant import build_key_rotation, build_message
 from tests.support.concurrency import run_concurrently
 
 
@@ -15,6 +15,25 @@ def test_only_recipients_can_download(alice, bob, carol, chat_id):
 
     assert bob.download_photo(message).status_code == 200
     assert carol.download_photo(message).status_code == 404
+
+
+def test_removal_ends_only_that_members_access(alice, bob, carol, group_id):
+    message = alice.send_photo(group_id, [bob, carol])
+
+    alice.remove_member(group_id, carol, build_key_rotation([alice, bob]))
+
+    assert carol.download_photo(message).status_code == 404
+    assert bob.download_photo(message).status_code == 200
+
+
+def test_leaving_ends_access_only_to_that_groups_media(alice, bob, chat_id, group_id):
+    group_message = alice.send_photo(group_id, [bob])
+    direct_message = alice.send_photo(chat_id, [bob])
+
+    bob.api.post(f"/groups/{group_id}/leave")
+
+    assert bob.download_photo(group_message).status_code == 404
+    assert bob.download_photo(direct_message).status_code == 200
 
 
 def test_media_expires_after_24_hours_by_the_clock(alice, bob, chat_id, time_machine):
