@@ -4,6 +4,15 @@ export function createNotifications() {
     const notificationsById = new Map();
     const listeners = new Set();
     let badgeCount = 0;
+    let pendingPressData = null;
+
+    /** Like the native adapter, holds a press that starts the app until there is a listener. */
+    function deliverPress() {
+        if (pendingPressData && listeners.size > 0) {
+            listeners.forEach(listener => listener(pendingPressData));
+            pendingPressData = null;
+        }
+    }
 
     return {
         ...createPermission(),
@@ -20,10 +29,14 @@ export function createNotifications() {
         },
         subscribe(listener) {
             listeners.add(listener);
+            deliverPress();
             return () => listeners.delete(listener);
         },
         getPresented: () => [...notificationsById.values()],
         getBadgeCount: () => badgeCount,
-        emitPress: id => listeners.forEach(listener => listener(notificationsById.get(id).data)),
+        emitPress(id) {
+            pendingPressData = notificationsById.get(id).data;
+            deliverPress();
+        },
     };
 }

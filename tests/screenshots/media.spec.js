@@ -44,6 +44,7 @@ test('received media', async ({ page }) => {
     await captureButton(page, 'Save to vault', 'file-menu');
     await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
     await clickButton(page, 'Photo 1 of 2');
+    await expect(page.getByRole('img', { name: /\.jpg$/ }).first()).toBeVisible();
     await captureButton(page, 'Share', 'viewer');
     await clickButton(page, 'Close');
     await clickButton(page, 'View photo once');

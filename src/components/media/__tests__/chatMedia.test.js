@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { sendMail } from '~/global/compose/sending';
+
 import { pressButton } from '../../../../tests/support/authScreens';
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
 import { openChat } from '../../../../tests/support/chatScreens';
-import { createSampleVoice, sendMedia } from '../../../../tests/support/media';
+import { createSampleFile, createSampleVoice, readChat, sendMedia } from '../../../../tests/support/media';
 import { renderApp } from '../../../../tests/support/renderApp';
+import { waitUntil } from '../../../../tests/support/waitUntil';
 
 let sender;
 let recipient;
@@ -15,6 +18,7 @@ beforeAll(async () => {
     await sendText(sender, conversationId, 'Door code 4821', { expiresAfterSec: 3600 });
     await synchronizeChats(recipient);
 });
+beforeEach(() => recipient.services.appState.setState('active'));
 afterEach(() => jest.restoreAllMocks());
 
 test('a timed message is drawn only once capture is blocked', async () => {
@@ -27,6 +31,17 @@ test('a timed message is drawn only once capture is blocked', async () => {
     await act(async () => finishBlocking());
 
     expect(screen.getByText('Door code 4821')).toBeVisible();
+});
+
+test('a message with a running timer is not drawn in the background', async () => {
+    const { appState } = recipient.services;
+    await readChat(recipient, conversationId);
+    await openChat(await renderApp(recipient), 'Robin');
+    await waitFor(() => expect(screen.getByText('Door code 4821')).toBeVisible());
+
+    await act(async () => appState.setState('background'));
+
+    expect(screen.getByText('Door code 4821')).not.toBeVisible();
 });
 
 test('a denied microphone is explained', async () => {
@@ -51,6 +66,35 @@ test('pressing a notification opens its chat', async () => {
     await act(async () => notifications.emitPress(`chat/${conversationId}`));
 
     expect(await screen.findByText('On my way')).toBeOnTheScreen();
+});
+
+test('a press on a mail notification that starts the app opens the mail', async () => {
+    const { appState, notifications } = recipient.services;
+    const findMailNotification = () => notifications.getPresented().find(({ data }) => data.type === 'mail');
+    notifications.setPermission('granted');
+    appState.setState('background');
+    await sendMail(sender.session, { to: [{ address: recipient.address }], subject: 'Lease', text: 'Signed today' });
+    notifications.emitPress((await waitUntil(findMailNotification)).id);
+    appState.setState('active');
+
+    await renderApp(recipient);
+
+    expect(await screen.findByRole('button', { name: 'Forward' })).toBeOnTheScreen();
+});
+
+test.each([
+    ['Share', ({ sharing }) => sharing.sharedFiles],
+    ['Save to phone', ({ filePickers }) => filePickers.savedFiles],
+])('%s passes the decrypted file to the system', async (actionName, listExportedFiles) => {
+    const file = { fileName: `${actionName}.pdf`, contentType: 'application/pdf', bytes: Buffer.from('Ridge loop') };
+    await sendMedia(sender, conversationId, { kind: 'file', files: [await createSampleFile(sender.session, file)] });
+    const user = await renderApp(sender);
+    await openChat(user, 'Mara');
+    await user.longPress(await screen.findByRole('button', { name: new RegExp(`^${file.fileName}`) }));
+
+    await pressButton(user, actionName);
+
+    await waitFor(() => expect(listExportedFiles(sender.services)).toEqual([file]));
 });
 
 test('the end of a voice message starts the next one in the same player', async () => {
