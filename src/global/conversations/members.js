@@ -1,5 +1,5 @@
 import { getPeople } from '~/global/contacts/people';
-import { createKeyChangedError, getKeyPins } from '~/global/trust/keyPins';
+import { createKeyChangedError, getKeyPin } from '~/global/trust/keyPins';
 
 /** Returns the `{address, accountId, role, joinedAt}` of each current member, this account included. */
 export function getMembers({ database }, conversationId) {
@@ -24,11 +24,10 @@ export async function wrapKeyForMembers(session, members, { purpose, id, key }) 
     if (changedMembers.length > 0) {
         throw createKeyChangedError(changedMembers.map(member => member.address));
     }
-    const addresses = members.map(member => member.address);
-    const pins = await getKeyPins(session, addresses);
     const wrappedKeys = {};
     for (const { accountId, address } of members) {
-        const { publicKey } = pins.get(address);
+        // One query per member yields the JavaScript thread between the wraps, so a large group does not block input.
+        const { publicKey } = await getKeyPin(session, address);
         wrappedKeys[accountId] = await session.cipher.wrapKey({ publicKey, purpose, id, key });
     }
     return wrappedKeys;
