@@ -4,7 +4,11 @@ from typing import Any
 
 import gevent
 
+from letterlock.units import MIB
+
 SHUTDOWN_POLL_SECONDS = 0.25
+# Above the largest upload, whose sender must be able to read an early refusal.
+MAX_DISCARDED_BODY_BYTES = 101 * MIB
 
 worker_class = "gevent"
 worker_connections = 10_000
@@ -19,6 +23,12 @@ loglevel = "error"
 
 def post_worker_init(worker: Any) -> None:
     gevent.spawn(_close_sockets_on_shutdown, worker)
+
+
+def post_request(_worker: Any, request: Any, environ: dict[str, Any], _response: Any) -> None:
+    """To reuse a connection, gunicorn discards the unread body, however long it is, and serves nobody else meanwhile."""
+    if "HTTP_TRANSFER_ENCODING" in environ or int(environ.get("CONTENT_LENGTH") or 0) > MAX_DISCARDED_BODY_BYTES:
+        request.force_close()
 
 
 def _close_sockets_on_shutdown(worker: Any) -> None:

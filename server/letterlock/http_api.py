@@ -25,6 +25,8 @@ from letterlock.units import MIB
 logger = logging.getLogger(__name__)
 
 MAX_REQUEST_BYTES = 8 * MIB
+# Parsed, `MAX_REQUEST_BYTES` of empty arrays would take hundreds of megabytes.
+MAX_JSON_VALUE_COUNT = 100_000
 ERROR_CODES_BY_STATUS = {
     error.status: error.code for error in (NotFoundError, PayloadTooLargeError, ValidationFailedError, RateLimitedError)
 }
@@ -37,7 +39,11 @@ class OrjsonProvider(JSONProvider):
         return orjson.dumps(obj).decode()
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return orjson.loads(s)
+        document = s.encode() if isinstance(s, str) else s
+        # Every value but the outermost follows one of these characters.
+        if sum(map(document.count, b",[{")) > MAX_JSON_VALUE_COUNT:
+            raise ValueError(f"JSON document has more than {MAX_JSON_VALUE_COUNT} values")
+        return orjson.loads(document)
 
 
 def init_http_api(app: APIFlask, settings: Settings) -> None:

@@ -99,6 +99,7 @@ class ProfileRequest(Schema):
     envelope_id: UUID
     enc_name: SmallRecord
     enc_group_keys: dict[UUID, WrappedKey] = Field(
+        fail_fast=True,
         default_factory=dict,
         max_length=MAX_MEMBER_COUNT,
         description="With a new `envelopeId`: the new group key for every member, by account id.",

@@ -25,7 +25,7 @@ class SendMessageRequest(Schema):
     kind: MessageKind
     envelope_id: UUID
     enc_body: MessageRecord
-    payloads: dict[UUID, WrappedKey] = Field(max_length=MAX_MEMBER_COUNT)
+    payloads: dict[UUID, WrappedKey] = Field(max_length=MAX_MEMBER_COUNT, fail_fast=True)
     media_keys: list[UUID] = Field(default_factory=list, max_length=MAX_MEDIA_KEY_COUNT)
     expires_after_sec: Literal[30, 300, 3600, 86400] | None = None
     view_once: bool = False
