@@ -1,18 +1,32 @@
 """The model base class, the session, and transactions with after-commit callbacks."""
 
 import logging
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from functools import partial
-from typing import Any
+from typing import Any, TypeAlias
 
+import orjson
 import psycopg.errors
 from celery import Task
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, ColumnElement, DateTime, Enum, Executable, MetaData, Row, Text, any_, literal, make_url
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    Row,
+    Text,
+    any_,
+    bindparam,
+    literal,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute
@@ -24,6 +38,8 @@ logger = logging.getLogger(__name__)
 
 AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
 CONNECT_TIMEOUT_SECONDS = 10
+
+AnyRow: TypeAlias = "Row[*tuple[Any, ...]]"
 
 
 def _list_enum_values(enum_type: type[StrEnum]) -> list[str]:
@@ -103,18 +119,28 @@ def queue_task(task: "Task[Any, Any]", *arguments: object) -> None:
     run_after_commit(partial(task.apply_async, arguments, retry=False))
 
 
-def fetch_committed_row(statement: Executable, parameters: dict[str, Any] | None = None) -> "Row[*tuple[Any, ...]] | None":
-    """Read one row outside the session, in one round trip, and return the connection to the pool at once.
+def execute_in_autocommit(statement: Executable, parameters: dict[str, Any] | None = None) -> Sequence[AnyRow]:
+    """Run one statement that returns rows outside the session, in one round trip, and release its connection at once.
 
     Call it only while the session has no open transaction; otherwise the caller needs two pooled connections.
     """
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        return connection.execute(statement, parameters).one_or_none()
+        return connection.execute(statement, parameters).all()
 
 
 def match_any(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one array parameter: PostgreSQL accepts at most 65,535 parameters."""
     return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+def match_any_parameter(column: QueryableAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """`match_any` for a prebuilt statement, which receives the list as `parameter_name`."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(column.type)))
+
+
+def encode_json_parameter(value: object) -> str:
+    """Encode many rows as one parameter, several times faster than psycopg encodes arrays. `bytes` become bytea literals."""
+    return orjson.dumps(value, default=lambda binary: f"\\x{binary.hex()}", option=orjson.OPT_NON_STR_KEYS).decode()
 
 
 def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:

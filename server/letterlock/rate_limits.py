@@ -3,6 +3,7 @@
 import ipaddress
 import logging
 from collections.abc import Callable
+from functools import cache
 
 import limits
 import redis
@@ -21,6 +22,8 @@ logger = logging.getLogger(__name__)
 IPV6_PREFIX_LENGTH = 64
 
 LimitSelector = Callable[[Settings], str]
+
+_parse_limit = cache(limits.parse_many)
 
 
 def build_rate_limit_key(identifier: str) -> str:
@@ -59,7 +62,7 @@ def enforce_socket_limit(limit: str, identifier: str) -> None:
     """Count one use of `limit` by `identifier`. Nothing is refused during a Redis outage: storing chat needs no Redis."""
     key = build_rate_limit_key(identifier)
     try:
-        is_allowed = all(limiter.limiter.hit(window, key) for window in limits.parse_many(limit))
+        is_allowed = all(limiter.limiter.hit(window, key) for window in _parse_limit(limit))
     except redis.RedisError:
         logger.exception("rate limit counter is unreachable")
         return

@@ -1,24 +1,55 @@
 """Emits Socket.IO events from any process. Redis carries them to the API process that holds the socket."""
 
 from collections.abc import Iterable
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
+import orjson
+import socketio
 from flask import current_app
 
 from letterlock.schemas import Schema
+
+# Travels only between server processes. Its payload is a list of `[room, event name, payload as JSON text]`.
+EVENT_LIST = "letterlock:events"
+# Keeps a Redis message far below the 32 MB at which Redis disconnects a subscriber.
+MAX_EVENT_LIST_LENGTH = 40
+
+
+class AccountEvent(NamedTuple):
+    account_id: UUID
+    name: str
+    payload: Schema | None = None
+
+
+class EventListManager(socketio.Manager):  # type: ignore[misc]
+    """Delivers each event of an `EVENT_LIST` to the sockets of this process."""
+
+    def emit(self, event: str, data: Any, namespace: str, **options: Any) -> None:
+        if event != EVENT_LIST:
+            super().emit(event, data, namespace, **options)
+            return
+        for room, event_name, payload_json in data:
+            if any(self.get_participants(namespace, room)):
+                super().emit(event_name, payload_json and orjson.Fragment(payload_json), namespace, room=room)
+
+
+class ClientManager(socketio.RedisManager, EventListManager):  # type: ignore[misc]
+    """`RedisManager` carries an event to every process, and there passes it to the next base class."""
 
 
 def build_account_room(account_id: UUID) -> str:
     return f"account:{account_id}"
 
 
-def emit_to_accounts(account_ids: Iterable[UUID], event_name: str, payload: Schema | None = None) -> None:
-    """Emit at once and at most once. Anything that a device must not miss belongs in the change log."""
-    rooms = [build_account_room(account_id) for account_id in account_ids]
-    # Socket.IO treats an empty room list as a broadcast.
-    if rooms:
-        get_socket_server().emit(event_name, payload.model_dump(mode="json") if payload else None, to=rooms)
+def emit_events(events: Iterable[AccountEvent]) -> None:
+    """Emit at once, in order and at most once. Anything that a device must not miss belongs in the change log."""
+    entries = [
+        [build_account_room(account_id), name, payload and payload.model_dump_json()] for account_id, name, payload in events
+    ]
+    for start in range(0, len(entries), MAX_EVENT_LIST_LENGTH):
+        # No socket joins the room `EVENT_LIST`. Without `to`, a manager that does not unpack the list would broadcast it.
+        get_socket_server().emit(EVENT_LIST, entries[start : start + MAX_EVENT_LIST_LENGTH], to=EVENT_LIST)
 
 
 def disconnect_sockets(socket_ids: Iterable[str]) -> None:

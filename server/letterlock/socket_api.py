@@ -17,7 +17,7 @@ from letterlock.context import get_settings
 from letterlock.errors import UnauthenticatedError, ValidationFailedError, translate_exception
 from letterlock.feature import Feature, SocketEvent
 from letterlock.rate_limits import enforce_socket_limit
-from letterlock.realtime import build_account_room
+from letterlock.realtime import ClientManager, build_account_room
 from letterlock.schemas import Schema
 
 MAX_SOCKET_MESSAGE_BYTES = 1_000_000
@@ -29,8 +29,7 @@ def init_socket_api(app: Flask, settings: Settings, features: Sequence[Feature])
     socketio = flask_socketio.SocketIO(
         app,
         async_mode="gevent" if gevent.monkey.is_module_patched("socket") else "threading",
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_namespace}:socketio",
+        client_manager=ClientManager(settings.redis_url, channel=f"{settings.redis_namespace}:socketio"),
         # Without long polling, several API processes need no sticky routing.
         transports=["websocket"],
         # Concurrent handlers would reorder one sender's messages.

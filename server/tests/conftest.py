@@ -135,10 +135,10 @@ def published_events(app_context, monkeypatch):
     """The socket events that the server would have emitted, one `PublishedEvent` per receiving account."""
     events = []
 
-    def record_event(name, payload, to):
-        events.extend(PublishedEvent.from_room(room, name, payload) for room in to)
+    def record_events(_name, entries, to):
+        events.extend(PublishedEvent.from_entry(*entry) for entry in entries)
 
-    monkeypatch.setattr(get_socket_server(), "emit", record_event)
+    monkeypatch.setattr(get_socket_server(), "emit", record_events)
     return events
 
 

@@ -6,20 +6,21 @@ from typing import cast
 from uuid import UUID
 
 from flask import Flask, g, request
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from letterlock.accounts.errors import SessionSignedOutError
 from letterlock.accounts.models import Account, AccountSession, RevocationReason
 from letterlock.accounts.tokens import decode_session_token
-from letterlock.database import fetch_committed_row
+from letterlock.batching import Batcher
+from letterlock.database import AnyRow, execute_in_autocommit, match_any_parameter
 from letterlock.errors import UnauthenticatedError
 from letterlock.feature import Feature, list_public_endpoints
 from letterlock.units import KIB
 
 MAX_PUBLIC_REQUEST_BYTES = 16 * KIB
 
-SELECT_SESSION = select(AccountSession.account_id, AccountSession.revocation_reason).where(
-    AccountSession.id == bindparam("session_id")
+SELECT_SESSIONS = select(AccountSession.id, AccountSession.account_id, AccountSession.revocation_reason).where(
+    match_any_parameter(AccountSession.id, "session_ids")
 )
 
 
@@ -45,7 +46,7 @@ def init_authentication(app: Flask, features: Sequence[Feature]) -> None:
 
 def authenticate_session(session_id: UUID) -> None:
     """Make `session_id` the caller of the current request or socket event, unless it is revoked."""
-    session = fetch_committed_row(SELECT_SESSION, {"session_id": session_id})
+    session = _session_batcher.process_item(session_id)
     if session and session.revocation_reason is RevocationReason.REMOTE_SIGN_OUT:
         raise SessionSignedOutError(details={"isDeletionPending": _is_deletion_pending(session.account_id)})
     if session is None or session.revocation_reason:
@@ -57,9 +58,18 @@ def get_caller() -> Caller:
     return cast(Caller, g.caller)
 
 
+def _fetch_sessions(session_ids: list[UUID]) -> "list[AnyRow | None]":
+    sessions = {session.id: session for session in execute_in_autocommit(SELECT_SESSIONS, {"session_ids": session_ids})}
+    return [sessions.get(session_id) for session_id in session_ids]
+
+
+# A batch starts after its last caller has arrived, so every caller sees each revocation that preceded it.
+_session_batcher = Batcher(_fetch_sessions)
+
+
 def _is_deletion_pending(account_id: UUID) -> bool:
     select_disabled_account = select(Account.id).where(Account.id == account_id, Account.disabled_at.is_not(None))
-    return fetch_committed_row(select_disabled_account) is not None
+    return bool(execute_in_autocommit(select_disabled_account))
 
 
 def _get_bearer_token() -> str:

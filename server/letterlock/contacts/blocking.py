@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from letterlock.contacts.models import BlockedAddress
-from letterlock.database import db
+from letterlock.database import db, match_any_parameter
 
 SELECT_BLOCKING_ACCOUNT_IDS = select(BlockedAddress.owner_id).where(
-    BlockedAddress.owner_id.in_(bindparam("account_ids")), BlockedAddress.address == bindparam("address")
+    match_any_parameter(BlockedAddress.owner_id, "account_ids"), BlockedAddress.address == bindparam("address")
 )
 
 

@@ -13,7 +13,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from letterlock.clock import get_current_time
-from letterlock.database import db, transaction
+from letterlock.database import db, execute_in_autocommit, transaction
 from letterlock.gateway.models import UnacknowledgedMail
 from letterlock.server_keys import compute_keyed_hash
 
@@ -26,6 +26,11 @@ INSERT_FINGERPRINT = (
     .values(fingerprint=bindparam("fingerprint"), stored_at=bindparam("stored_at"))
     .on_conflict_do_nothing()
     .returning(UnacknowledgedMail.stored_at)
+)
+DELETE_FINGERPRINT = (
+    delete(UnacknowledgedMail)
+    .where(UnacknowledgedMail.fingerprint == bindparam("fingerprint"))
+    .returning(UnacknowledgedMail.fingerprint)
 )
 
 
@@ -47,8 +52,7 @@ def commit_once(fingerprint: bytes | None, store_message: Callable[[], None]) ->
 
 
 def delete_fingerprint(fingerprint: bytes) -> None:
-    with transaction():
-        db.session.connection().execute(delete(UnacknowledgedMail).where(UnacknowledgedMail.fingerprint == fingerprint))
+    execute_in_autocommit(DELETE_FINGERPRINT, {"fingerprint": fingerprint})
 
 
 def _insert_fingerprint(fingerprint: bytes) -> bool:

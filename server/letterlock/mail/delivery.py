@@ -1,7 +1,7 @@
 """Stores the copies of one message. Internal sends and the gateway both end here."""
 
 from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from letterlock.accounts.addresses import Mailbox
 from letterlock.accounts.changes import build_account_change
-from letterlock.accounts.models import Account
+from letterlock.accounts.locking import charge_accounts
 from letterlock.aliases.changes import build_alias_change
 from letterlock.aliases.models import Alias
 from letterlock.clock import get_current_time
@@ -73,13 +73,14 @@ def build_received_copies(content: MailContent, recipients: Sequence[Recipient])
     return messages
 
 
-def store_copies(
-    content: MailContent, messages: Sequence[MailMessage], locked_accounts: Mapping[UUID, Account]
-) -> list[Change]:
-    """Add `messages`, charge their accounts, and return the changes for the caller to record."""
+def store_copies(content: MailContent, copies: Sequence[MailMessage]) -> list[Change]:
+    """Lock and charge the accounts that still exist, add their `copies`, and return the changes for the caller to record."""
+    size_bytes_by_account: Counter[UUID] = Counter()
+    for copy in copies:
+        size_bytes_by_account[copy.account_id] += copy.size_bytes
+    accounts = charge_accounts(size_bytes_by_account)
+    messages = [copy for copy in copies if copy.account_id in accounts]
     db.session.add_all(messages)
-    for message in messages:
-        locked_accounts[message.account_id].used_bytes += message.size_bytes
     add_media_references(
         [file.storage_key for file in content.files], [(message.account_id, message.id) for message in messages]
     )
@@ -89,7 +90,7 @@ def store_copies(
             for message in messages
         ),
         *_count_alias_deliveries(messages),
-        *(build_account_change(locked_accounts[account_id]) for account_id in {message.account_id for message in messages}),
+        *map(build_account_change, accounts.values()),
     ]
 
 

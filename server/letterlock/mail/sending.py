@@ -102,7 +102,7 @@ def _store_mail(
     messages = [sent_copy, *build_received_copies(content, accepted_recipients)]
 
     draft_changes = [remove_draft(accounts[sender.account_id], mail.draft_id)] if mail.draft_id else []
-    record_changes([*draft_changes, *store_copies(content, messages, accounts)])
+    record_changes([*draft_changes, *store_copies(content, messages)])
 
 
 def _build_content(mail: SendMailRequest, sender: Mailbox) -> MailContent:

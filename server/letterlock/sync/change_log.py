@@ -1,7 +1,7 @@
 """Writes the per-account change log, and emits each change to the account's devices after the commit."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from functools import cached_property, partial
 from typing import Any
@@ -10,8 +10,8 @@ from uuid import UUID
 import orjson
 from sqlalchemy import text
 
-from letterlock.database import db, run_after_commit
-from letterlock.realtime import emit_to_accounts
+from letterlock.database import db, encode_json_parameter, run_after_commit
+from letterlock.realtime import AccountEvent, emit_events
 from letterlock.schemas import Schema
 from letterlock.sync.models import ChangeLogEntry
 from letterlock.sync.schemas import ChangeEvent
@@ -25,15 +25,13 @@ MAX_EVENTS_PER_ACCOUNT = 20
 # Locks the accounts in id order, advances each one's sequence number by its change count, and upserts the entries.
 RECORD_CHANGES = text("""
     WITH input AS (
-        SELECT *, count(*) OVER (PARTITION BY account_id ORDER BY index DESC) - 1 AS later_change_count
-        FROM unnest(
-            CAST(:account_ids AS uuid[]), CAST(:entity_types AS text[]), CAST(:entity_ids AS uuid[]), CAST(:sizes AS int[])
-        ) WITH ORDINALITY AS change (account_id, entity_type, entity_id, size_bytes, index)
+        SELECT * FROM json_to_recordset(:changes)
+        AS change (account_id uuid, entity_type text, entity_id uuid, size_bytes int, later_change_count int)
     ), locked AS (
-        SELECT id FROM accounts WHERE id = ANY(CAST(:account_ids AS uuid[])) ORDER BY id FOR NO KEY UPDATE
+        SELECT id FROM accounts WHERE id = ANY(ARRAY(SELECT account_id FROM input)) ORDER BY id FOR NO KEY UPDATE
     ), advanced AS (
         UPDATE accounts
-        SET sequence_number = sequence_number + cardinality(array_positions(CAST(:account_ids AS uuid[]), accounts.id))
+        SET sequence_number = sequence_number + CAST(CAST(:change_counts AS jsonb) -> CAST(locked.id AS text) AS int)
         FROM locked WHERE accounts.id = locked.id
         RETURNING accounts.id, sync_epoch, sequence_number
     ), logged AS (
@@ -86,17 +84,17 @@ def record_changes(changes: Iterable[Change]) -> None:
     latest_changes = {(change.account_id, change.entity_type, change.entity_id): change for change in changes}.values()
     if not latest_changes:
         return
-    parameters = {
-        "account_ids": [change.account_id for change in latest_changes],
-        "entity_types": [change.entity_type for change in latest_changes],
-        "entity_ids": [change.entity_id for change in latest_changes],
-        "sizes": [change.size_bytes for change in latest_changes],
-    }
     changes_by_account = defaultdict(list)
     for change in latest_changes:
         changes_by_account[change.account_id].append(change)
-    for account_id, sync_epoch, sequence_number in db.session.execute(RECORD_CHANGES, parameters):
-        run_after_commit(partial(_emit_changes, account_id, changes_by_account[account_id], sync_epoch, sequence_number))
+    accounts = db.session.execute(RECORD_CHANGES, _build_parameters(changes_by_account)).all()
+    # A generator, so that the events are built after the commit has released the locks.
+    events = (
+        event
+        for account_id, sync_epoch, sequence_number in accounts
+        for event in _iterate_events(account_id, changes_by_account[account_id], sync_epoch, sequence_number)
+    )
+    run_after_commit(partial(emit_events, events))
 
 
 def is_entity_logged(account_id: UUID, entity_type: str, entity_id: UUID) -> bool:
@@ -104,9 +102,27 @@ def is_entity_logged(account_id: UUID, entity_type: str, entity_id: UUID) -> boo
     return db.session.get(ChangeLogEntry, (account_id, entity_type, entity_id)) is not None
 
 
-def _emit_changes(account_id: UUID, changes: list[Change], sync_epoch: UUID, last_sequence_number: int) -> None:
+def _build_parameters(changes_by_account: dict[UUID, list[Change]]) -> dict[str, str]:
+    rows = [
+        {
+            "account_id": change.account_id,
+            "entity_type": change.entity_type,
+            "entity_id": change.entity_id,
+            "size_bytes": change.size_bytes,
+            "later_change_count": later_change_count,
+        }
+        for changes in changes_by_account.values()
+        for later_change_count, change in enumerate(reversed(changes))
+    ]
+    change_counts = {account_id: len(changes) for account_id, changes in changes_by_account.items()}
+    return {"changes": encode_json_parameter(rows), "change_counts": encode_json_parameter(change_counts)}
+
+
+def _iterate_events(
+    account_id: UUID, changes: list[Change], sync_epoch: UUID, last_sequence_number: int
+) -> Iterator[AccountEvent]:
     if len(changes) > MAX_EVENTS_PER_ACCOUNT or not all(change.fits_in_event for change in changes):
-        emit_to_accounts([account_id], SYNC_REQUIRED_EVENT)
+        yield AccountEvent(account_id, SYNC_REQUIRED_EVENT)
         return
     for sequence_number, change in enumerate(changes, start=last_sequence_number - len(changes) + 1):
         event = ChangeEvent(
@@ -116,4 +132,4 @@ def _emit_changes(account_id: UUID, changes: list[Change], sync_epoch: UUID, las
             entity_id=change.entity_id,
             entity=change.serialized_entity,
         )
-        emit_to_accounts([account_id], change.event_name, event)
+        yield AccountEvent(account_id, change.event_name, event)

@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 from sqlalchemy import select
 
 from letterlock.context import get_settings
-from letterlock.database import fetch_committed_row
+from letterlock.database import execute_in_autocommit
 from letterlock.errors import ServiceUnavailableError
 from letterlock.rate_limits import limiter
 from letterlock.system.schemas import HealthStatus, ServerConfig
@@ -27,7 +27,7 @@ def check_liveness() -> HealthStatus:
 @blueprint.output(HealthStatus)
 def check_readiness() -> HealthStatus:
     """Succeeds while PostgreSQL and Redis answer; otherwise 503."""
-    fetch_committed_row(select(1))
+    execute_in_autocommit(select(1))
     if not limiter.storage.check():
         raise ServiceUnavailableError("Redis is unreachable.")
     return HealthStatus(status="ok")

@@ -1,3 +1,4 @@
+import json
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,5 +10,5 @@ class PublishedEvent:
     payload: dict | None
 
     @classmethod
-    def from_room(cls, room, name, payload):
-        return cls(UUID(room.removeprefix("account:")), name, payload)
+    def from_entry(cls, room, name, payload_json):
+        return cls(UUID(room.removeprefix("account:")), name, payload_json and json.loads(payload_json))

@@ -1,6 +1,7 @@
 """A minimal blocking Socket.IO client. It starts no thread and reads only when asked, which load tests need."""
 
 import json
+import time
 
 import websocket
 
@@ -25,6 +26,12 @@ class RawSocket:
         """Request an acknowledgement, which must be received before the next `emit`."""
         self._connection.send(EVENT + ACKNOWLEDGEMENT_ID + json.dumps([event_name, payload]))
 
+    def send_fragments(self, blocks):
+        """Send `blocks` as the start of one text message."""
+        for index, block in enumerate(blocks):
+            opcode = websocket.ABNF.OPCODE_CONT if index else websocket.ABNF.OPCODE_TEXT
+            self._connection.send_frame(websocket.ABNF.create_frame(block, opcode, fin=False))
+
     def receive_acknowledgement(self):
         packet = self._receive_packet(skipped_prefix=EVENT)
         return json.loads(packet.removeprefix(ACKNOWLEDGEMENT + ACKNOWLEDGEMENT_ID))[0]
@@ -44,9 +51,13 @@ class RawSocket:
         return self._connection.fileno()
 
     def _receive_packet(self, skipped_prefix=()):
+        # Pings reset the socket's own timeout.
+        deadline = time.monotonic() + TIMEOUT_SECONDS
         while packet := self._connection.recv():
             if packet == PING:
                 self._connection.send(PONG)
             elif not packet.startswith(skipped_prefix):
                 return packet
+            if time.monotonic() > deadline:
+                raise TimeoutError(f"the expected packet did not arrive within {TIMEOUT_SECONDS} s")
         raise ConnectionResetError("the server closed the WebSocket")

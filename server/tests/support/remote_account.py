@@ -22,9 +22,9 @@ class RemoteAccount:
         self.id = response.json()["account"]["id"]
         self.address = response.json()["account"]["address"]
 
-    def send_request(self, method, path, api_url=None, **options):
+    def send_request(self, method, path, api_url=None, headers=None, **options):
         """Return the response, or raise `requests.HTTPError` for an error status."""
-        headers = {"Authorization": f"Bearer {self.token}"}
+        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
         response = requests.request(
             method, (api_url or self.api_url) + path, headers=headers, timeout=TIMEOUT_SECONDS, **options
         )
