@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser';
 import { listSentMessages } from '../support/chat';
 import { readPlaintext } from '../support/files';
+import { createSampleVoice, sendMedia } from '../support/media';
 import { clickButton } from '../support/playwright/forms';
 import { attachPhotos, holdRecordButton, openNewChat } from '../support/playwright/media';
 import { waitUntil } from '../support/waitUntil';
@@ -35,6 +36,20 @@ test('sliding cancels a voice message, and releasing sends one that plays', asyn
     );
     await clickButton(page, 'Play voice message');
     expect(await playbackEnd).toBe(true);
+});
+
+test('dragging the waveform seeks', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page);
+    await sendMedia(peer, conversationId, { kind: 'voice', files: [await createSampleVoice(peer.session, 10_000)] });
+    const slider = page.getByRole('slider', { name: 'Playback position' });
+    await slider.hover({ position: { x: 2, y: 10 } });
+    const { x, y, width } = await slider.boundingBox();
+
+    await page.mouse.down();
+    await page.mouse.move(x + width * 0.71, y + 10, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(page.getByText('0:07 / 0:10')).toBeVisible();
 });
 
 test('a 10-photo album arrives with its caption and opens in the viewer', async ({ page }) => {
