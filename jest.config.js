@@ -90,7 +90,7 @@ module.exports = {
         {
             ...headless,
             displayName: 'unit',
-            testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.js', `!<rootDir>/src/${REACT_DIRECTORIES}/**`],
+            testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.js', `!**/src/${REACT_DIRECTORIES}/**`],
         },
         { ...headless, ...realServer, displayName: 'integration', testMatch: ['<rootDir>/tests/integration/**/*.test.js'] },
         createPhoneProject('android'),
