@@ -4,7 +4,6 @@ import { chatRoutes } from './chatRoutes';
 import { composeRoutes } from './composeRoutes';
 import { contactsRoutes } from './contactsRoutes';
 import { exportRoutes } from './exportRoutes';
-import { filesRoutes } from './filesRoutes';
 import { groupsRoutes } from './groupsRoutes';
 import { mailRoutes } from './mailRoutes';
 import { mediaRoutes } from './mediaRoutes';
@@ -30,7 +29,6 @@ const areas = [
     vaultRoutes,
     messageRoutes,
     composeRoutes,
-    filesRoutes,
     contactsRoutes,
     groupsRoutes,
     mediaRoutes,

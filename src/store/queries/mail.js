@@ -1,5 +1,5 @@
 import { countUnreadMail, listThreads } from '~/global/mail/mailList';
-import { getMail, getThread } from '~/global/mail/messages';
+import { getThread } from '~/global/mail/messages';
 import { searchMail } from '~/global/mail/search';
 import { MAIL_TOPIC } from '~/global/mail/storage';
 import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
@@ -13,10 +13,8 @@ export const mailQueries = localQueries.injectEndpoints({
         listThreads: build.query(defineSessionQuery(listThreads, TOPICS)),
         countUnreadMail: build.query(defineSessionQuery(countUnreadMail, [MAIL_TOPIC])),
         searchMail: build.query(defineSessionQuery(searchMail, TOPICS)),
-        getMail: build.query(defineSessionQuery(getMail, TOPICS)),
         getThread: build.query(defineSessionQuery(getThread, TOPICS)),
     }),
 });
 
-export const { useListThreadsQuery, useCountUnreadMailQuery, useSearchMailQuery, useGetMailQuery, useGetThreadQuery } =
-    mailQueries;
+export const { useListThreadsQuery, useCountUnreadMailQuery, useSearchMailQuery, useGetThreadQuery } = mailQueries;
