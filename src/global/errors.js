@@ -31,6 +31,11 @@ export function isSessionRejection(error) {
     return error.code === 'unauthenticated' || error.code === 'session_signed_out';
 }
 
+/** Returns whether another device changed or deleted the entity that a revision was based on. `error` may be absent. */
+export function isRevisionConflict(error) {
+    return error?.code === 'revision_conflict' || error?.code === 'entity_deleted';
+}
+
 /** Returns whether the same request can succeed later, if necessary after another sign-in. */
 export function isTransientError(error) {
     if (!(error instanceof ApiError)) {

@@ -1,11 +1,9 @@
 import { deleteDraft, putDraft } from '~/global/api/compose';
-import { isTransientError } from '~/global/errors';
+import { isRevisionConflict, isTransientError } from '~/global/errors';
 
 import { getMissingAttachments, uploadAttachment } from './attachments';
 import { listAttachments } from './draft';
 import { deriveConflictCopyId, DRAFT_PURPOSE, resolveDraftId } from './drafts';
-
-const CONFLICT_CODES = ['revision_conflict', 'entity_deleted'];
 
 /** Uploads each of `attachments`, and returns those that were refused. The text is saved without them, on a full plan too. */
 async function uploadDraftAttachments(session, attachments, signal) {
@@ -52,7 +50,7 @@ async function putRevisionOrCopy(session, revision, signal) {
     try {
         await putRevision(session, revision, signal);
     } catch (error) {
-        if (!CONFLICT_CODES.includes(error.code)) {
+        if (!isRevisionConflict(error)) {
             throw error;
         }
         const draftId = deriveConflictCopyId(session, revision.draftId, revision.handle.branchId);

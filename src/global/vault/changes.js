@@ -1,11 +1,10 @@
-import { AppError } from '~/global/errors';
+import { AppError, isRevisionConflict } from '~/global/errors';
 import { splitFileName } from '~/global/files/fileNames';
 import { deleteLocalFile } from '~/global/files/localFiles';
 
 import { getVaultEntries, listVaultItems, sealItem } from './items';
 import { requireOpenKey } from './state';
 
-const CONFLICT_CODES = ['revision_conflict', 'entity_deleted'];
 const NOTE_QUEUE = 'vault-notes';
 
 const getItemEntries = (session, itemId) => getVaultEntries(session).filter(entry => entry.payload.id === itemId);
@@ -13,8 +12,6 @@ const isUnsent = entry => entry.state === 'queued' && !entry.wasAttempted;
 const isFailed = entry => entry.state === 'failed';
 // A large upload must not delay a note.
 const getQueue = item => (item.file ? 'vault-files' : NOTE_QUEUE);
-
-export const isConflict = error => CONFLICT_CODES.includes(error?.code);
 
 async function discardEntries(session, entries) {
     for (const entry of entries) {
@@ -110,7 +107,7 @@ export async function retryVaultItem(session, itemId) {
 export function resolveConflicts(session) {
     return session.vault.mutex.runExclusive(async () => {
         const items = await listVaultItems(session);
-        for (const item of items.filter(({ pendingChange }) => isConflict(pendingChange?.error))) {
+        for (const item of items.filter(({ pendingChange }) => isRevisionConflict(pendingChange?.error))) {
             if (item.type === 'note') {
                 // The copy keeps `revisionId`, by which an open editor follows it.
                 const copy = { ...item, id: session.cipher.createId(), isConflictCopy: true };

@@ -1,9 +1,10 @@
 import { deleteVaultItem, putVaultItem } from '~/global/api/vault';
+import { isRevisionConflict } from '~/global/errors';
 import { deleteLocalFile, releaseFile } from '~/global/files/localFiles';
 import { uploadFile } from '~/global/files/upload';
 import { reportBackgroundError } from '~/global/logger';
 
-import { isConflict, resolveConflicts } from './changes';
+import { resolveConflicts } from './changes';
 import { getVaultEntries } from './items';
 import { lockVault, startAutoLock } from './locking';
 import { createVaultState, VAULT_TOPIC } from './state';
@@ -63,7 +64,7 @@ async function sendDeletion(session, { payload }) {
 function startConflictResolution(session) {
     session.events.on('data:changed', topics => {
         const canResolve = session.vault.openKey && (topics.includes('outbox') || topics.includes(VAULT_TOPIC));
-        if (canResolve && getVaultEntries(session).some(entry => isConflict(entry.error))) {
+        if (canResolve && getVaultEntries(session).some(entry => isRevisionConflict(entry.error))) {
             resolveConflicts(session).catch(reportBackgroundError);
         }
     });
