@@ -1,5 +1,6 @@
 import { getPrivacySettings, updatePrivacySettings } from '~/global/contacts/privacy';
 import { AppError } from '~/global/errors';
+import { hasLockTimeoutExpired } from '~/global/lockTimeout';
 
 import { CHAT_LOCK_TOPIC } from './topics';
 
@@ -55,9 +56,7 @@ function handleAppState({ chat, files, notify }, appState) {
         chat.backgroundedAt = Date.now();
         chat.lockTimeoutMs = files.isPickerOpen ? PICKER_LOCK_TIMEOUT_MS : CHAT_LOCK_TIMEOUT_MS;
     } else if (appState === 'active' && chat.backgroundedAt !== null) {
-        // A negative `elapsedMs` means that the clock was set back.
-        const elapsedMs = Date.now() - chat.backgroundedAt;
-        chat.isUnlocked &&= elapsedMs >= 0 && elapsedMs < chat.lockTimeoutMs;
+        chat.isUnlocked &&= !hasLockTimeoutExpired(chat.backgroundedAt, chat.lockTimeoutMs);
         chat.backgroundedAt = null;
     }
     notify(CHAT_LOCK_TOPIC);

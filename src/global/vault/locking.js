@@ -1,4 +1,5 @@
 import { removeDecryptedCopies } from '~/global/files/temporaryFiles';
+import { hasLockTimeoutExpired } from '~/global/lockTimeout';
 import { reportBackgroundError } from '~/global/logger';
 
 import { enqueueUnsavedRevisions } from './changes';
@@ -30,9 +31,7 @@ async function handleAppState(session, appState) {
         session.notify(VAULT_TOPIC);
         await Promise.all([...vault.noteEditors].map(editor => editor.save()));
     } else if (appState === 'active' && vault.backgroundedAt !== null) {
-        const elapsedMs = Date.now() - vault.backgroundedAt;
-        // A negative `elapsedMs` means that the clock was set back.
-        if (elapsedMs >= AUTO_LOCK_TIMEOUT_MS || elapsedMs < 0) {
+        if (hasLockTimeoutExpired(vault.backgroundedAt, AUTO_LOCK_TIMEOUT_MS)) {
             await lockVault(session).catch(reportBackgroundError);
         }
         vault.backgroundedAt = session.services.appState.isForeground() ? null : Date.now();
