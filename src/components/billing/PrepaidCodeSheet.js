@@ -4,10 +4,10 @@ import { useDispatch } from 'react-redux';
 
 import BottomSheet from '~/components/BottomSheet';
 import Button from '~/components/Button';
-import { useMailDomain } from '~/components/contacts/useMailDomain';
 import SheetTextField from '~/components/SheetTextField';
 import Text from '~/components/Text';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useMailDomain } from '~/hooks/useMailDomain';
 import { useServices } from '~/hooks/useServices';
 import { subscribeToCodeRequests } from '~/store/actions/billing';
 

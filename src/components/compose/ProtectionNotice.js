@@ -6,8 +6,9 @@ import Badge from '~/components/Badge';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import { SECURITY_APPEARANCES } from '~/components/mail/SecurityIcon';
 import Text from '~/components/Text';
+import { isValidAddress, removeAddressTag } from '~/global/addresses';
 import { commitAllTypedText } from '~/global/compose/draft';
-import { isValidAddress, listRecipients, removeAddressTag } from '~/global/compose/recipients';
+import { listRecipients } from '~/global/compose/recipients';
 import { spacing } from '~/global/theme';
 
 /** Shows how the mail would be protected if it were sent now, so an address that is still being typed counts too. */

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { useMailDomain } from '~/components/contacts/useMailDomain';
 import { getRecipientStatus } from '~/global/compose/recipientLookup';
 import { listRecipients } from '~/global/compose/recipients';
+import { useMailDomain } from '~/hooks/useMailDomain';
 import { useFindUnknownAddressesQuery } from '~/store/queries/compose';
 
 const NO_ADDRESSES = [];

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
-import { useMailDomain } from '~/components/contacts/useMailDomain';
 import { filterPeople } from '~/global/contacts/people';
 import { parseTypedAddress } from '~/global/contacts/typedAddress';
+import { useMailDomain } from '~/hooks/useMailDomain';
 import { useGetContactsQuery, useGetPersonQuery } from '~/store/queries/contacts';
 
 function canChat(person) {

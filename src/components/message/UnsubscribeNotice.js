@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import { removeAddressTag } from '~/global/addresses';
 import { parseMailto } from '~/global/compose/mailto';
-import { removeAddressTag } from '~/global/compose/recipients';
 import { getSubscriptionName, getUnsubscribeMethod } from '~/global/message/unsubscribe';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';

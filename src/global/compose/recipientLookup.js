@@ -1,8 +1,9 @@
+import { isInternalAddress, isValidAddress, removeAddressTag } from '~/global/addresses';
 import { filterPeople, getContacts } from '~/global/contacts/people';
 import { findCorrespondents } from '~/global/mail/messages';
-import { isInternalAddress, lookUpKeys } from '~/global/trust/keyPins';
+import { lookUpKeys } from '~/global/trust/keyPins';
 
-import { deduplicateRecipients, isValidAddress, removeAddressTag } from './recipients';
+import { deduplicateRecipients } from './recipients';
 
 const MAX_SUGGESTION_COUNT = 5;
 

@@ -1,3 +1,4 @@
+import { removeAddressTag } from '~/global/addresses';
 import { convertHtmlToText } from '~/global/html/plainText';
 import { sanitizeQuotedHtml } from '~/global/html/sanitizer';
 import { getContentHtml } from '~/global/html/textToHtml';
@@ -5,7 +6,7 @@ import { splitAttachments } from '~/global/message/messageDetails';
 
 import { createDraft } from './draft';
 import { convertEditorHtmlToMailHtml, convertTextToEditorHtml } from './editorHtml';
-import { deduplicateRecipients, formatRecipient, removeAddressTag } from './recipients';
+import { deduplicateRecipients, formatRecipient } from './recipients';
 
 const MAX_REFERENCE_COUNT = 20;
 const REPLY_PREFIX = /^(re|aw|sv)\s*:/i;

@@ -1,9 +1,10 @@
 import { getPlanStatus } from '~/global/account/planStatus';
+import { isValidAddress } from '~/global/addresses';
 import { getAliases } from '~/global/aliases/aliases';
 import { AppError } from '~/global/errors';
 
 import { listAttachments } from './draft';
-import { formatRecipient, isValidAddress, listRecipients } from './recipients';
+import { formatRecipient, listRecipients } from './recipients';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 2 ** 20;
 export const MAX_SUBJECT_LENGTH = 998;

@@ -1,13 +1,13 @@
+import { isInternalAddress, removeAddressTag } from '~/global/addresses';
 import { getAliases } from '~/global/aliases/aliases';
 import { AppError } from '~/global/errors';
 import { getPreferences } from '~/global/records/preferences';
-import { isInternalAddress } from '~/global/trust/keyPins';
 
 import { buildMailContent } from './content';
 import { createDraft } from './draft';
 import { getDraftQueue, SEND_MAIL } from './drafts';
 import { parseMailto } from './mailto';
-import { listRecipients, removeAddressTag } from './recipients';
+import { listRecipients } from './recipients';
 import { validateDraft } from './sendChecks';
 
 const DEFAULT_UNSUBSCRIBE_SUBJECT = 'Unsubscribe';

@@ -1,7 +1,8 @@
+import { isInternalAddress } from '~/global/addresses';
 import { deleteContact, putContact } from '~/global/api/contacts';
 import { CryptoError } from '~/global/crypto/errors';
 import { AppError, isTransientError } from '~/global/errors';
-import { getKeyPin, isInternalAddress, lookUpKeys } from '~/global/trust/keyPins';
+import { getKeyPin, lookUpKeys } from '~/global/trust/keyPins';
 
 import { requireOtherAddress } from './typedAddress';
 

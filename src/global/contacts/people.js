@@ -1,5 +1,6 @@
+import { isInternalAddress } from '~/global/addresses';
 import { foldText } from '~/global/database/fullTextSearch';
-import { getKeyChange, isInternalAddress, KEY_PIN_TOPIC } from '~/global/trust/keyPins';
+import { getKeyChange, KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
 import { CONTACT_TOPIC } from './contacts';
 

@@ -1,7 +1,6 @@
+import { isInternalAddress, isValidAddress, removeAddressTag } from '~/global/addresses';
 import { parseAddressList } from '~/global/compose/addressList';
-import { isValidAddress, removeAddressTag } from '~/global/compose/recipients';
 import { AppError } from '~/global/errors';
-import { isInternalAddress } from '~/global/trust/keyPins';
 
 const USERNAME_PATTERN = /^@?([a-z0-9.]{3,32})$/;
 

@@ -1,4 +1,4 @@
-import { isValidAddress, removeAddressTag } from '~/global/compose/recipients';
+import { isValidAddress, removeAddressTag } from '~/global/addresses';
 import { CryptoError, SignatureError } from '~/global/crypto/errors';
 
 import { normalizeMailContent } from './content';

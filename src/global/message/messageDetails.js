@@ -1,4 +1,5 @@
-import { formatRecipient, removeAddressTag } from '~/global/compose/recipients';
+import { removeAddressTag } from '~/global/addresses';
+import { formatRecipient } from '~/global/compose/recipients';
 import { getFileKind } from '~/global/files/fileKinds';
 import { MAX_DATA_URI_BYTES } from '~/global/files/limits';
 

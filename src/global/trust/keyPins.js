@@ -16,11 +16,6 @@ function haveSameKeys(first, second) {
     return first.publicKey === second.publicKey && first.signingPublicKey === second.signingPublicKey;
 }
 
-/** The domain alone decides, so a failed key lookup cannot downgrade a message to plaintext. */
-export function isInternalAddress({ mailDomain }, address) {
-    return address.toLowerCase().endsWith(`@${mailDomain}`);
-}
-
 /** @returns {Promise<Map<string, KeyPin | null>>} The account's own pin is derived from its seed. */
 export async function getKeyPins(session, addresses) {
     const { publicKey, signingPublicKey } = session.keyring.identity;

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { isValidAddress } from '~/global/addresses';
+
 import { isAddressInputComplete, parseAddressList } from '../addressList';
-import { formatRecipient, isValidAddress } from '../recipients';
+import { formatRecipient } from '../recipients';
 
 const PROPERTY_OPTIONS = { seed: 5322, numRuns: 200 };
 
