@@ -9,7 +9,7 @@ export { queryServerDatabase } from '../../dev/environment/database';
 export { sendExternalMail } from '../../dev/environment/smtp';
 
 /** Returns the source of every message that the server has relayed to the SMTP sink. */
-export async function readSinkMessages() {
+async function readSinkMessages() {
     const { SINK_DIRECTORY } = loadSettings();
     const fileNames = existsSync(SINK_DIRECTORY) ? await readdir(SINK_DIRECTORY) : [];
     const messageNames = fileNames.filter(fileName => fileName.endsWith('.eml'));

@@ -4,6 +4,7 @@ import Touchable from '~/components/Touchable';
 import { createAlias } from '~/global/aliases/aliases';
 import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 
+import { pressButton } from '../../../../tests/support/authScreens';
 import { fillStorage } from '../../../../tests/support/billing';
 import { sendDraft } from '../../../../tests/support/compose';
 import { writeMail } from '../../../../tests/support/composeScreen';
@@ -19,10 +20,6 @@ let user;
 beforeEach(async () => {
     device = await signUpDevice();
 });
-
-async function pressButton(name) {
-    await user.press(await screen.findByRole('button', { name }));
-}
 
 test('the badge changes from End-to-end to Standard with an external recipient', async () => {
     user = await renderApp(device);
@@ -47,10 +44,10 @@ test('sending from an alias warns when the text holds the main address', async (
     await createAlias(device.session, { label: 'Travel' });
     user = await renderApp(device);
     await writeMail(user, { To: 'office@example.com', Message: `Write to ${device.address}` });
-    await pressButton(`From ${device.address}`);
+    await pressButton(user, `From ${device.address}`);
     await user.press(await screen.findByText('Travel'));
 
-    await pressButton('Send');
+    await pressButton(user, 'Send');
 
     expect(await screen.findByText('This reveals your main address')).toBeOnTheScreen();
 });
@@ -74,10 +71,10 @@ test('a file above 25 MB is refused by name', async () => {
         { fileName: 'scan.pdf', contentType: 'application/pdf', bytes: Buffer.alloc(MAX_ATTACHMENT_BYTES + 1) },
     ]);
     user = await renderApp(device);
-    await pressButton('Compose');
+    await pressButton(user, 'Compose');
 
-    await pressButton('Attach');
-    await pressButton('Files');
+    await pressButton(user, 'Attach');
+    await pressButton(user, 'Files');
 
     expect(await screen.findByText(/“scan.pdf” .* wasn’t attached/)).toBeOnTheScreen();
 });
@@ -86,8 +83,8 @@ test('a closed mail is listed under Drafts', async () => {
     user = await renderApp(device);
     await writeMail(user, { Subject: 'Spare keys' });
 
-    await pressButton('Close');
-    await pressButton('Save draft');
+    await pressButton(user, 'Close');
+    await pressButton(user, 'Save draft');
     await user.press(await screen.findByText('Drafts 1'));
 
     expect(await screen.findByText('Spare keys')).toBeOnTheScreen();
@@ -101,16 +98,16 @@ describe('offline', () => {
     });
 
     test('sending shows "Queued"', async () => {
-        await pressButton('Send');
+        await pressButton(user, 'Send');
 
         expect(await screen.findByText('Queued')).toBeOnTheScreen();
     });
 
     test('Edit in the Outbox reopens the queued mail', async () => {
-        await pressButton('Send');
-        await pressButton('Queued');
+        await pressButton(user, 'Send');
+        await pressButton(user, 'Queued');
 
-        await pressButton('Edit');
+        await pressButton(user, 'Edit');
 
         expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Spare keys');
     });
@@ -124,7 +121,7 @@ test('Retry in the Outbox sends a mail that full storage had refused', async () 
     user = await renderApp(device);
     await user.press(await screen.findByText('Storage full'));
 
-    await pressButton('Retry');
+    await pressButton(user, 'Retry');
 
     expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getPerson } from '~/global/contacts/people';
 import { getMail } from '~/global/mail/messages';
 
+import { pressButton } from '../../../../tests/support/authScreens';
 import { signUpDevice } from '../../../../tests/support/devices';
 import { createSender, storeMail } from '../../../../tests/support/mailEntities';
 import { receiveExternalMail } from '../../../../tests/support/receivedMail';
@@ -15,13 +16,9 @@ beforeEach(async () => {
     device = await signUpDevice();
 });
 
-async function pressButton(name) {
-    await user.press(await screen.findByRole('button', { name }));
-}
-
 async function openMail(subject = /Subject/) {
     user = await renderApp(device);
-    await pressButton(subject);
+    await pressButton(user, subject);
     await screen.findByRole('button', { name: 'Star' });
 }
 
@@ -41,8 +38,8 @@ test('"Mark as unread" returns to the list with the mail unread', async () => {
     await receiveExternalMail(device, { text: 'Hello' });
     await openMail();
 
-    await pressButton(/^More/);
-    await pressButton('Mark as unread');
+    await pressButton(user, /^More/);
+    await pressButton(user, 'Mark as unread');
 
     expect(await screen.findByRole('button', { name: /^Unread, .*Subject/ })).toBeOnTheScreen();
 });
@@ -50,10 +47,10 @@ test('"Mark as unread" returns to the list with the mail unread', async () => {
 test('archiving can be undone', async () => {
     const mail = await receiveExternalMail(device, { text: 'Hello' });
     await openMail();
-    await pressButton('Archive');
+    await pressButton(user, 'Archive');
     await waitForMail(mail.id, { folder: 'archive' });
 
-    await pressButton('Undo');
+    await pressButton(user, 'Undo');
 
     await waitForMail(mail.id, { folder: 'inbox' });
 });
@@ -64,7 +61,7 @@ test('a link opens without its tracking parameters, after confirmation', async (
 
     await user.press(screen.getByRole('link', { name: 'bank.example' }));
     await screen.findByRole('heading', { name: 'shop.example' });
-    await pressButton('Open link');
+    await pressButton(user, 'Open link');
 
     expect(device.services.linking.openedUrls).toEqual(['https://shop.example/a?id=7']);
 });
@@ -74,7 +71,7 @@ test('quoted history is shown on request', async () => {
     await openMail();
     expect(screen.getByTestId('html-view')).toHaveTextContent('Yes.');
 
-    await pressButton('Show quoted text');
+    await pressButton(user, 'Show quoted text');
 
     expect(screen.getByTestId('html-view')).toHaveTextContent(/Friday\?/);
 });
@@ -117,8 +114,8 @@ test('the sender can be blocked', async () => {
     await receiveExternalMail(device, { from: 'ads@example.com', text: 'Buy' });
     await openMail();
 
-    await pressButton(/^More/);
-    await pressButton(/^Block sender/);
+    await pressButton(user, /^More/);
+    await pressButton(user, /^Block sender/);
 
     await waitFor(async () => expect(await getPerson(device.session, 'ads@example.com')).toMatchObject({ isBlocked: true }));
 });
