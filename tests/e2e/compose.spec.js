@@ -1,5 +1,5 @@
 import { expect, openSignedInApp, test } from '../support/browser';
-import { listFolder } from '../support/compose';
+import { listFolderMessages } from '../support/compose';
 import { signUpDevice } from '../support/devices';
 import { sendExternalMail } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
@@ -21,7 +21,7 @@ test('formatted text survives Undo and reaches the recipient', async ({ page }) 
     await expect(page.getByText('Draft saved')).toBeVisible();
     await sendButton.click();
 
-    const mail = await waitUntil(async () => (await listFolder(recipient.session, 'inbox'))[0]);
+    const mail = await waitUntil(async () => (await listFolderMessages(recipient.session, 'inbox'))[0]);
     expect(mail.content.html).toBe('<ol><li><b>Keys</b></li></ol>');
 });
 

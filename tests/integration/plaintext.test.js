@@ -12,7 +12,7 @@ import { createAttachment, sendAttachments } from '~/global/media/attachments';
 import { setPreference } from '~/global/records/preferences';
 
 import { createDirectChat, listSentTexts, sendText, synchronizeChats } from '../support/chat';
-import { editDraft, listFolder, sendDraft } from '../support/compose';
+import { editDraft, listFolderMessages, sendDraft } from '../support/compose';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { createEncryptedFile } from '../support/files';
 import { sendExternalMail, waitForSinkMessage } from '../support/server';
@@ -90,7 +90,7 @@ async function fillVault() {
 
 /** A restart follows, because a decrypted copy may exist while its viewer is open. */
 async function openReceivedAttachments() {
-    for (const mail of await listFolder(recipient.session, 'inbox')) {
+    for (const mail of await listFolderMessages(recipient.session, 'inbox')) {
         await decryptFile(recipient.session, mail.content.attachments[0]);
     }
     await recipient.restart();
@@ -118,7 +118,7 @@ beforeAll(async () => {
 test('the recipient reads the marker in both mails', async () => {
     const mail = { content: { text: expect.stringContaining(CONTENT_MARKER) } };
 
-    expect(await listFolder(recipient.session, 'inbox')).toMatchObject([mail, mail]);
+    expect(await listFolderMessages(recipient.session, 'inbox')).toMatchObject([mail, mail]);
 });
 
 test('the recipient reads the marker in the group', async () => {

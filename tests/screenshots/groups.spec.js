@@ -12,7 +12,7 @@ const CONTACT_NAMES = ['Jonas Lind', 'Mara Okafor', 'Priya Raman'];
 const LONG_GROUP_NAME = 'Saturday sunrise ridge walkers and their very good dogs 🐕';
 
 /** Returns an owner followed by one mutual contact per entry of `names`. */
-async function signUpContacts(names) {
+async function signUpOwnerWithContacts(names) {
     const [owner, ...contacts] = await signUpDevices(names.length + 1);
     for (const [index, contact] of contacts.entries()) {
         await saveContact(owner.session, { address: contact.address, name: names[index] });
@@ -22,7 +22,7 @@ async function signUpContacts(names) {
     return [owner, ...contacts];
 }
 
-async function openNewChat(page) {
+async function openNewChatScreen(page) {
     await page.getByRole('tab', { name: 'Chats' }).click();
     await clickButton(page, 'New chat');
 }
@@ -35,12 +35,12 @@ async function openGroupInfo(page, groupName) {
 }
 
 test('new chat and new group', async ({ page }) => {
-    const [owner, , , priya] = await signUpContacts(CONTACT_NAMES);
+    const [owner, , , priya] = await signUpOwnerWithContacts(CONTACT_NAMES);
     await updatePrivacySettings(priya.session, { whoCanMessage: 'nobody', whoCanAddToGroups: 'nobody' });
     await synchronizeDevices(priya);
 
     await openSignedInApp(page, owner);
-    await openNewChat(page);
+    await openNewChatScreen(page);
     await captureText(page, 'Priya Raman', 'new-chat');
     await clickButton(page, 'Priya Raman');
     await captureText(page, 'This user does not accept messages from you', 'new-chat-refused');
@@ -55,12 +55,12 @@ test('new chat and new group', async ({ page }) => {
 
 test('new chat without contacts', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
-    await openNewChat(page);
+    await openNewChatScreen(page);
     await captureText(page, 'No contacts yet', 'new-chat-empty');
 });
 
 test('group info for an admin', async ({ page }) => {
-    const [owner, jonas, mara] = await signUpContacts(CONTACT_NAMES);
+    const [owner, jonas, mara] = await signUpOwnerWithContacts(CONTACT_NAMES);
     const groupId = await createTestGroup(owner, jonas, mara);
     await promoteMember(owner.session, groupId, jonas.accountId);
 
@@ -86,7 +86,7 @@ test('group info for an admin', async ({ page }) => {
 });
 
 test('group info for a member', async ({ page }) => {
-    const [owner, member] = await signUpContacts(['Mara Okafor']);
+    const [owner, member] = await signUpOwnerWithContacts(['Mara Okafor']);
     const groupId = await createTestGroup(owner, member);
     await renameGroup(owner.session, groupId, LONG_GROUP_NAME);
 

@@ -34,7 +34,7 @@ export async function listDraftSubjects(session) {
     return (await listSavedDrafts(session)).map(({ draft }) => draft.subject).sort();
 }
 
-export async function listFolder(session, folder) {
+export async function listFolderMessages(session, folder) {
     const messages = [];
     for await (const message of iterateMail(session)) {
         messages.push(message);

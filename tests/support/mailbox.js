@@ -3,7 +3,7 @@ import { listThreads } from '~/global/mail/mailList';
 
 import { synchronizeDevices } from './devices';
 
-export async function listFolder(device, folder = 'inbox') {
+export async function listFolderThreads(device, folder = 'inbox') {
     const { rows } = await listThreads(device.session, { folder, limit: 1000 });
     return rows;
 }

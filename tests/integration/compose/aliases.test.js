@@ -4,7 +4,7 @@ import { createAlias, deleteAlias } from '~/global/aliases/aliases';
 import { sendMail, sendMailto } from '~/global/compose/sending';
 import { setPreference } from '~/global/records/preferences';
 
-import { listFolder, openEditor, readRelayedMail, sendDraft } from '../../support/compose';
+import { listFolderMessages, openEditor, readRelayedMail, sendDraft } from '../../support/compose';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { sendExternalMail } from '../../support/server';
 
@@ -22,7 +22,7 @@ async function receiveListMail(subject) {
     const headers = { from: 'shop@example.com', to: 'customers@example.com' };
     await sendExternalMail({ ...headers, envelope: { from: headers.from, to: alias.address }, subject, text: 'Your order' });
     await synchronizeDevices(owner);
-    return (await listFolder(owner.session, 'inbox'))[0];
+    return (await listFolderMessages(owner.session, 'inbox'))[0];
 }
 
 test('a reply is relayed from the receiving alias, signed, with no trace of the account', async () => {
@@ -46,7 +46,7 @@ test('internal mail from an alias verifies without any key or address of the acc
     await sendMail(owner.session, { alias, to: [{ address: recipient.address }], text: 'Hello' });
     await synchronizeDevices(owner, recipient);
 
-    const [mail] = await listFolder(recipient.session, 'inbox');
+    const [mail] = await listFolderMessages(recipient.session, 'inbox');
     const visibleData = JSON.stringify([mail, await recipient.session.api.get(`/mail/${mail.id}`)]);
     expect(mail.security).toBe('endToEnd');
     expect([publicKey, signingPublicKey, owner.username, 'Rosalind'].filter(value => visibleData.includes(value))).toEqual(

@@ -5,7 +5,7 @@ import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 import { sendMail } from '~/global/compose/sending';
 import { deleteLocalFile, getLocalFileUsage } from '~/global/files/localFiles';
 
-import { listFolder, readRelayedMail, sendDraft } from '../../support/compose';
+import { listFolderMessages, readRelayedMail, sendDraft } from '../../support/compose';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { computeSha256 } from '../../support/exports';
 import { createEncryptedFile, readPlaintext } from '../../support/files';
@@ -28,7 +28,7 @@ test('a 25 MB attachment arrives byte-identical internally and at the relay', as
     await sendMail(sender.session, { to, cc: [{ address: 'office@example.com' }], subject, text: 'Scan', attachments });
     await synchronizeDevices(sender, recipient);
 
-    const [mail] = await listFolder(recipient.session, 'inbox');
+    const [mail] = await listFolderMessages(recipient.session, 'inbox');
     expect(computeSha256(await readPlaintext(recipient.session, mail.content.attachments[0]))).toBe(computeSha256(bytes));
     expect((await readRelayedMail(subject)).attachmentSha256s).toEqual([computeSha256(bytes)]);
 });
@@ -44,12 +44,12 @@ test('a forward delivers the attachments and inline images of the original', asy
         ],
     });
     await synchronizeDevices(sender);
-    const [original] = await listFolder(sender.session, 'inbox');
+    const [original] = await listFolderMessages(sender.session, 'inbox');
 
     await sendDraft(sender.session, { to }, { forwardMailId: original.id });
     await synchronizeDevices(sender, recipient);
 
-    const [{ content }] = await listFolder(recipient.session, 'inbox');
+    const [{ content }] = await listFolderMessages(recipient.session, 'inbox');
     const files = await Promise.all(content.attachments.map(attachment => readPlaintext(recipient.session, attachment)));
     expect(files.map(String)).toEqual(['lease', 'logo']);
 });

@@ -9,7 +9,7 @@ import { saveContact } from '~/global/contacts/contacts';
 import { acceptKeyChange, lookUpKeys } from '~/global/trust/keyPins';
 
 import { expireTrial, fillStorage } from '../../support/billing';
-import { listDraftSubjects, listFolder, readRelayedMail, sendDraft } from '../../support/compose';
+import { listDraftSubjects, listFolderMessages, readRelayedMail, sendDraft } from '../../support/compose';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { queryServerDatabase } from '../../support/server';
 import { waitUntil } from '../../support/waitUntil';
@@ -30,7 +30,7 @@ describe('delivery', () => {
         await sendMail(sender.session, { to, subject: 'Keys', text: 'Under the mat' });
         await synchronizeDevices(sender, recipient);
 
-        expect(await listFolder(recipient.session, 'inbox')).toMatchObject([
+        expect(await listFolderMessages(recipient.session, 'inbox')).toMatchObject([
             { subject: 'Keys', security: 'endToEnd', content: { text: 'Under the mat' } },
         ]);
     });
@@ -45,14 +45,14 @@ describe('delivery', () => {
         await waitUntil(() => sender.session.outbox.getEntries().length === 0);
         await synchronizeDevices(recipient);
 
-        expect(await listFolder(recipient.session, 'inbox')).toMatchObject([{ subject: 'Keys' }]);
+        expect(await listFolderMessages(recipient.session, 'inbox')).toMatchObject([{ subject: 'Keys' }]);
     });
 
     test('an external recipient makes the internal copy Standard', async () => {
         await sendMail(sender.session, { to, cc: [{ address: 'office@example.com' }], text: 'Hello' });
         await synchronizeDevices(sender, recipient);
 
-        expect(await listFolder(recipient.session, 'inbox')).toMatchObject([{ security: 'standard' }]);
+        expect(await listFolderMessages(recipient.session, 'inbox')).toMatchObject([{ security: 'standard' }]);
     });
 
     test('formatting reaches an external recipient', async () => {
@@ -71,8 +71,8 @@ describe('delivery', () => {
         await sendMail(sender.session, { bcc: to, subject: 'Keys' });
         await synchronizeDevices(sender, recipient);
 
-        expect(await listFolder(sender.session, 'sent')).toMatchObject([{ bcc: to }]);
-        expect(await listFolder(recipient.session, 'inbox')).toMatchObject([{ bcc: [] }]);
+        expect(await listFolderMessages(sender.session, 'sent')).toMatchObject([{ bcc: to }]);
+        expect(await listFolderMessages(recipient.session, 'inbox')).toMatchObject([{ bcc: [] }]);
     });
 
     test('Undo is refused once the mail is sent', async () => {
@@ -88,7 +88,7 @@ describe('refused recipients', () => {
         await sendMail(sender.session, { to: [{ address: UNKNOWN_ADDRESS }, ...to] });
         await synchronizeDevices(sender, recipient);
 
-        expect(await listFolder(recipient.session, 'inbox')).toHaveLength(1);
+        expect(await listFolderMessages(recipient.session, 'inbox')).toHaveLength(1);
     });
 
     test('a full recipient is reported by name', async () => {
@@ -160,7 +160,7 @@ describe('a changed recipient key', () => {
         await acceptKeyChange(sender.session, recipient.address);
         await synchronizeDevices(sender);
 
-        expect(await listFolder(sender.session, 'sent')).toHaveLength(1);
+        expect(await listFolderMessages(sender.session, 'sent')).toHaveLength(1);
     });
 });
 

@@ -4,7 +4,7 @@ import { sendMail } from '~/global/compose/sending';
 import { deleteMailPermanently, updateMail } from '~/global/mail/actions';
 
 import { signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
-import { exchangeMail, listFolder } from '../../support/mailbox';
+import { exchangeMail, listFolderThreads } from '../../support/mailbox';
 import { waitUntil } from '../../support/waitUntil';
 
 const FOLDERS = ['inbox', 'sent', 'archive', 'spam', 'trash'];
@@ -81,7 +81,7 @@ test('any sequence of edits, outages, lost responses and restarts converges on t
 
         const serverStates = await getServerStates(phone);
         expect(await Promise.all(devices.map(getLocalStates))).toEqual([serverStates, serverStates]);
-        expect((await listFolder(correspondent)).map(row => row.subject).sort()).toEqual([...sentSubjects].sort());
+        expect((await listFolderThreads(correspondent)).map(row => row.subject).sort()).toEqual([...sentSubjects].sort());
     });
 
     await fc.assert(property, { seed: 1, numRuns: 15, endOnFailure: true });

@@ -5,7 +5,7 @@ import { getKeyPin, setKeyVerified } from '~/global/trust/keyPins';
 import { runBackgroundSync } from '~/store/backgroundSync';
 
 import { createDevice, signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
-import { exchangeMail, listFolder } from '../../support/mailbox';
+import { exchangeMail, listFolderThreads } from '../../support/mailbox';
 import { sendExternalMail } from '../../support/server';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 test('mail from the gateway appears live as encrypted on arrival', async () => {
     await sendExternalMail({ to: phone.address, subject: 'Tickets', text: 'Coach C' });
 
-    const row = await waitUntil(async () => (await listFolder(phone))[0]);
+    const row = await waitUntil(async () => (await listFolderThreads(phone))[0]);
 
     expect(row).toMatchObject({ subject: 'Tickets', preview: 'Coach C', security: 'encryptedOnArrival', isUnread: true });
 });
@@ -31,17 +31,17 @@ test('mail from the gateway appears live as encrypted on arrival', async () => {
 test('an edit reaches another device live', async () => {
     await exchangeMail(sender, phone, ['Lease']);
     const tablet = await signInDevice(phone);
-    const [{ id }] = await listFolder(phone);
+    const [{ id }] = await listFolderThreads(phone);
 
     await updateMail(phone.session, [id], { folder: 'archive' });
 
-    expect(await waitUntil(async () => (await listFolder(tablet, 'archive'))[0])).toMatchObject({ id });
+    expect(await waitUntil(async () => (await listFolderThreads(tablet, 'archive'))[0])).toMatchObject({ id });
 });
 
 test('two devices that read, moved and deleted the same mail offline converge', async () => {
     await exchangeMail(sender, phone, ['Deleted', 'Kept']);
     const tablet = await signInDevice(phone);
-    const [kept, deleted] = await listFolder(phone);
+    const [kept, deleted] = await listFolderThreads(phone);
     phone.goOffline();
     tablet.goOffline();
     await updateMail(phone.session, [kept.id, deleted.id], { read: true });
@@ -52,7 +52,7 @@ test('two devices that read, moved and deleted the same mail offline converge', 
     await synchronizeDevices(phone, tablet);
 
     const expectedRows = [{ subject: 'Kept', isUnread: false }];
-    expect([await listFolder(phone, 'archive'), await listFolder(tablet, 'archive')]).toMatchObject([
+    expect([await listFolderThreads(phone, 'archive'), await listFolderThreads(tablet, 'archive')]).toMatchObject([
         expectedRows,
         expectedRows,
     ]);
@@ -60,7 +60,7 @@ test('two devices that read, moved and deleted the same mail offline converge', 
 
 test('emptying Trash frees its storage', async () => {
     await exchangeMail(sender, phone, ['Old']);
-    const [{ id }] = await listFolder(phone);
+    const [{ id }] = await listFolderThreads(phone);
     await updateMail(phone.session, [id], { folder: 'trash' });
 
     await emptyFolder(phone.session, 'trash');
@@ -77,7 +77,7 @@ test('a new device shows the newest mail before its initial sync completes', asy
     const session = await signIn(tablet.services, phone);
     await session.sync.prefetchChanges(() => []);
 
-    const subjects = (await listFolder({ session })).map(row => row.subject);
+    const subjects = (await listFolderThreads({ session })).map(row => row.subject);
     const { isInitialSync } = session.sync.getProgress();
     await session.close();
     expect({ subjects, isInitialSync }).toEqual({ subjects: ['Newest', 'Older'], isInitialSync: true });
@@ -109,7 +109,7 @@ test('devices that change different preferences offline keep both changes', asyn
 
 test('the background task sends edits that were queued before the app ended', async () => {
     await exchangeMail(sender, phone, ['Lease']);
-    const [{ id }] = await listFolder(phone);
+    const [{ id }] = await listFolderThreads(phone);
     phone.goOffline();
     await updateMail(phone.session, [id], { starred: true });
     await phone.session.close();

@@ -7,7 +7,7 @@ import { getSessionHolder } from '~/global/session/sessionHolder';
 import { setUpAuthenticator } from '../../support/authenticator';
 import { createDirectChat, listSentTexts, sendText, signUpContacts } from '../../support/chat';
 import { createDevice, signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
-import { listFolder } from '../../support/mailbox';
+import { listFolderThreads } from '../../support/mailbox';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -29,7 +29,7 @@ test('mail to the account and to an alias decrypts after a password change and a
 
     const session = await recoverOnDevice(await createDevice(), owner);
 
-    const rows = await listFolder({ session });
+    const rows = await listFolderThreads({ session });
     expect(rows.map(row => row.preview).sort()).toEqual(['To the account', 'To the alias']);
 });
 

@@ -5,7 +5,7 @@ import { signIn, signOut } from '~/global/session/authentication';
 import { getSessionHolder } from '~/global/session/sessionHolder';
 
 import { addCleanup } from '../../support/cleanup';
-import { listFolder, sendDraft } from '../../support/compose';
+import { listFolderMessages, sendDraft } from '../../support/compose';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { queryServerDatabase } from '../../support/server';
 import { readDeviceStorage } from '../../support/storedData';
@@ -68,7 +68,7 @@ test('mail that a 401 interrupted is delivered once after the next sign-in', asy
     getSessionHolder(services).setSession(await signIn(services, { username: device.username, password: device.password }));
     await synchronizeDevices(device);
 
-    expect(await listFolder(device.session, 'inbox')).toMatchObject([{ subject: 'Reminder' }]);
+    expect(await listFolderMessages(device.session, 'inbox')).toMatchObject([{ subject: 'Reminder' }]);
 });
 
 test('a server that never answers times out into the status unreachable', async () => {
