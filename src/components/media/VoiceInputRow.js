@@ -34,7 +34,7 @@ function useMicrophoneDenial() {
         return appState.subscribe(readPermission);
     }, [appState, audioRecorder]);
 
-    async function explainDenial() {
+    async function handlePermissionDenial() {
         setIsDenied(true);
         const texts = { title: t('voice.denied.title'), message: t('voice.denied.message') };
         if (await confirm({ ...texts, confirmLabel: t('actions.openSettings'), isDestructive: false })) {
@@ -42,7 +42,7 @@ function useMicrophoneDenial() {
         }
     }
 
-    return { isDenied, explainDenial };
+    return { isDenied, handlePermissionDenial };
 }
 
 /** The composer's row: `children`, which a recording covers, then `sendButton` or, without one, the microphone. */
@@ -52,10 +52,10 @@ export default function VoiceInputRow({ sendButton, onSend, children }) {
     const confirm = useConfirm();
     const showError = useFileErrorSnackbar();
     const { dispatchPlayback } = useContext(VoicePlaybackContext);
-    const { isDenied, explainDenial } = useMicrophoneDenial();
+    const { isDenied, handlePermissionDenial } = useMicrophoneDenial();
     const [recorder, getRecorder] = useStateMachine(createVoiceRecorder, IDLE_RECORDER_STATE, {
         onSend: attachment => onSend({ kind: 'voice', files: [attachment] }),
-        onError: error => (error.code === 'microphone_denied' ? explainDenial() : showError(error)),
+        onError: error => (error.code === 'microphone_denied' ? handlePermissionDenial() : showError(error)),
     });
     const isIdle = recorder.status === 'idle';
 

@@ -14,7 +14,7 @@ export default function NotificationPrompt() {
     const confirm = useConfirm();
     const { data: settings } = useGetNotificationSettingsQuery();
 
-    async function askForPermission() {
+    async function promptForPermission() {
         const isAccepted = await confirm({
             title: t('prompt.title'),
             message: t('prompt.message'),
@@ -27,7 +27,7 @@ export default function NotificationPrompt() {
         );
     }
 
-    const prompt = useAsyncAction(askForPermission, { showsSnackbar: true });
+    const prompt = useAsyncAction(promptForPermission, { showsSnackbar: true });
 
     if (settings?.permission !== 'undetermined' || settings.isPromptAnswered) {
         return null;

@@ -30,7 +30,7 @@ afterEach(async () => {
     await closeOfflineSessions();
 });
 
-function spendTimeInBackground(elapsedMs) {
+function simulateBackgroundPeriod(elapsedMs) {
     const backgroundedAt = Date.now();
     const clock = jest.spyOn(Date, 'now').mockReturnValue(backgroundedAt);
     session.services.appState.setState('background');
@@ -66,7 +66,7 @@ test.each([
 ])('after %i ms in the background the messenger is %s', async (elapsedMs, expectedState) => {
     await unlockChats(session, PROMPT_TEXTS);
 
-    spendTimeInBackground(elapsedMs);
+    simulateBackgroundPeriod(elapsedMs);
     session.services.appState.setState('active');
 
     expect(await getChatLockState(session)).toBe(expectedState);
@@ -78,7 +78,7 @@ test.each([
 ])('after %i ms in a system picker the messenger is %s', async (elapsedMs, expectedState) => {
     await unlockChats(session, PROMPT_TEXTS);
     jest.spyOn(session.services.filePickers, 'pickPhotos').mockImplementation(async () => {
-        spendTimeInBackground(elapsedMs);
+        simulateBackgroundPeriod(elapsedMs);
         return [];
     });
 
@@ -92,14 +92,14 @@ test('a closed picker no longer extends the timeout', async () => {
     await unlockChats(session, PROMPT_TEXTS);
     await pickFiles(session, 'photos');
 
-    spendTimeInBackground(CHAT_LOCK_TIMEOUT_MS);
+    simulateBackgroundPeriod(CHAT_LOCK_TIMEOUT_MS);
     session.services.appState.setState('active');
 
     expect(await getChatLockState(session)).toBe('locked');
 });
 
 test('time spent on the passcode screen does not lock the messenger again', async () => {
-    spendTimeInBackground(CHAT_LOCK_TIMEOUT_MS);
+    simulateBackgroundPeriod(CHAT_LOCK_TIMEOUT_MS);
 
     await unlockChats(session, PROMPT_TEXTS);
     session.services.appState.setState('active');
