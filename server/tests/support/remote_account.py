@@ -1,5 +1,6 @@
 """An account on a `Deployment`, driven over real HTTP."""
 
+import copy
 import json
 
 import requests
@@ -14,7 +15,8 @@ TIMEOUT_SECONDS = 60
 
 class RemoteAccount:
     def __init__(self, api_url, username):
-        response = requests.post(f"{api_url}/auth/signup", json=build_signup(username=username), timeout=TIMEOUT_SECONDS)
+        self._signup = build_signup(username=username)
+        response = requests.post(f"{api_url}/auth/signup", json=self._signup, timeout=TIMEOUT_SECONDS)
         response.raise_for_status()
         self.api_url = api_url
         self.username = username
@@ -30,6 +32,12 @@ class RemoteAccount:
         )
         response.raise_for_status()
         return response
+
+    def open_new_session(self):
+        credentials = {"username": self.username, "authVerifier": self._signup["authVerifier"]}
+        account = copy.copy(self)
+        account.token = self.send_request("POST", "/auth/login", json=credentials).json()["token"]
+        return account
 
     def upload_media(self, storage_key, content, api_url=None):
         self.send_request(
