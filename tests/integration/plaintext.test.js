@@ -24,7 +24,7 @@ import {
     readServerDatabase,
     readServerLog,
 } from '../support/storedData';
-import { FAST_SCRYPT, importFile, signUpVaultDevice, writeNote } from '../support/vault';
+import { importFile, signUpVaultDevice, writeNote } from '../support/vault';
 
 const JOURNEY_TIMEOUT_MS = 180_000;
 const CONTENT_MARKER = `content${randomBytes(8).toString('hex')}`;
@@ -105,7 +105,7 @@ async function fillOutbox(conversationId) {
 }
 
 beforeAll(async () => {
-    [sender, recipient] = await Promise.all([signUpVaultDevice(FAST_SCRYPT), signUpDevice({}, FAST_SCRYPT)]);
+    [sender, recipient] = await Promise.all([signUpVaultDevice(), signUpDevice()]);
     await createProfileAndAlias();
     await exchangeMail();
     groupId = await exchangeChatMessages();

@@ -3,25 +3,19 @@ import { listVaultItems } from '~/global/vault/items';
 import { openNoteEditor } from '~/global/vault/noteEditor';
 import { createVault, unlockVault } from '~/global/vault/passwords';
 
-import { crypto } from '../../dev/fakes/crypto';
 import { signInDevice, signUpDevice } from './devices';
 
 export const VAULT_PASSWORD = 'velvet-harbour-kite-58';
 
-/** Service overrides for tests whose devices all run on Node. A vault test otherwise spends seconds in scrypt. */
-export const FAST_SCRYPT = {
-    crypto: { ...crypto, deriveScrypt: parameters => crypto.deriveScrypt({ ...parameters, N: 1024 }) },
-};
-
 /** Creates an account with an unlocked, empty vault. */
-export async function signUpVaultDevice(serviceOverrides) {
-    const device = await signUpDevice({}, serviceOverrides);
+export async function signUpVaultDevice() {
+    const device = await signUpDevice();
     await createVault(device.session, VAULT_PASSWORD);
     return device;
 }
 
 export async function signInVaultDevice(otherDevice, vaultPassword = VAULT_PASSWORD) {
-    const device = await signInDevice(otherDevice, { crypto: otherDevice.services.crypto });
+    const device = await signInDevice(otherDevice);
     await unlockVault(device.session, vaultPassword);
     return device;
 }

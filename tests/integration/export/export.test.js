@@ -10,7 +10,7 @@ import { lockVault } from '~/global/vault/locking';
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { computeSha256, exportAndParse } from '../../support/exports';
 import { queryServerDatabase, sendExternalMail } from '../../support/server';
-import { FAST_SCRYPT, importFile, signUpVaultDevice, writeNote } from '../../support/vault';
+import { importFile, signUpVaultDevice, writeNote } from '../../support/vault';
 
 test('an expired account exports mail with an attachment that it never downloaded', async () => {
     const device = await signUpDevice();
@@ -48,7 +48,7 @@ test('an alias label with quotes and commas is read back from the CSV', async ()
 });
 
 test('the vault archive holds every note and file under a distinct, safe name', async () => {
-    const { session } = await signUpVaultDevice(FAST_SCRYPT);
+    const { session } = await signUpVaultDevice();
     const bytes = randomBytes(2.5 * 2 ** 20);
     await importFile(session, { fileName: '契約書.pdf', bytes });
     await writeNote(session, { title: '../Codes', text: '4821' });
@@ -62,7 +62,7 @@ test('the vault archive holds every note and file under a distinct, safe name', 
 });
 
 test('a file that is missing on the server does not prevent the export of the vault', async () => {
-    const device = await signUpVaultDevice(FAST_SCRYPT);
+    const device = await signUpVaultDevice();
     const { file } = await importFile(device.session);
     await writeNote(device.session, { title: 'Codes', text: '4821' });
     await synchronizeDevices(device);
@@ -74,7 +74,7 @@ test('a file that is missing on the server does not prevent the export of the va
 });
 
 test('a locked vault cannot be exported', async () => {
-    const { session } = await signUpVaultDevice(FAST_SCRYPT);
+    const { session } = await signUpVaultDevice();
     await lockVault(session);
 
     await expect(exportCategory(session, 'vault')).rejects.toMatchObject({ code: 'vault_locked' });

@@ -10,12 +10,12 @@ import { getVaultStatus } from '~/global/vault/state';
 
 import { synchronizeDevices } from '../../support/devices';
 import { createEncryptedFile, readPlaintext } from '../../support/files';
-import { FAST_SCRYPT, importFile, signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD } from '../../support/vault';
+import { importFile, signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD } from '../../support/vault';
 
 let device;
 let session;
 beforeEach(async () => {
-    device = await signUpVaultDevice(FAST_SCRYPT);
+    device = await signUpVaultDevice();
     session = device.session;
 });
 

@@ -6,12 +6,12 @@ import { unlockVault } from '~/global/vault/passwords';
 import { getVaultStatus } from '~/global/vault/state';
 
 import { countTemporaryFiles } from '../../support/files';
-import { FAST_SCRYPT, importFile, signUpVaultDevice, VAULT_PASSWORD } from '../../support/vault';
+import { importFile, signUpVaultDevice, VAULT_PASSWORD } from '../../support/vault';
 import { waitUntil } from '../../support/waitUntil';
 
 let device;
 beforeEach(async () => {
-    device = await signUpVaultDevice(FAST_SCRYPT);
+    device = await signUpVaultDevice();
 });
 
 /** Backgrounds the app `elapsedMs` in the past and returns now, so no timer runs in between. */

@@ -6,12 +6,12 @@ import { unlockVault } from '~/global/vault/passwords';
 
 import { synchronizeDevices } from '../../support/devices';
 import { queryServerDatabase } from '../../support/server';
-import { FAST_SCRYPT, signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../../support/vault';
+import { signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../../support/vault';
 import { waitUntil } from '../../support/waitUntil';
 
 let device;
 beforeEach(async () => {
-    device = await signUpVaultDevice(FAST_SCRYPT);
+    device = await signUpVaultDevice();
 });
 
 const listTexts = async ({ session }) => (await listVaultItems(session)).map(item => item.text).sort();

@@ -5,7 +5,7 @@ import { getVaultStatus } from '~/global/vault/state';
 
 import { signUpDevice, synchronizeDevices } from '../../support/devices';
 import { queryServerDatabase } from '../../support/server';
-import { FAST_SCRYPT, signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../../support/vault';
+import { signInVaultDevice, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../../support/vault';
 
 const NEW_PASSWORD = 'copper-meadow-drum-17';
 
@@ -21,7 +21,7 @@ test('the account password is refused as the vault password', async () => {
 });
 
 test('the vault unlocks offline', async () => {
-    const device = await signUpVaultDevice(FAST_SCRYPT);
+    const device = await signUpVaultDevice();
     device.goOffline();
     await device.restart();
 
@@ -31,7 +31,7 @@ test('the vault unlocks offline', async () => {
 });
 
 test('a changed password opens the existing notes on a new device', async () => {
-    const device = await signUpVaultDevice(FAST_SCRYPT);
+    const device = await signUpVaultDevice();
     await writeNote(device.session, { title: 'Door code' });
     await synchronizeDevices(device);
 
@@ -42,7 +42,7 @@ test('a changed password opens the existing notes on a new device', async () => 
 });
 
 test('the previous password is refused after a change', async () => {
-    const { session } = await signUpVaultDevice(FAST_SCRYPT);
+    const { session } = await signUpVaultDevice();
     await changeVaultPassword(session, { currentPassword: VAULT_PASSWORD, newPassword: NEW_PASSWORD });
     await lockVault(session);
 
@@ -50,13 +50,13 @@ test('the previous password is refused after a change', async () => {
 });
 
 test('erasing needs the account password', async () => {
-    const { session } = await signUpVaultDevice(FAST_SCRYPT);
+    const { session } = await signUpVaultDevice();
 
     await expect(eraseVault(session, VAULT_PASSWORD)).rejects.toMatchObject({ code: 'wrong_password' });
 });
 
 test('a note queued under an erased vault never reaches the new vault', async () => {
-    const device = await signUpVaultDevice(FAST_SCRYPT);
+    const device = await signUpVaultDevice();
     const offlineDevice = await signInVaultDevice(device);
     offlineDevice.goOffline();
     await writeNote(offlineDevice.session, { title: 'Stale' });
