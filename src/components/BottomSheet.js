@@ -11,6 +11,7 @@ import { makeStyles, motion, radii, spacing } from '~/global/theme';
 import { useBackHandler } from '~/hooks/useBackHandler';
 import { useDebouncedValue } from '~/hooks/useDebouncedValue';
 
+import { useModalLayer } from './ModalStack';
 import Text from './Text';
 
 const ANIMATION_CONFIG = { duration: motion.standard };
@@ -36,6 +37,7 @@ function SheetOverlay({ isVisible, onClose, title, description, isPadded = true,
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const layerProps = useModalLayer(isVisible);
     const sheetRef = useRef(null);
     const animatedIndex = useSharedValue(-1);
     const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -52,6 +54,7 @@ function SheetOverlay({ isVisible, onClose, title, description, isPadded = true,
 
     return (
         <View
+            {...layerProps}
             aria-modal={isVisible}
             aria-hidden={!isVisible}
             onAccessibilityEscape={onClose}

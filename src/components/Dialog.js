@@ -5,6 +5,7 @@ import { Modal } from 'react-native-paper';
 
 import { makeStyles, radii, spacing } from '~/global/theme';
 
+import { useModalLayer } from './ModalStack';
 import Text from './Text';
 
 /** The frame of the confirmation and prompt dialogs. It is centred in the space above the keyboard. */
@@ -12,6 +13,7 @@ export default function Dialog({ isVisible, onClose, title, message, buttons, ch
     const { t } = useTranslation();
     const styles = useStyles();
     const keyboardHeight = useKeyboardState(state => state.height);
+    const layerProps = useModalLayer(isVisible);
 
     return (
         <Modal
@@ -22,6 +24,7 @@ export default function Dialog({ isVisible, onClose, title, message, buttons, ch
             contentContainerStyle={styles.dialog}
         >
             <ScrollView
+                {...layerProps}
                 role="dialog"
                 aria-hidden={!isVisible}
                 alwaysBounceVertical={false}

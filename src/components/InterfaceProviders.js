@@ -7,6 +7,7 @@ import { i18n } from '~/global/i18n';
 
 import ConfirmProvider from './ConfirmProvider';
 import ErrorBoundary from './ErrorBoundary';
+import ModalStack from './ModalStack';
 import SnackbarProvider from './SnackbarProvider';
 import ThemeProvider from './ThemeProvider';
 
@@ -17,13 +18,15 @@ export default function InterfaceProviders({ children }) {
             <GestureHandlerRootView>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                     <KeyboardProvider>
-                        <ThemeProvider>
-                            <ErrorBoundary>
-                                <SnackbarProvider>
-                                    <ConfirmProvider>{children}</ConfirmProvider>
-                                </SnackbarProvider>
-                            </ErrorBoundary>
-                        </ThemeProvider>
+                        <ModalStack>
+                            <ThemeProvider>
+                                <ErrorBoundary>
+                                    <SnackbarProvider>
+                                        <ConfirmProvider>{children}</ConfirmProvider>
+                                    </SnackbarProvider>
+                                </ErrorBoundary>
+                            </ThemeProvider>
+                        </ModalStack>
                     </KeyboardProvider>
                 </SafeAreaProvider>
             </GestureHandlerRootView>

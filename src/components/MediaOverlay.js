@@ -10,6 +10,7 @@ import { makeStyles, sizes, spacing } from '~/global/theme';
 import { useBackHandler } from '~/hooks/useBackHandler';
 
 import IconButton from './IconButton';
+import { useModalLayer } from './ModalStack';
 import Text from './Text';
 
 /** Covers its screen with `children` on black, under a translucent toolbar that ends in the `actions` element. */
@@ -19,6 +20,7 @@ export default function MediaOverlay({ title, subtitle, actions, onClose, childr
     const insets = useSafeAreaInsets();
     // A notification or a link can open another screen, which a portal would cover.
     const isFocused = useIsFocused();
+    const layerProps = useModalLayer(isFocused);
 
     useBackHandler(isFocused, onClose);
     useEffect(() => {
@@ -28,6 +30,7 @@ export default function MediaOverlay({ title, subtitle, actions, onClose, childr
     return (
         <Portal>
             <View
+                {...layerProps}
                 aria-modal={isFocused}
                 onAccessibilityEscape={onClose}
                 style={[StyleSheet.absoluteFill, styles.overlay, !isFocused && styles.hidden]}

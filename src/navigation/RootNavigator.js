@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import { ModalHost } from '~/components/ModalStack';
 import Screen from '~/components/Screen';
 import Spinner from '~/components/Spinner';
 import { createNavigationTheme, useTheme } from '~/global/theme';
@@ -56,7 +56,7 @@ export default function RootNavigator() {
     }
     return (
         <NavigationContainer key={status} theme={navigationTheme}>
-            <Portal.Host>
+            <ModalHost>
                 {status === 'signedIn' ? (
                     <SignedInNavigator />
                 ) : (
@@ -65,7 +65,7 @@ export default function RootNavigator() {
                 {status === 'signedIn' && pendingUrl !== null && (
                     <DeepLinkOpener url={pendingUrl} onOpened={clearPendingUrl} />
                 )}
-            </Portal.Host>
+            </ModalHost>
         </NavigationContainer>
     );
 }

@@ -1,6 +1,6 @@
 import { Profiler, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -12,6 +12,7 @@ import { createStore } from '~/store/createStore';
 
 import Button from '../Button';
 import InterfaceProviders from '../InterfaceProviders';
+import { ModalHost } from '../ModalStack';
 import OptionRow from '../OptionRow';
 import SheetTextField from '../SheetTextField';
 import SubmitButton from '../SubmitButton';
@@ -25,7 +26,7 @@ async function renderComponent(element) {
         <ServicesContext value={services}>
             <StoreProvider store={createStore(services)}>
                 <InterfaceProviders>
-                    <Portal.Host>{element}</Portal.Host>
+                    <ModalHost>{element}</ModalHost>
                 </InterfaceProviders>
             </StoreProvider>
         </ServicesContext>,
@@ -87,6 +88,23 @@ test('an option row reports the option chosen in its sheet', async () => {
     await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
 
     expect(onChange).toHaveBeenCalledWith('dark');
+});
+
+test('an open sheet hides the screen from screen readers', async () => {
+    await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />);
+
+    await pressButton('Theme');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Theme' })).toBeNull());
+});
+
+test('closing a sheet exposes the screen to screen readers again', async () => {
+    await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />);
+    await pressButton('Theme');
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByRole('button', { name: 'Theme' })).toBeOnTheScreen();
 });
 
 test('Android Back closes a sheet', async () => {
