@@ -73,7 +73,7 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
                 />
             )}
             <VoiceInputRow sendButton={hasText && sendButton} onSend={sendFields}>
-                <AttachButton camera={camera} initialCaption={text} onSend={sendFields} />
+                <AttachButton camera={camera} expiresAfterSec={expiresAfterSec} initialCaption={text} onSend={sendFields} />
                 <ComposerField ref={inputRef} value={text} onChangeText={changeText}>
                     <TimerButton conversationId={conversationId} expiresAfterSec={expiresAfterSec} />
                     {showsCameraButton && (

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import ActionSheet from '~/components/ActionSheet';
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import IconButton from '~/components/IconButton';
+import { hasInAppViewer } from '~/global/files/fileKinds';
 import { MAX_FILE_BYTES } from '~/global/files/limits';
 import { formatBytes } from '~/global/i18n/formatters';
 import { EMPTY_ALBUM } from '~/global/media/albumDraft';
@@ -20,7 +21,7 @@ import { useStateMachine } from './useStateMachine';
 
 const ERROR_OPTIONS = { area: 'files', showsSnackbar: true };
 
-function useFileSending(onSend) {
+function useFileSending(expiresAfterSec, onSend) {
     const { t } = useTranslation('media');
     const dispatch = useDispatch();
     const confirm = useConfirm();
@@ -30,12 +31,18 @@ function useFileSending(onSend) {
         if (!file) {
             return;
         }
-        const message = t('sendFile.message', { fileName: file.fileName, size: formatBytes(file.sizeBytes) });
-        if (
-            await confirm({ title: t('sendFile.title'), message, confirmLabel: t('sendFile.confirm'), isDestructive: false })
-        ) {
+        // A timed file is never passed to another app, so with a timer the recipient could not open this one.
+        const omitsTimer = Boolean(expiresAfterSec) && !hasInAppViewer(file);
+        const textKey = omitsTimer ? 'sendFileWithoutTimer' : 'sendFile';
+        const isConfirmed = await confirm({
+            title: t(`${textKey}.title`),
+            message: t(`${textKey}.message`, { fileName: file.fileName, size: formatBytes(file.sizeBytes) }),
+            confirmLabel: t(`${textKey}.confirm`),
+            isDestructive: false,
+        });
+        if (isConfirmed) {
             const attachment = await dispatch(source === 'videos' ? createVideoAttachment(file) : createAttachment(file));
-            await onSend({ kind: 'file', files: [attachment] });
+            await onSend({ kind: 'file', files: [attachment], expiresAfterSec: omitsTimer ? null : expiresAfterSec });
         } else {
             await dispatch(removeTemporaryFile(file));
         }
@@ -46,12 +53,12 @@ function useFileSending(onSend) {
  * The composer's plus button with all that follows from it: pickers, camera and photo review. `camera` is the disclosure
  * of the camera, which the composer can also open. `onSend` receives the fields of a message.
  */
-export default function AttachButton({ camera, initialCaption, onSend }) {
+export default function AttachButton({ camera, expiresAfterSec, initialCaption, onSend }) {
     const { t } = useTranslation('media');
     const dispatch = useDispatch();
     const showError = useFileErrorSnackbar();
     const sheet = useDisclosure();
-    const fileSending = useFileSending(onSend);
+    const fileSending = useFileSending(expiresAfterSec, onSend);
     const [album, getDraft] = useStateMachine(createAlbumDraft, EMPTY_ALBUM, { onError: showError });
     const photoCount = album.photos.length + album.pendingCount;
 

@@ -11,16 +11,16 @@ import Icon from '~/components/Icon';
 import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { getFileKind } from '~/global/files/fileKinds';
+import { canSaveFiles } from '~/global/chat/permissions';
+import { hasInAppViewer } from '~/global/files/fileKinds';
 import { getSafeFileName } from '~/global/files/fileNames';
 import { formatBytes } from '~/global/i18n/formatters';
 import { radii, sizes, spacing, useTheme } from '~/global/theme';
+import { useSnackbar } from '~/hooks/useSnackbar';
 
 import TransferButton from './TransferButton';
 import { useMediaTransfer } from './useMediaTransfer';
 import { useMediaWidth } from './useMediaWidth';
-
-const VIEWABLE_KINDS = ['image', 'video', 'audio'];
 
 export default function FileBody({ message, status, pressableProps }) {
     const { t } = useTranslation('files');
@@ -28,6 +28,7 @@ export default function FileBody({ message, status, pressableProps }) {
     const navigation = useNavigation();
     const width = useMediaWidth();
     const fileActions = useFileActions();
+    const showSnackbar = useSnackbar();
     const { transfer, download, cancel } = useMediaTransfer(message, status);
     const { accent, inset, text, secondaryText } = getBubbleColors(message.isOutgoing);
     const [file] = message.files;
@@ -38,10 +39,12 @@ export default function FileBody({ message, status, pressableProps }) {
     function handlePress() {
         if (!status.isLocal(file)) {
             download();
-        } else if (VIEWABLE_KINDS.includes(getFileKind(file))) {
+        } else if (hasInAppViewer(file)) {
             navigation.navigate('ChatMedia', { messageId: message.id, fileIndex: 0 });
-        } else {
+        } else if (canSaveFiles(message)) {
             fileActions.openFile(file);
+        } else {
+            showSnackbar({ message: t('media:timer.cannotOpenFile') });
         }
     }
 

@@ -15,3 +15,8 @@ export function getFileKind(file) {
     const contentType = getContentType(file);
     return Object.keys(CONTENT_TYPE_PATTERNS).find(kind => CONTENT_TYPE_PATTERNS[kind].test(contentType)) ?? 'document';
 }
+
+/** Returns false for a file that only another app can open. */
+export function hasInAppViewer(file) {
+    return ['image', 'video', 'audio'].includes(getFileKind(file));
+}

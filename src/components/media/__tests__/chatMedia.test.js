@@ -1,9 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { sendMail } from '~/global/compose/sending';
+import { setChatTimer } from '~/global/media/timers';
 
 import { pressButton } from '../../../../tests/support/authScreens';
-import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
+import {
+    createDirectChat,
+    listSentMessages,
+    sendText,
+    signUpContacts,
+    synchronizeChats,
+} from '../../../../tests/support/chat';
 import { openChat } from '../../../../tests/support/chatScreens';
 import { createSampleFile, createSampleVoice, readChat, sendMedia } from '../../../../tests/support/media';
 import { renderApp } from '../../../../tests/support/renderApp';
@@ -97,6 +104,21 @@ test.each([
     await waitFor(() => expect(listExportedFiles(sender.services)).toEqual([file]));
 });
 
+test('a timed document is not passed to another app', async () => {
+    const file = { fileName: 'timed.pdf', contentType: 'application/pdf', bytes: Buffer.from('Ridge loop') };
+    const files = [await createSampleFile(sender.session, file)];
+    await sendMedia(sender, conversationId, { kind: 'file', files, expiresAfterSec: 3600 });
+    const openFile = jest.spyOn(sender.services.sharing, 'openFile');
+    const user = await renderApp(sender);
+    await openChat(user, 'Mara');
+    await waitFor(() => expect(screen.getByText('timed.pdf')).toBeVisible());
+
+    await pressButton(user, /^timed\.pdf/);
+
+    expect(await screen.findByText(/can’t be opened in another app/)).toBeOnTheScreen();
+    expect(openFile).not.toHaveBeenCalled();
+});
+
 test('the end of a voice message starts the next one in the same player', async () => {
     for (const durationMs of [3000, 7000]) {
         await sendMedia(sender, conversationId, {
@@ -114,4 +136,22 @@ test('the end of a voice message starts the next one in the same player', async 
 
     await waitFor(() => expect(screen.getByTestId('media-player').props.uri).not.toBe(firstUri));
     expect(screen.getByTestId('media-player')).toHaveProp('isPaused', false);
+});
+
+test('a document is sent without the chat’s timer once the user agrees', async () => {
+    const file = { fileName: 'lease.pdf', contentType: 'application/pdf', bytes: Buffer.from('Lease') };
+    sender.services.filePickers.queueSelection([file]);
+    await setChatTimer(sender.session, conversationId, 3600);
+    const user = await renderApp(sender);
+    await openChat(user, 'Mara');
+    await screen.findByRole('button', { name: 'Disappearing messages: 1 hour' });
+    await pressButton(user, 'Attach');
+    await pressButton(user, /^File/);
+
+    await pressButton(user, 'Send without timer');
+
+    await waitFor(async () => {
+        const messages = await listSentMessages(recipient, conversationId);
+        expect(messages.find(({ files }) => files[0]?.fileName === file.fileName)).toMatchObject({ expiresAfterSec: null });
+    });
 });
