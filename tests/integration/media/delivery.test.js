@@ -12,6 +12,9 @@ import { clearFileCache, hasLocalFile } from '~/global/files/localFiles';
 import { getTransfer } from '~/global/files/transfers';
 import { sendAttachments } from '~/global/media/attachments';
 import { cancelMessageDownload, downloadMessageMedia, getMediaStatus, MEDIA_LIFETIME_MS } from '~/global/media/downloads';
+import { saveToVault } from '~/global/vault/imports';
+import { listVaultItems } from '~/global/vault/items';
+import { createVault } from '~/global/vault/passwords';
 
 import { createDirectChat, signUpContacts, synchronizeChats } from '../../support/chat';
 import { signUpDevice } from '../../support/devices';
@@ -23,6 +26,7 @@ import {
     sendMedia,
     sendPhotos,
 } from '../../support/media';
+import { VAULT_PASSWORD } from '../../support/vault';
 import { waitUntil } from '../../support/waitUntil';
 
 let sender;
@@ -128,6 +132,22 @@ test('a file waits on the server for 24 hours instead of downloading', async () 
 
     const { sentAt } = await getMessage(recipient.session, messageId);
     expect(status).toMatchObject({ localKeys: [], isComplete: false, availableUntil: sentAt + MEDIA_LIFETIME_MS });
+});
+
+test('a file that is saved to the vault outlives its message', async () => {
+    const file = await createDocument();
+    const expectedDigest = await hashPlaintext(sender, file);
+    const messageId = await sendMedia(sender, conversationId, { kind: 'file', files: [file] });
+    await createVault(recipient.session, VAULT_PASSWORD);
+    await synchronizeChats(recipient);
+    await downloadMessageMedia(recipient.session, messageId);
+
+    await saveToVault(recipient.session, (await getMessage(recipient.session, messageId)).files[0]);
+    await deleteMessage(sender.session, messageId, 'everyone');
+    await synchronizeChats(sender, recipient);
+
+    const [item] = await listVaultItems(recipient.session);
+    expect(await hashPlaintext(recipient, item.file)).toBe(expectedDigest);
 });
 
 test('the photo of a message request downloads only once the request is accepted', async () => {
