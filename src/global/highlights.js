@@ -1,13 +1,12 @@
-import { buildIndexText, foldText, splitSearchTerms } from './database/fullTextSearch';
+import { buildIndexText, foldText, splitSearchTerms, TOKEN_SEPARATORS } from './database/fullTextSearch';
 
-const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/u;
 const EXCERPT_CHUNK = /[^]{1,400}\S{0,40}/g;
 const EXCERPT_LEAD_LENGTH = 20;
 const EXCERPT_LENGTH = 140;
 
 /** Returns a pattern for the folded words of `searchText`, or null if it has none. */
 function buildTokenPattern(searchText) {
-    const tokens = splitSearchTerms(foldText(searchText).split(SEPARATORS).join(' '));
+    const tokens = splitSearchTerms(foldText(searchText).split(TOKEN_SEPARATORS).join(' '));
     // A token holds only letters, digits and marks, so it needs no escaping.
     return tokens.length > 0
         ? new RegExp(tokens.sort((first, second) => second.length - first.length).join('|'), 'g')
@@ -15,7 +14,7 @@ function buildTokenPattern(searchText) {
 }
 
 function isTokenStart({ input, index }) {
-    return index === 0 || SEPARATORS.test(buildIndexText(input.slice(index - 1, index + 1)));
+    return index === 0 || TOKEN_SEPARATORS.test(buildIndexText(input.slice(index - 1, index + 1)));
 }
 
 // Folding changes the length of some characters, so each folded code unit keeps the range that it came from.

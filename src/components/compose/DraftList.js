@@ -48,7 +48,7 @@ export default function DraftList() {
     );
 }
 
-const DraftRow = memo(function DraftRow({ row }) {
+export const DraftRow = memo(function DraftRow({ row, tagLabel, searchText }) {
     const { t } = useTranslation('compose');
     const dispatch = useDispatch();
     const navigation = useNavigation();
@@ -76,6 +76,8 @@ const DraftRow = memo(function DraftRow({ row }) {
                     title: formatRecipientNames(row.recipients) || t('drafts.noRecipient'),
                     avatarAddress: row.recipients[0]?.address ?? '',
                 }}
+                tagLabel={tagLabel}
+                searchText={searchText}
                 onPress={() => navigation.navigate('Compose', { draftId: row.id })}
                 onLongPress={deletion.run}
                 {...getSwipeAccessibilityProps([deleteAction])}

@@ -20,11 +20,11 @@ const UNLOADED_ROW = {};
  * scroll position. `getMailIds(rowIds)` resolves to the messages that the rows stand for; `getTagLabel(row)` names a
  * row's alias or folder.
  */
-export default function MailList({ rows, offset, selection, searchText, getMailIds, getTagLabel, loadRowsAround }) {
+export default function MailList({ rows, offset, header, selection, searchText, getMailIds, getTagLabel, loadRowsAround }) {
     const navigation = useNavigation();
     const openMail = useCallback(row => navigation.navigate('Message', { mailId: row.id }), [navigation]);
     const items = useMemo(() => [...Array(offset).fill(UNLOADED_ROW), ...rows], [offset, rows]);
-    const scrollProps = useStayAtTop(items[0].id);
+    const scrollProps = useStayAtTop(items[0]?.id);
 
     function handleViewableItemsChange({ viewableItems }) {
         if (viewableItems.length > 0) {
@@ -56,6 +56,7 @@ export default function MailList({ rows, offset, selection, searchText, getMailI
             data={items}
             keyExtractor={(row, index) => row.id ?? String(index)}
             renderItem={renderRow}
+            ListHeaderComponent={header}
             refreshControl={<MailRefreshControl />}
             viewabilityConfig={VIEWABILITY_CONFIG}
             onViewableItemsChanged={handleViewableItemsChange}

@@ -3,6 +3,7 @@ const UNSPACED_CHARACTER =
     /[\u0E00-\u0EFF\u3040-\u30FF\u3400-\u4DBF\u4E00-\u9FFF\uAC00-\uD7AF\uF900-\uFAFF\u{20000}-\u{2FA1F}]/gu;
 const DIACRITIC = /[\u0300-\u036F]/g;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+export const TOKEN_SEPARATORS = /[^\p{L}\p{N}\p{M}]+/u;
 // Letters that have no Unicode decomposition, but that people type without their stroke or ligature.
 const LETTER_FOLDS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ' };
 const FOLDED_LETTER = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
@@ -33,4 +34,15 @@ export function splitSearchTerms(searchText) {
 export function buildMatchExpression(searchText) {
     const phrases = splitSearchTerms(searchText).map(term => `"${buildIndexText(term).replace(/["\0]/g, ' ').trim()}"*`);
     return phrases.length > 0 ? phrases.join(' ') : null;
+}
+
+/** Returns the tokens of `text`, each after a space. */
+function joinTokens(text) {
+    return ` ${buildIndexText(text).split(TOKEN_SEPARATORS).filter(Boolean).join(' ')}`;
+}
+
+/** Applies the rule of `buildMatchExpression` to a `text` that is in no index. */
+export function matchesSearchText(text, searchText) {
+    const tokenText = joinTokens(text);
+    return splitSearchTerms(searchText).every(term => tokenText.includes(joinTokens(term)));
 }

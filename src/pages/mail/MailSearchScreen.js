@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import ChipRow from '~/components/ChipRow';
+import { DraftRow } from '~/components/compose/DraftList';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
@@ -17,12 +18,19 @@ import Text from '~/components/Text';
 import { SEARCH_FILTERS } from '~/global/mail/search';
 import { spacing } from '~/global/theme';
 import { useDebouncedValue } from '~/hooks/useDebouncedValue';
+import { useSearchDraftsQuery } from '~/store/queries/compose';
 import { useSearchMailQuery } from '~/store/queries/mail';
 
 const SEARCH_DELAY_MS = 120;
 
 // A search result is one message, where a folder's row is a thread.
 const getMailIds = rowIds => rowIds;
+
+function DraftResults({ rows, searchText }) {
+    const { t } = useTranslation('mail');
+
+    return rows.map(row => <DraftRow key={row.id} row={row} tagLabel={t('folders.drafts')} searchText={searchText} />);
+}
 
 export default function MailSearchScreen({ navigation }) {
     const { t } = useTranslation('mail');
@@ -37,6 +45,7 @@ export default function MailSearchScreen({ navigation }) {
         error,
         refetch,
     } = useSearchMailQuery({ searchText, filter, offset, limit });
+    const { data: draftRows = [], currentData: currentDraftRows } = useSearchDraftsQuery({ searchText, filter });
     const rows = page?.rows ?? [];
     const selection = useRowSelection(rows);
 
@@ -47,13 +56,17 @@ export default function MailSearchScreen({ navigation }) {
         if (!searchText && filter === 'all') {
             return <EmptyState icon="magnify" title={t('search.start.title')} message={t('search.start.message')} />;
         }
-        if (rows.length === 0) {
+        if (!page) {
+            return null;
+        }
+        if (rows.length + draftRows.length === 0) {
             const action =
                 filter === 'all'
                     ? { actionLabel: t('actions.clearSearch'), onAction: () => setInputText('') }
                     : { actionLabel: t('search.clearFilter'), onAction: () => setFilter('all') };
             return (
-                currentPage && (
+                currentPage &&
+                currentDraftRows && (
                     <EmptyState
                         icon="email-search-outline"
                         title={t('search.noResults.title')}
@@ -73,13 +86,14 @@ export default function MailSearchScreen({ navigation }) {
                     style={styles.resultCount}
                 >
                     {t(page.hasMore ? 'search.partialResultCount' : 'search.resultCount', {
-                        count: page.offset + rows.length,
+                        count: draftRows.length + page.offset + rows.length,
                     })}
                 </Text>
                 <MailList
                     key={listKey}
                     rows={rows}
                     offset={page.offset}
+                    header={<DraftResults rows={draftRows} searchText={searchText} />}
                     selection={selection}
                     searchText={searchText}
                     getMailIds={getMailIds}
