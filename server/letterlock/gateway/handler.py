@@ -51,7 +51,7 @@ class GatewayHandler:
         except RecipientRefusedError as refusal:
             return str(refusal)
         envelope.rcpt_tos.append(address)
-        self._destinations.setdefault(envelope, {})[destination.mailbox.address] = destination
+        self._destinations.setdefault(envelope, {})[destination.address] = destination
         return replies.ACCEPTED
 
     async def handle_DATA(self, server: SmtpConnection, session: Session, envelope: Envelope) -> str:  # noqa: N802
@@ -59,7 +59,10 @@ class GatewayHandler:
         sender = SmtpSender(server.client_ip, _clean_argument(session.host_name), mail_from)
         destinations = list(self._destinations[envelope].values())
         raw_message = envelope.original_content or b""
-        fingerprint = await self._run_in_app_context(lambda: receive_message(sender, destinations, raw_message))
+        try:
+            fingerprint = await self._run_in_app_context(lambda: receive_message(sender, destinations, raw_message))
+        except RecipientRefusedError as refusal:
+            return str(refusal)
         if fingerprint:
             # The connection writes the returned reply before the event loop runs this callback.
             asyncio.get_running_loop().call_soon(self._executor.submit, self._record_acknowledgement, fingerprint)

@@ -25,7 +25,9 @@ class RecipientRefusedError(Exception):
 
 @dataclass(frozen=True)
 class Destination:
-    mailbox: Mailbox
+    address: str
+    # None if `address` accepts no mail. Its return paths still accept bounces.
+    mailbox: Mailbox | None
     # Set if the recipient address is the return path of this mail.
     returned_mail: OutboundMail | None
 
@@ -40,18 +42,17 @@ def resolve_recipient(address: str) -> Destination:
     returned_mail = find_outbound_mail(address)
     mailbox_address = returned_mail.from_addr if returned_mail else address
     mailbox = resolve_addresses([mailbox_address]).get(mailbox_address)
-    if mailbox is None:
-        raise RecipientRefusedError(replies.UNKNOWN_RECIPIENT)
-    if not mailbox.has_capacity:
-        raise RecipientRefusedError(replies.STORAGE_FULL)
-    return Destination(mailbox, returned_mail)
+    if mailbox and mailbox.has_capacity:
+        return Destination(mailbox.address, mailbox, returned_mail)
+    if returned_mail:
+        return Destination(mailbox_address, None, returned_mail)
+    raise RecipientRefusedError(replies.STORAGE_FULL if mailbox else replies.UNKNOWN_RECIPIENT)
 
 
 def receive_message(sender: SmtpSender, destinations: list[Destination], raw_message: bytes) -> bytes | None:
     """Commit `raw_message` for all `destinations`, or for none. Return the fingerprint to delete after the 250 reply."""
     message = parse_message(raw_message, get_current_time())
-    mailboxes = [destination.mailbox for destination in destinations]
-    addresses = [mailbox.address for mailbox in mailboxes]
+    addresses = [destination.address for destination in destinations]
     # Without a Message-ID, two distinct messages can have the same bytes.
     fingerprint = compute_fingerprint(sender.mail_from, addresses, raw_message) if message.message_id else None
 
@@ -60,6 +61,9 @@ def receive_message(sender: SmtpSender, destinations: list[Destination], raw_mes
         commit_once(fingerprint, lambda: store_failure_notice(returned_mail, reasons))
         return fingerprint
 
+    mailboxes = [destination.mailbox for destination in destinations if destination.mailbox]
+    if not mailboxes:
+        raise RecipientRefusedError(replies.UNKNOWN_RECIPIENT)
     if not message.authors:
         message = replace(message, authors=[NamedAddress("", sender.mail_from)])
     author_addresses = [author.address for author in message.authors]

@@ -1,7 +1,11 @@
 from datetime import timedelta
+from smtplib import SMTPDataError
 
 import pytest
+from sqlalchemy import update
 
+from letterlock.accounts.models import Account
+from letterlock.database import db, transaction
 from letterlock.gateway import replies
 from letterlock.gateway.relay import RETRY_PERIOD
 from letterlock.gateway.tasks import BOUNCE_PERIOD, delete_finished_mail
@@ -37,6 +41,15 @@ def run_tasks_after(run_due_tasks):
 def return_path(user, relay, run_due_tasks):
     user.send_mail([RECIPIENT])
     run_due_tasks()
+    return relay.envelopes[0].mail_from
+
+
+@pytest.fixture
+def deleted_alias_return_path(user, relay, run_due_tasks):
+    alias = AliasFactory(account_id=user.account.id)
+    user.send_mail([RECIPIENT], fromAddr=alias.address)
+    run_due_tasks()
+    user.api.delete(f"/aliases/{alias.id}")
     return relay.envelopes[0].mail_from
 
 
@@ -132,6 +145,28 @@ def test_late_bounce_becomes_a_notice(return_path, smtp_client, user):
     smtp_client.sendmail("", return_path, build_status_notification("failed"))
 
     assert f"{RECIPIENT}\nReason: 552 Mailbox is full" in user.read_mail()[0]["text"]
+
+
+def test_late_bounce_arrives_after_the_sending_alias_is_deleted(deleted_alias_return_path, smtp_client, user):
+    smtp_client.sendmail("", deleted_alias_return_path, build_status_notification("failed"))
+
+    assert [mail["subject"] for mail in user.list_mail()] == ["Not delivered: Lunch"]
+
+
+def test_late_bounce_arrives_in_a_full_account(return_path, smtp_client, user):
+    with transaction():
+        db.session.execute(update(Account).where(Account.id == user.account.id).values(used_bytes=Account.quota_bytes))
+
+    smtp_client.sendmail("", return_path, build_status_notification("failed"))
+
+    assert [mail["subject"] for mail in user.list_mail()] == ["Not delivered: Lunch"]
+
+
+def test_other_mail_to_the_return_path_of_a_deleted_alias_is_refused(deleted_alias_return_path, smtp_client, user):
+    with pytest.raises(SMTPDataError) as refusal:
+        smtp_client.sendmail(RECIPIENT, deleted_alias_return_path, build_part())
+
+    assert (refusal.value.smtp_code, user.list_mail()) == (550, [])
 
 
 def test_other_mail_to_the_return_path_is_delivered_unchanged(return_path, smtp_client, user):
