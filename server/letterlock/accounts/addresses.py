@@ -16,6 +16,8 @@ from letterlock.context import get_settings
 from letterlock.database import db
 from letterlock.server_keys import compute_keyed_hash
 
+OPERATOR_LOCAL_PARTS = ("postmaster", "abuse")
+
 OWNER_COLUMNS = (
     Account.id.label("account_id"),
     Account.username,
@@ -70,7 +72,7 @@ def is_internal_address(address: str) -> bool:
 
 def resolve_addresses(addresses: Iterable[str]) -> dict[str, Mailbox]:
     """Return mailboxes by the address as given. External, unknown and disabled addresses are omitted."""
-    local_parts = {address: _extract_local_part(address) for address in addresses if is_internal_address(address)}
+    local_parts = {address: _resolve_local_part(address) for address in addresses if is_internal_address(address)}
     if not local_parts:
         return {}
     mailboxes = _load_mailboxes(list(local_parts.values()))
@@ -109,6 +111,13 @@ def _load_mailboxes(local_parts: list[str]) -> dict[str, Mailbox]:
         for row in db.session.execute(SELECT_MAILBOXES, parameters)
     ]
     return {_extract_local_part(mailbox.address): mailbox for mailbox in mailboxes}
+
+
+def _resolve_local_part(address: str) -> str:
+    """Return the local part of the mailbox that receives mail for `address`."""
+    local_part = _extract_local_part(address)
+    operator_username = get_settings().postmaster_username
+    return operator_username.lower() if operator_username and local_part in OPERATOR_LOCAL_PARTS else local_part
 
 
 def _extract_local_part(address: str) -> str:

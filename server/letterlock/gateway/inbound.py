@@ -1,6 +1,5 @@
 """What the gateway does for RCPT and DATA. Both functions block, and need an application context."""
 
-import re
 from dataclasses import dataclass, replace
 
 from letterlock.accounts.addresses import Mailbox, build_address, is_internal_address, resolve_addresses
@@ -15,8 +14,6 @@ from letterlock.gateway.encryption import store_encrypted_attachment, store_encr
 from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import parse_message
 from letterlock.gateway.models import OutboundMail
-
-OPERATOR_LOCAL_PART = re.compile(r"(postmaster|abuse)[+@]", re.IGNORECASE | re.ASCII)
 
 
 class RecipientRefusedError(Exception):
@@ -33,8 +30,9 @@ class Destination:
 
 
 def resolve_recipient(address: str) -> Destination:
-    if _is_operator_address(address):
-        address = build_address(get_settings().postmaster_username or "postmaster")
+    # RFC 5321 requires "postmaster" to work without a domain.
+    if address.lower() == "postmaster":
+        address = build_address("postmaster")
     if not is_internal_address(address):
         raise RecipientRefusedError(replies.RELAYING_DENIED)
     # Autocommit saves two round trips, and the ROLLBACK on which psycopg discards its prepared statements.
@@ -72,8 +70,3 @@ def receive_message(sender: SmtpSender, destinations: list[Destination], raw_mes
     attachments = [store_encrypted_attachment(attachment) for attachment in message.attachments]
     commit_once(fingerprint, lambda: store_encrypted_message(message, authentication, attachments, mailboxes))
     return fingerprint
-
-
-def _is_operator_address(address: str) -> bool:
-    # RFC 5321 requires "postmaster" to work without a domain.
-    return address.lower() == "postmaster" or (is_internal_address(address) and bool(OPERATOR_LOCAL_PART.match(address)))

@@ -48,3 +48,10 @@ def test_disabled_account_is_omitted(api):
     other = AccountFactory(disabled_at=get_current_time())
 
     assert look_up_keys(api, get_address(other)) == []
+
+
+def test_role_address_has_the_keys_of_the_operator(api, override_settings):
+    operator = AccountFactory()
+    override_settings(postmaster_username=operator.username)
+
+    assert look_up_keys(api, "abuse@letterlock.test") == [build_item("abuse@letterlock.test", operator)]
