@@ -26,9 +26,12 @@ function SignaturePreview({ editor, alias, includesSignature }) {
 
     return (
         <View style={styles.row}>
-            <Text color="onSurfaceVariant" style={styles.signature}>
-                {signature}
-            </Text>
+            <View style={styles.signature}>
+                <Text variant="caption" weight="semibold" color="onSurfaceVariant">
+                    {t('signature.title')}
+                </Text>
+                <Text>{signature}</Text>
+            </View>
             <IconButton
                 icon="close"
                 size={20}
