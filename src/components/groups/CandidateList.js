@@ -16,7 +16,7 @@ function getEmptyStateName(searchText, isExternalAddress) {
 }
 
 /** Lists the people who can be chatted with for `searchText`, each drawn by `renderPerson(person)`. */
-export default function CandidateList({ searchText, renderPerson }) {
+export default function CandidateList({ searchText, title, renderPerson }) {
     const { t } = useTranslation('groups');
     const { people, isExternalAddress, error, refetch } = useChatCandidates(searchText);
 
@@ -46,6 +46,7 @@ export default function CandidateList({ searchText, renderPerson }) {
                     {renderPerson(item)}
                 </>
             )}
+            ListHeaderComponent={title ? <SectionLabel label={title} /> : null}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
         />

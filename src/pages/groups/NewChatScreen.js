@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
-import SectionLabel from '~/components/chat/SectionLabel';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import PersonRow from '~/components/contacts/PersonRow';
 import CandidateList from '~/components/groups/CandidateList';
@@ -61,11 +60,11 @@ export default function NewChatScreen({ navigation }) {
                         title={t('newChat.scan')}
                         onPress={() => navigation.navigate('ScanCode')}
                     />
-                    <SectionLabel label={t('contacts:list.title')} />
                 </>
             )}
             <CandidateList
                 searchText={searchText}
+                title={searchText ? null : t('contacts:list.title')}
                 renderPerson={person => (
                     <PersonRow
                         person={person}
