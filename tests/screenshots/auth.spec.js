@@ -65,7 +65,7 @@ test('second factor', async ({ page }) => {
     }
     await captureText(page, 'Too many wrong codes', 'totp-locked');
     await clickButton(page, 'Lost your authenticator?');
-    await captureText(page, 'Sign in without it', 'lost-authenticator');
+    await captureText(page, 'Sign in without your authenticator', 'lost-authenticator');
 });
 
 test('revoked session', async ({ page }) => {
