@@ -5,8 +5,8 @@ const ALIAS = { id: 'alias-id', address: 'quiet-fox@letterlock.test' };
 const MARA = { name: 'Mara', address: 'mara@example.com' };
 const JONAS = { name: '', address: 'jonas@example.com' };
 const LIST = { name: '', address: 'list@example.com' };
-const LOGO = { fileName: 'logo.png', contentId: 'logo@example.com' };
-const LEASE = { fileName: 'lease.pdf', contentId: null };
+const LOGO = { fileName: 'logo.png', contentType: 'image/png', sizeBytes: 2000, contentId: 'logo@example.com' };
+const LEASE = { fileName: 'lease.pdf', contentType: 'application/pdf', sizeBytes: 90000, contentId: null };
 
 const translate = (key, values = {}) => [key, ...Object.values(values)].join(' ');
 const OPTIONS = { ownAddresses: [MAIN.address, ALIAS.address], translate };
