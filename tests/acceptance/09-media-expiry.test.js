@@ -5,7 +5,7 @@ import { pressButton } from '../support/authScreens';
 import { createDirectChat, listSentMessages, signUpContacts } from '../support/chat';
 import { openChat } from '../support/chatScreens';
 import { signInDevice } from '../support/devices';
-import { ageUploads } from '../support/media';
+import { backdateUploads } from '../support/media';
 import { renderApp } from '../support/renderApp';
 
 test('a photo that another device fetches after 24 hours shows "Media expired"', async () => {
@@ -21,7 +21,7 @@ test('a photo that another device fetches after 24 hours shows "Media expired"',
     await waitFor(async () => expect(await listSentMessages(recipient, conversationId)).toHaveLength(2));
     await screen.unmount();
 
-    await ageUploads(sender);
+    await backdateUploads(sender);
     await openChat(await renderApp(await signInDevice(recipient)), 'Robin');
 
     expect(await screen.findByText('Media expired')).toBeOnTheScreen();

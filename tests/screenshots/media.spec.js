@@ -2,7 +2,7 @@ import { reportCapture } from '~/global/media/captureNotices';
 
 import { captureScreen, expect, test } from '../support/browser';
 import { sendText } from '../support/chat';
-import { ageUploads, createSampleFile, createSampleVoice, sendMedia, sendPhotos } from '../support/media';
+import { backdateUploads, createSampleFile, createSampleVoice, sendMedia, sendPhotos } from '../support/media';
 import { longPress } from '../support/playwright/chat';
 import { captureText, clickButton } from '../support/playwright/forms';
 import { attachFiles, attachPhotos, holdRecordButton, openNewChat, waitForRecording } from '../support/playwright/media';
@@ -26,7 +26,7 @@ async function recordVideo() {
 test('received media', async ({ page }) => {
     const { peer, conversationId } = await openNewChat(page, async chat => {
         await sendPhotos(chat.peer, chat.conversationId);
-        await ageUploads(chat.peer);
+        await backdateUploads(chat.peer);
     });
     const route = { fileName: 'Ridge loop.pdf', contentType: 'application/pdf', bytes: Buffer.alloc(184_000) };
     await sendPhotos(peer, conversationId, { photoCount: 2, size, text: 'Worth the early start' });

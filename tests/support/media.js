@@ -38,7 +38,7 @@ export async function readChat({ session }, conversationId) {
 }
 
 /** Moves every upload of the device's account 24 hours into the past. */
-export function ageUploads({ accountId }) {
+export function backdateUploads({ accountId }) {
     return queryServerDatabase(
         "UPDATE media_objects SET expires_at = expires_at - interval '24 hours' WHERE uploader_id = $1",
         [accountId],

@@ -35,7 +35,7 @@ def start_direct_conversation(account_id: UUID, peer_address: str) -> UUID:
     return conversation.id
 
 
-def introduce_direct_conversation(conversation_id: UUID, sender_id: UUID) -> list[Change]:
+def activate_direct_conversation(conversation_id: UUID, sender_id: UUID) -> list[Change]:
     """Check the peer's privacy settings for the first message, and return the change that shows them the conversation."""
     peers = [member for member in list_active_members(conversation_id) if member.account_id != sender_id]
     for peer in peers:

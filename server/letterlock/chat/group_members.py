@@ -15,7 +15,7 @@ from letterlock.contacts.privacy import Consent, get_consents
 from letterlock.database import db
 
 
-def admit_member(conversation_id: UUID, account_id: UUID, enc_group_key: bytes, *, is_request: bool = False) -> Member:
+def insert_member(conversation_id: UUID, account_id: UUID, enc_group_key: bytes, *, is_request: bool = False) -> Member:
     """Add a member, or reactivate a former one."""
     return db.session.merge(
         Member(
@@ -31,7 +31,7 @@ def admit_member(conversation_id: UUID, account_id: UUID, enc_group_key: bytes, 
     )
 
 
-def admit_members(conversation_id: UUID, admin_id: UUID, new_members: list[NewMember]) -> list[MemberRefusal]:
+def insert_members(conversation_id: UUID, admin_id: UUID, new_members: list[NewMember]) -> list[MemberRefusal]:
     """Add each of `new_members` who consents, while there is room, and return the others. Current members are skipped."""
     account_ids = resolve_chat_addresses(new_member.address for new_member in new_members)
     consents = get_consents(PrivacySettings.who_can_add_to_groups, list(account_ids.values()), get_account_address(admin_id))
@@ -49,7 +49,7 @@ def admit_members(conversation_id: UUID, admin_id: UUID, new_members: list[NewMe
             refusals.append(MemberRefusal(address=new_member.address, code=GroupFullError.code))
         else:
             is_request = consents[account_id] is Consent.PENDING
-            admit_member(conversation_id, account_id, new_member.enc_group_key, is_request=is_request)
+            insert_member(conversation_id, account_id, new_member.enc_group_key, is_request=is_request)
             member_ids.add(account_id)
     return refusals
 

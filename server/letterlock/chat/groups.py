@@ -7,7 +7,7 @@ from letterlock.accounts.models import Account
 from letterlock.chat.conversation_entities import record_conversation_changes
 from letterlock.chat.conversation_schemas import AddMembersRequest, CreateGroupRequest, MemberRefusal, ProfileRequest
 from letterlock.chat.errors import StaleGroupError
-from letterlock.chat.group_members import admit_member, admit_members, end_membership, list_absent_members, revoke_invites
+from letterlock.chat.group_members import end_membership, insert_member, insert_members, list_absent_members, revoke_invites
 from letterlock.chat.membership import find_active_member, list_active_members, lock_group_as_admin, lock_membership
 from letterlock.chat.models import Conversation, ConversationType, GroupProfile, JoinPolicy, MemberRole, MemberState
 from letterlock.chat.payloads import release_member_media
@@ -27,8 +27,8 @@ def create_group(account_id: UUID, request: CreateGroupRequest) -> list[MemberRe
         db.session.flush()
         profile = ProfileRequest(profile_version=1, envelope_id=request.envelope_id, enc_name=request.enc_name)
         _store_profile(account_id, request.id, profile)
-        admit_member(request.id, account_id, request.enc_group_key).role = MemberRole.ADMIN
-        refusals = admit_members(request.id, account_id, request.members)
+        insert_member(request.id, account_id, request.enc_group_key).role = MemberRole.ADMIN
+        refusals = insert_members(request.id, account_id, request.members)
         record_conversation_changes(list_active_members(request.id))
     return refusals
 
@@ -37,7 +37,7 @@ def add_members(account_id: UUID, conversation_id: UUID, request: AddMembersRequ
     with transaction():
         lock_group_as_admin(account_id, conversation_id)
         require_profile_version(conversation_id, request.profile_version)
-        refusals = admit_members(conversation_id, account_id, request.members)
+        refusals = insert_members(conversation_id, account_id, request.members)
         record_conversation_changes(list_active_members(conversation_id))
     return refusals
 

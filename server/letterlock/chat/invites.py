@@ -17,7 +17,7 @@ from letterlock.chat.conversation_schemas import (
     JoinGroupRequest,
 )
 from letterlock.chat.errors import GroupClosedError, GroupFullError, InviteRevokedError, RemovedFromGroupError
-from letterlock.chat.group_members import admit_member
+from letterlock.chat.group_members import insert_member
 from letterlock.chat.groups import require_profile_version
 from letterlock.chat.membership import find_active_member, list_active_members, lock_conversation, lock_group_as_admin
 from letterlock.chat.models import Conversation, GroupProfile, Invite, JoinPolicy, Member, MemberRole, MemberState
@@ -74,7 +74,7 @@ def join_group(account_id: UUID, token: str, request: JoinGroupRequest) -> None:
         if find_active_member(conversation.id, account_id):
             return
         _require_admissible(account_id, conversation, invite)
-        admit_member(conversation.id, account_id, request.enc_group_key)
+        insert_member(conversation.id, account_id, request.enc_group_key)
         record_conversation_changes(list_active_members(conversation.id))
 
 

@@ -11,7 +11,7 @@ from letterlock.accounts.addresses import build_address
 from letterlock.accounts.models import Account
 from letterlock.accounts.plans import PLAN_COLUMNS, require_capacity
 from letterlock.batching import Batcher
-from letterlock.chat.conversations import introduce_direct_conversation
+from letterlock.chat.conversations import activate_direct_conversation
 from letterlock.chat.errors import NotAMemberError
 from letterlock.chat.membership import IS_ACTIVE_MEMBER
 from letterlock.chat.message_schemas import (
@@ -152,7 +152,7 @@ def _prepare_deliveries(submissions: list[Submission]) -> tuple[list[Delivery], 
         _require_member(conversation_id, sender_id, members)
         require_capacity(members[sender_id])
         if conversation_id in direct_ids and last_positions[conversation_id] == 0:
-            changes += introduce_direct_conversation(conversation_id, sender_id)
+            changes += activate_direct_conversation(conversation_id, sender_id)
         last_positions[conversation_id] += 1
         message = _build_message(request, members[sender_id], last_positions[conversation_id])
         deliveries.append(Delivery(sender_id, message, _build_copies(message, sender_id, members)))

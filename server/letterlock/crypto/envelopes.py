@@ -1,4 +1,4 @@
-"""An envelope is one record under a random session key, plus that key wrapped for each reader."""
+"""Encrypts content once, and wraps its session key to each recipient public key."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -29,7 +29,7 @@ async function isDeletedLocally(transaction, { id, conversationId, position }) {
     return position <= (conversation?.clearedPosition ?? 0) || hasTombstone(transaction, id);
 }
 
-function announceMessage(session, { id, conversationId, senderId }) {
+function emitMessageReceived(session, { id, conversationId, senderId }) {
     clearTypingMember(session, { conversationId, accountId: senderId });
     session.events.emit('chat:received', { id, conversationId });
     return enqueueDeliveryReceipts(session);
@@ -51,7 +51,7 @@ async function storeNewMessage(session, transaction, { entity, isInitialSync }) 
     await (isUnread ? applyOwnReadReceipt(session, transaction, id) : markRowsRead(transaction, [id], sentAt));
     await applyDeferredReactions(session, transaction, id);
     if (isUnread && !isInitialSync) {
-        transaction.afterCommit(() => announceMessage(session, entity));
+        transaction.afterCommit(() => emitMessageReceived(session, entity));
     }
 }
 

@@ -6,7 +6,7 @@ import { MAIL_TOPIC } from '~/global/mail/storage';
 import { PREFERENCE_TOPIC } from '~/global/records/preferences';
 import { createSerialTask } from '~/global/serialTask';
 
-import { announceTarget, updateNotifications } from './presentation';
+import { showTargetNotification, updateNotifications } from './presentation';
 import { NOTIFICATION_SETTINGS_TOPIC } from './settings';
 
 const WATCHED_TOPICS = [CHAT_TOPIC, MAIL_TOPIC, MUTE_TOPIC, PRIVACY_TOPIC, PREFERENCE_TOPIC, NOTIFICATION_SETTINGS_TOPIC];
@@ -17,9 +17,9 @@ function clearNotifications({ notifications }) {
 
 function startNotifications(session) {
     const { events, services } = session;
-    events.on('mail:received', ({ id }) => announceTarget(session, { type: 'mail', mailId: id }));
+    events.on('mail:received', ({ id }) => showTargetNotification(session, { type: 'mail', mailId: id }));
     events.on('chat:received', ({ id, conversationId }) =>
-        announceTarget(session, { type: 'chat', conversationId, messageId: id }),
+        showTargetNotification(session, { type: 'chat', conversationId, messageId: id }),
     );
     events.on('session:ended', () => clearNotifications(services));
     // The user can change the permission in the system settings and return.

@@ -25,7 +25,7 @@ function needsAnnouncement({ services, connection, notifications: { visibleRoute
     return !isVisible && connection.getStatus() === 'connected';
 }
 
-export function announceTarget(session, target) {
+export function showTargetNotification(session, target) {
     const { pendingTargets, updateTask } = session.notifications;
     if (needsAnnouncement(session, target)) {
         pendingTargets.set(target.mailId ?? target.conversationId, target);

@@ -19,7 +19,7 @@ import { createVault } from '~/global/vault/passwords';
 import { createDirectChat, signUpContacts, synchronizeChats } from '../../support/chat';
 import { signUpDevice } from '../../support/devices';
 import {
-    ageUploads,
+    backdateUploads,
     createSampleFile,
     createSamplePhotos,
     createSampleVoice,
@@ -164,7 +164,7 @@ test('a photo stays on both phones after the server copy expires and the caches 
     const messageId = await sendPhotos(sender, conversationId);
     await waitForDownload(messageId);
 
-    await ageUploads(sender);
+    await backdateUploads(sender);
     await Promise.all([clearFileCache(sender.session), clearFileCache(recipient.session)]);
 
     expect(await hashMessageFiles(recipient, messageId)).toEqual(await hashMessageFiles(sender, messageId));
@@ -174,7 +174,7 @@ test('an album whose first uploads expired while it was queued still arrives', a
     const files = await createSamplePhotos(sender.session, 2, { width: 48, height: 36 });
     interruptUploadHalfway(files[1]);
     const messageId = await sendMedia(sender, conversationId, { kind: 'album', files });
-    await ageUploads(sender);
+    await backdateUploads(sender);
 
     await sender.goOnline();
 
