@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../support/authScreens';
 import { createDirectChat, signUpContacts, synchronizeChats } from '../support/chat';
@@ -22,8 +22,13 @@ beforeEach(async () => {
     await openChat(user, 'Robin');
 });
 
+// `user.press` holds for real time, so on a busy machine it exceeds the bubble's long-press delay and opens the menu.
+async function tapPhotoBubble() {
+    await fireEvent.press(await screen.findByRole('button', { name: OPEN_LABEL }));
+}
+
 async function openPhoto() {
-    await pressButton(user, OPEN_LABEL);
+    await tapPhotoBubble();
     await screen.findByLabelText(PHOTO_LABEL);
 }
 
@@ -54,7 +59,7 @@ test('a screenshot of the open photo is blocked and reported to the sender', asy
 test('the photo stays unopened if capture cannot be blocked', async () => {
     jest.spyOn(screenCapture, 'block').mockRejectedValue(new Error('The window is missing'));
 
-    await pressButton(user, OPEN_LABEL);
+    await tapPhotoBubble();
 
     expect(await screen.findByText(/couldn’t block screenshots/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(PHOTO_LABEL)).not.toBeOnTheScreen();
