@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../support/authScreens';
 import { createDirectChat, signUpContacts, synchronizeChats } from '../support/chat';
-import { openChat } from '../support/chatScreens';
+import { openChat, tapBubble } from '../support/chatScreens';
 import { sendPhotos } from '../support/media';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -22,9 +22,8 @@ beforeEach(async () => {
     await openChat(user, 'Robin');
 });
 
-// `user.press` holds for real time, so on a busy machine it exceeds the bubble's long-press delay and opens the menu.
 async function tapPhotoBubble() {
-    await fireEvent.press(await screen.findByRole('button', { name: OPEN_LABEL }));
+    await tapBubble(await screen.findByRole('button', { name: OPEN_LABEL }));
 }
 
 async function openPhoto() {

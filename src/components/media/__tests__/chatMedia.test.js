@@ -11,7 +11,7 @@ import {
     signUpContacts,
     synchronizeChats,
 } from '../../../../tests/support/chat';
-import { openChat } from '../../../../tests/support/chatScreens';
+import { openChat, tapBubble } from '../../../../tests/support/chatScreens';
 import { createSampleFile, createSampleVoice, readChat, sendMedia } from '../../../../tests/support/media';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { waitUntil } from '../../../../tests/support/waitUntil';
@@ -113,7 +113,7 @@ test('a timed document is not passed to another app', async () => {
     await openChat(user, 'Mara');
     await waitFor(() => expect(screen.getByText('timed.pdf')).toBeVisible());
 
-    await pressButton(user, /^timed\.pdf/);
+    await tapBubble(await screen.findByRole('button', { name: /^timed\.pdf/ }));
 
     expect(await screen.findByText(/can’t be opened in another app/)).toBeOnTheScreen();
     expect(openFile).not.toHaveBeenCalled();
@@ -128,7 +128,7 @@ test('the end of a voice message starts the next one in the same player', async 
     }
     const user = await renderApp(sender);
     await openChat(user, 'Mara');
-    await user.press(await screen.findByHintText('0:03'));
+    await tapBubble(await screen.findByHintText('0:03'));
     const firstPlayer = await screen.findByTestId('media-player');
     const firstUri = firstPlayer.props.uri;
 
