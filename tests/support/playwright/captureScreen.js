@@ -17,6 +17,14 @@ function waitForNextPaint() {
     return new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
+/** A phone has no hover state. A pointer with its button down stays, because a move would change the gesture. */
+async function clearHoverState(page) {
+    const isButtonDown = await page.evaluate(() => document.documentElement.matches(':active'));
+    if (!isButtonDown) {
+        await page.mouse.move(-1, -1);
+    }
+}
+
 /** Captures until two consecutive images are equal, which means that transitions have ended. */
 async function saveStableScreenshot(page, filePath) {
     let previousImage;
@@ -37,6 +45,7 @@ async function saveStableScreenshot(page, filePath) {
 export async function captureScreen(page, name) {
     expect.soft(await listInaccessibleControls(page), `Controls of ${name}`).toEqual([]);
     const directory = path.join(PROJECT_DIRECTORY, 'screenshots', path.basename(test.info().file, '.spec.js'));
+    await clearHoverState(page);
     for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
         for (const colorScheme of COLOR_SCHEMES) {
