@@ -12,8 +12,8 @@ export function setVisibleRoute(session, route) {
     session.notifications.visibleRoute = route;
 }
 
-/** In the foreground, only a live arrival that belongs to another screen is announced. */
-function needsAnnouncement({ services, connection, notifications: { visibleRoute } }, target) {
+/** In the foreground, only a live arrival that belongs to another screen gets a notification. */
+function shouldShowNotification({ services, connection, notifications: { visibleRoute } }, target) {
     if (!services.appState.isForeground()) {
         return true;
     }
@@ -27,7 +27,7 @@ function needsAnnouncement({ services, connection, notifications: { visibleRoute
 
 export function showTargetNotification(session, target) {
     const { pendingTargets, updateTask } = session.notifications;
-    if (needsAnnouncement(session, target)) {
+    if (shouldShowNotification(session, target)) {
         pendingTargets.set(target.mailId ?? target.conversationId, target);
         updateTask.schedule();
     }
