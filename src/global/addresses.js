@@ -15,6 +15,15 @@ export function isValidAddress(address) {
     );
 }
 
+/** Returns the text before the `@` of `address`, or all of it if it has none. */
+export function getLocalPart(address) {
+    return address.split('@')[0];
+}
+
+export function getDomain(address) {
+    return address.split('@').at(-1);
+}
+
 /** Returns the address of the mailbox that receives mail for `address`: `robin+shop@…` gives `robin@…`. */
 export function removeAddressTag(address) {
     return address.replace(/\+[^@]*@/, '@');

@@ -1,7 +1,10 @@
 import { useSelector } from 'react-redux';
 
+import { getDomain } from '~/global/addresses';
 import { selectAddress } from '~/store/reducers/session';
 
 export function useMailDomain() {
-    return useSelector(selectAddress)?.split('@')[1];
+    const address = useSelector(selectAddress);
+
+    return address && getDomain(address);
 }

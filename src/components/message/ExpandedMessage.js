@@ -5,6 +5,7 @@ import Banner from '~/components/Banner';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import AttachmentList from '~/components/files/AttachmentList';
 import Text from '~/components/Text';
+import { getDomain } from '~/global/addresses';
 import { getMailAlias } from '~/global/compose/replies';
 import { isForward, splitAttachments } from '~/global/message/messageDetails';
 import { spacing } from '~/global/theme';
@@ -74,7 +75,7 @@ export default function ExpandedMessage({ message, hasBadges, onMenuPress }) {
                     tone="warning"
                     icon="alert-octagon-outline"
                     message={t(`spam.${spamReason}.title`)}
-                    detail={t(`spam.${spamReason}.detail`, { domain: from.address.split('@').at(-1) })}
+                    detail={t(`spam.${spamReason}.detail`, { domain: getDomain(from.address) })}
                 />
             )}
             <MessageContent message={message} />

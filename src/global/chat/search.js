@@ -1,3 +1,4 @@
+import { getLocalPart } from '~/global/addresses';
 import { buildMatchExpression, foldText } from '~/global/database/fullTextSearch';
 
 import { getChats } from './chatList';
@@ -5,7 +6,7 @@ import { isChatLocked } from './lock';
 import { getMessages } from './messages';
 
 function matchesName({ title, peer }, searchText) {
-    return foldText([title, peer?.address.split('@')[0]].join(' ')).includes(foldText(searchText));
+    return foldText([title, peer && getLocalPart(peer.address)].join(' ')).includes(foldText(searchText));
 }
 
 /** A group that the user still belongs to stays findable after its history is deleted. */

@@ -1,5 +1,5 @@
 import { getPlanStatus } from '~/global/account/planStatus';
-import { isValidAddress } from '~/global/addresses';
+import { getDomain, getLocalPart, isValidAddress } from '~/global/addresses';
 import { getAliases } from '~/global/aliases/aliases';
 import { AppError } from '~/global/errors';
 
@@ -67,14 +67,20 @@ export async function validateSender(session, draft) {
     }
 }
 
+/** Matches `address` in any letter case, also with a tag or a percent-encoded `@`. */
+function buildAddressPattern(address) {
+    // The dot is the only pattern metacharacter that a username or domain can contain.
+    const escapedAddress = address.replaceAll('.', '\\.');
+    const localPart = `(?<![a-z0-9]\\.?)${getLocalPart(escapedAddress)}(\\+[^\\s@]{0,64})?`;
+    return new RegExp(`${localPart}(@|%40)${getDomain(escapedAddress)}`, 'i');
+}
+
 /** Returns the part of an alias's draft that holds `mainAddress`: `recipients`, `text`, `quote`, or null. */
 export function findMainAddressLeak(draft, mainAddress) {
     if (!draft.alias) {
         return null;
     }
-    // Usernames and domains hold no other character that is special in a pattern.
-    const [username, domain] = mainAddress.replaceAll('.', '\\.').split('@');
-    const pattern = new RegExp(`(?<![a-z0-9]\\.?)${username}(\\+[^\\s@]{0,64})?(@|%40)${domain}`, 'i');
+    const pattern = buildAddressPattern(mainAddress);
     const textsByPart = {
         recipients: listRecipients(draft).map(formatRecipient),
         text: [

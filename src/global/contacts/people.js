@@ -1,4 +1,4 @@
-import { isInternalAddress } from '~/global/addresses';
+import { getLocalPart, isInternalAddress } from '~/global/addresses';
 import { foldText } from '~/global/database/fullTextSearch';
 import { getKeyChange, KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
@@ -27,7 +27,7 @@ async function describePerson(session, row) {
     return {
         address: row.address,
         name: row.name ?? '',
-        displayName: row.name || (isInternal ? row.address.split('@')[0] : row.address),
+        displayName: row.name || (isInternal ? getLocalPart(row.address) : row.address),
         isSelf: row.address === session.address,
         isInternal,
         isContact: row.name !== null,

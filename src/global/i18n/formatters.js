@@ -1,5 +1,7 @@
 import { differenceInCalendarDays, format, formatDistanceStrict, isSameYear } from 'date-fns';
 
+import { getLocalPart } from '~/global/addresses';
+
 import { i18n } from './index';
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
@@ -78,7 +80,7 @@ export function formatCount(count) {
 
 /** Up to two initials of a name, or of an address's local part. */
 export function formatInitials(nameOrAddress) {
-    const words = nameOrAddress.split('@')[0].match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? ['?'];
+    const words = getLocalPart(nameOrAddress).match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? ['?'];
 
     return words
         .slice(0, 2)

@@ -1,10 +1,12 @@
+import { getLocalPart } from '~/global/addresses';
+
 export const MIN_USERNAME_LENGTH = 3;
 export const MAX_USERNAME_LENGTH = 32;
 export const MIN_PASSWORD_LENGTH = 10;
 
 /** Accepts capitals, surrounding spaces and a whole address. */
 export function normalizeUsername(text) {
-    return text.split('@')[0].trim().toLowerCase();
+    return getLocalPart(text).trim().toLowerCase();
 }
 
 /** Returns the rule that a normalized `username` breaks (`characters`, `length` or `dots`), or null. The server knows the reserved names. */

@@ -1,5 +1,6 @@
 import mitt from 'mitt';
 
+import { getDomain } from '~/global/addresses';
 import { createApiClient } from '~/global/api/client';
 import { createSocket } from '~/global/api/socket';
 import { createCipher } from '~/global/crypto/cipher';
@@ -125,7 +126,7 @@ export async function openSession(services, credentials, account) {
         accountId: credentials.accountId,
         username: credentials.username,
         address: credentials.address,
-        mailDomain: credentials.address.split('@')[1],
+        mailDomain: getDomain(credentials.address),
         /** Refreshes the queries that depend on `topic`. */
         notify: topic => events.emit('data:changed', [topic]),
     };
