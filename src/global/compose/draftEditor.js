@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import { createAutosave } from '~/global/autosave';
 import { AppError } from '~/global/errors';
 import { reportBackgroundError } from '~/global/logger';
 
@@ -15,8 +16,7 @@ export const AUTOSAVE_DELAY_MS = 5000;
 export const UNDO_SEND_DELAY_MS = 5000;
 
 /**
- * Holds the draft that one Compose screen edits. It saves `AUTOSAVE_DELAY_MS` after the first unsaved change, when the app
- * leaves the foreground, and on `close`.
+ * Holds and autosaves the draft that one Compose screen edits.
  *
  * Its state is `{draft, saveStatus}`, where `saveStatus` is `new` (nothing stored), `saved` or `failed`.
  */
@@ -27,14 +27,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
     let state = { draft, saveStatus: handle.revisionId ? 'saved' : 'new' };
     let savedDraft = draft;
     let isSentOrDiscarded = false;
-    let autosaveTimer = null;
-
-    const saveInBackground = () => save().catch(reportBackgroundError);
-    const unsubscribeFromAppState = session.services.appState.subscribe(
-        appState => appState !== 'active' && saveInBackground(),
-    );
-    // A rejected token closes the session before the screen unmounts.
-    const removeCloseCallback = session.onClose(save);
+    const autosave = createAutosave(session, { delayMs: AUTOSAVE_DELAY_MS, saveChanges, mutex });
 
     function setState(fields) {
         state = { ...state, ...fields };
@@ -52,7 +45,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         if (nextDraft !== state.draft) {
             setState({ draft: nextDraft });
             events.emit('edit');
-            autosaveTimer ??= setTimeout(saveInBackground, AUTOSAVE_DELAY_MS);
+            autosave.scheduleSave();
         }
     }
 
@@ -89,8 +82,6 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
 
     /** Resolves to whether this editor has stored a revision. A draft that the user has emptied is deleted. */
     async function saveChanges() {
-        clearTimeout(autosaveTimer);
-        autosaveTimer = null;
         const currentDraft = state.draft;
         if (isSentOrDiscarded) {
             return false;
@@ -104,10 +95,6 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         }
         savedDraft = currentDraft;
         return state.saveStatus === 'saved' && handle !== initialHandle;
-    }
-
-    function save() {
-        return mutex.runExclusive(saveChanges);
     }
 
     /** Throws if the draft cannot be sent. Otherwise resolves to `{mainAddressLeak, isEmpty}`, which the user must confirm. */
@@ -136,12 +123,6 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         isSentOrDiscarded = true;
     }
 
-    function close() {
-        unsubscribeFromAppState();
-        removeCloseCallback();
-        return save();
-    }
-
     return {
         getState: () => state,
         subscribe: listener => addListener('change', listener),
@@ -154,8 +135,8 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         setBodyHtml: html => setFields({ bodyHtml: hasText(html) ? html : '' }),
         removeAttachment,
         checkDraft,
-        save,
-        close,
+        save: autosave.save,
+        close: autosave.close,
         // The mutex makes a send or a close wait for files that are still being encrypted.
         addFiles: temporaryFiles => mutex.runExclusive(() => addFiles(temporaryFiles)),
         send: options => mutex.runExclusive(() => sendDraft(options)),

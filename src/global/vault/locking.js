@@ -29,7 +29,6 @@ async function handleAppState(session, appState) {
     if (appState === 'background') {
         vault.backgroundedAt ??= Date.now();
         session.notify(VAULT_TOPIC);
-        await Promise.all([...vault.noteEditors].map(editor => editor.save()));
     } else if (appState === 'active' && vault.backgroundedAt !== null) {
         if (hasLockTimeoutExpired(vault.backgroundedAt, AUTO_LOCK_TIMEOUT_MS)) {
             await lockVault(session).catch(reportBackgroundError);

@@ -1,3 +1,5 @@
+import { createAutosave } from '~/global/autosave';
+
 import { enqueueRevision, getEditableItem, removeVaultItem } from './changes';
 import { listVaultItems, sealItem } from './items';
 
@@ -21,7 +23,7 @@ async function saveRevision(session, savedNote, { title, text }) {
 
 /**
  * Opens the note with `itemId`, or a new one, for editing with autosave. An unchanged note is never written.
- * A save never rejects: `onSaveResult({draft, error})` reports its outcome.
+ * A save never rejects: it resolves to whether it succeeded, and calls `onSaveResult({draft, error})`.
  */
 export async function openNoteEditor(session, { itemId, onSaveResult = () => {} } = {}) {
     const { vault } = session;
@@ -29,31 +31,27 @@ export async function openNoteEditor(session, { itemId, onSaveResult = () => {} 
         ? await getEditableItem(session, itemId)
         : { id: session.cipher.createId(), revisionId: null, title: '', text: '' };
     let draft = savedNote;
-    let autosaveTimer = null;
+    const autosave = createAutosave(session, { delayMs: AUTOSAVE_DELAY_MS, saveChanges, mutex: vault.mutex });
 
     const isDraftChanged = () => draft.title !== savedNote.title || draft.text !== savedNote.text;
 
-    async function saveDraft() {
+    async function saveChanges() {
         const submittedDraft = draft;
         try {
             if (isDraftChanged()) {
                 savedNote = await saveRevision(session, savedNote, submittedDraft);
             }
             onSaveResult({ draft: submittedDraft, error: null });
+            return true;
         } catch (error) {
             onSaveResult({ draft: submittedDraft, error });
+            return false;
         }
-    }
-
-    function save() {
-        clearTimeout(autosaveTimer);
-        autosaveTimer = null;
-        return vault.mutex.runExclusive(saveDraft);
     }
 
     /** Saves the draft, or if that fails keeps it in memory under the vault key. */
     async function saveBeforeLock() {
-        await save();
+        await autosave.save();
         if (isDraftChanged() && vault.openKey) {
             const revisionIds = { revisionId: session.cipher.createId(), baseRevisionId: savedNote.revisionId };
             const note = { ...savedNote, title: draft.title, text: draft.text };
@@ -65,7 +63,7 @@ export async function openNoteEditor(session, { itemId, onSaveResult = () => {} 
     /** Returns the new draft. */
     function update(fields) {
         draft = { ...draft, ...fields };
-        autosaveTimer ??= setTimeout(save, AUTOSAVE_DELAY_MS);
+        autosave.scheduleSave();
         return draft;
     }
 
@@ -77,11 +75,11 @@ export async function openNoteEditor(session, { itemId, onSaveResult = () => {} 
     }
 
     async function close() {
-        await save();
+        await autosave.close();
         vault.noteEditors.delete(editor);
     }
 
-    const editor = { initialNote: savedNote, update, save, saveBeforeLock, remove, close };
+    const editor = { initialNote: savedNote, update, save: autosave.save, saveBeforeLock, remove, close };
     vault.noteEditors.add(editor);
     return editor;
 }

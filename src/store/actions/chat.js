@@ -1,6 +1,6 @@
 import * as chatList from '~/global/chat/chatList';
 import * as deletion from '~/global/chat/deletion';
-import * as drafts from '~/global/chat/drafts';
+import * as draftEditor from '~/global/chat/draftEditor';
 import * as edits from '~/global/chat/edits';
 import * as lock from '~/global/chat/lock';
 import * as reactions from '~/global/chat/reactions';
@@ -19,7 +19,7 @@ export const markMessagesRead = createSessionThunk(receipts.markMessagesRead);
 export const acceptChatRequest = createSessionThunk(receipts.acceptChatRequest);
 export const deleteChat = createSessionThunk(deletion.deleteChat);
 export const setChatPinned = createSessionThunk(chatList.setChatPinned);
-export const saveChatDraft = createSessionThunk(drafts.saveChatDraft);
+export const createChatDraftEditor = createSessionThunk(draftEditor.createChatDraftEditor);
 export const reportTyping = createSessionThunk(typing.reportTyping);
 export const getLastPosition = createSessionThunk(timeline.getLastPosition);
 
