@@ -62,7 +62,7 @@ export function createKeyDerivation(crypto) {
         };
     }
 
-    async function stretchPassword({ username, password, kdfSalt, kdfVersion }) {
+    async function hashPassword({ username, password, kdfSalt, kdfVersion }) {
         const parameters = SCRYPT_PARAMETERS_BY_VERSION.get(kdfVersion);
         if (!parameters) {
             throw new CryptoError(`Unsupported kdfVersion ${kdfVersion}`);
@@ -76,13 +76,13 @@ export function createKeyDerivation(crypto) {
     }
 
     async function derivePasswordKeys({ username, password, kdfSalt, kdfVersion }) {
-        const output = await stretchPassword({ username, password, kdfSalt, kdfVersion });
+        const output = await hashPassword({ username, password, kdfSalt, kdfVersion });
         return { authVerifier: crypto.encodeBase64(output.subarray(0, KEY_BYTES)), wrapKey: output.slice(KEY_BYTES) };
     }
 
     /** Includes `accountSeed`, so the server's copy of the vault key allows no offline guessing of the vault password. */
     async function deriveVaultWrapKey({ username, password, kdfSalt, kdfVersion, accountSeed }) {
-        const output = await stretchPassword({ username, password, kdfSalt, kdfVersion });
+        const output = await hashPassword({ username, password, kdfSalt, kdfVersion });
         return deriveKey(concat(output, accountSeed), 'vault-wrap-key');
     }
 
