@@ -1,8 +1,18 @@
+import { createAudioRecorder } from './audioRecorder';
 import { createFakeBilling } from './billing';
+import { createBiometrics } from './biometrics';
+import { createCameraServices } from './camera';
 import { crypto } from './crypto';
 import { createDatabaseServices } from './database';
-import { createDeviceServices } from './deviceServices';
+import { createFilePickers } from './filePickers';
+import { createFileSystem } from './fileSystem';
+import { createFileTransfer } from './fileTransfer';
+import { createImageProcessor } from './imageProcessor';
+import MediaPlayer from './MediaPlayer';
 import { noOpServices } from './noOpServices';
+import { createNotifications } from './notifications';
+import { createScreenCapture } from './screenCapture';
+import { createSharing } from './sharing';
 import { createKeyValueStore, createSecureStore } from './storage';
 import { createAppState, createClipboard, createLinking, createNetworkMonitor } from './system';
 
@@ -11,19 +21,30 @@ import { createAppState, createClipboard, createLinking, createNetworkMonitor } 
  * so opening a new session on it simulates a restart.
  */
 export function createNodeServices({ apiBaseUrl, databaseDirectory, deviceName = 'Test phone' } = {}) {
+    const fileSystem = createFileSystem();
     return {
-        ...noOpServices,
+        ...createCameraServices(fileSystem),
         ...createDatabaseServices(databaseDirectory),
-        ...createDeviceServices(),
+        ...noOpServices,
         apiBaseUrl,
         appState: createAppState(),
+        audioRecorder: createAudioRecorder(fileSystem),
         billing: createFakeBilling(),
+        biometrics: createBiometrics(),
         clipboard: createClipboard(),
         crypto,
         deviceName,
+        filePickers: createFilePickers(fileSystem),
+        fileSystem,
+        fileTransfer: createFileTransfer(),
+        imageProcessor: createImageProcessor(),
         keyValueStore: createKeyValueStore(),
         linking: createLinking(),
+        MediaPlayer,
         networkMonitor: createNetworkMonitor(),
+        notifications: createNotifications(),
+        screenCapture: createScreenCapture(),
         secureStore: createSecureStore(),
+        sharing: createSharing(),
     };
 }
