@@ -92,6 +92,7 @@ export async function createOutbox(session, handlers) {
     /**
      * Stores an entry, applies its local effect and resolves to its id. An entry with a `replaceKey` supersedes those
      * with the same key that the server cannot have received. If it rejects, nothing is queued.
+     * `delayMs` applies only in the foreground, because Android runs no timer in the background.
      */
     async function enqueue({
         id = session.cipher.createId(),
@@ -105,9 +106,15 @@ export async function createOutbox(session, handlers) {
         lastSequenceNumber += 1;
         const createdAt = Date.now();
         const entry = {
-            ...{ id, type, queue, payload, entityIds, replaceKey, createdAt },
+            id,
+            type,
+            queue,
+            payload,
+            entityIds,
+            replaceKey,
+            createdAt,
             sequenceNumber: lastSequenceNumber,
-            notBefore: delayMs > 0 ? createdAt + delayMs : 0,
+            notBefore: delayMs > 0 && session.services.appState.isForeground() ? createdAt + delayMs : 0,
             wasAttempted: false,
             error: null,
         };
@@ -162,6 +169,13 @@ export async function createOutbox(session, handlers) {
         scheduler.resetBackoff();
     }
 
+    /** Makes every entry that was enqueued with a `delayMs` due now. */
+    async function endDelays() {
+        const delayedEntries = [...entries.values()].filter(entry => entry.notBefore > Date.now());
+        await Promise.all(delayedEntries.map(entry => updateEntry(entry.id, { notBefore: 0 })));
+        scheduler.resetBackoff();
+    }
+
     /**
      * Repeats the local effect of entries that concern `entityIds`. An entry in flight is skipped: the change may be newer
      * than its request, and otherwise the request's own change follows.
@@ -201,6 +215,7 @@ export async function createOutbox(session, handlers) {
         discard,
         cancel,
         retry,
+        endDelays,
         reapplyEntries,
         restoreLocalEffects,
         getEntries: () => [...entries.values()].map(describeEntry),

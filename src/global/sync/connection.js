@@ -81,6 +81,15 @@ export function createConnection(session) {
         }
     }
 
+    function handleAppStateChange(appState) {
+        if (appState === 'active') {
+            refresh();
+        } else if (appState === 'background') {
+            // Android stops timers now, so a delayed entry would stay queued until the app runs again.
+            outbox.endDelays().catch(reportBackgroundError);
+        }
+    }
+
     function start() {
         socket.on('connect', synchronize);
         socket.on('sync:required', synchronize);
@@ -92,7 +101,7 @@ export function createConnection(session) {
             }
         });
         session.onClose(services.networkMonitor.subscribe(handleNetworkChange));
-        session.onClose(services.appState.subscribe(appState => appState === 'active' && refresh()));
+        session.onClose(services.appState.subscribe(handleAppStateChange));
         session.onClose(() => {
             clearTimeout(syncTimer);
             socket.disconnect();

@@ -213,6 +213,24 @@ test('a delayed entry can be cancelled', async () => {
     expect({ isCancelled, sentTexts: getSentTexts() }).toEqual({ isCancelled: true, sentTexts: [] });
 });
 
+test('endDelays starts sending a delayed entry without a timer', async () => {
+    outbox.resume();
+    const id = await enqueueNote('delayed', { delayMs: 60_000 });
+
+    await outbox.endDelays();
+
+    expect(outbox.getEntry(id).state).toBe('sending');
+});
+
+test('an entry that is enqueued in the background is not delayed', async () => {
+    session.services.appState.setState('background');
+    await enqueueNote('immediate', { delayMs: 60_000 });
+
+    await sendEntries();
+
+    expect(getSentTexts()).toEqual(['immediate']);
+});
+
 test('an entry that the server may have received cannot be cancelled after a restart', async () => {
     handler.send.mockRejectedValue(NETWORK_ERROR);
     const id = await enqueueNote('response lost');

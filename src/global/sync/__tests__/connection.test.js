@@ -15,7 +15,7 @@ beforeEach(async () => {
         services: { appState: createAppState(), networkMonitor: createNetworkMonitor() },
         socket: { on: jest.fn(), onAny: jest.fn(), disconnect: jest.fn(), isConnected: () => true },
         sync: { fetchChanges: jest.fn() },
-        outbox: { resume: jest.fn(), pause: jest.fn() },
+        outbox: { resume: jest.fn(), pause: jest.fn(), endDelays: jest.fn(async () => {}) },
         signal: new AbortController().signal,
         notify: jest.fn(),
         onClose: jest.fn(),
@@ -46,6 +46,12 @@ test('an offline device does not poll', async () => {
     await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
 
     expect(session.sync.fetchChanges).not.toHaveBeenCalled();
+});
+
+test('moving to the background ends the delays of the outbox', () => {
+    session.services.appState.setState('background');
+
+    expect(session.outbox.endDelays).toHaveBeenCalledTimes(1);
 });
 
 test('a timeout sets the status to unreachable', async () => {
