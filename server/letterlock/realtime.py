@@ -8,7 +8,7 @@ import orjson
 import socketio
 from flask import current_app
 
-from letterlock.schemas import Schema
+from letterlock.flow_control import get_controlled_socket
 
 # Travels only between server processes. Its payload is a list of `[room, event name, payload as JSON text]`.
 EVENT_LIST = "letterlock:events"
@@ -19,7 +19,7 @@ MAX_EVENT_LIST_LENGTH = 40
 class AccountEvent(NamedTuple):
     account_id: UUID
     name: str
-    payload: Schema | None = None
+    payload_json: str | None = None
 
 
 class EventListManager(socketio.Manager):  # type: ignore[misc]
@@ -30,8 +30,11 @@ class EventListManager(socketio.Manager):  # type: ignore[misc]
             super().emit(event, data, namespace, **options)
             return
         for room, event_name, payload_json in data:
-            if any(self.get_participants(namespace, room)):
-                super().emit(event_name, payload_json and orjson.Fragment(payload_json), namespace, room=room)
+            for socket_id, _ in self.get_participants(namespace, room):
+                # Emitting to a timed-out socket closes it and yields, so the next one can be gone.
+                if environ := self.server.get_environ(socket_id):
+                    get_controlled_socket(environ).count_queued_bytes(len(payload_json or event_name))
+                    super().emit(event_name, payload_json and orjson.Fragment(payload_json), namespace, to=socket_id)
 
 
 class ClientManager(socketio.RedisManager, EventListManager):  # type: ignore[misc]
@@ -44,9 +47,8 @@ def build_account_room(account_id: UUID) -> str:
 
 def emit_events(events: Iterable[AccountEvent]) -> None:
     """Emit at once, in order and at most once. Anything that a device must not miss belongs in the change log."""
-    entries = [
-        [build_account_room(account_id), name, payload and payload.model_dump_json()] for account_id, name, payload in events
-    ]
+    # Tuples, because python-socketio searches every list for binary data, in Python.
+    entries = [(build_account_room(account_id), name, payload_json) for account_id, name, payload_json in events]
     for start in range(0, len(entries), MAX_EVENT_LIST_LENGTH):
         # No socket joins the room `EVENT_LIST`. Without `to`, a manager that does not unpack the list would broadcast it.
         get_socket_server().emit(EVENT_LIST, entries[start : start + MAX_EVENT_LIST_LENGTH], to=EVENT_LIST)

@@ -108,9 +108,9 @@ def relay_typing(sender_id: UUID, request: TypingRequest) -> None:
     _require_member(request.conversation_id, sender_id, members)
     if members.pop(sender_id).is_request:
         return
-    event = TypingEvent(account_id=sender_id, **dict(request))
+    event_json = TypingEvent(account_id=sender_id, **dict(request)).model_dump_json()
     emit_events(
-        AccountEvent(member.account_id, TYPING_EVENT, event)
+        AccountEvent(member.account_id, TYPING_EVENT, event_json)
         for member in members.values()
         if not member.is_request and sender_id not in member.blocked_sender_ids
     )

@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from functools import cached_property, partial
-from typing import Any
 from uuid import UUID
 
 import orjson
@@ -14,7 +13,6 @@ from letterlock.database import db, encode_json_parameter, run_after_commit
 from letterlock.realtime import AccountEvent, emit_events
 from letterlock.schemas import Schema
 from letterlock.sync.models import ChangeLogEntry
-from letterlock.sync.schemas import ChangeEvent
 from letterlock.units import KIB
 
 CHANGE_EVENT = "sync:change"
@@ -62,14 +60,12 @@ class Change:
     event_name: str = CHANGE_EVENT
 
     @cached_property
-    def serialized_entity(self) -> dict[str, Any] | None:
-        return self.entity.model_dump(mode="json") if isinstance(self.entity, Schema) else None
+    def entity_json(self) -> bytes:
+        return self.entity.model_dump_json().encode() if isinstance(self.entity, Schema) else b"null"
 
-    @cached_property
+    @property
     def size_bytes(self) -> int:
-        if isinstance(self.entity, UnloadedEntity):
-            return self.entity.size_bytes
-        return len(orjson.dumps(self.serialized_entity))
+        return self.entity.size_bytes if isinstance(self.entity, UnloadedEntity) else len(self.entity_json)
 
     @property
     def fits_in_event(self) -> bool:
@@ -125,11 +121,12 @@ def _iterate_events(
         yield AccountEvent(account_id, SYNC_REQUIRED_EVENT)
         return
     for sequence_number, change in enumerate(changes, start=last_sequence_number - len(changes) + 1):
-        event = ChangeEvent(
-            sync_epoch=sync_epoch,
-            sequence_number=sequence_number,
-            entity_type=change.entity_type,
-            entity_id=change.entity_id,
-            entity=change.serialized_entity,
-        )
-        yield AccountEvent(account_id, change.event_name, event)
+        # A `ChangeEvent`, written directly so that the entity is serialized only once.
+        event = {
+            "syncEpoch": sync_epoch,
+            "sequenceNumber": sequence_number,
+            "entityType": change.entity_type,
+            "entityId": change.entity_id,
+            "entity": orjson.Fragment(change.entity_json),
+        }
+        yield AccountEvent(account_id, change.event_name, orjson.dumps(event).decode())

@@ -7,7 +7,7 @@ import socket
 import subprocess
 import sys
 import time
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from types import SimpleNamespace
 
@@ -138,6 +138,12 @@ class Deployment:
         with self._engine.connect() as connection:
             result = connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else []
+
+    @contextmanager
+    def lock_table(self, table_name):
+        with self._engine.connect().execution_options(isolation_level="READ COMMITTED") as connection:
+            connection.execute(text(f"LOCK TABLE {table_name}"))
+            yield
 
     def get_database_parameters(self):
         """Return what libpq resolved the database URL to. `host` is a directory for a Unix socket."""

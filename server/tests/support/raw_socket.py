@@ -11,11 +11,14 @@ ACKNOWLEDGEMENT_ID = "1"
 TIMEOUT_SECONDS = 60
 
 
+def build_socket_url(api_url):
+    return api_url.replace("http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
+
+
 class RawSocket:
     def __init__(self, api_url, token, socket_options=()):
-        url = api_url.replace("http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
         self._connection = websocket.create_connection(
-            url, TIMEOUT_SECONDS, sockopt=socket_options, skip_utf8_validation=True
+            build_socket_url(api_url), TIMEOUT_SECONDS, sockopt=socket_options, skip_utf8_validation=True
         )
         self._receive_packet()
         self._connection.send(CONNECT + json.dumps({"token": token}))

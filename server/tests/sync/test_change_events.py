@@ -5,6 +5,7 @@ from letterlock.database import transaction
 from letterlock.errors import ConflictError
 from letterlock.realtime import MAX_EVENT_LIST_LENGTH, AccountEvent, emit_events, get_socket_server
 from letterlock.sync.change_log import MAX_EVENT_ENTITY_BYTES, MAX_EVENTS_PER_ACCOUNT, Change, record_changes
+from letterlock.sync.schemas import ChangeEvent
 from tests.factories import AccountFactory, get_address
 from tests.support.mail import receive_mail
 from tests.support.payloads import build_record, create_id
@@ -74,6 +75,13 @@ def test_failed_emit_does_not_fail_the_write(api, monkeypatch):
     monkeypatch.setattr(get_socket_server(), "emit", fail_to_emit)
 
     assert api.put(f"/records/{create_id()}", json=build_record()).status_code == 200
+
+
+def test_event_matches_its_published_schema(api, published_events):
+    api.put(f"/records/{create_id()}", json=build_record())
+
+    (event,) = published_events
+    assert ChangeEvent.model_validate(event.payload).model_dump(mode="json") == event.payload
 
 
 def test_socket_receives_only_its_own_accounts_change(account, connect_socket):
