@@ -1,6 +1,7 @@
 """Combines concurrent calls into one, so that under load they share their round trips and their commit."""
 
 import threading
+import time
 from collections.abc import Callable, Sequence
 from concurrent.futures import Future
 from contextlib import suppress
@@ -47,6 +48,8 @@ class Batcher(Generic[Item, Result]):
             if previous_batch:
                 with suppress(TimeoutError):
                     previous_batch.results.result(MAX_DELAY_SECONDS)
+            # Yields, so that the callers that are ready to run join this batch.
+            time.sleep(0)
             self._run_batch(batch)
         results = batch.results.result()
         return self._process_items([item])[0] if results is None else results[index]

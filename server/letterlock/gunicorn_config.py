@@ -1,5 +1,6 @@
 """gunicorn settings of `letterlock api`. The master process imports this module, so it must not import the application."""
 
+import gc
 from typing import Any
 
 import gevent
@@ -22,6 +23,8 @@ loglevel = "error"
 
 
 def post_worker_init(worker: Any) -> None:
+    # Otherwise every full collection traverses the imported modules, and stops all sockets for about 100 ms.
+    gc.freeze()
     gevent.spawn(_close_sockets_on_shutdown, worker)
 
 

@@ -41,7 +41,7 @@ class OrjsonProvider(JSONProvider):
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         document = s.encode() if isinstance(s, str) else s
         # Every value but the outermost follows one of these characters.
-        if sum(map(document.count, b",[{")) > MAX_JSON_VALUE_COUNT:
+        if len(document) > MAX_JSON_VALUE_COUNT and sum(map(document.count, b",[{")) > MAX_JSON_VALUE_COUNT:
             raise ValueError(f"JSON document has more than {MAX_JSON_VALUE_COUNT} values")
         return orjson.loads(document)
 

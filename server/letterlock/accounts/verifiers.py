@@ -7,7 +7,7 @@ from argon2.exceptions import VerifyMismatchError
 
 from letterlock.concurrency import run_in_thread
 
-# OWASP's minimum parameters. The app has already stretched the password with scrypt.
+# OWASP's minimum parameters. The app has already derived the verifier with scrypt.
 PASSWORD_HASHER = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 DECOY_HASH = PASSWORD_HASHER.hash(secrets.token_bytes(32))
 
