@@ -24,9 +24,14 @@ export function getDomain(address) {
     return address.split('@').at(-1);
 }
 
-/** Returns the address of the mailbox that receives mail for `address`: `robin+shop@…` gives `robin@…`. */
+/** `robin+shop@…` gives `robin@…`. */
 export function removeAddressTag(address) {
     return address.replace(/\+[^@]*@/, '@');
+}
+
+/** Returns the canonical address of the mailbox that receives mail for `address`: in lower case, without a tag. */
+export function getMailboxAddress(address) {
+    return removeAddressTag(address.toLowerCase());
 }
 
 /** The domain alone decides, so a failed key lookup cannot downgrade a message to plaintext. */

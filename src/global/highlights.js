@@ -1,7 +1,8 @@
 import { buildIndexText, foldText, splitSearchTerms, TOKEN_SEPARATORS } from './database/fullTextSearch';
 
 const EXCERPT_CHUNK = /[^]{1,400}\S{0,40}/g;
-const EXCERPT_LEAD_LENGTH = 20;
+// A match must stay visible beside a badge at a screen width of 320.
+const EXCERPT_LEAD_LENGTH = 10;
 const EXCERPT_LENGTH = 140;
 
 /** Returns a pattern for the folded words of `searchText`, or null if it has none. */
@@ -46,12 +47,15 @@ export function findMatchRanges(text, searchText) {
     return ranges;
 }
 
-// Folding by chunk is much faster than by character. It shifts the index by a few characters at most.
-function findApproximateMatchIndex(text, pattern) {
+// Folding by character is slow, so it runs only for a matching chunk whose length the folding changes.
+function findFirstMatchIndex(text, pattern) {
     for (const chunk of text.matchAll(EXCERPT_CHUNK)) {
-        for (const match of foldText(chunk[0]).matchAll(pattern)) {
+        const [chunkText] = chunk;
+        for (const match of foldText(chunkText).matchAll(pattern)) {
             if (isTokenStart(match)) {
-                return chunk.index + match.index;
+                const sourceRanges =
+                    match.input.length === chunkText.length ? [] : foldWithSourceRanges(chunkText).sourceRanges;
+                return chunk.index + (sourceRanges[match.index]?.start ?? match.index);
             }
         }
     }
@@ -61,11 +65,11 @@ function findApproximateMatchIndex(text, pattern) {
 /** Returns the part of `text` that starts just before the first match of `searchText`, or null if there is no match. */
 export function buildExcerpt(text, searchText) {
     const pattern = buildTokenPattern(searchText);
-    const matchIndex = pattern && findApproximateMatchIndex(text, pattern);
+    const matchIndex = pattern && findFirstMatchIndex(text, pattern);
     if (matchIndex === null) {
         return null;
     }
     const lead = text.slice(Math.max(matchIndex - EXCERPT_LEAD_LENGTH, 0), matchIndex);
-    const trimmedLead = matchIndex > EXCERPT_LEAD_LENGTH ? `…${lead.replace(/^\S*\s+/, '')}` : lead;
+    const trimmedLead = matchIndex > EXCERPT_LEAD_LENGTH ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
     return trimmedLead + text.slice(matchIndex, matchIndex + EXCERPT_LENGTH);
 }

@@ -28,6 +28,11 @@ export default function AliasMenu({ alias, isVisible, onClose }) {
             label: t('menu.showMail'),
             onPress: () => navigation.navigate(...getTabRoute('Mail', { aliasId: alias.id })),
         },
+        alias.state === 'active' && {
+            icon: 'send-outline',
+            label: t('menu.writeMail'),
+            onPress: () => navigation.navigate('Compose', { alias: { id: alias.id, address: alias.address } }),
+        },
         { icon: 'pencil-outline', label: t('label.edit'), onPress: labelDialog.open },
         alias.state === 'active' && {
             icon: 'timer-outline',

@@ -97,9 +97,9 @@ function ComposeHeader({ editor, isReply, hasQuote, saveStatus }) {
                 actions={[
                     { icon: 'content-save-outline', label: t('closeSheet.keep'), onPress: () => navigation.goBack() },
                     {
-                        icon: 'delete-outline',
+                        icon: 'trash-can-outline',
                         label: t('closeSheet.delete'),
-                        description: t('drafts.deleteMessage'),
+                        description: t('drafts.deleteMessage', { count: 1 }),
                         isDestructive: true,
                         onPress: discarding.run,
                     },

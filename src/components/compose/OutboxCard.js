@@ -28,8 +28,8 @@ import { useOutboxActions } from './useOutboxActions';
 function useRecipientNames({ mail, conversationId }) {
     const { t } = useTranslation('compose');
     const { data: lockState } = useGetChatLockStateQuery();
-    const namesChat = conversationId && lockState === 'off';
-    const { currentData: conversation } = useGetConversationQuery(namesChat ? conversationId : skipToken);
+    const canShowChatTitle = conversationId && lockState === 'off';
+    const { currentData: conversation } = useGetConversationQuery(canShowChatTitle ? conversationId : skipToken);
 
     if (mail) {
         return formatRecipientNames(mail.recipients);
@@ -70,7 +70,11 @@ function OutboxCard({ item }) {
                 ))}
             </View>
             {error && (
-                <FailureReason item={item} namesRecipients={recipientNames !== null} tone={STATE_APPEARANCES[state].tone} />
+                <FailureReason
+                    item={item}
+                    canShowRecipients={recipientNames !== null}
+                    tone={STATE_APPEARANCES[state].tone}
+                />
             )}
             <View style={styles.buttons}>
                 <Button
@@ -107,11 +111,11 @@ function UploadProgress({ storageKey }) {
     return transfer && <FileTransferProgress transfer={transfer} />;
 }
 
-function FailureReason({ item, namesRecipients, tone }) {
+function FailureReason({ item, canShowRecipients, tone }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
 
-    if (namesRecipients && item.error.code === 'key_changed') {
+    if (canShowRecipients && item.error.code === 'key_changed') {
         return <KeyChangeNotice addresses={item.error.details.addresses} />;
     }
     return (

@@ -30,7 +30,9 @@ function RecipientField({
     const { t } = useTranslation('compose');
     const fieldStyles = useFieldStyles();
     const inputRef = useRef(null);
-    const faultyAddress = recipients.find(({ address }) => ERROR_STATUSES.includes(getRecipientStatus(address)))?.address;
+    const firstErrorAddress = recipients.find(({ address }) =>
+        ERROR_STATUSES.includes(getRecipientStatus(address)),
+    )?.address;
 
     const handleRemove = useCallback(
         recipient => editor.updateDraft(draft => removeRecipient(draft, field, recipient)),
@@ -94,9 +96,9 @@ function RecipientField({
                     </Touchable>
                 )}
             </View>
-            {faultyAddress !== undefined && (
+            {firstErrorAddress !== undefined && (
                 <Text variant="caption" color="error" aria-live="polite" style={fieldStyles.error}>
-                    {t(`recipientError.${getRecipientStatus(faultyAddress)}`, { address: faultyAddress })}
+                    {t(`recipientError.${getRecipientStatus(firstErrorAddress)}`, { address: firstErrorAddress })}
                 </Text>
             )}
             {isActive && text.trim() !== '' && (

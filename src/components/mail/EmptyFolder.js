@@ -48,7 +48,7 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
         );
     }
     const action =
-        folder === 'sent'
+        folder === 'sent' || folder === 'drafts'
             ? { actionLabel: t('empty.writeMail'), onAction: () => navigation.navigate('Compose') }
             : { actionLabel: t('empty.showInbox'), onAction: onShowInbox };
     return <EmptyState icon={FOLDER_ICONS[folder]} {...stateProps} {...action} />;

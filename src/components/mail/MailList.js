@@ -17,7 +17,7 @@ const UNLOADED_ROW = {};
 
 /**
  * Shows `rows` from index `offset`. Earlier indexes stay in the list as skeletons, so unloading rows never moves the
- * scroll position. `getMailIds(rowIds)` resolves to the messages that the rows stand for; `getTagLabel(row)` names a
+ * scroll position. `getMailIds(rowIds)` resolves to the messages that the rows represent; `getTagLabel(row)` names a
  * row's alias or folder.
  */
 export default function MailList({ rows, offset, header, selection, searchText, getMailIds, getTagLabel, loadRowsAround }) {

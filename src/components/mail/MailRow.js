@@ -17,9 +17,16 @@ const LINE_HEIGHT = 23;
 const VERTICAL_PADDING = 10;
 export const MIN_ROW_HEIGHT = 3 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 
+function getTitle(t, { title, isOutgoing }) {
+    if (!title) {
+        return isOutgoing ? t('row.noRecipient') : t('row.noSender');
+    }
+    return isOutgoing ? t('row.recipients', { names: title }) : title;
+}
+
 function getRowTexts(t, row) {
     return {
-        title: row.isOutgoing ? t('row.recipients', { names: row.title }) : row.title || t('row.noSender'),
+        title: getTitle(t, row),
         subject: row.subject || t('row.noSubject'),
         preview: row.security === 'unreadable' ? t('row.unreadablePreview') : row.preview,
         time: formatListTime(row.time),
@@ -51,6 +58,7 @@ export default function MailRow({ row, tagLabel, searchText, isSelected = false,
     const styles = useStyles();
     const { title, subject, preview, time } = getRowTexts(t, row);
     const weight = row.isUnread ? 'semibold' : 'regular';
+    const avatarName = row.isOutgoing ? row.title.split(', ')[0] : row.title;
     const lineProps = { searchText, numberOfLines: 1 };
 
     return (
@@ -67,7 +75,7 @@ export default function MailRow({ row, tagLabel, searchText, isSelected = false,
                     <Icon name="check" color="onPrimary" />
                 </View>
             ) : (
-                <Avatar address={row.avatarAddress} name={row.title.split(', ')[0]} />
+                <Avatar address={row.avatarAddress} name={avatarName} icon={row.title ? undefined : 'account-outline'} />
             )}
             <View style={styles.lines}>
                 <View style={styles.line}>

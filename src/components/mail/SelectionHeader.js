@@ -1,76 +1,31 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import ActionSheet from '~/components/ActionSheet';
 import Header from '~/components/Header';
 import Text from '~/components/Text';
-import { useDisclosure } from '~/hooks/useDisclosure';
+import { spacing } from '~/global/theme';
 
-import { FOLDER_ICONS } from './folderIcons';
-import MoveSheet from './MoveSheet';
-import { useMailActions } from './useMailActions';
-
-/** Replaces the header during multi-select. `getMailIds(rowIds)` resolves to the messages that the rows stand for. */
-export default function SelectionHeader({ selection, getMailIds }) {
+/** Replaces the screen's header while `selection`, a result of `useRowSelection`, is active. */
+export default function SelectionHeader({ selection, actions }) {
     const { t } = useTranslation('mail');
-    const mailActions = useMailActions();
-    const moreSheet = useDisclosure();
-    const moveSheet = useDisclosure();
-    const { selectedRows } = selection;
-    const rowIds = selectedRows.map(row => row.id);
-    const isOutgoing = selectedRows.every(row => row.isOutgoing);
-    const canArchive = selectedRows.some(row => ['inbox', 'sent'].includes(row.folder));
-    const canReportSpam = !isOutgoing && selectedRows.some(row => row.folder !== 'spam');
-
-    async function clearSelectionAfter(action) {
-        if (await action) {
-            selection.clear();
-        }
-    }
-
-    const moveTo = async folder => clearSelectionAfter(mailActions.moveTo(await getMailIds(rowIds), folder));
-    const removeMail = async () => clearSelectionAfter(mailActions.remove(await getMailIds(rowIds)));
-    const markRead = async () => clearSelectionAfter(mailActions.setRead(await getMailIds(rowIds), true));
-    const removeStars = async () => clearSelectionAfter(mailActions.setStarred(await getMailIds(rowIds), false));
-    // Flagging the latest message is enough to flag its thread.
-    const markUnread = () => clearSelectionAfter(mailActions.setRead(rowIds, false));
-    const addStars = () => clearSelectionAfter(mailActions.setStarred(rowIds, true));
-
-    const headerActions = [
-        canArchive && { icon: FOLDER_ICONS.archive, label: t('mailActions.archive'), onPress: () => moveTo('archive') },
-        !canArchive &&
-            !isOutgoing && { icon: FOLDER_ICONS.inbox, label: t('mailActions.moveToInbox'), onPress: () => moveTo('inbox') },
-        { icon: FOLDER_ICONS.trash, label: t('actions.delete'), onPress: removeMail },
-        selectedRows.some(row => row.isUnread)
-            ? { icon: 'email-open-outline', label: t('mailActions.markRead'), onPress: markRead }
-            : { icon: 'email-outline', label: t('mailActions.markUnread'), onPress: markUnread },
-        { icon: 'dots-vertical', label: t('actions.more'), onPress: moreSheet.open },
-    ];
-    const sheetActions = [
-        selectedRows.every(row => row.isStarred)
-            ? { icon: 'star-off-outline', label: t('mailActions.unstar'), onPress: removeStars }
-            : { icon: 'star-outline', label: t('mailActions.star'), onPress: addStars },
-        { icon: 'folder-move-outline', label: t('mailActions.move'), onPress: moveSheet.open },
-        canReportSpam && { icon: FOLDER_ICONS.spam, label: t('mailActions.reportSpam'), onPress: () => moveTo('spam') },
-        { icon: 'checkbox-multiple-marked-outline', label: t('mailActions.selectAll'), onPress: selection.selectAll },
-    ];
+    const count = selection.selectedRows.length;
 
     return (
-        <>
-            <Header leading="close" onLeadingPress={selection.clear} actions={headerActions}>
-                <Text variant="heading" role="heading" aria-label={t('mailActions.selectedCount', { count: rowIds.length })}>
-                    {rowIds.length}
-                </Text>
-            </Header>
-            <ActionSheet isVisible={moreSheet.isVisible} actions={sheetActions} onClose={moreSheet.close} />
-            <MoveSheet
-                isVisible={moveSheet.isVisible}
-                currentFolder={
-                    selectedRows.every(row => row.folder === selectedRows[0].folder) ? selectedRows[0].folder : null
-                }
-                isOutgoing={isOutgoing}
-                onSelect={moveTo}
-                onClose={moveSheet.close}
-            />
-        </>
+        <Header leading="close" onLeadingPress={selection.clear} actions={actions}>
+            <Text
+                variant="heading"
+                role="heading"
+                aria-label={t('mailActions.selectedCount', { count })}
+                aria-live="polite"
+                numberOfLines={1}
+                style={styles.count}
+            >
+                {count}
+            </Text>
+        </Header>
     );
 }
+
+const styles = StyleSheet.create({
+    count: { paddingLeft: spacing.sm },
+});

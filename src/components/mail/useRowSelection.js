@@ -3,14 +3,17 @@ import { useCallback, useState } from 'react';
 import { useBackHandler } from '~/hooks/useBackHandler';
 import { useServices } from '~/hooks/useServices';
 
-/** Multi-select over `rows`. A row that leaves the list leaves the selection, and Android Back clears it. */
-export function useRowSelection(rows) {
+/** Multi-select over `rows`. A row that leaves the list leaves the selection. Another `listKey` or Android Back clears it. */
+export function useRowSelection(rows, listKey) {
     const { haptics } = useServices();
     const [selectedIds, setSelectedIds] = useState(() => new Set());
+    const [previousListKey, setPreviousListKey] = useState(listKey);
     const selectedRows = rows.filter(row => selectedIds.has(row.id));
     const isActive = selectedRows.length > 0;
 
-    const clear = useCallback(() => setSelectedIds(new Set()), []);
+    const selectRows = nextRows => setSelectedIds(new Set(nextRows.map(row => row.id)));
+    const selectAll = () => selectRows(rows);
+    const clear = () => selectRows([]);
     const toggleRow = useCallback(
         ({ id }) => {
             haptics.playSelection();
@@ -18,8 +21,12 @@ export function useRowSelection(rows) {
         },
         [haptics],
     );
-    const selectAll = () => setSelectedIds(new Set(rows.map(row => row.id)));
     useBackHandler(isActive, clear);
 
-    return { isActive, selectedIds, selectedRows, toggleRow, selectAll, clear };
+    if (listKey !== previousListKey) {
+        setPreviousListKey(listKey);
+        clear();
+    }
+
+    return { isActive, selectedIds, selectedRows, toggleRow, selectRows, selectAll, clear };
 }

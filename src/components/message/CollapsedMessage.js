@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import Avatar from '~/components/Avatar';
 import Icon from '~/components/Icon';
@@ -8,18 +9,18 @@ import Touchable from '~/components/Touchable';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 
-import { useSenderName } from './useSenderName';
+import { getSenderName } from './senderName';
 
 export default function CollapsedMessage({ message, onPress }) {
-    const senderName = useSenderName(message);
+    const { t } = useTranslation('message');
 
     return (
         <Touchable aria-expanded={false} onPress={onPress} style={styles.row}>
-            <Avatar address={message.from.address} name={message.from.name} />
+            <Avatar address={message.from.address} name={message.contactName || message.from.name} />
             <View style={styles.texts}>
                 <View style={styles.line}>
                     <Text weight="medium" numberOfLines={1} style={styles.name}>
-                        {senderName}
+                        {getSenderName(t, message)}
                     </Text>
                     <SecurityIcon security={message.security} size={14} />
                     <Text variant="caption" color="onSurfaceVariant" style={styles.time}>
@@ -30,7 +31,7 @@ export default function CollapsedMessage({ message, onPress }) {
                     <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.texts}>
                         {message.preview}
                     </Text>
-                    {message.content?.attachments.length > 0 && <Icon name="paperclip" size={16} />}
+                    {message.hasAttachments && <Icon name="paperclip" size={16} />}
                 </View>
             </View>
         </Touchable>

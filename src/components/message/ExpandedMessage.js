@@ -6,8 +6,8 @@ import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import AttachmentList from '~/components/files/AttachmentList';
 import Text from '~/components/Text';
 import { getDomain } from '~/global/addresses';
-import { getMailAlias } from '~/global/compose/replies';
-import { isForward, splitAttachments } from '~/global/message/messageDetails';
+import { getMailAlias, isForward } from '~/global/compose/replies';
+import { splitAttachments } from '~/global/message/attachments';
 import { spacing } from '~/global/theme';
 import { useGetPersonQuery } from '~/store/queries/contacts';
 

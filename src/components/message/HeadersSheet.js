@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import BottomSheet from '~/components/BottomSheet';
 import Button from '~/components/Button';
 import Text from '~/components/Text';
-import { listHeaders } from '~/global/message/messageDetails';
+import { listHeaders } from '~/global/message/headers';
 import { useCopyText } from '~/hooks/useCopyText';
 
 export default function HeadersSheet({ message, isVisible, onClose }) {

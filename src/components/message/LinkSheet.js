@@ -34,7 +34,7 @@ export default function LinkSheet({ link, isVisible, onClose }) {
     }
     return (
         <BottomSheet isVisible={isVisible} onClose={onClose}>
-            <Text variant="secondary" color="onSurfaceVariant" align="center" style={styles.eyebrow}>
+            <Text variant="secondary" color="onSurfaceVariant" align="center" style={styles.hostLabel}>
                 {t('link.title')}
             </Text>
             {/* Never truncated: the end of a host name identifies its owner. */}
@@ -63,6 +63,6 @@ export default function LinkSheet({ link, isVisible, onClose }) {
 }
 
 const styles = StyleSheet.create({
-    eyebrow: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+    hostLabel: { marginTop: spacing.xs, marginBottom: -spacing.sm },
     url: { marginBottom: spacing.xs },
 });

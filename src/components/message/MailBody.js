@@ -7,7 +7,7 @@ import Chip from '~/components/Chip';
 import { renderMailDocument } from '~/global/html/document';
 import { findQuotedHistoryIndex } from '~/global/html/quotedHistory';
 import { getContentHtml } from '~/global/html/textToHtml';
-import { splitAttachments } from '~/global/message/messageDetails';
+import { splitAttachments } from '~/global/message/attachments';
 import { createTheme, DEFAULT_ACCENT_NAME, makeStyles, radii, spacing, useTheme } from '~/global/theme';
 import { useServices } from '~/hooks/useServices';
 import { loadInlineImages, loadRemoteImages } from '~/store/actions/message';

@@ -9,24 +9,21 @@ import Icon from '~/components/Icon';
 import IconButton from '~/components/IconButton';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
+import { formatRecipientNames } from '~/global/compose/recipients';
 import { formatListTime } from '~/global/i18n/formatters';
 import { radii, sizes, spacing } from '~/global/theme';
 
 import MessageDetails from './MessageDetails';
-import { useSenderName } from './useSenderName';
-
-function listRecipientNames({ content, bcc }) {
-    const recipients = content ? [...content.to, ...content.cc, ...bcc] : [];
-    return recipients.map(({ name, address }) => name || address).join(', ');
-}
+import { getSenderName } from './senderName';
 
 /** `onMenuPress` adds a menu button, for a message that shares its screen with others. */
 export default function MessageHeader({ message, onMenuPress }) {
     const { t } = useTranslation('message');
     const navigation = useNavigation();
-    const senderName = useSenderName(message);
+    const senderName = getSenderName(t, message);
     const [areDetailsShown, setAreDetailsShown] = useState(false);
-    const { from, content, isOutgoing } = message;
+    const { from, content, bcc, isOutgoing } = message;
+    const recipientNames = content && formatRecipientNames([...content.to, ...content.cc, ...bcc]);
     const showsRecipients = isOutgoing ? content !== null : senderName === from.address;
 
     return (
@@ -39,7 +36,7 @@ export default function MessageHeader({ message, onMenuPress }) {
                     onPress={() => navigation.navigate('Contact', { address: from.address.toLowerCase() })}
                     style={styles.avatarButton}
                 >
-                    <Avatar address={from.address} name={from.name} />
+                    <Avatar address={from.address} name={message.contactName || from.name} />
                 </Touchable>
                 <Touchable
                     aria-expanded={areDetailsShown}
@@ -65,7 +62,7 @@ export default function MessageHeader({ message, onMenuPress }) {
                             style={styles.shrinkingText}
                         >
                             {showsRecipients
-                                ? t('toRecipients', { recipients: listRecipientNames(message) || message.deliveredTo })
+                                ? t('toRecipients', { recipients: recipientNames || message.deliveredTo })
                                 : from.address}
                         </Text>
                         <Icon name={areDetailsShown ? 'chevron-up' : 'chevron-down'} size={18} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionSheet from '~/components/ActionSheet';
 import MoveSheet from '~/components/mail/MoveSheet';
-import { canReplyAll } from '~/global/message/messageDetails';
+import { canReplyAll } from '~/global/message/replyOptions';
 import { useDisclosure } from '~/hooks/useDisclosure';
 
 import HeadersSheet from './HeadersSheet';
@@ -23,10 +23,10 @@ export default function MessageMenu({ message, isForThread, threadActions, isVis
         const canReportSpam = !isOutgoing && folder !== 'spam';
         return [
             { icon: 'email-mark-as-unread', label: t('commands.markUnread'), onPress: threadActions.markUnread },
-            { icon: 'folder-move-outline', label: t('commands.move'), onPress: moveSheet.open },
+            { icon: 'folder-move-outline', label: t('mail:mailActions.move'), onPress: moveSheet.open },
             canReportSpam && {
                 icon: 'alert-octagon-outline',
-                label: t('commands.reportSpam'),
+                label: t('mail:mailActions.reportSpam'),
                 onPress: () => threadActions.moveTo('spam'),
             },
         ];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '~/components/Button';
 import IconButton from '~/components/IconButton';
-import { canReplyAll } from '~/global/message/messageDetails';
+import { canReplyAll } from '~/global/message/replyOptions';
 import { sizes, spacing } from '~/global/theme';
 
 export default function ReplyBar({ message }) {

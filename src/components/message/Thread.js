@@ -80,7 +80,7 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
         <ScrollView>
             <View style={styles.heading}>
                 <Text variant="title" role="heading" selectable>
-                    {firstMessage.subject || t('noSubject')}
+                    {firstMessage.subject || t('mail:row.noSubject')}
                 </Text>
                 {hasSharedBadges && <MessageBadges message={firstMessage} />}
             </View>

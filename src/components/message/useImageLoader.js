@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 
-/** Collects the data URIs that the thunk `loadImages` returns. They stay out of the store, and go when the mail closes. */
+/** Collects the data URIs that the thunk `loadImages` returns. They are component state, so unmounting frees them. */
 export function useImageLoader(loadImages) {
     const dispatch = useDispatch();
     const [images, setImages] = useState(() => new Map());

@@ -33,7 +33,15 @@ test('findMatchRanges returns ordered, disjoint ranges for any input', () => {
 test('buildExcerpt starts at a word shortly before a late match', () => {
     const text = `${'filler '.repeat(100)}and the deposit is returned`;
 
-    expect(buildExcerpt(text, 'deposit')).toBe('…filler and the deposit is returned');
+    expect(buildExcerpt(text, 'deposit')).toBe('…and the deposit is returned');
+});
+
+test('buildExcerpt starts at a late match in text without spaces', () => {
+    expect(buildExcerpt('先日はありがとうございました。東京で撮った写真', '東京')).toBe('…東京で撮った写真');
+});
+
+test('buildExcerpt finds a match after letters that fold to two', () => {
+    expect(buildExcerpt(`${'Größe '.repeat(30)}und die Kaution`, 'kaution')).toBe('…und die Kaution');
 });
 
 test('buildExcerpt returns null without a match', () => {

@@ -1,4 +1,6 @@
-import { add, compareAsc, isFuture } from 'date-fns';
+import { add } from 'date-fns/add';
+import { compareAsc } from 'date-fns/compareAsc';
+import { isFuture } from 'date-fns/isFuture';
 
 import { postAlias } from '~/global/api/aliases';
 import { foldText } from '~/global/database/fullTextSearch';

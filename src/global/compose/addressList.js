@@ -83,7 +83,7 @@ export function parseAddressList(text) {
     return deduplicateRecipients(splitEntries(tokenizeAddressList(text)).flatMap(parseEntry));
 }
 
-/** Tells whether the edit from `previousText` to `text` completes a recipient, by a typed separator or by a paste. */
+/** Returns whether the edit from `previousText` to `text` completes a recipient, by a typed separator or by a paste. */
 export function isAddressInputComplete(previousText, text) {
     const hasOpenQuote = text.split('"').length % 2 === 0;
     if (!text.includes('@') || hasOpenQuote) {

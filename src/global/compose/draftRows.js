@@ -1,32 +1,42 @@
 import { matchesSearchText, splitSearchTerms } from '~/global/database/fullTextSearch';
 import { convertHtmlToText } from '~/global/html/plainText';
-import { buildPreview } from '~/global/mail/preview';
+import { buildMatchExcerpts, buildPreview } from '~/global/mail/preview';
 
 import { commitAllTypedText, createDraft } from './draft';
 import { discardDraft, getSavedDraft, listSavedDrafts } from './drafts';
-import { listRecipients } from './recipients';
+import { discardRefusedSends } from './queuedMail';
+import { formatRecipientNames, formatRecipients, listRecipients } from './recipients';
 
-function buildDraftRow({ id, draft, updatedAt }) {
-    const { subject, bodyHtml, attachments, ...otherFields } = draft ?? createDraft();
+function getSearchableFields(draft) {
+    return {
+        recipients: listRecipients(commitAllTypedText(draft)),
+        subject: draft.subject,
+        bodyText: convertHtmlToText(draft.bodyHtml),
+        fileNames: draft.attachments.map(({ fileName }) => fileName).join(', '),
+    };
+}
+
+function buildDraftRow({ id, draft, updatedAt }, searchText = '') {
+    const { recipients, subject, bodyText, fileNames } = getSearchableFields(draft ?? createDraft());
     return {
         id,
-        recipients: listRecipients(commitAllTypedText(otherFields)),
-        subject,
-        preview: buildPreview(convertHtmlToText(bodyHtml)),
+        title: formatRecipientNames(recipients),
+        avatarAddress: recipients[0]?.address ?? '',
+        ...buildMatchExcerpts({ subject, preview: buildPreview(bodyText), bodyText, fileNames }, searchText),
         time: updatedAt,
-        hasAttachments: attachments.length > 0,
+        isOutgoing: true,
+        hasAttachments: draft?.attachments.length > 0,
         security: draft ? null : 'unreadable',
     };
 }
 
 export async function listDraftRows(session) {
-    return (await listSavedDrafts(session)).map(buildDraftRow);
+    return (await listSavedDrafts(session)).map(savedDraft => buildDraftRow(savedDraft));
 }
 
-function getSearchableText(draft) {
-    const people = listRecipients(commitAllTypedText(draft)).flatMap(({ name, address }) => [name, address]);
-    const fileNames = draft.attachments.map(({ fileName }) => fileName);
-    return [draft.subject, convertHtmlToText(draft.bodyHtml), ...people, ...fileNames].join('\n');
+function isMatchingDraft(draft, searchText) {
+    const { recipients, subject, bodyText, fileNames } = getSearchableFields(draft);
+    return matchesSearchText([formatRecipients(recipients), subject, bodyText, fileNames].join('\n'), searchText);
 }
 
 /** Returns the rows of the drafts that match a mail search. Unsent edits are outbox entries, so no index has them. */
@@ -36,14 +46,21 @@ export async function searchDraftRows(session, { searchText, filter }) {
         return [];
     }
     return (await listSavedDrafts(session))
-        .filter(({ draft }) => draft && matchesSearchText(getSearchableText(draft), searchText))
-        .map(buildDraftRow)
+        .filter(({ draft }) => draft && isMatchingDraft(draft, searchText))
+        .map(savedDraft => buildDraftRow(savedDraft, searchText))
         .filter(row => filter === 'all' || row.hasAttachments);
+}
+
+/** Returns the id of the newest draft whose `inReplyTo` is one of `messageIds`, or null. */
+export async function findReplyDraftId(session, messageIds) {
+    const savedDrafts = await listSavedDrafts(session);
+    return savedDrafts.find(({ draft }) => draft?.inReplyTo && messageIds.includes(draft.inReplyTo))?.id ?? null;
 }
 
 export async function deleteSavedDraft(session, draftId) {
     const savedDraft = await getSavedDraft(session, draftId);
     if (savedDraft) {
+        await discardRefusedSends(session, draftId);
         await discardDraft(session, savedDraft.handle, savedDraft.draft);
     }
 }

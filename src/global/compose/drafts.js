@@ -5,8 +5,8 @@ import { createDraft, listAttachments } from './draft';
 import { sanitizeEditorHtml } from './editorHtml';
 
 /**
- * The `drafts` table mirrors the server. Edits that the server has not stored yet are outbox entries, which readers lay
- * over the table.
+ * The `drafts` table mirrors the server. Edits that the server has not stored yet are outbox entries, which readers
+ * merge with the table.
  *
  * @typedef {object} DraftHandle Identifies the version of a draft that an edit is based on.
  * @property {string} draftId

@@ -4,18 +4,10 @@ import { getMail } from '~/global/mail/messages';
 
 import { createDraft } from './draft';
 import { createDraftEditor } from './draftEditor';
-import { getSavedDraft, resolveDraftId, SEND_MAIL } from './drafts';
+import { getSavedDraft } from './drafts';
 import { parseMailto } from './mailto';
+import { discardRefusedSends } from './queuedMail';
 import { createForwardDraft, createReplyDraft } from './replies';
-
-/** Editing a draft replaces its refused send, which could otherwise be retried and deliver the mail twice. */
-async function discardRefusedSends(session, draftId) {
-    for (const { id, type, error, payload } of session.outbox.getEntries()) {
-        if (type === SEND_MAIL && error && payload.handle && (await resolveDraftId(session, payload.handle)) === draftId) {
-            await session.outbox.discard(id);
-        }
-    }
-}
 
 async function loadSavedDraft(session, draftId) {
     const savedDraft = await getSavedDraft(session, draftId);
@@ -46,8 +38,8 @@ async function createInitialDraft(session, { replyToMailId, replyAll, forwardMai
 }
 
 /**
- * Opens an editor for `source`, which holds `draftId`, `replyToMailId` with `replyAll`, `forwardMailId`, `mailto` with
- * `alias`, or nothing for a new mail. `translate` looks up a string of the `compose` namespace.
+ * Opens an editor for `source`, which holds `draftId`, `replyToMailId` with `replyAll`, `forwardMailId`, or the optional
+ * `mailto` and `alias` of a new mail. `translate` looks up a string of the `compose` namespace.
  */
 export async function openDraftEditor(session, source, translate) {
     if (source.draftId) {

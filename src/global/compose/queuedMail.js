@@ -2,7 +2,7 @@ import { AppError } from '~/global/errors';
 
 import { releaseAttachments } from './attachments';
 import { listAttachments } from './draft';
-import { createDraftHandle, discardDraft, getSavedDraft, resolveDraftId, saveDraft } from './drafts';
+import { createDraftHandle, discardDraft, getSavedDraft, resolveDraftId, saveDraft, SEND_MAIL } from './drafts';
 import { RECIPIENT_FIELDS } from './recipients';
 import { listRefusedResults } from './sendRequest';
 
@@ -55,4 +55,13 @@ export async function discardMail(session, entryId) {
     const { draft, handle } = getMailEntry(session, entryId).payload;
     await session.outbox.discard(entryId);
     await (handle ? discardDraft(session, handle, draft) : releaseAttachments(session, listAttachments(draft)));
+}
+
+/** Removes the refused sends of a draft that is edited or deleted, so that no retry delivers its old content. */
+export async function discardRefusedSends(session, draftId) {
+    for (const { id, type, error, payload } of session.outbox.getEntries()) {
+        if (type === SEND_MAIL && error && payload.handle && (await resolveDraftId(session, payload.handle)) === draftId) {
+            await session.outbox.discard(id);
+        }
+    }
 }

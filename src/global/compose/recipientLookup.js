@@ -1,6 +1,6 @@
 import { isInternalAddress, isValidAddress, removeAddressTag } from '~/global/addresses';
 import { filterPeople, getContacts } from '~/global/contacts/people';
-import { findCorrespondents } from '~/global/mail/messages';
+import { findCorrespondents } from '~/global/mail/correspondents';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
 import { deduplicateRecipients } from './recipients';

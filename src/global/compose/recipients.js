@@ -8,6 +8,10 @@ export function formatRecipient({ name, address }) {
     return needsQuotes ? `"${name.replace(/["\\]/g, '\\$&')}" <${address}>` : `${name} <${address}>`;
 }
 
+export function formatRecipients(recipients) {
+    return recipients.map(formatRecipient).join(', ');
+}
+
 /** Keeps the first position of each address, and the first name that is not empty. */
 export function deduplicateRecipients(recipients) {
     const namesByAddress = new Map();

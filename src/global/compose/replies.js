@@ -2,15 +2,19 @@ import { removeAddressTag } from '~/global/addresses';
 import { convertHtmlToText } from '~/global/html/plainText';
 import { sanitizeQuotedHtml } from '~/global/html/sanitizer';
 import { getContentHtml } from '~/global/html/textToHtml';
-import { splitAttachments } from '~/global/message/messageDetails';
+import { splitAttachments } from '~/global/message/attachments';
 
 import { createDraft } from './draft';
 import { convertEditorHtmlToMailHtml, convertTextToEditorHtml } from './editorHtml';
-import { deduplicateRecipients, formatRecipient } from './recipients';
+import { deduplicateRecipients, formatRecipient, formatRecipients } from './recipients';
 
 const MAX_REFERENCE_COUNT = 20;
 const REPLY_PREFIX = /^(re|aw|sv)\s*:/i;
 const FORWARD_PREFIX = /^fwd?\s*:/i;
+
+export function isForward({ subject }) {
+    return FORWARD_PREFIX.test(subject.trimStart());
+}
 
 /** The SMTP envelope decides, because Bcc and list mail do not name the alias in a header. */
 export function getMailAlias({ aliasId, isOutgoing, from, deliveredTo }) {
@@ -21,10 +25,6 @@ export function getMailAlias({ aliasId, isOutgoing, from, deliveredTo }) {
 function formatQuoteTime(mail) {
     const time = new Date(Date.parse(mail.content.sentAt) || mail.receivedAt);
     return time.toUTCString().replace(/:\d\d GMT$/, ' UTC');
-}
-
-function formatRecipients(recipients) {
-    return recipients.map(formatRecipient).join(', ');
 }
 
 function getQuotedBody(content) {
@@ -109,7 +109,7 @@ export function createForwardDraft(mail, { translate }) {
     const quote = buildForwardQuote(mail, translate);
     return createDraft({
         alias: getMailAlias(mail),
-        subject: FORWARD_PREFIX.test(mail.subject) ? mail.subject : `Fwd: ${mail.subject}`,
+        subject: isForward(mail) ? mail.subject : `Fwd: ${mail.subject}`,
         quote,
         attachments: mail.content.attachments
             .filter(attachment => !quote.attachments.includes(attachment))

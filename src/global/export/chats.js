@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { getChats } from '~/global/chat/chatList';
 import { isChatLocked, unlockChats } from '~/global/chat/lock';

@@ -2,6 +2,7 @@ import { concat } from 'hpke';
 
 import { readFileChunks } from '~/global/files/encryption';
 import { isPermanentFileError } from '~/global/files/errors';
+import { findReferencedContentIds } from '~/global/html/images';
 
 import { formatAttachmentHeaders } from './mimeHeaders';
 
@@ -17,7 +18,8 @@ function combineParts(subtype, parts) {
 }
 
 function buildPartTree({ text, html, attachments }) {
-    const isInline = ({ contentId }) => contentId !== null && html?.includes(`cid:${contentId}`);
+    const referencedIds = findReferencedContentIds(html ?? '');
+    const isInline = file => referencedIds.has(file.contentId);
     const inlineParts = attachments.filter(isInline).map(attachment => ({ attachment, disposition: 'inline' }));
     const attachedParts = attachments
         .filter(file => !isInline(file))
@@ -41,9 +43,9 @@ export async function writeMimeBody(session, content, { writeText, signal }) {
         let remainder = new Uint8Array(0);
         async function writeWholeLines(chunk) {
             const bytes = concat(remainder, chunk);
-            const lineBytesLength = bytes.length - (bytes.length % LINE_BYTES);
-            remainder = bytes.slice(lineBytesLength);
-            await writeText(encodeLines(cipher, bytes.subarray(0, lineBytesLength)));
+            const wholeLineByteCount = bytes.length - (bytes.length % LINE_BYTES);
+            remainder = bytes.slice(wholeLineByteCount);
+            await writeText(encodeLines(cipher, bytes.subarray(0, wholeLineByteCount)));
         }
         await readFileChunks(session, attachment, writeWholeLines, { signal });
         await writeText(encodeLines(cipher, remainder));

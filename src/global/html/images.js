@@ -2,6 +2,8 @@ const MAX_PIXEL_DIMENSION = 3;
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|opacity\s*:\s*0(?![.\d])/i;
 const TRACKING_PATH =
     /\/(open|opened|pixel|beacon|track|tracking|trk)(\.(gif|png|php|aspx))?\/?(\?|$)|\/(track|tracking|wf|e)\/(open|o)\b/i;
+// Alternatives, in order: in double quotes, in single quotes, unquoted.
+const CID_URL = /(?<=")cid:[^"]+|(?<=')cid:[^']+|cid:[^\s"'<>)&]+/gi;
 const RASTER_DATA_URI = /^data:image\/(png|jpe?g|gif|webp|avif|bmp);base64,[\w+/=\s]*$/i;
 
 /** Returns `{kind: 'remote', url}`, `{kind: 'inline', contentId}`, `{kind: 'embedded'}`, or null for anything else. */
@@ -15,6 +17,11 @@ export function parseImageSource(source) {
         return { kind: 'inline', contentId };
     }
     return RASTER_DATA_URI.test(source) ? { kind: 'embedded' } : null;
+}
+
+/** Returns the Set of the Content-IDs that the `cid:` URLs in `html` refer to. */
+export function findReferencedContentIds(html) {
+    return new Set(html.match(CID_URL)?.map(url => parseImageSource(url.trim()).contentId));
 }
 
 function readDimension(attributes, name) {

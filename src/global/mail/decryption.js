@@ -1,4 +1,4 @@
-import { isValidAddress, removeAddressTag } from '~/global/addresses';
+import { getMailboxAddress, isValidAddress } from '~/global/addresses';
 import { CryptoError, SignatureError } from '~/global/crypto/errors';
 
 import { normalizeMailContent } from './content';
@@ -28,7 +28,7 @@ async function openSignedContent({ cipher, keyring }, entity) {
         throw new SignatureError(`Signed sender of mail ${entity.id} differs from its fromAddr`);
     }
     // Pins are stored by address, so another spelling of a pinned address would get a new pin without a warning.
-    if (!isValidAddress(entity.fromAddr) || entity.fromAddr !== removeAddressTag(entity.fromAddr.toLowerCase())) {
+    if (!isValidAddress(entity.fromAddr) || entity.fromAddr !== getMailboxAddress(entity.fromAddr)) {
         throw new SignatureError(`fromAddr of mail ${entity.id} is not a lower-case address without a tag`);
     }
     return content;

@@ -5,7 +5,7 @@ export function isPurgedFolder(folder) {
     return folder === 'trash' || folder === 'spam';
 }
 
-/** SQL condition: the row `other` is shown in the thread of the row `mail`. Trash and Spam each keep to themselves. */
+/** SQL condition: the row `other` is shown in the thread of the row `mail`. Trash and Spam join no other folder. */
 export const SHOWN_IN_THREAD = `other.threadId = mail.threadId AND (
     other.folder = mail.folder OR (other.folder NOT IN ('trash', 'spam') AND mail.folder NOT IN ('trash', 'spam'))
 )`;

@@ -1,19 +1,31 @@
+import { addContactNames } from './contactNames';
 import { addSecurity } from './security';
+
+/** SQLite's value of LIMIT for all rows. */
+export const NO_LIMIT = -1;
+export const ROW_STATE_COLUMNS = 'id, folder, deliveredTo, isRead, isStarred';
+
+/** Converts the `ROW_STATE_COLUMNS` of a mail row to the fields that decide which actions a list row offers. */
+export function buildRowState(row) {
+    return {
+        id: row.id,
+        folder: row.folder,
+        isOutgoing: row.deliveredTo === null,
+        isUnread: row.isRead === 0,
+        isStarred: row.isStarred === 1,
+    };
+}
 
 /** Reduces a mail row with its `security` to the flat fields that a list row shows. */
 function buildListRow(row) {
     return {
-        id: row.id,
-        folder: row.folder,
+        ...buildRowState(row),
         aliasId: row.aliasId,
-        title: row.title,
+        title: row.contactName || row.title,
         avatarAddress: row.avatarAddress,
         subject: row.subject,
         preview: row.preview,
         time: row.receivedAt,
-        isOutgoing: row.deliveredTo === null,
-        isUnread: row.isRead === 0,
-        isStarred: row.isStarred === 1,
         hasAttachments: row.hasAttachments === 1,
         security: row.security,
         isSenderVerified: row.isSenderVerified,
@@ -30,6 +42,6 @@ export async function loadListPage(session, { offset = 0, limit }, queryRows) {
     if (rows.length === 0 && offset > 0) {
         return loadListPage(session, { limit }, queryRows);
     }
-    const pageRows = await addSecurity(session, rows.slice(0, limit));
+    const pageRows = await addContactNames(session, await addSecurity(session, rows.slice(0, limit)));
     return { rows: pageRows.map(buildListRow), offset, hasMore: rows.length > limit };
 }

@@ -1,21 +1,21 @@
 import { SHOWN_IN_THREAD } from './folders';
-import { loadListPage } from './listPage';
+import { buildRowState, loadListPage, NO_LIMIT, ROW_STATE_COLUMNS } from './listPage';
 
-// SQL condition: the list row of `mail` stands for the row `other` too.
+// SQL condition: the list row of `mail` also represents the row `other`.
 function buildListedCondition(aliasId) {
     return `other.threadId = mail.threadId AND other.folder = mail.folder ${aliasId ? 'AND other.aliasId = mail.aliasId' : ''}`;
 }
 
-async function queryThreads({ database }, { folder, aliasId, limit, offset }) {
-    const listedTogether = `mail AS other INDEXED BY mailByThread WHERE ${buildListedCondition(aliasId)}`;
+async function queryThreads({ database }, { folder, aliasId, columns = 'mail.*', limit, offset = 0 }) {
+    const representedRows = `mail AS other INDEXED BY mailByThread WHERE ${buildListedCondition(aliasId)}`;
     const rows = await database.query(
-        `SELECT mail.*,
+        `SELECT ${columns},
             (SELECT COUNT(DISTINCT envelopeId || fromAddress) FROM mail AS other WHERE ${SHOWN_IN_THREAD}) AS messageCount,
             (SELECT json_object('isRead', MIN(isRead), 'isStarred', MAX(isStarred), 'hasAttachments', MAX(hasAttachments))
-                FROM ${listedTogether}) AS threadFlags
+                FROM ${representedRows}) AS threadFlags
         FROM mail
         WHERE folder = ? ${aliasId ? 'AND aliasId = ?' : ''}
-            AND NOT EXISTS (SELECT 1 FROM ${listedTogether} AND other.sortKey > mail.sortKey)
+            AND NOT EXISTS (SELECT 1 FROM ${representedRows} AND other.sortKey > mail.sortKey)
         ORDER BY sortKey DESC LIMIT ? OFFSET ?`,
         [folder, ...(aliasId ? [aliasId] : []), limit, offset],
     );
@@ -27,7 +27,13 @@ export function listThreads(session, { folder, aliasId, ...range }) {
     return loadListPage(session, range, (limit, offset) => queryThreads(session, { folder, aliasId, limit, offset }));
 }
 
-/** Returns the id of every message that the list rows `rowIds` stand for, under the same `aliasId` filter. */
+/** Returns the result of `buildRowState` for the rows of every page of `listThreads`. */
+export async function listThreadStates(session, { folder, aliasId }) {
+    const rows = await queryThreads(session, { folder, aliasId, columns: ROW_STATE_COLUMNS, limit: NO_LIMIT });
+    return rows.map(buildRowState);
+}
+
+/** Returns the id of every message that the list rows `rowIds` represent, under the same `aliasId` filter. */
 export async function getListedMailIds({ database }, rowIds, aliasId) {
     const rows = await database.query(
         `SELECT other.id FROM mail CROSS JOIN mail AS other INDEXED BY mailByThread ON ${buildListedCondition(aliasId)}

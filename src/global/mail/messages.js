@@ -1,10 +1,8 @@
-import { buildMatchExpression, foldText, splitSearchTerms } from '~/global/database/fullTextSearch';
-
+import { addContactNames } from './contactNames';
 import { SHOWN_IN_THREAD } from './folders';
 import { addSecurity } from './security';
 
 const EXPORT_BATCH_SIZE = 20;
-const CORRESPONDENT_MESSAGE_COUNT = 100;
 
 function buildMessage(row) {
     return {
@@ -20,8 +18,10 @@ function buildMessage(row) {
         isStarred: row.isStarred === 1,
         receivedAt: row.receivedAt,
         from: { name: row.fromName, address: row.fromAddress },
+        contactName: row.contactName,
         subject: row.subject,
         preview: row.preview,
+        hasAttachments: row.hasAttachments === 1,
         sizeBytes: row.sizeBytes,
         spamReason: row.spamReason,
         security: row.security,
@@ -36,7 +36,7 @@ async function queryMessages(session, clauses, parameters) {
         `SELECT mail.*, bcc, content FROM mail JOIN mailContents USING (sortKey) ${clauses}`,
         parameters,
     );
-    return (await addSecurity(session, rows)).map(buildMessage);
+    return (await addContactNames(session, await addSecurity(session, rows))).map(buildMessage);
 }
 
 export async function getMail(session, mailId) {
@@ -87,27 +87,4 @@ export async function* iterateMail(session) {
         ]);
         yield* messages;
     } while (messages.length === EXPORT_BATCH_SIZE);
-}
-
-/** Returns the `{name, address}` of the people in recent mail who match `searchText`, most recent first. */
-export async function findCorrespondents(session, searchText) {
-    const expression = buildMatchExpression(searchText);
-    if (!expression) {
-        return [];
-    }
-    const rows = await session.database.query(
-        `SELECT mailContents.people FROM mailSearch
-        CROSS JOIN mail ON mail.sortKey = mailSearch.rowid JOIN mailContents USING (sortKey)
-        WHERE mailSearch MATCH ? AND folder != 'spam' ORDER BY mailSearch.rowid DESC LIMIT ?`,
-        [`people : (${expression})`, CORRESPONDENT_MESSAGE_COUNT],
-    );
-    const terms = splitSearchTerms(foldText(searchText));
-    const correspondents = new Map();
-    for (const { name, address } of rows.flatMap(row => JSON.parse(row.people))) {
-        const foldedText = foldText(`${name} ${address}`);
-        if (address && !correspondents.get(address)?.name && terms.every(term => foldedText.includes(term))) {
-            correspondents.set(address, { name, address });
-        }
-    }
-    return [...correspondents.values()];
 }

@@ -1,8 +1,7 @@
 import { buildMatchExpression } from '~/global/database/fullTextSearch';
-import { buildExcerpt } from '~/global/highlights';
 
-import { loadListPage } from './listPage';
-import { collapseWhitespace } from './preview';
+import { buildRowState, loadListPage, NO_LIMIT, ROW_STATE_COLUMNS } from './listPage';
+import { buildMatchExcerpts } from './preview';
 
 const FILTER_CONDITIONS = {
     all: 'TRUE',
@@ -10,33 +9,40 @@ const FILTER_CONDITIONS = {
     starred: 'isStarred = 1',
     attachments: 'hasAttachments = 1',
 };
+const RESULT_COLUMNS = 'mail.*, bodyText, mailContents.fileNames';
 
 export const SEARCH_FILTERS = Object.keys(FILTER_CONDITIONS);
 
-function getMatchPreview({ bodyText, fileNames, preview }, searchText) {
-    return collapseWhitespace(buildExcerpt(bodyText, searchText) ?? buildExcerpt(fileNames, searchText) ?? preview);
-}
-
-async function queryMatches({ database }, { searchText, filter, limit, offset }) {
-    const rows = await database.query(
-        `SELECT mail.*, bodyText, mailContents.fileNames FROM mailSearch
-        CROSS JOIN mail ON mail.sortKey = mailSearch.rowid JOIN mailContents USING (sortKey)
-        WHERE mailSearch MATCH ? AND ${FILTER_CONDITIONS[filter]} ORDER BY mailSearch.rowid DESC LIMIT ? OFFSET ?`,
-        [buildMatchExpression(searchText), limit, offset],
-    );
-    return rows.map(row => ({ ...row, preview: getMatchPreview(row, searchText) }));
-}
-
-function queryFiltered({ database }, { filter, limit, offset }) {
+function queryResults({ database }, { searchText, filter = 'all', columns, limit, offset = 0 }) {
+    const matchExpression = buildMatchExpression(searchText);
+    if (matchExpression) {
+        return database.query(
+            `SELECT ${columns} FROM mailSearch
+            CROSS JOIN mail ON mail.sortKey = mailSearch.rowid JOIN mailContents USING (sortKey)
+            WHERE mailSearch MATCH ? AND ${FILTER_CONDITIONS[filter]} ORDER BY mailSearch.rowid DESC LIMIT ? OFFSET ?`,
+            [matchExpression, limit, offset],
+        );
+    }
     if (filter === 'all') {
         return [];
     }
-    const sql = `SELECT * FROM mail WHERE ${FILTER_CONDITIONS[filter]} ORDER BY sortKey DESC LIMIT ? OFFSET ?`;
-    return database.query(sql, [limit, offset]);
+    return database.query(
+        `SELECT ${columns} FROM mail CROSS JOIN mailContents USING (sortKey)
+        WHERE ${FILTER_CONDITIONS[filter]} ORDER BY mail.sortKey DESC LIMIT ? OFFSET ?`,
+        [limit, offset],
+    );
 }
 
 /** Returns a page of the messages that match `searchText` and `filter`, newest first, previewed at their first match. */
-export function searchMail(session, { searchText, filter = 'all', ...range }) {
-    const queryRows = buildMatchExpression(searchText) ? queryMatches : queryFiltered;
-    return loadListPage(session, range, (limit, offset) => queryRows(session, { searchText, filter, limit, offset }));
+export function searchMail(session, { searchText, filter, ...range }) {
+    return loadListPage(session, range, async (limit, offset) => {
+        const rows = await queryResults(session, { searchText, filter, columns: RESULT_COLUMNS, limit, offset });
+        return rows.map(row => ({ ...row, ...buildMatchExcerpts(row, searchText) }));
+    });
+}
+
+/** Returns the result of `buildRowState` for the rows of every page of `searchMail`. */
+export async function listSearchResultStates(session, { searchText, filter }) {
+    const rows = await queryResults(session, { searchText, filter, columns: ROW_STATE_COLUMNS, limit: NO_LIMIT });
+    return rows.map(buildRowState);
 }

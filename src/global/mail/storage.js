@@ -1,10 +1,11 @@
+import { formatRecipientNames } from '~/global/compose/recipients';
 import { buildIndexText } from '~/global/database/fullTextSearch';
 import { insertRow } from '~/global/database/insertRow';
-import { splitAttachments } from '~/global/message/messageDetails';
+import { splitAttachments } from '~/global/message/attachments';
 import { observeSenderKeys } from '~/global/trust/keyPins';
 
 import { isOutgoingMail, openMail } from './decryption';
-import { buildPreview, getBodyText } from './preview';
+import { buildMailPreview, getBodyText } from './preview';
 import { assignThread } from './threading';
 
 export const MAIL_TOPIC = 'mail';
@@ -36,10 +37,7 @@ function buildMailRow(entity, { content, bcc, protection }) {
         receivedAt: Date.parse(entity.receivedAt),
         fromName: content.from.name,
         fromAddress: content.from.address,
-        title: correspondents
-            .slice(0, MAX_TITLE_NAME_COUNT)
-            .map(person => person.name || person.address)
-            .join(', '),
+        title: formatRecipientNames(correspondents.slice(0, MAX_TITLE_NAME_COUNT)),
         avatarAddress: correspondents[0]?.address ?? '',
         subject: content.subject,
         hasAttachments: Number(splitAttachments(content).files.length > 0),
@@ -75,7 +73,7 @@ export async function insertMail(session, transaction, entity) {
     const openedMail = await openMail(session, entity);
     const bodyText = getBodyText(openedMail.content);
     const row = buildMailRow(entity, openedMail);
-    row.preview = buildPreview(bodyText);
+    row.preview = buildMailPreview(openedMail.content, bodyText);
     row.sortKey = await allocateSortKey(transaction, row.receivedAt);
     row.threadId = await assignThread(transaction, entity.id, openedMail.content);
     await insertRow(transaction, 'mail', row);

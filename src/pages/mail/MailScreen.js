@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
 import DraftList from '~/components/compose/DraftList';
+import DraftSelectionHeader from '~/components/compose/DraftSelectionHeader';
 import OutboxBanner from '~/components/compose/OutboxBanner';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import ErrorState from '~/components/ErrorState';
@@ -12,9 +13,10 @@ import Header from '~/components/Header';
 import EmptyFolder from '~/components/mail/EmptyFolder';
 import FolderTabs from '~/components/mail/FolderTabs';
 import MailList from '~/components/mail/MailList';
-import SelectionHeader from '~/components/mail/SelectionHeader';
+import MailSelectionHeader from '~/components/mail/MailSelectionHeader';
 import SyncProgress from '~/components/mail/SyncProgress';
 import { useMailActions } from '~/components/mail/useMailActions';
+import { usePagedSelection } from '~/components/mail/usePagedSelection';
 import { useRowRange } from '~/components/mail/useRowRange';
 import { useRowSelection } from '~/components/mail/useRowSelection';
 import NotificationPrompt from '~/components/notifications/NotificationPrompt';
@@ -25,6 +27,7 @@ import { isPurgedFolder } from '~/global/mail/folders';
 import { getListedMailIds } from '~/store/actions/mail';
 import { useGetSyncProgressQuery } from '~/store/queries/account';
 import { useGetAliasesQuery } from '~/store/queries/aliases';
+import { useListDraftsQuery } from '~/store/queries/compose';
 import { useListThreadsQuery } from '~/store/queries/mail';
 
 export default function MailScreen({ navigation, route }) {
@@ -36,38 +39,50 @@ export default function MailScreen({ navigation, route }) {
     const alias = aliases.find(({ id }) => id === route.params?.aliasId);
     const aliasId = alias?.id;
     const folder = route.params?.folder ?? 'inbox';
+    const isDraftsFolder = folder === 'drafts';
 
     const listKey = `${folder}/${aliasId}`;
     const { offset, limit, isInitialRange, loadRowsAround } = useRowRange(listKey);
-    const query = useListThreadsQuery({ folder, aliasId, offset, limit });
+    const threadQuery = useListThreadsQuery({ folder, aliasId, offset, limit }, { skip: isDraftsFolder });
+    const draftQuery = useListDraftsQuery(undefined, { skip: !isDraftsFolder });
+    const { error, refetch } = isDraftsFolder ? draftQuery : threadQuery;
     // `data` keeps the previous result, which suits another range but not another folder.
-    const page = isInitialRange ? query.currentData : query.data;
-    const rows = page?.rows ?? [];
-    const selection = useRowSelection(rows);
+    const page = isInitialRange ? threadQuery.currentData : threadQuery.data;
+    const rows = isDraftsFolder ? draftQuery.currentData : page?.rows;
+    const mailSelection = usePagedSelection(page?.rows ?? [], { folder, aliasId });
+    const draftSelection = useRowSelection(draftQuery.currentData ?? [], listKey);
     const getMailIds = useCallback(rowIds => dispatch(getListedMailIds(rowIds, aliasId)), [dispatch, aliasId]);
 
-    function showList(nextFolder, nextAliasId) {
-        selection.clear();
-        navigation.setParams({ folder: nextFolder, aliasId: nextAliasId });
-    }
-
+    const showList = (nextFolder, nextAliasId) => navigation.setParams({ folder: nextFolder, aliasId: nextAliasId });
     // The alias filter applies to every folder but Drafts.
     const selectFolder = nextFolder => showList(nextFolder, nextFolder === 'drafts' ? null : aliasId);
-    const selectAlias = nextAliasId => showList(folder === 'drafts' ? 'inbox' : folder, nextAliasId);
+    const selectAlias = nextAliasId => showList(isDraftsFolder ? 'inbox' : folder, nextAliasId);
 
     function getAliasLabel(row) {
         const rowAlias = aliases.find(({ id }) => id === row.aliasId);
         return row.aliasId && (rowAlias?.label || t('aliasFilter.chip'));
     }
 
+    function renderHeader() {
+        if (mailSelection.isActive) {
+            return <MailSelectionHeader selection={mailSelection} getMailIds={getMailIds} />;
+        }
+        if (draftSelection.isActive) {
+            return <DraftSelectionHeader selection={draftSelection} />;
+        }
+        const searchAction = {
+            icon: 'magnify',
+            label: t('search.placeholder'),
+            onPress: () => navigation.navigate('MailSearch'),
+        };
+        return <Header leading="menu" title={t('title')} actions={[searchAction]} />;
+    }
+
     function renderContent() {
-        if (folder === 'drafts') {
-            return <DraftList />;
+        if (error) {
+            return <ErrorState error={error} onRetry={refetch} />;
         }
-        if (query.error) {
-            return <ErrorState error={query.error} onRetry={query.refetch} />;
-        }
-        if (!page || !syncProgress) {
+        if (!rows || !syncProgress) {
             return null;
         }
         if (rows.length === 0) {
@@ -82,12 +97,15 @@ export default function MailScreen({ navigation, route }) {
                 />
             );
         }
+        if (isDraftsFolder) {
+            return <DraftList rows={rows} selection={draftSelection} />;
+        }
         return (
             <MailList
                 key={listKey}
                 rows={rows}
                 offset={page.offset}
-                selection={selection}
+                selection={mailSelection}
                 getMailIds={getMailIds}
                 getTagLabel={getAliasLabel}
                 loadRowsAround={loadRowsAround}
@@ -97,21 +115,7 @@ export default function MailScreen({ navigation, route }) {
 
     return (
         <Screen isTab>
-            {selection.isActive ? (
-                <SelectionHeader selection={selection} getMailIds={getMailIds} />
-            ) : (
-                <Header
-                    leading="menu"
-                    title={t('title')}
-                    actions={[
-                        {
-                            icon: 'magnify',
-                            label: t('search.placeholder'),
-                            onPress: () => navigation.navigate('MailSearch'),
-                        },
-                    ]}
-                />
-            )}
+            {renderHeader()}
             <FolderTabs
                 folder={folder}
                 aliases={aliases}
@@ -122,9 +126,9 @@ export default function MailScreen({ navigation, route }) {
             <ConnectionBanner offlineMessage={t('offline')} />
             <PlanBanner showsTrial={folder === 'inbox'} />
             <OutboxBanner />
-            {folder === 'inbox' && rows.length > 0 && <NotificationPrompt />}
+            {folder === 'inbox' && rows?.length > 0 && <NotificationPrompt />}
             <SyncProgress />
-            {isPurgedFolder(folder) && !alias && rows.length > 0 && (
+            {isPurgedFolder(folder) && !alias && rows?.length > 0 && (
                 <Banner
                     icon="delete-clock-outline"
                     message={t('purge.notice')}
@@ -133,7 +137,7 @@ export default function MailScreen({ navigation, route }) {
                 />
             )}
             {renderContent()}
-            {!selection.isActive && (
+            {!mailSelection.isActive && !draftSelection.isActive && (
                 <Fab icon="pencil-outline" label={t('compose')} onPress={() => navigation.navigate('Compose')} />
             )}
         </Screen>

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import ChipRow from '~/components/ChipRow';
-import { DraftRow } from '~/components/compose/DraftList';
+import DraftRow from '~/components/compose/DraftRow';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import MailList from '~/components/mail/MailList';
-import SelectionHeader from '~/components/mail/SelectionHeader';
+import MailSelectionHeader from '~/components/mail/MailSelectionHeader';
 import SyncProgress from '~/components/mail/SyncProgress';
+import { usePagedSelection } from '~/components/mail/usePagedSelection';
 import { useRowRange } from '~/components/mail/useRowRange';
-import { useRowSelection } from '~/components/mail/useRowSelection';
 import Screen from '~/components/Screen';
 import SearchHeader from '~/components/SearchHeader';
 import Text from '~/components/Text';
@@ -26,10 +26,24 @@ const SEARCH_DELAY_MS = 120;
 // A search result is one message, where a folder's row is a thread.
 const getMailIds = rowIds => rowIds;
 
-function DraftResults({ rows, searchText }) {
+/** The actions of a selection do not apply to drafts, so `isDisabled` is set during one. */
+function DraftResults({ rows, searchText, isDisabled }) {
     const { t } = useTranslation('mail');
 
-    return rows.map(row => <DraftRow key={row.id} row={row} tagLabel={t('folders.drafts')} searchText={searchText} />);
+    return (
+        <View style={isDisabled && styles.disabledRows}>
+            {rows.map(row => (
+                <DraftRow
+                    key={row.id}
+                    row={row}
+                    tagLabel={t('folders.drafts')}
+                    searchText={searchText}
+                    disabled={isDisabled}
+                    isSwipeEnabled={!isDisabled}
+                />
+            ))}
+        </View>
+    );
 }
 
 export default function MailSearchScreen({ navigation }) {
@@ -47,7 +61,7 @@ export default function MailSearchScreen({ navigation }) {
     } = useSearchMailQuery({ searchText, filter, offset, limit });
     const { data: draftRows = [], currentData: currentDraftRows } = useSearchDraftsQuery({ searchText, filter });
     const rows = page?.rows ?? [];
-    const selection = useRowSelection(rows);
+    const selection = usePagedSelection(rows, { searchText, filter });
 
     function renderContent() {
         if (error) {
@@ -93,7 +107,7 @@ export default function MailSearchScreen({ navigation }) {
                     key={listKey}
                     rows={rows}
                     offset={page.offset}
-                    header={<DraftResults rows={draftRows} searchText={searchText} />}
+                    header={<DraftResults rows={draftRows} searchText={searchText} isDisabled={selection.isActive} />}
                     selection={selection}
                     searchText={searchText}
                     getMailIds={getMailIds}
@@ -107,7 +121,7 @@ export default function MailSearchScreen({ navigation }) {
     return (
         <Screen avoidsKeyboard>
             {selection.isActive ? (
-                <SelectionHeader selection={selection} getMailIds={getMailIds} />
+                <MailSelectionHeader selection={selection} getMailIds={getMailIds} />
             ) : (
                 <SearchHeader
                     value={inputText}
@@ -129,5 +143,6 @@ export default function MailSearchScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+    disabledRows: { opacity: 0.4 },
     resultCount: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

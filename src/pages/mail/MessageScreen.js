@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ReplyDraftBanner from '~/components/compose/ReplyDraftBanner';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
+import { getPrimaryMove } from '~/components/mail/primaryMove';
 import MessageMenu from '~/components/message/MessageMenu';
 import ReplyBar from '~/components/message/ReplyBar';
 import Thread from '~/components/message/Thread';
@@ -12,31 +14,17 @@ import { useMarkAsRead } from '~/components/message/useMarkAsRead';
 import { useThreadActions } from '~/components/message/useThreadActions';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
-import { findReplyTarget } from '~/global/message/messageDetails';
+import { findReplyTarget } from '~/global/message/replyOptions';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetThreadQuery } from '~/store/queries/mail';
 
-function getPrimaryMove({ folder, isOutgoing }) {
-    if (folder === 'inbox' || folder === 'sent') {
-        return { icon: 'archive-outline', labelKey: 'commands.archive', folder: 'archive' };
-    }
-    if (isOutgoing) {
-        return { icon: 'send-outline', labelKey: 'commands.moveToSent', folder: 'sent' };
-    }
-    return {
-        icon: 'inbox-arrow-down-outline',
-        labelKey: folder === 'spam' ? 'commands.notSpam' : 'commands.moveToInbox',
-        folder: 'inbox',
-    };
-}
-
 function LoadedMessageScreen({ messages, openedMessage }) {
-    const { t } = useTranslation('message');
+    const { t } = useTranslation('mail');
     const threadActions = useThreadActions(messages, openedMessage);
     const menu = useDisclosure();
     // Null while the menu is for the whole thread.
     const [menuMessage, setMenuMessage] = useState(null);
-    const primaryMove = getPrimaryMove(openedMessage);
+    const primaryMove = getPrimaryMove(t, { folders: [openedMessage.folder], isOutgoing: openedMessage.isOutgoing });
     const replyTarget = findReplyTarget(messages);
     useMarkAsRead(messages);
 
@@ -46,10 +34,10 @@ function LoadedMessageScreen({ messages, openedMessage }) {
     }
 
     const starAppearance = threadActions.isStarred
-        ? { icon: 'star', color: 'warning', label: t('commands.unstar') }
-        : { icon: 'star-outline', label: t('commands.star') };
+        ? { icon: 'star', color: 'warning', label: t('mailActions.unstar') }
+        : { icon: 'star-outline', label: t('mailActions.star') };
     const headerActions = [
-        { icon: primaryMove.icon, label: t(primaryMove.labelKey), onPress: () => threadActions.moveTo(primaryMove.folder) },
+        { icon: primaryMove.icon, label: primaryMove.label, onPress: () => threadActions.moveTo(primaryMove.folder) },
         { icon: 'trash-can-outline', label: t('actions.delete'), onPress: threadActions.removeThread },
         { ...starAppearance, onPress: threadActions.toggleStar },
         { icon: 'dots-vertical', label: t('actions.more'), onPress: () => openMenu(null) },
@@ -65,6 +53,7 @@ function LoadedMessageScreen({ messages, openedMessage }) {
                 openedMailId={openedMessage.id}
                 onMenuPress={openMenu}
             />
+            <ReplyDraftBanner messages={messages} />
             {replyTarget && <ReplyBar message={replyTarget} />}
             <MessageMenu
                 message={menuMessage ?? openedMessage}

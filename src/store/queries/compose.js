@@ -1,21 +1,25 @@
-import { listDraftRows, searchDraftRows } from '~/global/compose/draftRows';
+import { findReplyDraftId, listDraftRows, searchDraftRows } from '~/global/compose/draftRows';
 import { countDrafts, DRAFT_TOPIC } from '~/global/compose/drafts';
 import { getOutboxItems } from '~/global/compose/outboxItems';
 import { findUnknownAddresses, suggestRecipients } from '~/global/compose/recipientLookup';
 
 import { defineSessionQuery, localQueries, serverQueries } from './baseQueries';
 
+const DRAFT_TOPICS = [DRAFT_TOPIC, 'outbox'];
+
 export const {
     useListDraftsQuery,
     useSearchDraftsQuery,
+    useFindReplyDraftIdQuery,
     useGetDraftCountQuery,
     useGetOutboxQuery,
     useSuggestRecipientsQuery,
 } = localQueries.injectEndpoints({
     endpoints: build => ({
-        listDrafts: build.query(defineSessionQuery(listDraftRows, [DRAFT_TOPIC, 'outbox'])),
-        searchDrafts: build.query(defineSessionQuery(searchDraftRows, [DRAFT_TOPIC, 'outbox'])),
-        getDraftCount: build.query(defineSessionQuery(countDrafts, [DRAFT_TOPIC, 'outbox'])),
+        listDrafts: build.query(defineSessionQuery(listDraftRows, DRAFT_TOPICS)),
+        searchDrafts: build.query(defineSessionQuery(searchDraftRows, DRAFT_TOPICS)),
+        findReplyDraftId: build.query(defineSessionQuery(findReplyDraftId, DRAFT_TOPICS)),
+        getDraftCount: build.query(defineSessionQuery(countDrafts, DRAFT_TOPICS)),
         getOutbox: build.query(defineSessionQuery(getOutboxItems, ['outbox'])),
         suggestRecipients: build.query(defineSessionQuery(suggestRecipients)),
     }),

@@ -1,20 +1,32 @@
-import { countUnreadMail, listThreads } from '~/global/mail/mailList';
+import { PERSON_TOPICS } from '~/global/contacts/people';
+import { countUnreadMail, listThreads, listThreadStates } from '~/global/mail/mailList';
 import { getThread } from '~/global/mail/messages';
-import { searchMail } from '~/global/mail/search';
+import { listSearchResultStates, searchMail } from '~/global/mail/search';
 import { MAIL_TOPIC } from '~/global/mail/storage';
-import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
 import { defineSessionQuery, localQueries } from './baseQueries';
 
-const TOPICS = [MAIL_TOPIC, KEY_PIN_TOPIC];
+const TOPICS = [MAIL_TOPIC, ...PERSON_TOPICS];
+
+/** `list` is a folder (`{folder, aliasId}`) or a search (`{searchText, filter}`). */
+function listRowStates(session, list) {
+    return list.folder ? listThreadStates(session, list) : listSearchResultStates(session, list);
+}
 
 export const mailQueries = localQueries.injectEndpoints({
     endpoints: build => ({
         listThreads: build.query(defineSessionQuery(listThreads, TOPICS)),
         countUnreadMail: build.query(defineSessionQuery(countUnreadMail, [MAIL_TOPIC])),
         searchMail: build.query(defineSessionQuery(searchMail, TOPICS)),
+        listRowStates: build.query(defineSessionQuery(listRowStates, [MAIL_TOPIC])),
         getThread: build.query(defineSessionQuery(getThread, TOPICS)),
     }),
 });
 
-export const { useListThreadsQuery, useCountUnreadMailQuery, useSearchMailQuery, useGetThreadQuery } = mailQueries;
+export const {
+    useListThreadsQuery,
+    useCountUnreadMailQuery,
+    useSearchMailQuery,
+    useLazyListRowStatesQuery,
+    useGetThreadQuery,
+} = mailQueries;

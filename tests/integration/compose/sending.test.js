@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSavedDraft } from '~/global/compose/drafts';
+import { deleteSavedDraft } from '~/global/compose/draftRows';
+import { getSavedDraft, listSavedDrafts } from '~/global/compose/drafts';
 import { discardOutboxItem, getOutboxItems } from '~/global/compose/outboxItems';
 import { undoSend, withdrawMail } from '~/global/compose/queuedMail';
 import { findUnknownAddresses, suggestRecipients } from '~/global/compose/recipientLookup';
@@ -161,6 +162,18 @@ describe('a changed recipient key', () => {
         await synchronizeDevices(sender);
 
         expect(await listFolderMessages(sender.session, 'sent')).toHaveLength(1);
+    });
+
+    test('does not release a mail whose draft was deleted', async () => {
+        await sendDraft(sender.session, { to });
+        await synchronizeDevices(sender);
+        const [{ id: draftId }] = await listSavedDrafts(sender.session);
+        await deleteSavedDraft(sender.session, draftId);
+
+        await acceptKeyChange(sender.session, recipient.address);
+        await synchronizeDevices(sender);
+
+        expect(await listFolderMessages(sender.session, 'sent')).toEqual([]);
     });
 });
 

@@ -38,3 +38,9 @@ test.each([
 ])('search omits a draft for %s', async (name, searchText, filter) => {
     expect(await searchDraftRows(session, { searchText, filter })).toEqual([]);
 });
+
+test('a matching draft is previewed at its match', async () => {
+    const [row] = await searchDraftRows(session, { searchText: 'zurich', filter: 'all' });
+
+    expect(row.preview).toMatch(/^…at Café Zürich/);
+});

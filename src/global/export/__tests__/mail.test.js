@@ -31,7 +31,7 @@ test('a draft is exported in the folder drafts', async () => {
     expect([message.headers['X-Letterlock-Folder'], message.parts[0].text]).toEqual(['drafts', 'Not finished']);
 });
 
-test('a cancelled export lets the screen turn off again', async () => {
+test('a cancelled export deactivates keepAwake', async () => {
     const deactivate = jest.spyOn(session.services.keepAwake, 'deactivate');
     await storeMail(session, {});
 

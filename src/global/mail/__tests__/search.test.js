@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { storeMail } from '../../../../tests/support/mailEntities';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { deleteMailPermanently } from '../actions';
-import { findCorrespondents } from '../messages';
-import { searchMail } from '../search';
+import { findCorrespondents } from '../correspondents';
+import { listSearchResultStates, searchMail } from '../search';
 
 let session;
 
@@ -77,6 +77,15 @@ test.each([
     const mailId = await storeMail(session, options);
 
     expect(await findMailIds('body', filter)).toEqual([mailId]);
+});
+
+test.each(['body', ''])('the states of a search for %j cover exactly its results', async searchText => {
+    await storeMail(session, { read: true });
+    const id = await storeMail(session, { folder: 'archive' });
+
+    expect(await listSearchResultStates(session, { searchText, filter: 'unread' })).toEqual([
+        { id, folder: 'archive', isOutgoing: false, isUnread: true, isStarred: false },
+    ]);
 });
 
 test('deleted mail leaves the search index', async () => {

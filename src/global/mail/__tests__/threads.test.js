@@ -1,6 +1,6 @@
 import { buildMailEntity, createSender, storeMail } from '../../../../tests/support/mailEntities';
 import { closeOfflineSessions, openOfflineSession, storeEntities } from '../../../../tests/support/offlineSession';
-import { countUnreadMail, getListedMailIds, listThreads } from '../mailList';
+import { countUnreadMail, getListedMailIds, listThreads, listThreadStates } from '../mailList';
 import { getThread } from '../messages';
 
 let session;
@@ -75,7 +75,14 @@ test('a thread is unread while an earlier message is', async () => {
     expect(await listInbox()).toMatchObject([{ isUnread: true }]);
 });
 
-test('a row stands for the messages of its thread in its folder', async () => {
+test('the state of a thread is that of its list row', async () => {
+    await storeMail(session, { content: ROOT, read: false });
+    await storeMail(session, { content: REPLY, read: true });
+
+    expect(await listInbox()).toMatchObject(await listThreadStates(session, { folder: 'inbox' }));
+});
+
+test('a row represents the messages of its thread in its folder', async () => {
     await storeMail(session, { content: ROOT, folder: 'archive' });
     const firstId = await storeMail(session, { content: REPLY });
     const secondId = await storeMail(session, { content: { inReplyTo: ROOT.messageId } });
@@ -131,7 +138,7 @@ test('an offset beyond the last thread gives the first page', async () => {
     expect(page).toMatchObject({ offset: 0, rows: [{ id: mailId }] });
 });
 
-test('mail to two addresses of the account is one message that stands for both copies', async () => {
+test('mail to two addresses of the account is one message that represents both copies', async () => {
     const copy = await buildMailEntity(session, { content: ROOT, read: true });
     const otherCopy = { ...copy, id: session.cipher.createId(), read: false };
 

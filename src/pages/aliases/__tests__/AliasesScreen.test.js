@@ -3,25 +3,27 @@ import { screen } from '@testing-library/react-native';
 import { createAlias, getAliases, TRIAL_ALIAS_LIMIT } from '~/global/aliases/aliases';
 
 import { signUpDevice } from '../../../../tests/support/devices';
+import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
+let device;
+let user;
+
 async function openAliases(labels) {
-    const device = await signUpDevice();
+    device = await signUpDevice();
     for (const label of labels) {
         await createAlias(device.session, { label });
     }
-    const user = await renderApp(device);
-    await user.press(await screen.findByRole('tab', { name: 'Aliases' }));
-    const pressButton = async name => user.press(await screen.findByRole('button', { name }));
-    return { device, user, pressButton };
+    user = await renderApp(device);
+    await pressTab(user, 'Aliases');
 }
 
 test('a new alias is copied to the clipboard', async () => {
-    const { device, user, pressButton } = await openAliases([]);
+    await openAliases([]);
 
-    await pressButton('New alias');
+    await pressButton(user, user, 'New alias');
     await user.paste(await screen.findByLabelText('Label'), 'Travel');
-    await pressButton('Create and copy');
+    await pressButton(user, user, 'Create and copy');
 
     await screen.findByText('Alias created and copied');
     const address = await device.services.clipboard.getString();
@@ -29,57 +31,67 @@ test('a new alias is copied to the clipboard', async () => {
 });
 
 test('an abandoned creation does not return its alias to the next one', async () => {
-    const { device, pressButton } = await openAliases([]);
+    await openAliases([]);
     device.network.loseNextResponse('POST /aliases');
-    await pressButton('New alias');
-    await pressButton('Create and copy');
+    await pressButton(user, user, 'New alias');
+    await pressButton(user, user, 'Create and copy');
     await screen.findByText(/A new alias needs a connection/);
-    await pressButton('Dismiss');
+    await pressButton(user, user, 'Dismiss');
 
-    await pressButton('New alias');
-    await pressButton('Create and copy');
+    await pressButton(user, user, 'New alias');
+    await pressButton(user, user, 'Create and copy');
 
     await screen.findByText('Alias created and copied');
     expect((await device.session.api.get('/aliases')).items).toHaveLength(2);
 });
 
 test('the trial limit is explained with a link to the plans', async () => {
-    const { pressButton } = await openAliases(Array(TRIAL_ALIAS_LIMIT).fill(''));
+    await openAliases(Array(TRIAL_ALIAS_LIMIT).fill(''));
 
-    await pressButton('New alias');
-    await pressButton('Create and copy');
+    await pressButton(user, user, 'New alias');
+    await pressButton(user, user, 'Create and copy');
 
     expect(await screen.findByText(/Your plan includes 10 aliases/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
 });
 
 test('search ignores case and accents', async () => {
-    const { user, pressButton } = await openAliases(['Café', 'Travel']);
+    await openAliases(['Café', 'Travel']);
 
-    await pressButton('Search aliases');
+    await pressButton(user, user, 'Search aliases');
     await user.paste(screen.getByPlaceholderText('Search aliases'), 'CAFE');
 
-    expect(screen.getByText('Café')).toBeOnTheScreen();
+    expect(await screen.findByText('Café')).toBeOnTheScreen();
     expect(screen.queryByText('Travel')).not.toBeOnTheScreen();
 });
 
 test('the label can be edited', async () => {
-    const { user, pressButton } = await openAliases(['Travel']);
+    await openAliases(['Travel']);
 
-    await pressButton('Options for Travel');
-    await pressButton('Edit label');
+    await pressButton(user, user, 'Options for Travel');
+    await pressButton(user, user, 'Edit label');
     await user.paste(await screen.findByLabelText('Label'), 'Trains');
-    await pressButton('Save');
+    await pressButton(user, user, 'Save');
 
     expect(await screen.findByText('Trains')).toBeOnTheScreen();
 });
 
 test('deleting the last alias shows the empty state', async () => {
-    const { pressButton } = await openAliases(['Travel']);
+    await openAliases(['Travel']);
 
-    await pressButton('Options for Travel');
-    await pressButton('Delete alias');
-    await pressButton('Delete');
+    await pressButton(user, user, 'Options for Travel');
+    await pressButton(user, user, 'Delete alias');
+    await pressButton(user, user, 'Delete');
 
     expect(await screen.findByText('Keep your address private')).toBeOnTheScreen();
+});
+
+test('"Write from this alias" opens Compose with the alias as the sender', async () => {
+    await openAliases(['Travel']);
+    const [{ address }] = await getAliases(device.session);
+
+    await pressButton(user, user, 'Options for Travel');
+    await pressButton(user, user, 'Write from this alias');
+
+    expect(await screen.findByRole('button', { name: `From ${address}` })).toBeOnTheScreen();
 });

@@ -4,11 +4,11 @@ import Touchable from '~/components/Touchable';
 import { createAlias } from '~/global/aliases/aliases';
 import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 
-import { pressButton } from '../../../../tests/support/authScreens';
 import { fillStorage } from '../../../../tests/support/billing';
 import { sendDraft } from '../../../../tests/support/compose';
 import { writeMail } from '../../../../tests/support/composeScreen';
 import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
+import { pressButton } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 // The real component, wrapped to count its renders.
@@ -28,7 +28,7 @@ test('the badge changes from End-to-end to Standard with an external recipient',
 
     await user.paste(screen.getByLabelText('Cc'), 'office@example.com');
 
-    expect(screen.getByText('Standard')).toBeOnTheScreen();
+    expect(await screen.findByText('Standard')).toBeOnTheScreen();
 });
 
 test('invalid and unknown addresses are marked on their chips', async () => {

@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createAlias } from '~/global/aliases/aliases';
 
 import { signUpDevice } from '../../../../tests/support/devices';
+import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { storeMail } from '../../../../tests/support/mailEntities';
 import { renderApp } from '../../../../tests/support/renderApp';
 
@@ -29,10 +30,10 @@ test('the alias filter stays on in another folder', async () => {
     await storeMail(device.session, { folder: 'archive', aliasId: alias.id, content: { subject: 'Tickets' } });
     await storeMail(device.session, { folder: 'archive', content: { subject: 'Lease' } });
     const user = await renderApp(device);
-    await user.press(await screen.findByRole('button', { name: 'Alias' }));
+    await pressButton(user, 'Alias');
     await user.press(await screen.findByRole('radio', { name: /Travel/ }));
 
-    await user.press(await screen.findByRole('tab', { name: /Archive/ }));
+    await pressTab(user, /Archive/);
 
     expect(await screen.findByText('Tickets')).toBeOnTheScreen();
     expect(screen.queryByText('Lease')).not.toBeOnTheScreen();

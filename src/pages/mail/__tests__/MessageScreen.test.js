@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getPerson } from '~/global/contacts/people';
 import { getMail } from '~/global/mail/messages';
 
-import { pressButton } from '../../../../tests/support/authScreens';
+import { editDraft } from '../../../../tests/support/compose';
 import { signUpDevice } from '../../../../tests/support/devices';
+import { pressButton } from '../../../../tests/support/interactions';
 import { createSender, storeMail } from '../../../../tests/support/mailEntities';
 import { receiveExternalMail } from '../../../../tests/support/receivedMail';
 import { renderApp } from '../../../../tests/support/renderApp';
@@ -59,7 +60,7 @@ test('a link opens without its tracking parameters, after confirmation', async (
     await receiveExternalMail(device, { html: '<a href="https://shop.example/a?utm_source=mail&id=7">bank.example</a>' });
     await openMail();
 
-    await user.press(screen.getByRole('link', { name: 'bank.example' }));
+    await user.press(await screen.findByRole('link', { name: 'bank.example' }));
     await screen.findByRole('heading', { name: 'shop.example' });
     await pressButton(user, 'Open link');
 
@@ -69,7 +70,7 @@ test('a link opens without its tracking parameters, after confirmation', async (
 test('quoted history is shown on request', async () => {
     await receiveExternalMail(device, { text: 'Yes.\n\nRobin wrote:\n> Friday?' });
     await openMail();
-    expect(screen.getByTestId('html-view')).toHaveTextContent('Yes.');
+    expect(await screen.findByTestId('html-view')).toHaveTextContent('Yes.');
 
     await pressButton(user, 'Show quoted text');
 
@@ -80,19 +81,26 @@ test('an earlier message of a thread expands on request', async () => {
     await storeMail(device.session, { read: true, content: { messageId: 'first@example.com', text: 'First' } });
     await storeMail(device.session, { content: { references: ['first@example.com'], text: 'Second' } });
     await openMail();
-    expect(screen.getByTestId('html-view')).toHaveTextContent('Second');
+    expect(await screen.findByTestId('html-view')).toHaveTextContent('Second');
 
     await user.press(screen.getByText('First'));
 
     expect(screen.getAllByTestId('html-view')[0]).toHaveTextContent('First');
 });
 
-test('mail that fails to decrypt explains itself and cannot be answered', async () => {
+test('mail that fails to decrypt shows an explanation', async () => {
     await storeMail(device.session, { encBody: 'AQID' });
 
     await openMail();
 
-    expect(screen.getByText('This mail can’t be opened')).toBeOnTheScreen();
+    expect(await screen.findByText('This mail can’t be opened')).toBeOnTheScreen();
+});
+
+test('mail that fails to decrypt has no Reply button', async () => {
+    await storeMail(device.session, { encBody: 'AQID' });
+
+    await openMail();
+
     expect(screen.queryByRole('button', { name: 'Reply' })).not.toBeOnTheScreen();
 });
 
@@ -106,7 +114,7 @@ test('mail signed with a changed key is not shown as end-to-end', async () => {
 
     await openMail(/Later/);
 
-    expect(screen.getByRole('button', { name: 'Sender’s key changed' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Sender’s key changed' })).toBeOnTheScreen();
     expect(screen.queryByText('End-to-end')).not.toBeOnTheScreen();
 });
 
@@ -118,4 +126,14 @@ test('the sender can be blocked', async () => {
     await pressButton(user, /^Block sender/);
 
     await waitFor(async () => expect(await getPerson(device.session, 'ads@example.com')).toMatchObject({ isBlocked: true }));
+});
+
+test('a saved reply reopens from its thread', async () => {
+    const mailId = await storeMail(device.session, { content: { messageId: 'first@example.com' } });
+    await editDraft(device.session, { subject: 'Unfinished' }, { replyToMailId: mailId });
+    await openMail();
+
+    await pressButton(user, 'Continue your draft reply');
+
+    expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Unfinished');
 });

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
-import { pressButton, pressDrawerEntry } from '../../../../tests/support/authScreens';
 import { createDirectChat, listSentTexts, sendText, signUpContacts } from '../../../../tests/support/chat';
 import { replaceServerKeys } from '../../../../tests/support/groups';
+import { pressButton, pressDrawerEntry } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 describe('a chat message that a key change holds', () => {
