@@ -15,7 +15,6 @@ const ES_MODULE_PACKAGES = [
 const REACT_NATIVE_PACKAGES = [
     '@?expo[^/]*',
     '@?react-native[^/]*',
-    '@gorhom',
     '@likashefqet',
     '@react-navigation',
     '@shopify',
@@ -25,6 +24,12 @@ const REACT_NATIVE_PACKAGES = [
     'standard-navigation',
 ];
 const REACT_DIRECTORIES = '{components,hooks,navigation,pages,platform,global/i18n,global/theme}';
+const SERVER_SETUP_FILES = [
+    '<rootDir>/tests/support/jest/reduceScryptCost.js',
+    '<rootDir>/tests/support/jest/registerCleanup.js',
+];
+// Listed last, so that its check runs after the other `afterEach` hooks.
+const CONSOLE_SETUP_FILE = '<rootDir>/tests/support/jest/failOnConsoleOutput.js';
 
 const sourceAlias = { '^~/(.*)$': '<rootDir>/src/$1' };
 const common = {
@@ -32,7 +37,6 @@ const common = {
     moduleNameMapper: sourceAlias,
 };
 const realServer = {
-    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/registerCleanup.js'],
     globalSetup: '<rootDir>/tests/support/jest/globalSetup.js',
     globalTeardown: '<rootDir>/tests/support/jest/globalTeardown.js',
 };
@@ -68,12 +72,11 @@ function createPhoneProject(platform) {
         testMatch: [`<rootDir>/src/${REACT_DIRECTORIES}/**/*.test.js`, '<rootDir>/tests/acceptance/**/*.test.js'],
         resolver: 'react-native-reanimated/jest/resolver',
         setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-        setupFilesAfterEnv: [...realServer.setupFilesAfterEnv, '<rootDir>/tests/support/jest/setUpPhone.js'],
+        setupFilesAfterEnv: [...SERVER_SETUP_FILES, '<rootDir>/tests/support/jest/setUpPhone.js', CONSOLE_SETUP_FILE],
         moduleNameMapper: {
             ...sourceAlias,
             // The `react-native` export condition selects axios's XMLHttpRequest build, which Jest cannot run.
             '^axios$': require.resolve('axios'),
-            '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
         },
         transformIgnorePatterns: [
             createIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
@@ -91,13 +94,14 @@ module.exports = {
             ...headless,
             displayName: 'unit',
             testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.js', `!**/src/${REACT_DIRECTORIES}/**`],
+            setupFilesAfterEnv: [CONSOLE_SETUP_FILE],
         },
         {
             ...headless,
             ...realServer,
             displayName: 'integration',
             testMatch: ['<rootDir>/tests/integration/**/*.test.js'],
-            setupFiles: ['<rootDir>/tests/support/jest/reduceScryptCost.js'],
+            setupFilesAfterEnv: [...SERVER_SETUP_FILES, CONSOLE_SETUP_FILE],
         },
         createPhoneProject('android'),
         createPhoneProject('ios'),

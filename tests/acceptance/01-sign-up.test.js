@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, fillRecoveryCheck, pressButton, readRecoveryCode } from '../support/authScreens';
+import { fillRecoveryCheck, readRecoveryCode } from '../support/authScreens';
 import { createDevice, createUsername, TEST_PASSWORD } from '../support/devices';
+import { fillFields, pressButton } from '../support/interactions';
+import { restoreScryptCost } from '../support/jest/reduceScryptCost';
 import { renderApp } from '../support/renderApp';
 import { queryServerDatabase } from '../support/server';
+
+beforeAll(restoreScryptCost);
 
 async function submitSignUp(fields) {
     const user = await renderApp(await createDevice());

@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { submitSignIn } from '../support/authScreens';
 import { createDevice, createUsername, signUpDevice, TEST_PASSWORD } from '../support/devices';
+import { restoreScryptCost } from '../support/jest/reduceScryptCost';
 import { renderApp } from '../support/renderApp';
 
 let account;
 
 beforeAll(async () => {
+    restoreScryptCost();
     account = await signUpDevice();
 });
 

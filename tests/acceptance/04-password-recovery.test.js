@@ -2,11 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { sendMail } from '~/global/compose/sending';
 
-import { fillFields, pressButton } from '../support/authScreens';
 import { createDevice, signUpDevice, synchronizeDevices } from '../support/devices';
+import { fillFields, pressButton } from '../support/interactions';
+import { restoreScryptCost } from '../support/jest/reduceScryptCost';
 import { renderApp } from '../support/renderApp';
 
 const NEW_PASSWORD = 'a brand new password';
+
+beforeAll(restoreScryptCost);
 
 async function submitRecoveryCode(username, words) {
     const user = await renderApp(await createDevice());

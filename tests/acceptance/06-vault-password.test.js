@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { submitSignIn } from '../support/authScreens';
 import { createDevice, signInDevice, synchronizeDevices } from '../support/devices';
+import { pressButton, pressTab } from '../support/interactions';
+import { restoreScryptCost } from '../support/jest/reduceScryptCost';
 import { renderApp } from '../support/renderApp';
 import { sendExternalMail } from '../support/server';
 import { signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../support/vault';
 
 let account;
 beforeAll(async () => {
+    restoreScryptCost();
     account = await signUpVaultDevice();
     await writeNote(account.session, { title: 'Door code', text: '4821' });
     await sendExternalMail({ from: 'rail@example.com', to: account.address, subject: 'Tickets', text: 'Platform four' });
@@ -14,23 +18,20 @@ beforeAll(async () => {
 });
 
 async function submitVaultPassword(user, password) {
-    await user.press(await screen.findByRole('tab', { name: 'Vault' }));
+    await pressTab(user, 'Vault');
     await user.paste(await screen.findByLabelText('Vault password'), password);
-    await user.press(screen.getByRole('button', { name: 'Unlock' }));
+    await pressButton(user, 'Unlock');
 }
 
 test('a wrong vault password is refused, while the account password still opens mail', async () => {
     const user = await renderApp(await createDevice());
-    await user.press(await screen.findByRole('button', { name: 'Sign in' }));
-    await user.paste(await screen.findByLabelText('Username'), account.username);
-    await user.paste(screen.getByLabelText('Password'), account.password);
-    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+    await submitSignIn(user, account);
 
     await submitVaultPassword(user, account.password);
 
     expect(await screen.findByText('Wrong vault password')).toBeOnTheScreen();
     expect(screen.queryByText('Door code')).not.toBeOnTheScreen();
-    await user.press(screen.getByRole('tab', { name: 'Mail' }));
+    await pressTab(user, 'Mail');
     expect(await screen.findByText('Platform four')).toBeOnTheScreen();
 });
 

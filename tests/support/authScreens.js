@@ -1,21 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-export async function pressButton(user, name) {
-    await user.press(await screen.findByRole('button', { name }));
-}
+import { fillFields, pressButton } from './interactions';
 
-export async function pressDrawerEntry(user, name) {
-    await pressButton(user, 'Open menu');
-    // The drawer reveals its content to screen readers through animated props, which Jest does not apply.
-    await user.press(await screen.findByRole('button', { name, includeHiddenElements: true }));
-}
-
-/** Replaces the text of each field that a key of `textByLabel` names. */
-export async function fillFields(user, textByLabel) {
-    for (const [label, text] of Object.entries(textByLabel)) {
-        await user.paste(await screen.findByLabelText(label), text);
-    }
-}
+export { fillFields, pressButton, pressDrawerEntry } from './interactions';
 
 /** Goes from Welcome to Sign in and submits the form. */
 export async function submitSignIn(user, { username, password }) {
