@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { writeMail } from '../support/composeScreen';
 import { signUpDevice } from '../support/devices';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { queryServerDatabase } from '../support/server';
 
@@ -10,7 +11,7 @@ test('mail between two accounts shows "End-to-end", and the server holds only it
     const user = await renderApp(sender);
     await writeMail(user, { To: recipient.address, Subject: 'Spare keys', Message: 'Under the blue flowerpot' });
 
-    await user.press(screen.getByRole('button', { name: 'Send' }));
+    await pressButton(user, 'Send');
     await screen.findByText('Undo');
     await screen.unmount();
     await renderApp(recipient);

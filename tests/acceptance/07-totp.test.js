@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { generateExpiredCode, setUpAuthenticator } from '../support/authenticator';
-import { fillFields, pressButton, submitSignIn } from '../support/authScreens';
+import { submitSignIn } from '../support/authScreens';
 import { createDevice, signUpDevice } from '../support/devices';
+import { fillFields, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function openTotpStep() {

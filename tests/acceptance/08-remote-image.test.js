@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { signUpDevice } from '../support/devices';
+import { pressButton } from '../support/interactions';
 import { receiveExternalMail } from '../support/receivedMail';
 import { renderApp } from '../support/renderApp';
 
@@ -12,7 +13,7 @@ async function openMailWithImages() {
     await receiveExternalMail(device, { subject: 'Tickets', html: HTML });
     const getSpy = jest.spyOn(device.session.api, 'get');
     const user = await renderApp(device);
-    await user.press(await screen.findByRole('button', { name: /Tickets/ }));
+    await pressButton(user, /Tickets/);
     await screen.findByText('2 images blocked');
     const listProxiedUrls = () =>
         getSpy.mock.calls.filter(([path]) => path === '/proxy').map(([, { params }]) => params.url);
@@ -29,7 +30,7 @@ test('a remote image is blocked when the mail opens', async () => {
 test('"Load via proxy" fetches the image, and not the tracking pixel, from the proxy', async () => {
     const { user, listProxiedUrls } = await openMailWithImages();
 
-    await user.press(screen.getByRole('button', { name: 'Load via proxy' }));
+    await pressButton(user, 'Load via proxy');
 
     await screen.findByText('1 tracking pixel blocked');
     expect(listProxiedUrls()).toEqual([IMAGE_URL]);

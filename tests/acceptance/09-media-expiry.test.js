@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { drawSamplePhoto } from '../../dev/fakes/sampleMedia';
-import { pressButton } from '../support/authScreens';
 import { createDirectChat, listSentMessages, signUpContacts } from '../support/chat';
 import { openChat } from '../support/chatScreens';
 import { signInDevice } from '../support/devices';
+import { pressButton } from '../support/interactions';
 import { backdateUploads } from '../support/media';
 import { renderApp } from '../support/renderApp';
 
@@ -17,7 +17,7 @@ test('a photo that another device fetches after 24 hours shows "Media expired"',
     await openChat(user, 'Mara');
     await pressButton(user, 'Attach');
     await pressButton(user, /^Photos/);
-    await user.press(await screen.findByRole('button', { name: 'Send photo', busy: false }));
+    await pressButton(user, 'Send photo');
     await waitFor(async () => expect(await listSentMessages(recipient, conversationId)).toHaveLength(2));
     await screen.unmount();
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support/authScreens';
 import { createDirectChat, signUpContacts, synchronizeChats } from '../support/chat';
-import { openChat, tapBubble } from '../support/chatScreens';
+import { openChat } from '../support/chatScreens';
+import { pressButton } from '../support/interactions';
 import { sendPhotos } from '../support/media';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function tapPhotoBubble() {
-    await tapBubble(await screen.findByRole('button', { name: OPEN_LABEL }));
+    await user.press(await screen.findByRole('button', { name: OPEN_LABEL }));
 }
 
 async function openPhoto() {
@@ -42,14 +42,21 @@ test('a view-once photo cannot be reopened after it is closed, even after a rest
     expect(screen.queryByRole('button', { name: OPEN_LABEL })).not.toBeOnTheScreen();
 });
 
-test('a screenshot of the open photo is blocked and reported to the sender', async () => {
+test('screen capture is blocked only while the photo is open', async () => {
+    await openPhoto();
+    expect(screenCapture.isBlocked()).toBe(true);
+
+    await pressButton(user, 'Close');
+
+    await waitFor(() => expect(screenCapture.isBlocked()).toBe(false));
+});
+
+test('a screenshot attempt is reported to the sender', async () => {
     await openPhoto();
 
     await act(async () => screenCapture.emitScreenshot());
 
-    expect(screenCapture.isBlocked()).toBe(true);
     await pressButton(user, 'Close');
-    await waitFor(() => expect(screenCapture.isBlocked()).toBe(false));
     await screen.unmount();
     await openChat(await renderApp(sender), 'Mara');
     expect(await screen.findByText('Mara tried to take a screenshot')).toBeOnTheScreen();

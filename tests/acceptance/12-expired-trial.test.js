@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { expireTrial } from '../support/billing';
 import { writeMail } from '../support/composeScreen';
 import { signInDevice, signUpDevice } from '../support/devices';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { sendExternalMail } from '../support/server';
 
@@ -17,7 +18,7 @@ test('sending after the trial shows "Storage full / subscription needed" and kee
     const user = await renderApp(await signInDevice(account));
     await writeMail(user, { To: 'mara@example.com', Subject: 'Spare keys' });
 
-    await user.press(screen.getByRole('button', { name: 'Send' }));
+    await pressButton(user, 'Send');
 
     expect(await screen.findByText('Storage full / subscription needed')).toBeOnTheScreen();
     expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Spare keys');

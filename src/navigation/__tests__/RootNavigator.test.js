@@ -3,8 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { setPreference } from '~/global/records/preferences';
 import { changePassword } from '~/global/security/accountSecurity';
 
-import { fillFields, pressButton, pressDrawerEntry, submitSignIn } from '../../../tests/support/authScreens';
+import { submitSignIn } from '../../../tests/support/authScreens';
 import { createDevice, signInDevice, signUpDevice } from '../../../tests/support/devices';
+import { fillFields, pressButton, pressDrawerEntry } from '../../../tests/support/interactions';
 import { renderApp } from '../../../tests/support/renderApp';
 
 const MAILTO_URL = 'mailto:mara@example.com?subject=Lunch';

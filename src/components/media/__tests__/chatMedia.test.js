@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sendMail } from '~/global/compose/sending';
 import { setChatTimer } from '~/global/media/timers';
 
-import { pressButton } from '../../../../tests/support/authScreens';
 import {
     createDirectChat,
     listSentMessages,
@@ -11,7 +10,8 @@ import {
     signUpContacts,
     synchronizeChats,
 } from '../../../../tests/support/chat';
-import { openChat, tapBubble } from '../../../../tests/support/chatScreens';
+import { openChat, tapRecordButton } from '../../../../tests/support/chatScreens';
+import { pressButton } from '../../../../tests/support/interactions';
 import { createSampleFile, createSampleVoice, readChat, sendMedia } from '../../../../tests/support/media';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { waitUntil } from '../../../../tests/support/waitUntil';
@@ -56,7 +56,7 @@ test('a denied microphone is explained', async () => {
     const user = await renderApp(recipient);
     await openChat(user, 'Robin');
 
-    await pressButton(user, 'Record voice message');
+    await tapRecordButton();
 
     expect(await screen.findByText('Microphone is off')).toBeOnTheScreen();
     expect(recipient.services.audioRecorder.isRecording()).toBe(false);
@@ -113,7 +113,7 @@ test('a timed document is not passed to another app', async () => {
     await openChat(user, 'Mara');
     await waitFor(() => expect(screen.getByText('timed.pdf')).toBeVisible());
 
-    await tapBubble(await screen.findByRole('button', { name: /^timed\.pdf/ }));
+    await user.press(await screen.findByRole('button', { name: /^timed\.pdf/ }));
 
     expect(await screen.findByText(/can’t be opened in another app/)).toBeOnTheScreen();
     expect(openFile).not.toHaveBeenCalled();
@@ -128,7 +128,7 @@ test('the end of a voice message starts the next one in the same player', async 
     }
     const user = await renderApp(sender);
     await openChat(user, 'Mara');
-    await tapBubble(await screen.findByHintText('0:03'));
+    await user.press(await screen.findByHintText('0:03'));
     const firstPlayer = await screen.findByTestId('media-player');
     const firstUri = firstPlayer.props.uri;
 

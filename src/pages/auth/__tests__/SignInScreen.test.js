@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { deleteAccount } from '~/global/billing/accountDeletion';
 import { changePassword, getDevices, signOutDevice } from '~/global/security/accountSecurity';
 
-import { pressButton, submitSignIn } from '../../../../tests/support/authScreens';
+import { submitSignIn } from '../../../../tests/support/authScreens';
 import { signInDevice, signUpDevice } from '../../../../tests/support/devices';
+import { pressButton } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 describe('during a pending deletion', () => {

@@ -8,6 +8,7 @@ import { updatePrivacySettings } from '~/global/contacts/privacy';
 
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
 import { signUpDevices } from '../../../../tests/support/groups';
+import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 // The real component, wrapped to count its renders.
@@ -15,7 +16,7 @@ jest.mock('~/components/chat/MessageBubble', () => jest.fn(jest.requireActual('~
 
 async function openChatsTab(device) {
     const user = await renderApp(device);
-    await user.press(await screen.findByRole('tab', { name: 'Chats' }));
+    await pressTab(user, 'Chats');
     return user;
 }
 
@@ -35,6 +36,7 @@ describe('between contacts', () => {
         [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
         conversationId = await createDirectChat(mara, robin, 'Dinner on Friday?');
         await markMessagesRead(robin.session, { conversationId });
+        await synchronizeChats(robin, mara);
     });
 
     test('typing on either side renders no bubble again', async () => {
@@ -80,7 +82,7 @@ describe('between contacts', () => {
         expect(screen.queryByText(/Dinner|Mara/, { includeHiddenElements: true })).toBeNull();
 
         robin.services.biometrics.setResult(true);
-        await user.press(screen.getByRole('button', { name: 'Unlock' }));
+        await pressButton(user, 'Unlock');
 
         expect(await screen.findByText('Dinner on Friday?')).toBeOnTheScreen();
         expect(robin.services.screenCapture.isBlocked()).toBe(true);
@@ -105,18 +107,18 @@ describe('a message request', () => {
         [robin, stranger] = await signUpDevices(2);
         await createDirectChat(stranger, robin, 'Room for one more?');
         user = await openChatsTab(robin);
-        await user.press(await screen.findByRole('button', { name: '1 message request' }));
+        await pressButton(user, '1 message request');
         await user.press(await screen.findByText('Room for one more?'));
     });
 
     test('Accept shows the composer', async () => {
-        await user.press(await screen.findByRole('button', { name: 'Accept' }));
+        await pressButton(user, 'Accept');
 
         expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
     });
 
     test('Block blocks the sender and removes the request', async () => {
-        await user.press(await screen.findByRole('button', { name: 'Block' }));
+        await pressButton(user, 'Block');
         await screen.findByText(`Block ${stranger.username}?`);
         await user.press(screen.getAllByRole('button', { name: 'Block' }).at(-1));
 

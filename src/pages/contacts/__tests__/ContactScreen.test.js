@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getOwnContactCode, refreshKeys } from '~/global/contacts/verification';
 
 import { replaceServerKeys, signUpDevices } from '../../../../tests/support/groups';
+import { pressButton } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 let robin;
@@ -16,19 +17,19 @@ beforeEach(async () => {
 test('an address becomes a named contact', async () => {
     const user = await renderApp(robin);
 
-    await user.press(await screen.findByRole('button', { name: 'Add to contacts' }));
+    await pressButton(user, 'Add to contacts');
     await user.paste(await screen.findByLabelText('Name'), 'Mara Okafor');
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton(user, 'Save');
 
     expect(await screen.findByRole('heading', { name: 'Mara Okafor' })).toBeOnTheScreen();
 });
 
 test('Undo reverts a block', async () => {
     const user = await renderApp(robin);
-    await user.press(await screen.findByRole('button', { name: 'Block' }));
+    await pressButton(user, 'Block');
     await screen.findByRole('button', { name: 'Unblock' });
 
-    await user.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton(user, 'Undo');
 
     expect(await screen.findByRole('button', { name: 'Block' })).toBeOnTheScreen();
 });
@@ -40,7 +41,7 @@ test('a key change shows a notice until it is accepted', async () => {
     const user = await renderApp(robin);
     const notice = await screen.findByText(`Your safety number with ${mara.username} changed`);
 
-    await user.press(screen.getByRole('button', { name: 'Accept' }));
+    await pressButton(user, 'Accept');
 
     await waitFor(() => expect(notice).not.toBeOnTheScreen());
 });
@@ -48,8 +49,8 @@ test('a key change shows a notice until it is accepted', async () => {
 test('a safety number can be marked as verified', async () => {
     const user = await renderApp(robin);
 
-    await user.press(await screen.findByRole('button', { name: 'Safety number' }));
-    await user.press(await screen.findByRole('button', { name: 'Mark as verified' }));
+    await pressButton(user, 'Safety number');
+    await pressButton(user, 'Mark as verified');
 
     expect(await screen.findByText(`You have verified ${mara.username}`)).toBeOnTheScreen();
 });

@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { getOwnContactCode } from '~/global/contacts/verification';
 import { getOrCreateInviteLink } from '~/global/groups/invites';
 
-import { pressDrawerEntry } from '../../../../tests/support/authScreens';
 import { createTestGroup, GROUP_NAME, signUpDevices } from '../../../../tests/support/groups';
+import { pressButton, pressDrawerEntry } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 let robin;
@@ -20,7 +20,7 @@ async function openScanner(permission) {
     robin.services.camera.setPermission(permission);
     const user = await renderApp(robin);
     await pressDrawerEntry(user, 'My QR code');
-    await user.press(await screen.findByRole('button', { name: 'Scan a code' }));
+    await pressButton(user, 'Scan a code');
     return user;
 }
 
@@ -52,7 +52,7 @@ test('a link can be entered when the camera is denied', async () => {
     const user = await openScanner('denied');
 
     await user.paste(await screen.findByLabelText('Invite link'), link);
-    await user.press(screen.getByRole('button', { name: 'Continue' }));
+    await pressButton(user, 'Continue');
 
     expect(await screen.findByText(GROUP_NAME)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { removeMember, setJoinPolicy } from '~/global/groups/groups';
 import { getOrCreateInviteLink, joinGroup, revokeInviteLink } from '~/global/groups/invites';
 
+import { submitSignIn } from '../../../../tests/support/authScreens';
 import { createDevice } from '../../../../tests/support/devices';
 import { createTestGroup, GROUP_NAME, signUpDevices } from '../../../../tests/support/groups';
 import { renderApp } from '../../../../tests/support/renderApp';
@@ -36,10 +37,7 @@ test('a link that starts the app shows the name and member count', async () => {
 test('a link that is opened while signed out shows the invite after sign-in', async () => {
     const user = await startAppWithLink(await createDevice(), link);
 
-    await user.press(await screen.findByRole('button', { name: 'Sign in' }));
-    await user.paste(await screen.findByLabelText('Username'), joiner.username);
-    await user.paste(screen.getByLabelText('Password'), joiner.password);
-    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+    await submitSignIn(user, joiner);
 
     expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressDrawerEntry } from '../../../../tests/support/authScreens';
 import { signInDevice, signUpDevice } from '../../../../tests/support/devices';
+import { pressButton, pressDrawerEntry } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 let device;
@@ -23,7 +23,7 @@ test('another username leaves the button disabled', async () => {
 test('the own username deletes the account and signs out', async () => {
     await user.paste(await screen.findByLabelText('Your username'), device.username);
 
-    await user.press(screen.getByRole('button', { name: 'Delete my account' }));
+    await pressButton(user, 'Delete my account');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     await expect(signInDevice(device)).rejects.toMatchObject({ code: 'account_deletion_pending' });

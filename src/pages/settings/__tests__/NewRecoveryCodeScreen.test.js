@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-    fillFields,
-    fillRecoveryCheck,
-    pressButton,
-    pressDrawerEntry,
-    readRecoveryCode,
-} from '../../../../tests/support/authScreens';
+import { fillRecoveryCheck, readRecoveryCode } from '../../../../tests/support/authScreens';
 import { signUpDevice } from '../../../../tests/support/devices';
+import { fillFields, pressButton, pressDrawerEntry } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 test('leaving after a lost response tells the user to keep both codes', async () => {

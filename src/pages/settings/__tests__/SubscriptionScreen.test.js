@@ -4,6 +4,7 @@ import { postPurchase } from '~/global/api/billing';
 
 import { issuePrepaidCode } from '../../../../tests/support/billing';
 import { signUpDevice } from '../../../../tests/support/devices';
+import { pressButton } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 /** Opens Subscription on a new account and starts buying 5 GB for 12 months with the fake's `outcome`. */
@@ -11,15 +12,15 @@ async function startPurchase(outcome) {
     const device = await signUpDevice();
     device.services.billing.setOutcome(outcome);
     const user = await renderApp(device);
-    await user.press(await screen.findByRole('button', { name: 'See plans' }));
-    await user.press(await screen.findByRole('button', { name: 'Get 5 GB for $125.58' }));
+    await pressButton(user, 'See plans');
+    await pressButton(user, 'Get 5 GB for $125.58');
     return user;
 }
 
 async function redeemCode(code) {
     const user = await startPurchase('prepaidCode');
     await user.paste(await screen.findByLabelText('Prepaid code'), code);
-    await user.press(screen.getByRole('button', { name: 'Redeem code' }));
+    await pressButton(user, 'Redeem code');
     return user;
 }
 
@@ -54,7 +55,7 @@ test('a code that another account redeemed is reported as used', async () => {
 test('a code for another product can be redeemed for that product', async () => {
     const user = await redeemCode(await issuePrepaidCode('1gb-6m'));
 
-    await user.press(await screen.findByRole('button', { name: 'Get 1 GB for 6 months' }));
+    await pressButton(user, 'Get 1 GB for 6 months');
 
     expect(await screen.findByText('You have 1 GB')).toBeOnTheScreen();
 });
