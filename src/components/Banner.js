@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, tones, useTheme } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 import Icon from './Icon';
 import Text from './Text';
@@ -28,15 +29,17 @@ export default function Banner({
     style,
 }) {
     const { colors } = useTheme();
+    const isActionStacked = useWindowLayout().hasLargeText && Boolean(actionLabel);
     const bannerColors = getBannerColors(tone);
     const bannerStyle = [
         styles.banner,
         !isInline && styles.gutter,
+        isActionStacked && styles.stackedBanner,
         { backgroundColor: colors[bannerColors.background] },
         style,
     ];
     const content = (
-        <>
+        <View style={[styles.content, !isActionStacked && styles.rowContent]}>
             {icon && <Icon name={icon} size={20} color={bannerColors.highlight} />}
             <View style={styles.texts}>
                 <Text
@@ -54,7 +57,7 @@ export default function Banner({
                     </Text>
                 )}
             </View>
-        </>
+        </View>
     );
 
     if (onPress) {
@@ -69,7 +72,11 @@ export default function Banner({
         <View style={bannerStyle}>
             {content}
             {Boolean(actionLabel) && (
-                <Touchable label={actionLabel} onPress={onAction} style={styles.action}>
+                <Touchable
+                    label={actionLabel}
+                    onPress={onAction}
+                    style={[styles.action, isActionStacked && styles.stackedAction]}
+                >
                     <Text variant="secondary" weight="semibold" color={bannerColors.highlight} align="center">
                         {actionLabel}
                     </Text>
@@ -89,6 +96,9 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
     },
     gutter: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+    stackedBanner: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+    content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    rowContent: { flex: 1 },
     texts: { flex: 1, paddingVertical: spacing.md },
     action: {
         justifyContent: 'center',
@@ -99,4 +109,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
         borderRadius: radii.card,
     },
+    stackedAction: { alignSelf: 'flex-end', maxWidth: '100%', marginTop: -spacing.md },
 });

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import GorhomBottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,7 +45,7 @@ function SheetOverlay({ isVisible, onClose, title, description, isPadded = true,
     useBackHandler(isVisible, onClose);
     useEffect(() => {
         if (isVisible) {
-            Keyboard.dismiss();
+            KeyboardController.dismiss();
             sheetRef.current?.expand();
         } else {
             sheetRef.current?.close();

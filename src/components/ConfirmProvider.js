@@ -1,6 +1,6 @@
-import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { ConfirmContext } from '~/hooks/useConfirm';
 import { useSessionEnd } from '~/hooks/useSessionEnd';
@@ -17,7 +17,7 @@ export default function ConfirmProvider({ children }) {
     const { title, message, confirmLabel, cancelLabel = t('actions.cancel'), isDestructive = true } = request;
 
     const confirm = useCallback(options => {
-        Keyboard.dismiss();
+        KeyboardController.dismiss();
         setIsVisible(true);
         return new Promise(resolve => setRequest({ ...options, resolve }));
     }, []);
@@ -28,6 +28,8 @@ export default function ConfirmProvider({ children }) {
     }
 
     useSessionEnd(() => resolveRequest(false));
+    // A request that a later one replaces is declined, so that its caller does not stay pending.
+    useEffect(() => () => request.resolve?.(false), [request]);
 
     return (
         <ConfirmContext value={confirm}>

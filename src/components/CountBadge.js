@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatCount } from '~/global/i18n/formatters';
-import { makeStyles, radii } from '~/global/theme';
+import { makeStyles, maxFontScales, radii } from '~/global/theme';
 
 import Text from './Text';
 
@@ -17,7 +17,7 @@ export default function CountBadge({ count, isMuted = false, style }) {
                 variant="caption"
                 weight="bold"
                 color={isMuted ? 'onSurfaceVariant' : 'onPrimary'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScales.bar}
             >
                 {formatCount(count)}
             </Text>

@@ -58,9 +58,9 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: spacing.lg,
         paddingHorizontal: spacing.xl,
-        paddingTop: spacing.xl,
+        paddingTop: spacing.lg,
         paddingBottom: sizes.fabClearance,
     },
     texts: { gap: spacing.sm, width: '100%', maxWidth: 320, marginVertical: spacing.xs },
-    action: { maxWidth: '100%', paddingHorizontal: spacing.xl },
+    action: { minWidth: 128, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '~/global/theme';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 import Icon from './Icon';
 import Text from './Text';
@@ -12,6 +13,8 @@ export default function FieldMessage({ errorText, successText, helperText }) {
         { text: successText, color: 'primary', icon: 'check-circle' },
         { text: helperText, color: 'onSurfaceVariant' },
     ].find(candidate => candidate.text);
+
+    useAnnouncement(errorText);
 
     if (!message) {
         return null;

@@ -7,6 +7,7 @@ export default function FormField({ component: Field = TextField, control, name,
     const {
         field: { ref, value, onChange, onBlur },
         fieldState,
+        formState: { submitCount },
     } = useController({ control, name, rules });
 
     return (
@@ -16,6 +17,7 @@ export default function FormField({ component: Field = TextField, control, name,
             onChangeText={onChange}
             onBlur={onBlur}
             errorText={fieldState.error?.message ?? errorText}
+            submitCount={submitCount}
             {...fieldProps}
         />
     );

@@ -1,48 +1,34 @@
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, sizes, spacing } from '~/global/theme';
+import { makeStyles, spacing } from '~/global/theme';
 
+import FormScrollView from './FormScrollView';
 import Screen from './Screen';
-import Text from './Text';
+import ScreenIntroduction from './ScreenIntroduction';
 
 /** A scrolling form. The keyboard covers neither the focused field nor `footer`. */
-export default function FormScreen({ header, eyebrow, title, description, footer, isTab = false, children }) {
+export default function FormScreen({ header, overline, title, description, footer, isTab = false, children }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const tabBarHeight = useContext(BottomTabBarHeightContext);
     const [footerHeight, setFooterHeight] = useState(0);
+    const bottomInset = isTab ? tabBarHeight : insets.bottom;
 
     return (
         <Screen isTab={isTab}>
             {header}
-            <KeyboardAwareScrollView
-                bottomOffset={footerHeight + sizes.field}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scrollView}
-                contentContainerStyle={styles.content}
-            >
-                {Boolean(title) && (
-                    <View style={styles.introduction}>
-                        {Boolean(eyebrow) && (
-                            <Text variant="secondary" weight="semibold" color="primary">
-                                {eyebrow}
-                            </Text>
-                        )}
-                        <Text variant="display" role="heading">
-                            {title}
-                        </Text>
-                        {Boolean(description) && <Text color="onSurfaceVariant">{description}</Text>}
-                    </View>
+            <FormScrollView footerHeight={footerHeight} bottomInset={bottomInset}>
+                {Boolean(title || description) && (
+                    <ScreenIntroduction overline={overline} title={title} description={description} />
                 )}
-                {!title && Boolean(description) && <Text color="onSurfaceVariant">{description}</Text>}
                 {children}
-            </KeyboardAwareScrollView>
+            </FormScrollView>
             {footer && (
-                <KeyboardStickyView offset={{ opened: isTab ? tabBarHeight : insets.bottom }}>
+                <KeyboardStickyView offset={{ opened: bottomInset }}>
                     <View style={styles.footer} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
                         {footer}
                     </View>
@@ -53,15 +39,6 @@ export default function FormScreen({ header, eyebrow, title, description, footer
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    scrollView: { flex: 1 },
-    content: {
-        flexGrow: 1,
-        gap: spacing.lg,
-        paddingHorizontal: spacing.xl,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.lg,
-    },
-    introduction: { gap: spacing.md, marginBottom: spacing.xs },
     footer: {
         gap: spacing.sm,
         paddingHorizontal: spacing.xl,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { makeStyles, sizes, spacing } from '~/global/theme';
+import { makeStyles, maxFontScales, sizes, spacing } from '~/global/theme';
 
 import IconButton from './IconButton';
 import Text from './Text';
@@ -45,12 +45,22 @@ export default function Header({
             ) : (
                 <View style={styles.titles}>
                     {Boolean(title) && (
-                        <Text variant={isTopLevel ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+                        <Text
+                            variant={isTopLevel ? 'title' : 'heading'}
+                            role="heading"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={maxFontScales.bar}
+                        >
                             {title}
                         </Text>
                     )}
                     {Boolean(subtitle) && (
-                        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+                        <Text
+                            variant="caption"
+                            color="onSurfaceVariant"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={maxFontScales.bar}
+                        >
                             {subtitle}
                         </Text>
                     )}

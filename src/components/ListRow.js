@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -24,26 +25,29 @@ export default function ListRow({
     style,
     ...touchableProps
 }) {
+    const { hasLargeText } = useWindowLayout();
     const rowStyle = [styles.row, disabled && styles.disabled, style];
     const hasValue = Boolean(value) || value === 0;
+    const valueText = hasValue && (
+        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={!hasLargeText && styles.trailingValue}>
+            {value}
+        </Text>
+    );
     const content = (
         <>
             {leading ?? (icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'onSurfaceVariant'} />)}
             <View style={styles.titles}>
-                <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={2}>
+                <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={hasLargeText ? 4 : 2}>
                     {title}
                 </Text>
+                {hasLargeText && valueText}
                 {Boolean(subtitle) && (
                     <Text variant="secondary" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
                         {subtitle}
                     </Text>
                 )}
             </View>
-            {hasValue && (
-                <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
-                    {value}
-                </Text>
-            )}
+            {!hasLargeText && valueText}
             {isBusy ? <Spinner /> : trailing}
             {hasChevron && !isBusy && <Icon name="chevron-right" size={20} style={styles.chevron} />}
         </>
@@ -79,6 +83,6 @@ const styles = StyleSheet.create({
     },
     disabled: { opacity: 0.5 },
     titles: { flex: 1 },
-    value: { maxWidth: '40%' },
+    trailingValue: { maxWidth: '40%' },
     chevron: { marginLeft: -spacing.md, marginRight: -spacing.xs },
 });

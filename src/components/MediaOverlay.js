@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,7 +25,7 @@ export default function MediaOverlay({ title, subtitle, actions, onClose, childr
 
     useBackHandler(isFocused, onClose);
     useEffect(() => {
-        Keyboard.dismiss();
+        KeyboardController.dismiss();
     }, []);
 
     return (

@@ -9,7 +9,7 @@ export default function QrCodeCard({ value, label, size = 200, style }) {
     const { colors } = useTheme();
 
     return (
-        <View accessible role="img" aria-label={label} style={[styles.card, style]}>
+        <View accessible role="img" aria-label={label} style={[styles.card, { padding: Math.round(size / 10) }, style]}>
             <QRCode value={value} size={size} color={colors.onLightCard} backgroundColor={colors.lightCard} />
         </View>
     );
@@ -18,7 +18,6 @@ export default function QrCodeCard({ value, label, size = 200, style }) {
 const useStyles = makeStyles(({ colors }) => ({
     card: {
         alignSelf: 'center',
-        padding: 20,
         borderWidth: 1,
         borderColor: colors.outlineVariant,
         borderRadius: radii.card,

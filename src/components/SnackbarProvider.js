@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { radii, spacing } from '~/global/theme';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSessionEnd } from '~/hooks/useSessionEnd';
 import { SnackbarContext, SnackbarVisibilityContext } from '~/hooks/useSnackbar';
 
@@ -34,6 +35,8 @@ function TimedSnackbar({ isVisible, message, onUndo, actionLabel, onAction, dura
     const keyboardHeight = useKeyboardState(state => state.height);
     const handleAction = onUndo ?? onAction;
     const label = onUndo ? t('actions.undo') : actionLabel;
+
+    useAnnouncement(isVisible && message);
 
     return (
         <Snackbar

@@ -1,24 +1,27 @@
 import { View } from 'react-native';
 
 import { makeStyles, radii, spacing, tones, useTheme } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 import Icon from './Icon';
 
 export default function StateIcon({ icon, tone = 'accent', style }) {
     const styles = useStyles();
     const { colors } = useTheme();
+    const { isCompact } = useWindowLayout();
     const { background, foreground } = tones[tone];
+    const circleStyle = [styles.circle, isCompact && styles.compactCircle];
 
     return (
-        <View style={[styles.outerCircle, style]}>
-            <View style={[styles.innerCircle, { backgroundColor: colors[background] }]}>
-                <Icon name={icon} size={48} color={foreground} />
+        <View style={[circleStyle, style]}>
+            <View style={[circleStyle, { backgroundColor: colors[background] }]}>
+                <Icon name={icon} size={isCompact ? 32 : 48} color={foreground} />
             </View>
         </View>
     );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    outerCircle: { alignSelf: 'center', padding: spacing.xl, borderRadius: radii.full, backgroundColor: colors.surface },
-    innerCircle: { alignItems: 'center', justifyContent: 'center', width: 100, height: 100, borderRadius: radii.full },
+    circle: { alignSelf: 'center', padding: spacing.xl, borderRadius: radii.full, backgroundColor: colors.surface },
+    compactCircle: { padding: 14 },
 }));

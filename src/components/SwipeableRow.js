@@ -3,7 +3,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { makeStyles, motion, spacing, tones, useTheme } from '~/global/theme';
+import { makeStyles, maxFontScales, motion, spacing, tones, useTheme } from '~/global/theme';
 import { useServices } from '~/hooks/useServices';
 
 import Icon from './Icon';
@@ -82,7 +82,13 @@ function ActionBackground({ action, direction, offset }) {
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, placement, visibility]}>
             <View style={styles.action}>
                 <Icon name={action.icon} color={foreground} />
-                <Text variant="caption" weight="semibold" color={foreground} align="center">
+                <Text
+                    variant="caption"
+                    weight="semibold"
+                    color={foreground}
+                    align="center"
+                    maxFontSizeMultiplier={maxFontScales.bar}
+                >
                     {action.label}
                 </Text>
             </View>

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
-import { fontFamilies, typography, useTheme } from '~/global/theme';
+import { fontFamilies, maxFontScales, typography, useTheme } from '~/global/theme';
 
 /** `variant` is a key of `typography`, `weight` a key of `fontFamilies`, and `color` the name of a theme colour. */
 export default function Text({ variant = 'body', weight, color = 'onSurface', align, style, ...textProps }) {
@@ -13,5 +13,5 @@ export default function Text({ variant = 'body', weight, color = 'onSurface', al
         style,
     ];
 
-    return <NativeText maxFontSizeMultiplier={2} style={textStyle} {...textProps} />;
+    return <NativeText maxFontSizeMultiplier={maxFontScales.content} style={textStyle} {...textProps} />;
 }

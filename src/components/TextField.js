@@ -1,18 +1,23 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radii, sizes, spacing } from '~/global/theme';
 
 import FieldMessage from './FieldMessage';
+import { RevealFieldContext } from './FormScrollView';
 import Text from './Text';
 import TextInput from './TextInput';
 
-/** A labelled input. At most one of `errorText`, `successText` and `helperText` shows, in that order. */
+/**
+ * A labelled input. At most one of `errorText`, `successText` and `helperText` shows, in that order. While it is focused,
+ * a change of `errorText` or `submitCount` scrolls its form to it.
+ */
 export default function TextField({
     label,
     errorText,
     successText,
     helperText,
+    submitCount,
     suffix,
     trailing,
     onFocus,
@@ -24,6 +29,14 @@ export default function TextField({
 }) {
     const styles = useStyles();
     const [isFocused, setIsFocused] = useState(false);
+    const fieldRef = useRef(null);
+    const revealField = useContext(RevealFieldContext);
+
+    useEffect(() => {
+        if (isFocused) {
+            revealField(fieldRef.current);
+        }
+    }, [isFocused, errorText, submitCount, revealField]);
 
     function handleFocus(event) {
         setIsFocused(true);
@@ -36,7 +49,7 @@ export default function TextField({
     }
 
     return (
-        <View style={[styles.field, style]}>
+        <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
             <Text variant="secondary" weight="medium" color="onSurfaceVariant" aria-hidden style={styles.label}>
                 {label}
             </Text>

@@ -1,6 +1,6 @@
 import { TextInput as NativeTextInput, Platform } from 'react-native';
 
-import { makeStyles, typography, useTheme } from '~/global/theme';
+import { makeStyles, maxFontScales, typography, useTheme } from '~/global/theme';
 
 /** A text input with the theme's font and colours, and no frame. */
 export default function TextInput({ style, ...inputProps }) {
@@ -15,7 +15,7 @@ export default function TextInput({ style, ...inputProps }) {
             // Android paints the selection opaque, which would hide the text under the accent colour.
             selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.primary}
             keyboardAppearance={dark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={maxFontScales.content}
             style={[styles.input, style]}
             {...inputProps}
         />

@@ -44,7 +44,7 @@ export default function DrawerContent({ navigation }) {
         >
             <BrandRow />
             <AccountRow onShowCode={() => openScreen('MyCode')} />
-            <StorageCard style={styles.storageCard} />
+            <StorageCard onPress={() => openScreen('Subscription')} style={styles.storageCard} />
             {ENTRIES.map(({ routeName, icon }) => (
                 <ListRow
                     key={routeName}
@@ -74,7 +74,7 @@ function BrandRow() {
     return (
         <View style={styles.brandRow}>
             <Logo size={32} />
-            <Text variant="heading" numberOfLines={1} style={styles.flexible}>
+            <Text variant="heading" style={styles.appName}>
                 {t('appName')}
             </Text>
             <DotLabel color={status === 'connected' ? 'primary' : 'warning'} label={t(`connection.${status}`)} />
@@ -98,7 +98,7 @@ function AccountRow({ onShowCode }) {
                 style={styles.identity}
             >
                 <Avatar address={address} name={displayName} size={48} />
-                <View style={styles.flexible}>
+                <View style={styles.names}>
                     <Text weight="medium" numberOfLines={1}>
                         {displayName || username}
                     </Text>
@@ -114,8 +114,15 @@ function AccountRow({ onShowCode }) {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingVertical: spacing.lg },
-    flexible: { flex: 1 },
-    brandRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+    names: { flex: 1 },
+    appName: { flexGrow: 1 },
+    brandRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+    },
     accountRow: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -7,11 +7,11 @@ import CountBadge from '~/components/CountBadge';
 import Icon from '~/components/Icon';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { makeStyles, radii, spacing } from '~/global/theme';
+import { makeStyles, maxFontScales, radii, spacing } from '~/global/theme';
 
 import { tabs } from './routes';
 
-// Each of these icons has an `-outline` twin, which an unselected tab shows.
+// Each of these icons has an `-outline` variant, which an unselected tab shows.
 const TAB_ICONS = { Mail: 'email', Chats: 'message-text', Aliases: 'shield-account', Vault: 'safe-square' };
 
 export default function TabBar({ state, navigation, insets }) {
@@ -69,7 +69,7 @@ function TabButton({ tab: { name, useBadgeCount = () => 0 }, isSelected, onPress
                 variant="caption"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScales.bar}
                 numberOfLines={1}
             >
                 {label}

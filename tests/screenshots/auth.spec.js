@@ -21,6 +21,11 @@ test('sign-up', async ({ page }) => {
     await fillFields(page, { 'Confirm password': TEST_PASSWORD });
     await clickButton(page, 'Create account');
     await captureText(page, 'Your recovery code', 'recovery-code');
+    await clickButton(page, 'I wrote it down');
+    await clickButton(page, 'Open my inbox');
+    await captureText(page, /^That isn’t word/, 'recovery-check-error');
+    await clickButton(page, 'Back');
+    await expect(page.getByText('Check your code')).toHaveCount(0);
     await passRecoveryCheck(page);
     await captureScreen(page, 'recovery-check');
     await clickButton(page, 'Open my inbox');
@@ -31,6 +36,7 @@ test('sign-in and recovery', async ({ page }) => {
     const { username, recoveryWords } = await signUpDevice();
     await openApp(page);
     await clickButton(page, 'Sign in');
+    await captureText(page, 'Welcome back', 'sign-in');
     await fillFields(page, { Username: username, Password: 'not the password' });
     await clickButton(page, 'Sign in');
     await captureText(page, 'Wrong username or password', 'sign-in-error');
@@ -38,7 +44,7 @@ test('sign-in and recovery', async ({ page }) => {
     await fillFields(page, { 'Recovery code': '1. Orbit 2. Canvass 3. Meadow' });
     await clickButton(page, 'Continue');
     await captureText(page, /looks misspelt/, 'recover-misspelt');
-    await clickButton(page, 'Lost both?');
+    await clickButton(page, 'Lost your recovery code?');
     await captureText(page, 'Nothing can be recovered', 'lost-both');
     await clickButton(page, 'Back');
     await fillFields(page, { 'Recovery code': recoveryWords.join(' ') });

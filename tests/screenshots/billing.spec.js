@@ -4,7 +4,7 @@ import { signUpDevice } from '../support/devices';
 import { captureText, clickButton, fillFields } from '../support/playwright/forms';
 import { queryServerDatabase } from '../support/server';
 
-const FAILURE_TEXTS = { cancel: 'Purchase cancelled', failure: 'didn’t go through', timeout: 'wasn’t confirmed in time' };
+const FAILURE_TEXTS = { cancel: /Purchase cancelled/, failure: /didn’t go through/, timeout: /wasn’t confirmed in time/ };
 const PLAN_WARNINGS = [
     { name: 'trial-ending', assignments: "trial_ends_at = now() + interval '5 hours'", text: 'Your trial ends in 5 hours' },
     {
@@ -24,32 +24,27 @@ async function startPurchase(page, outcome) {
 
 test('purchase on a trial', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
-    await page.getByRole('button', { name: 'See plans' }).click();
-    await expect(page.getByText('Restore purchases')).toBeVisible();
-    await captureScreen(page, 'trial');
+    await clickButton(page, 'See plans');
+    await captureText(page, 'Restore purchases', 'trial');
 
     for (const [outcome, text] of Object.entries(FAILURE_TEXTS)) {
         await startPurchase(page, outcome);
-        await expect(page.getByText(text)).toBeVisible();
-        await captureScreen(page, outcome);
+        await captureText(page, text, outcome);
     }
 
     await startPurchase(page, 'prepaidCode');
-    await expect(page.getByText('Redeem code')).toBeVisible();
-    await captureScreen(page, 'code-sheet');
+    await captureText(page, 'Redeem code', 'code-sheet');
 
     await fillFields(page, { 'Prepaid code': 'AAAA-BBBB-CCCC' });
     await clickButton(page, 'Redeem code');
     await captureText(page, /This code isn’t valid/, 'code-invalid');
 
-    await page.getByRole('textbox', { name: 'Prepaid code' }).fill(await issuePrepaidCode('1gb-6m'));
-    await page.getByRole('button', { name: 'Redeem code' }).click();
-    await expect(page.getByText('This code is for')).toBeVisible();
-    await captureScreen(page, 'code-for-another-product');
+    await fillFields(page, { 'Prepaid code': await issuePrepaidCode('1gb-6m') });
+    await clickButton(page, 'Redeem code');
+    await captureText(page, /^This code is for/, 'code-for-another-product');
 
-    await page.getByRole('button', { name: 'Get 1 GB for 6 months' }).click();
-    await expect(page.getByText('You have 1 GB')).toBeVisible();
-    await captureScreen(page, 'purchased');
+    await clickButton(page, 'Get 1 GB for 6 months');
+    await captureText(page, 'You have 1 GB', 'purchased');
 });
 
 test('expired plan, offline at first', async ({ page }) => {
@@ -58,27 +53,33 @@ test('expired plan, offline at first', async ({ page }) => {
     await openSignedInApp(page, device);
     await expect(page.getByText('No mail yet')).toBeVisible();
     await page.context().setOffline(true);
-    await page.getByRole('button', { name: 'See plans' }).click();
-    await expect(page.getByText('Plans didn’t load')).toBeVisible();
-    await captureScreen(page, 'offline');
+    await clickButton(page, 'See plans');
+    await captureText(page, 'Plans didn’t load', 'offline');
 
     await page.context().setOffline(false);
-    await page.getByRole('button', { name: 'Retry' }).click();
-    await expect(page.getByText('Restore purchases')).toBeVisible();
-    await captureScreen(page, 'expired');
+    await clickButton(page, 'Retry');
+    await captureText(page, 'Restore purchases', 'expired');
+});
+
+test('loading plans', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await page.route('**/billing/products', () => {});
+    await clickButton(page, 'See plans');
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureScreen(page, 'loading');
 });
 
 test('paid plan and account deletion', async ({ page }) => {
     await openSignedInApp(page);
-    await page.getByRole('button', { name: 'Open menu' }).click();
-    await page.getByText('Settings', { exact: true }).click();
-    await page.getByRole('button', { name: 'Subscription' }).click();
+    await clickButton(page, 'Open menu');
+    await clickButton(page, 'Settings');
+    await clickButton(page, 'Subscription');
     await page.getByRole('radio', { name: /^20 GB/ }).click();
     await captureScreen(page, 'paid');
 
-    await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('button', { name: 'Delete account' }).click();
-    await page.getByRole('textbox', { name: 'Your username' }).fill('robin.vale');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Delete account');
+    await fillFields(page, { 'Your username': 'robin.vale' });
     await captureScreen(page, 'delete-account');
 });
 

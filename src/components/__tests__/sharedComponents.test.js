@@ -1,15 +1,17 @@
 import { Profiler, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
-import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { AppError } from '~/global/errors';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useConfirm } from '~/hooks/useConfirm';
 import { ServicesContext } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { createStore } from '~/store/createStore';
 
+import { createUser, pressButton } from '../../../tests/support/interactions';
 import Button from '../Button';
 import InterfaceProviders from '../InterfaceProviders';
 import { ModalHost } from '../ModalStack';
@@ -18,7 +20,10 @@ import SheetTextField from '../SheetTextField';
 import SubmitButton from '../SubmitButton';
 import SwipeableRow, { getSwipeAccessibilityProps } from '../SwipeableRow';
 import Text from '../Text';
+import TextField from '../TextField';
 import TextPromptDialog from '../TextPromptDialog';
+
+const user = createUser();
 
 async function renderComponent(element) {
     const services = { splashScreen: { hide: jest.fn() } };
@@ -32,10 +37,6 @@ async function renderComponent(element) {
         </ServicesContext>,
     );
     return services;
-}
-
-async function pressButton(name) {
-    await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function SaveButton({ onSave }) {
@@ -60,12 +61,17 @@ function DeleteButton({ onUndo }) {
     return <Button label="Delete" onPress={() => showSnackbar({ message: 'Deleted', onUndo })} />;
 }
 
+function EraseButton({ onAnswer }) {
+    const confirm = useConfirm();
+    return <Button label="Erase" onPress={() => void confirm({ title: 'Erase?', confirmLabel: 'Yes' }).then(onAnswer)} />;
+}
+
 test('a busy button ignores further presses', async () => {
     const onSave = jest.fn(() => new Promise(() => {}));
     await renderComponent(<SaveButton onSave={onSave} />);
 
-    await pressButton('Save');
-    await pressButton('Save');
+    await pressButton(user, 'Save');
+    await user.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(onSave).toHaveBeenCalledTimes(1);
 });
@@ -74,18 +80,38 @@ test('a snackbar offers Undo', async () => {
     const onUndo = jest.fn();
     await renderComponent(<DeleteButton onUndo={onUndo} />);
 
-    await pressButton('Delete');
-    await pressButton('Undo');
+    await pressButton(user, 'Delete');
+    await pressButton(user, 'Undo');
 
     expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('a confirmation that a later one replaces is declined', async () => {
+    const onAnswer = jest.fn();
+    await renderComponent(<EraseButton onAnswer={onAnswer} />);
+    const button = screen.getByRole('button', { name: 'Erase' });
+    await fireEvent.press(button);
+
+    await fireEvent.press(button);
+
+    expect(onAnswer.mock.calls).toEqual([[false]]);
+});
+
+test('a field error is announced to VoiceOver', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+
+    await renderComponent(<TextField label="Name" errorText="Enter a name" />);
+    platform.restore();
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Enter a name', { queue: true });
 });
 
 test('an option row reports the option chosen in its sheet', async () => {
     const onChange = jest.fn();
     await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} onChange={onChange} />);
 
-    await pressButton('Theme');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await pressButton(user, 'Theme');
+    await user.press(await screen.findByRole('radio', { name: 'Dark' }));
 
     expect(onChange).toHaveBeenCalledWith('dark');
 });
@@ -93,16 +119,16 @@ test('an option row reports the option chosen in its sheet', async () => {
 test('an open sheet hides the screen from screen readers', async () => {
     await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />);
 
-    await pressButton('Theme');
+    await pressButton(user, 'Theme');
 
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Theme' })).toBeNull());
 });
 
 test('closing a sheet exposes the screen to screen readers again', async () => {
     await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />);
-    await pressButton('Theme');
+    await pressButton(user, 'Theme');
 
-    await pressButton('Dismiss');
+    await pressButton(user, 'Dismiss');
 
     expect(await screen.findByRole('button', { name: 'Theme' })).toBeOnTheScreen();
 });
@@ -111,7 +137,7 @@ test('Android Back closes a sheet', async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderComponent(<OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />);
-    await pressButton('Theme');
+    await pressButton(user, 'Theme');
     await screen.findByRole('radio');
     platform.restore();
     const [, handleBackPress] = addEventListener.mock.lastCall;
@@ -124,9 +150,9 @@ test('Android Back closes a sheet', async () => {
 test('a prompt keeps its text and shows the error when saving fails', async () => {
     const onSubmit = () => Promise.reject(new AppError('storage_full', 'Quota exceeded'));
     await renderComponent(<TextPromptDialog isVisible title="Rename" label="Name" onSubmit={onSubmit} />);
-    await userEvent.paste(await screen.findByLabelText('Name'), 'Lease');
+    await user.paste(await screen.findByLabelText('Name'), 'Lease');
 
-    await pressButton('Save');
+    await pressButton(user, 'Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Storage full');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lease');
@@ -134,9 +160,9 @@ test('a prompt keeps its text and shows the error when saving fails', async () =
 
 test('a prompt asks before a tap outside discards its text', async () => {
     await renderComponent(<TextPromptDialog isVisible title="Rename" label="Name" />);
-    await userEvent.paste(await screen.findByLabelText('Name'), 'Lease');
+    await user.paste(await screen.findByLabelText('Name'), 'Lease');
 
-    await pressButton('Dismiss');
+    await pressButton(user, 'Dismiss');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -162,7 +188,7 @@ test('the recovery screen mounts the app again after a render error', async () =
     await renderComponent(<Content />);
     Content.mockReturnValue(<Text>Inbox</Text>);
 
-    await pressButton('Reopen Letterlock');
+    await pressButton(user, 'Reopen Letterlock');
 
     expect(screen.getByText('Inbox')).toBeOnTheScreen();
 });
@@ -197,7 +223,7 @@ test('a field in a sheet never renders the text from before a keystroke', async 
 test('a field in a sheet follows a change of its value', async () => {
     await renderComponent(<PortalNameForm />);
 
-    await pressButton('Clear');
+    await pressButton(user, 'Clear');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });

@@ -5,15 +5,14 @@ import FormField, { getNextFieldProps } from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
 import SubmitButton from '~/components/SubmitButton';
 import { splitRecoveryWords } from '~/global/security/recoveryCode';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 
 /** The step that asks for the words at `recoveryCode.checkIndexes`, then awaits `onConfirmed`. */
 export default function RecoveryCodeCheck({ recoveryCode, submitLabel, onConfirmed, ...screenProps }) {
     const { t } = useTranslation('auth');
     const { words, checkIndexes } = recoveryCode;
     const form = useForm({ defaultValues: { answers: checkIndexes.map(() => '') } });
-    const confirmation = useAsyncAction(() => onConfirmed(), { area: 'auth' });
-    const submit = form.handleSubmit(confirmation.run);
+    const confirmation = useFormSubmission(form, () => onConfirmed(), { area: 'auth' });
 
     function validateAnswer(answer, wordIndex) {
         return (
@@ -26,7 +25,7 @@ export default function RecoveryCodeCheck({ recoveryCode, submitLabel, onConfirm
         <FormScreen
             title={t('recoveryCheck.title')}
             description={t('recoveryCheck.description')}
-            footer={<SubmitButton label={submitLabel} action={confirmation} onPress={submit} />}
+            footer={<SubmitButton label={submitLabel} action={confirmation} onPress={confirmation.submit} />}
             {...screenProps}
         >
             {checkIndexes.map((wordIndex, fieldIndex) => (
@@ -41,7 +40,7 @@ export default function RecoveryCodeCheck({ recoveryCode, submitLabel, onConfirm
                     autoComplete="off"
                     {...(fieldIndex < checkIndexes.length - 1
                         ? getNextFieldProps(form, `answers.${fieldIndex + 1}`)
-                        : { returnKeyType: 'done', onSubmitEditing: submit })}
+                        : { returnKeyType: 'done', onSubmitEditing: confirmation.submit })}
                 />
             ))}
         </FormScreen>

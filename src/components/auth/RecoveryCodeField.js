@@ -16,7 +16,7 @@ function validateRecoveryCode(text) {
 }
 
 /** The form field `recoveryText`, which holds the 24 words as the user typed or pasted them. */
-export default function RecoveryCodeField({ control }) {
+export default function RecoveryCodeField({ control, onChange }) {
     const { t } = useTranslation('security');
     const wordCount = splitRecoveryWords(useWatch({ control, name: 'recoveryText' })).length;
 
@@ -28,6 +28,7 @@ export default function RecoveryCodeField({ control }) {
             label={t('recoveryField.label')}
             placeholder={t('recoveryField.placeholder')}
             helperText={t('recoveryField.progress', { wordCount, expectedCount: RECOVERY_WORD_COUNT })}
+            onChange={onChange}
             multiline
             autoCapitalize="none"
             autoCorrect={false}

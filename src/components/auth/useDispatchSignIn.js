@@ -16,14 +16,14 @@ export function useDispatchSignIn() {
             if (error.code !== 'account_deletion_pending') {
                 throw error;
             }
-            const isKept = await confirm({
+            const isConfirmed = await confirm({
                 title: t('pendingDeletion.title'),
                 message: t('pendingDeletion.message'),
                 confirmLabel: t('pendingDeletion.keep'),
                 cancelLabel: t('pendingDeletion.decline'),
                 isDestructive: false,
             });
-            if (isKept) {
+            if (isConfirmed) {
                 await dispatch(createThunk({ ...fields, cancelDeletion: true }));
             }
         }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { makeStyles, radii, sizes, spacing } from '~/global/theme';
+import { makeStyles, maxFontScales, radii, sizes, spacing } from '~/global/theme';
 
 /** A segmented control over `products` of one size. */
 export default function PeriodPicker({ products, selectedProduct, onSelect }) {
@@ -33,6 +33,7 @@ export default function PeriodPicker({ products, selectedProduct, onSelect }) {
                             weight="semibold"
                             color={isSelected ? 'onPrimary' : 'onSurface'}
                             align="center"
+                            maxFontSizeMultiplier={maxFontScales.bar}
                         >
                             {period}
                         </Text>
@@ -41,6 +42,7 @@ export default function PeriodPicker({ products, selectedProduct, onSelect }) {
                             weight="semibold"
                             color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
                             align="center"
+                            maxFontSizeMultiplier={maxFontScales.bar}
                         >
                             {discount}
                         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from '~/components/Banner';
 import PlanBadge from '~/components/PlanBadge';
+import ScreenIntroduction from '~/components/ScreenIntroduction';
 import Text from '~/components/Text';
 import { formatBytes, formatDate } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
@@ -15,6 +16,13 @@ import SizePicker from './SizePicker';
 const BYTES_PER_GB = 2 ** 30;
 const DEFAULT_SELECTION = { gb: 5, months: 12 };
 
+function getPurchaseKind(currentGb, selectedGb) {
+    if (currentGb === undefined) {
+        return 'new';
+    }
+    return currentGb === selectedGb ? 'extension' : 'conversion';
+}
+
 /** `status` comes from `usePlanStatus`. `subscription` is null for an account that has never paid. */
 export default function PlanChooser({ catalogue, status, subscription, onPurchased }) {
     const { t } = useTranslation('billing');
@@ -23,6 +31,7 @@ export default function PlanChooser({ catalogue, status, subscription, onPurchas
     const productsOfPeriod = catalogue.items.filter(product => product.months === months);
     const selectedProduct = productsOfSize.find(product => product.months === months);
     const currentGb = status.state === 'paid' ? subscription?.gb : undefined;
+    const purchaseKind = getPurchaseKind(currentGb, gb);
     const { usedBytes } = status.account;
 
     return (
@@ -30,12 +39,10 @@ export default function PlanChooser({ catalogue, status, subscription, onPurchas
             <ScrollView contentContainerStyle={styles.content}>
                 <View style={styles.introduction}>
                     <PlanBadge status={status} style={styles.badge} />
-                    <Text variant="display" role="heading">
-                        {currentGb ? t('currentPlan.title', { gb: currentGb }) : t('headline')}
-                    </Text>
-                    <Text color="onSurfaceVariant">
-                        {t(`description.${status.state}`, { date: formatDate(status.endsAt) })}
-                    </Text>
+                    <ScreenIntroduction
+                        title={currentGb ? t('currentPlan', { gb: currentGb }) : t('headline')}
+                        description={t(`description.${status.state}`, { date: formatDate(status.endsAt) })}
+                    />
                 </View>
                 <PeriodPicker products={productsOfSize} selectedProduct={selectedProduct} onSelect={setSelection} />
                 <SizePicker
@@ -53,16 +60,14 @@ export default function PlanChooser({ catalogue, status, subscription, onPurchas
                         message={t('tooSmall', { used: formatBytes(usedBytes), gb })}
                     />
                 )}
-                {currentGb !== undefined && (
-                    <Text variant="secondary" color="onSurfaceVariant" align="center">
-                        {t(currentGb === gb ? 'currentPlan.extension' : 'currentPlan.conversion', { currentGb, gb })}
-                    </Text>
-                )}
+                <Text variant="secondary" color="onSurfaceVariant" align="center">
+                    {t(`terms.${purchaseKind}`, { currentGb, gb })}
+                </Text>
             </ScrollView>
             <PurchaseFooter
                 product={selectedProduct}
                 catalogue={catalogue}
-                isExtension={currentGb === gb}
+                isExtension={purchaseKind === 'extension'}
                 onPurchased={onPurchased}
             />
         </>

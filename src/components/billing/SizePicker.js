@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Icon from '~/components/Icon';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { makeStyles, radii, spacing } from '~/global/theme';
+import { makeStyles, radii, sizes, spacing } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 import { formatPrice } from './billingText';
 
@@ -12,9 +13,10 @@ import { formatPrice } from './billingText';
 export default function SizePicker({ products, selectedProduct, currency, currentGb, onSelect }) {
     const { t } = useTranslation('billing');
     const styles = useStyles();
+    const { isCompact } = useWindowLayout();
 
     return (
-        <View role="radiogroup" aria-label={t('size.label')} style={styles.cards}>
+        <View role="radiogroup" aria-label={t('size.label')} style={[styles.cards, isCompact && styles.compactCards]}>
             {products.map(product => {
                 const isSelected = product === selectedProduct;
                 const size = t('size.gb', { gb: product.gb });
@@ -26,7 +28,7 @@ export default function SizePicker({ products, selectedProduct, currency, curren
                         label={`${size}, ${price}`}
                         aria-checked={isSelected}
                         onPress={() => onSelect(product)}
-                        style={[styles.card, isSelected && styles.selectedCard]}
+                        style={[styles.card, isCompact && styles.compactCard, isSelected && styles.selectedCard]}
                     >
                         <Icon
                             name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -57,6 +59,7 @@ export default function SizePicker({ products, selectedProduct, currency, curren
 
 const useStyles = makeStyles(({ colors }) => ({
     cards: { gap: spacing.md },
+    compactCards: { gap: spacing.sm },
     card: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -69,6 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
         borderRadius: radii.card,
         backgroundColor: colors.surface,
     },
+    compactCard: { minHeight: sizes.field, paddingVertical: spacing.xs },
     selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
     size: { flexGrow: 1, flexShrink: 1 },
     prices: { flexShrink: 1 },

@@ -5,19 +5,18 @@ import CurrentPasswordField from '~/components/auth/CurrentPasswordField';
 import Button from '~/components/Button';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 
 /** The first step of a security change: asks for the account password and awaits `onSubmit(password)`. */
 export default function PasswordStep({ onSubmit, children, ...screenProps }) {
     const { t } = useTranslation();
     const form = useForm({ defaultValues: { password: '' } });
-    const submission = useAsyncAction(({ password }) => onSubmit(password));
-    const submit = form.handleSubmit(submission.run);
+    const submission = useFormSubmission(form, ({ password }) => onSubmit(password));
 
     return (
         <FormScreen
             header={<Header />}
-            footer={<Button label={t('actions.continue')} isBusy={submission.isBusy} onPress={submit} />}
+            footer={<Button label={t('actions.continue')} isBusy={submission.isBusy} onPress={submission.submit} />}
             {...screenProps}
         >
             {children}
@@ -26,7 +25,7 @@ export default function PasswordStep({ onSubmit, children, ...screenProps }) {
                 name="password"
                 errorText={submission.errorText}
                 onChange={submission.clearError}
-                onSubmitEditing={submit}
+                onSubmitEditing={submission.submit}
             />
         </FormScreen>
     );

@@ -7,24 +7,29 @@ import Button from '~/components/Button';
 import Card from '~/components/Card';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
-import IconButton from '~/components/IconButton';
 import QrCodeCard from '~/components/QrCodeCard';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useCopyText } from '~/hooks/useCopyText';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
+
+/** Returns `secret` as lines of two groups of four characters. */
+function formatSecret(secret) {
+    return secret.replace(/(.{4})(.{4})/g, '$1 $2\n').trim();
+}
 
 /** Offers `setup.secret` to an authenticator in three ways, then awaits `onSubmit(totpCode)`. */
 export default function TotpSetupStep({ setup, onSubmit, ...screenProps }) {
     const { t } = useTranslation('security', { keyPrefix: 'twoFactor.setup' });
     const { linking } = useServices();
+    const { isCompact, hasLargeText } = useWindowLayout();
     const copyText = useCopyText();
     const showSnackbar = useSnackbar();
     const form = useForm({ defaultValues: { totpCode: '' } });
-    const confirmation = useAsyncAction(({ totpCode }) => onSubmit(totpCode));
-    const submit = form.handleSubmit(confirmation.run);
+    const confirmation = useFormSubmission(form, ({ totpCode }) => onSubmit(totpCode));
     const openAuthenticator = () => linking.openUrl(setup.uri).catch(() => showSnackbar({ message: t('noAuthenticator') }));
 
     return (
@@ -32,27 +37,27 @@ export default function TotpSetupStep({ setup, onSubmit, ...screenProps }) {
             header={<Header />}
             title={t('title')}
             description={t('description')}
-            footer={<Button label={t('submit')} isBusy={confirmation.isBusy} onPress={submit} />}
+            footer={<Button label={t('submit')} isBusy={confirmation.isBusy} onPress={confirmation.submit} />}
             {...screenProps}
         >
-            <QrCodeCard value={setup.uri} label={t('qrCode')} size={160} />
             <View>
-                <Card isPadded={false} style={styles.secretCard}>
-                    <View style={styles.secretTexts}>
+                <Card style={[styles.secretCard, !hasLargeText && styles.secretRow]}>
+                    <QrCodeCard value={setup.uri} label={t('qrCode')} size={isCompact ? 104 : 140} />
+                    <View style={styles.secret}>
                         <Text variant="caption" color="onSurfaceVariant">
                             {t('secret')}
                         </Text>
-                        <Text variant="secondary" weight="medium" selectable>
-                            {setup.secret.match(/.{1,4}/g).join(' ')}
+                        <Text variant="secondary" weight="medium" align="center" selectable>
+                            {formatSecret(setup.secret)}
                         </Text>
+                        <Button
+                            variant="text"
+                            size="small"
+                            icon="content-copy"
+                            label={t('copy')}
+                            onPress={() => copyText(setup.secret, t('copied'))}
+                        />
                     </View>
-                    <IconButton
-                        icon="content-copy"
-                        size={20}
-                        color="primary"
-                        label={t('copySecret')}
-                        onPress={() => copyText(setup.secret)}
-                    />
                 </Card>
                 <Button variant="text" icon="open-in-new" label={t('openAuthenticator')} onPress={openAuthenticator} />
             </View>
@@ -60,13 +65,14 @@ export default function TotpSetupStep({ setup, onSubmit, ...screenProps }) {
                 form={form}
                 errorText={confirmation.errorText}
                 onChange={confirmation.clearError}
-                onComplete={submit}
+                onComplete={confirmation.submit}
             />
         </FormScreen>
     );
 }
 
 const styles = StyleSheet.create({
-    secretCard: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingVertical: spacing.sm },
-    secretTexts: { flex: 1 },
+    secretCard: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+    secretRow: { flexDirection: 'row' },
+    secret: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, marginBottom: -spacing.sm },
 });

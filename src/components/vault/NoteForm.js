@@ -25,6 +25,8 @@ export default function NoteForm({ editor, lastSave }) {
     const textInputRef = useRef(null);
     const [draft, setDraft] = useState(editor.initialNote);
     const { title, text } = draft;
+    const isEdited = draft !== editor.initialNote;
+    const hasUnsavedChanges = isEdited && (lastSave?.draft !== draft || lastSave.error !== null);
 
     const deletion = useAsyncAction(
         async () => {
@@ -36,14 +38,8 @@ export default function NoteForm({ editor, lastSave }) {
         { area: 'vault', showsSnackbar: true },
     );
 
-    usePreventRemove(Boolean(lastSave?.error) && !deletion.isBusy, async ({ data }) => {
-        if (
-            await confirm({
-                title: t('note.discardTitle'),
-                message: t('note.discardMessage'),
-                confirmLabel: t('actions.discard'),
-            })
-        ) {
+    usePreventRemove(hasUnsavedChanges && !deletion.isBusy, async ({ data }) => {
+        if ((await editor.save()) || (await confirm(t('note.leaveUnsaved', { returnObjects: true })))) {
             navigation.dispatch(data.action);
         }
     });
@@ -52,7 +48,7 @@ export default function NoteForm({ editor, lastSave }) {
         if (lastSave?.error) {
             return t('note.notSaved');
         }
-        return draft !== editor.initialNote && t(lastSave?.draft === draft ? 'note.saved' : 'note.saving');
+        return isEdited && t(hasUnsavedChanges ? 'note.saving' : 'note.saved');
     }
 
     return (

@@ -1,22 +1,20 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import StateIcon from '~/components/StateIcon';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
-// On a shorter screen the icon would push the form's button below the fold.
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
-
-export default function VaultIntroduction({ icon, title, message, style }) {
-    const { height } = useWindowDimensions();
+export default function VaultIntroduction({ icon, title, message }) {
+    const { isCompact } = useWindowLayout();
 
     return (
-        <View style={[styles.introduction, style]}>
-            {icon && height >= MIN_WINDOW_HEIGHT_FOR_ICON && <StateIcon icon={icon} style={styles.icon} />}
+        <View style={isCompact ? styles.compactIntroduction : styles.introduction}>
+            {icon && <StateIcon icon={icon} style={styles.icon} />}
             <Text variant="title" align="center" role="heading">
                 {title}
             </Text>
-            <Text color="onSurfaceVariant" align="center">
+            <Text variant={isCompact ? 'secondary' : 'body'} color="onSurfaceVariant" align="center">
                 {message}
             </Text>
         </View>
@@ -24,6 +22,7 @@ export default function VaultIntroduction({ icon, title, message, style }) {
 }
 
 const styles = StyleSheet.create({
-    introduction: { gap: spacing.sm, marginBottom: spacing.sm },
+    introduction: { gap: spacing.sm, marginTop: spacing.xl, marginBottom: spacing.sm },
+    compactIntroduction: { gap: spacing.xs },
     icon: { marginBottom: spacing.md },
 });

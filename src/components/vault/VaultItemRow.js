@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { isToday, isYesterday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 

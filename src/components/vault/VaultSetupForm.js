@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,32 +6,35 @@ import NewPasswordFields from '~/components/auth/NewPasswordFields';
 import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
 import SubmitButton from '~/components/SubmitButton';
-import { spacing } from '~/global/theme';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 import { createVault } from '~/store/actions/vault';
 import { selectUsername } from '~/store/reducers/session';
 
-import { showFieldError } from './showFieldError';
 import VaultIntroduction from './VaultIntroduction';
 
 export default function VaultSetupForm({ header }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const username = useSelector(selectUsername);
+    const { isCompact } = useWindowLayout();
     const form = useForm({ mode: 'onTouched', defaultValues: { password: '', confirmation: '' } });
-    const creation = useAsyncAction(
-        ({ password }) => dispatch(createVault(password)).catch(error => showFieldError(form, error)),
-        { area: 'vault' },
-    );
-    const submitForm = form.handleSubmit(creation.run);
+    const creation = useFormSubmission(form, ({ password }) => dispatch(createVault(password)), {
+        area: 'vault',
+        fieldNamesByErrorCode: { vault_password_reused: 'password' },
+    });
 
     return (
         <FormScreen
             isTab
             header={header}
-            footer={<SubmitButton label={t('setup.submit')} action={creation} onPress={submitForm} />}
+            footer={<SubmitButton label={t('setup.submit')} action={creation} onPress={creation.submit} />}
         >
-            <VaultIntroduction title={t('setup.title')} message={t('setup.message')} style={styles.introduction} />
+            <VaultIntroduction
+                icon={isCompact ? undefined : 'safe-square-outline'}
+                title={t('setup.title')}
+                message={t('setup.message')}
+            />
             <Banner isInline tone="warning" icon="alert-outline" message={t('setup.warning')} />
             <NewPasswordFields
                 form={form}
@@ -40,12 +42,8 @@ export default function VaultSetupForm({ header }) {
                 label={t('password')}
                 autoComplete="off"
                 confirmationLabel={t('setup.confirmation')}
-                onSubmit={submitForm}
+                onSubmit={creation.submit}
             />
         </FormScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    introduction: { marginTop: spacing.lg },
-});

@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import CurrentPasswordField from '~/components/auth/CurrentPasswordField';
 import Button from '~/components/Button';
 import FormScreen from '~/components/FormScreen';
-import PasswordField from '~/components/PasswordField';
 import { spacing } from '~/global/theme';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { unlockVault } from '~/store/actions/vault';
 
 import VaultIntroduction from './VaultIntroduction';
@@ -17,32 +17,23 @@ export default function VaultUnlockForm({ header }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const navigation = useNavigation();
-    const [password, setPassword] = useState('');
-    const unlocking = useAsyncAction(() => dispatch(unlockVault(password)), { area: 'vault' });
-
-    function handleChangeText(text) {
-        setPassword(text);
-        unlocking.clearError();
-    }
+    const form = useForm({ defaultValues: { password: '' } });
+    const unlocking = useFormSubmission(form, ({ password }) => dispatch(unlockVault(password)), { area: 'vault' });
 
     return (
         <FormScreen isTab header={header}>
-            <VaultIntroduction
-                icon="lock-outline"
-                title={t('locked.title')}
-                message={t('locked.message')}
-                style={styles.introduction}
-            />
-            <PasswordField
+            <VaultIntroduction icon="lock-outline" title={t('locked.title')} message={t('locked.message')} />
+            <CurrentPasswordField
+                control={form.control}
+                name="password"
                 label={t('password')}
+                requiredText={t('locked.passwordRequired')}
                 autoComplete="off"
-                value={password}
-                onChangeText={handleChangeText}
                 errorText={unlocking.errorText}
-                returnKeyType="go"
-                onSubmitEditing={unlocking.run}
+                onChange={unlocking.clearError}
+                onSubmitEditing={unlocking.submit}
             />
-            <Button label={t('locked.unlock')} isBusy={unlocking.isBusy} onPress={unlocking.run} />
+            <Button label={t('locked.unlock')} isBusy={unlocking.isBusy} onPress={unlocking.submit} />
             <Button
                 variant="text"
                 label={t('locked.forgot')}
@@ -54,6 +45,5 @@ export default function VaultUnlockForm({ header }) {
 }
 
 const styles = StyleSheet.create({
-    introduction: { marginTop: spacing.xxl },
     link: { marginTop: -spacing.sm },
 });

@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, format, formatDistanceStrict, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { getLocalPart } from '~/global/addresses';
 

@@ -1,10 +1,10 @@
 import { postPasswordReset, postRecover } from '~/global/api/security';
 import { createCipher } from '~/global/crypto/cipher';
 import { isTransientError } from '~/global/errors';
+import { loadRevokedToken } from '~/global/session/accountStorage';
 import { createPublicApi, signIn, startSession } from '~/global/session/authentication';
 
 import { buildPasswordFields, openAccountSeed } from './credentials';
-import { loadRevokedToken } from './revokedSession';
 
 /** Proves the recovery code and resolves to the `recovery` that `resetPassword` takes. May reject with `totp_required`. */
 export async function startRecovery(services, { username, recoveryWords, totpCode }) {

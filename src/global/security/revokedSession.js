@@ -1,12 +1,7 @@
 import { createApiClient } from '~/global/api/client';
 import { fetchDevices } from '~/global/api/security';
-import { eraseAccountData, loadCredentials } from '~/global/session/accountStorage';
+import { eraseAccountData, loadRevokedToken } from '~/global/session/accountStorage';
 import { getEndReason } from '~/global/session/session';
-
-/** Resolves to the token of the expired session whose data this device still holds, if there is one. */
-export async function loadRevokedToken(services) {
-    return (await loadCredentials(services))?.revokedToken;
-}
 
 /** Erases an expired session's data if another device has signed it out since. Resolves to the session's end reason. */
 export async function checkRevokedSession(services) {

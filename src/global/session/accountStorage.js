@@ -22,6 +22,11 @@ export async function loadCredentials({ secureStore }) {
     return JSON.parse(await secureStore.getItem(CREDENTIALS_KEY));
 }
 
+/** Resolves to the token of the expired session whose data this device still holds, if there is one. */
+export async function loadRevokedToken(services) {
+    return (await loadCredentials(services))?.revokedToken;
+}
+
 export function saveCredentials({ secureStore }, credentials) {
     return secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
 }

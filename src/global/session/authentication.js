@@ -6,7 +6,7 @@ import { isTransientError } from '~/global/errors';
 import { reportBackgroundError } from '~/global/logger';
 import { buildPasswordFields, buildRecoveryFields, fetchPasswordKeys, openAccountSeed } from '~/global/security/credentials';
 
-import { eraseAccountData, loadCredentials, saveCredentials } from './accountStorage';
+import { eraseAccountData, loadCredentials, loadRevokedToken, saveCredentials } from './accountStorage';
 import { getCacheKey } from './cache';
 import { openSession } from './session';
 
@@ -53,7 +53,7 @@ export async function signIn(services, { username, password, cancelDeletion, ...
     const cipher = createCipher(services.crypto);
     const api = createPublicApi(services);
     const { authVerifier, wrapKey } = await fetchPasswordKeys({ api, cipher, username }, password);
-    const { revokedToken } = (await loadCredentials(services)) ?? {};
+    const revokedToken = await loadRevokedToken(services);
     const request = { username, authVerifier, cancelDeletion, revokedToken, deviceName: services.deviceName };
     const { token, account, encPrivKeyPwd } = await submitFactors({ api, cipher }, request, secondFactor);
     const accountSeed = openAccountSeed(cipher, { username, wrapKey, record: encPrivKeyPwd });

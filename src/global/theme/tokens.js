@@ -24,6 +24,9 @@ export const fontFamilies = {
     bold: 'Inter_700Bold',
 };
 
+/** Upper bounds on the system's text size. Text in a bar, tab or badge cannot wrap, so it grows less. */
+export const maxFontScales = { content: 2, bar: 1.4 };
+
 export const typography = {
     display: { fontFamily: fontFamilies.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
     title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },

@@ -3,15 +3,15 @@ import { CURRENT_KDF_VERSION } from '~/global/crypto/cipher';
 import { DecryptionError } from '~/global/crypto/errors';
 import { AppError } from '~/global/errors';
 import { reportBackgroundError } from '~/global/logger';
-import { fetchPasswordKeys } from '~/global/security/credentials';
+import { fetchPasswordKeys, openAccountSeed } from '~/global/security/credentials';
 
 import { enqueueUnsavedRevisions } from './changes';
 import { findWrappedKey, VAULT_TOPIC } from './state';
 
-/** Returns the plaintext, or null if `options.key` does not open the record. */
-function tryOpenRecord(cipher, options) {
+/** Returns the result of `openRecord()`, or null if its key is wrong. */
+function tryOpenRecord(openRecord) {
     try {
-        return cipher.openRecord(options);
+        return openRecord();
     } catch (error) {
         if (error instanceof DecryptionError) {
             return null;
@@ -38,7 +38,7 @@ async function checkNewPassword(session, password) {
     const { cipher, username } = session;
     const { encPrivKeyPwd, ...kdfParameters } = await fetchEncryptedSeed(session);
     const { wrapKey } = await cipher.derivePasswordKeys({ username, password, ...kdfParameters });
-    if (tryOpenRecord(cipher, { key: wrapKey, purpose: 'account-seed', id: username, record: encPrivKeyPwd })) {
+    if (tryOpenRecord(() => openAccountSeed(cipher, { username, wrapKey, record: encPrivKeyPwd }))) {
         throw new AppError('vault_password_reused', 'password equals the account password');
     }
 }
@@ -65,7 +65,9 @@ function setOpenKey(session, openKey) {
 export async function openVaultKey(session, password) {
     const { id, encVaultKey, ...parameters } = await findWrappedKey(session);
     const wrapKey = await deriveWrapKey(session, password, parameters);
-    const key = tryOpenRecord(session.cipher, { key: wrapKey, purpose: 'vault-key', id, record: encVaultKey });
+    const key = tryOpenRecord(() =>
+        session.cipher.openRecord({ key: wrapKey, purpose: 'vault-key', id, record: encVaultKey }),
+    );
     if (!key) {
         throw new AppError('wrong_vault_password', 'password does not open encVaultKey');
     }

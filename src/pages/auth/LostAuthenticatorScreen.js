@@ -9,7 +9,7 @@ import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
 import { parseRecoveryCode } from '~/global/security/recoveryCode';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { signIn } from '~/store/actions/session';
 
 export default function LostAuthenticatorScreen({ navigation }) {
@@ -17,7 +17,7 @@ export default function LostAuthenticatorScreen({ navigation }) {
     const { flow } = useAuthFlow();
     const dispatchSignIn = useDispatchSignIn();
     const form = useForm({ defaultValues: { recoveryText: '' } });
-    const reset = useAsyncAction(({ recoveryText }) =>
+    const reset = useFormSubmission(form, ({ recoveryText }) =>
         dispatchSignIn(signIn, { ...flow.factors, recoveryWords: parseRecoveryCode(recoveryText) }),
     );
 
@@ -26,11 +26,9 @@ export default function LostAuthenticatorScreen({ navigation }) {
             header={<Header />}
             title={t('lostAuthenticator.title')}
             description={t('lostAuthenticator.description')}
-            footer={
-                <SubmitButton label={t('lostAuthenticator.submit')} action={reset} onPress={form.handleSubmit(reset.run)} />
-            }
+            footer={<SubmitButton label={t('lostAuthenticator.submit')} action={reset} onPress={reset.submit} />}
         >
-            <RecoveryCodeField control={form.control} />
+            <RecoveryCodeField control={form.control} onChange={reset.clearError} />
             <Button variant="text" label={t('lostAccess.link')} onPress={() => navigation.navigate('LostAccess')} />
         </FormScreen>
     );

@@ -12,7 +12,7 @@ import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
 import { normalizeUsername } from '~/global/security/credentialRules';
 import { parseRecoveryCode } from '~/global/security/recoveryCode';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { startRecovery } from '~/store/actions/security';
 
 export default function RecoverScreen({ navigation }) {
@@ -22,7 +22,7 @@ export default function RecoverScreen({ navigation }) {
     const redirectIfTotpRequired = useTotpRedirect();
     const form = useForm({ defaultValues: { username: flow.typedUsername, recoveryText: '' } });
 
-    const recovery = useAsyncAction(async ({ username, recoveryText }) => {
+    const recovery = useFormSubmission(form, async ({ username, recoveryText }) => {
         const factors = { username: normalizeUsername(username), recoveryWords: parseRecoveryCode(recoveryText) };
         try {
             updateFlow({ recovery: await dispatch(startRecovery(factors)) });
@@ -37,12 +37,14 @@ export default function RecoverScreen({ navigation }) {
             header={<Header />}
             title={t('recover.title')}
             description={t('recover.description')}
-            footer={
-                <SubmitButton label={t('actions.continue')} action={recovery} onPress={form.handleSubmit(recovery.run)} />
-            }
+            footer={<SubmitButton label={t('actions.continue')} action={recovery} onPress={recovery.submit} />}
         >
-            <ExistingUsernameField control={form.control} {...getNextFieldProps(form, 'recoveryText')} />
-            <RecoveryCodeField control={form.control} />
+            <ExistingUsernameField
+                control={form.control}
+                onChange={recovery.clearError}
+                {...getNextFieldProps(form, 'recoveryText')}
+            />
+            <RecoveryCodeField control={form.control} onChange={recovery.clearError} />
             <Button variant="text" label={t('lostAccess.link')} onPress={() => navigation.navigate('LostAccess')} />
         </FormScreen>
     );

@@ -14,7 +14,7 @@ export default function RecoveryCheckScreen() {
     return (
         <RecoveryCodeCheck
             header={<Header />}
-            eyebrow={t('step', { step: 3, stepCount: 3 })}
+            overline={t('step', { step: 3, stepCount: 3 })}
             recoveryCode={recoveryCode}
             submitLabel={t('recoveryCheck.submit')}
             onConfirmed={() => dispatch(signUp({ ...credentials, recoveryWords: recoveryCode.words }))}

@@ -11,7 +11,7 @@ export default function RecoveryCodeScreen({ navigation }) {
     return (
         <RecoveryCodeDisplay
             header={<Header />}
-            eyebrow={t('step', { step: 2, stepCount: 3 })}
+            overline={t('step', { step: 2, stepCount: 3 })}
             words={flow.recoveryCode.words}
             onContinue={() => navigation.navigate('RecoveryCheck')}
         />

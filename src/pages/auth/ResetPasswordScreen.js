@@ -7,7 +7,7 @@ import { useDispatchSignIn } from '~/components/auth/useDispatchSignIn';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { resetPassword } from '~/store/actions/security';
 
 export default function ResetPasswordScreen() {
@@ -16,21 +16,20 @@ export default function ResetPasswordScreen() {
     const dispatchSignIn = useDispatchSignIn();
     const redirectIfTotpRequired = useTotpRedirect();
     const form = useForm({ mode: 'onTouched', defaultValues: { password: '', confirmation: '' } });
-    const reset = useAsyncAction(({ password }) =>
+    const reset = useFormSubmission(form, ({ password }) =>
         dispatchSignIn(resetPassword, { recovery, password }).catch(error =>
             redirectIfTotpRequired(error, { username: recovery.username, password }),
         ),
     );
-    const submit = form.handleSubmit(reset.run);
 
     return (
         <FormScreen
             header={<Header />}
             title={t('resetPassword.title')}
             description={t('resetPassword.description')}
-            footer={<SubmitButton label={t('resetPassword.submit')} action={reset} onPress={submit} />}
+            footer={<SubmitButton label={t('resetPassword.submit')} action={reset} onPress={reset.submit} />}
         >
-            <NewPasswordFields form={form} username={recovery.username} onSubmit={submit} />
+            <NewPasswordFields form={form} username={recovery.username} onSubmit={reset.submit} />
         </FormScreen>
     );
 }

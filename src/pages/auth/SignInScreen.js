@@ -15,7 +15,7 @@ import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
 import { normalizeUsername } from '~/global/security/credentialRules';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { signIn } from '~/store/actions/session';
 import { selectUsername } from '~/store/reducers/session';
 
@@ -29,11 +29,10 @@ export default function SignInScreen({ navigation }) {
     const isExpired = expiredUsername !== null;
     const form = useForm({ defaultValues: { username: expiredUsername ?? '', password: '' } });
 
-    const signInAction = useAsyncAction(({ username, password }) => {
+    const signInAction = useFormSubmission(form, ({ username, password }) => {
         const factors = { username: normalizeUsername(username), password };
         return dispatchSignIn(signIn, factors).catch(error => redirectIfTotpRequired(error, factors));
     });
-    const submit = form.handleSubmit(signInAction.run);
 
     useRevokedSessionCheck(isExpired);
 
@@ -47,14 +46,18 @@ export default function SignInScreen({ navigation }) {
             header={<Header leading={isExpired ? null : 'back'} />}
             title={t(isExpired ? 'signIn.expiredTitle' : 'signIn.title')}
             description={t(isExpired ? 'signIn.expiredDescription' : 'signIn.description')}
-            footer={<SubmitButton label={t('signIn.action')} action={signInAction} onPress={submit} />}
+            footer={<SubmitButton label={t('signIn.action')} action={signInAction} onPress={signInAction.submit} />}
         >
-            <ExistingUsernameField control={form.control} {...getNextFieldProps(form, 'password')} />
+            <ExistingUsernameField
+                control={form.control}
+                onChange={signInAction.clearError}
+                {...getNextFieldProps(form, 'password')}
+            />
             <CurrentPasswordField
                 control={form.control}
                 name="password"
                 onChange={signInAction.clearError}
-                onSubmitEditing={submit}
+                onSubmitEditing={signInAction.submit}
             />
             <View>
                 <Button variant="text" label={t('signIn.useRecoveryCode')} onPress={openRecovery} />

@@ -17,8 +17,8 @@ import {
     normalizeUsername,
 } from '~/global/security/credentialRules';
 import { createRecoveryCode } from '~/global/security/recoveryCode';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useDebouncedValue } from '~/hooks/useDebouncedValue';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { useServices } from '~/hooks/useServices';
 import { checkAvailability } from '~/store/actions/security';
 import { useGetAvailabilityQuery } from '~/store/queries/account';
@@ -42,7 +42,7 @@ export default function SignUpScreen({ navigation }) {
     const username = normalizeUsername(useWatch({ control: form.control, name: 'username' }));
     const isAvailable = useAvailability(username);
 
-    const continuation = useAsyncAction(async ({ password }) => {
+    const continuation = useFormSubmission(form, async ({ password }) => {
         const { available } = await dispatch(checkAvailability(username));
         if (!available) {
             form.setError('username', { message: t('signUp.unavailable') }, { shouldFocus: true });
@@ -52,7 +52,6 @@ export default function SignUpScreen({ navigation }) {
         updateFlow({ credentials: { username, password }, recoveryCode: flow.recoveryCode ?? createRecoveryCode(services) });
         navigation.navigate('RecoveryCode');
     });
-    const submit = form.handleSubmit(continuation.run);
 
     function validateUsername(text) {
         const rule = findBrokenUsernameRule(normalizeUsername(text));
@@ -62,10 +61,10 @@ export default function SignUpScreen({ navigation }) {
     return (
         <FormScreen
             header={<Header />}
-            eyebrow={t('step', { step: 1, stepCount: 3 })}
+            overline={t('step', { step: 1, stepCount: 3 })}
             title={t('signUp.title')}
             description={t('signUp.description')}
-            footer={<SubmitButton label={t('signUp.submit')} action={continuation} onPress={submit} />}
+            footer={<SubmitButton label={t('signUp.submit')} action={continuation} onPress={continuation.submit} />}
         >
             <FormField
                 component={UsernameField}
@@ -82,7 +81,7 @@ export default function SignUpScreen({ navigation }) {
                 username={username}
                 label={t('fields.password')}
                 confirmationLabel={t('fields.confirmPassword')}
-                onSubmit={submit}
+                onSubmit={continuation.submit}
             />
         </FormScreen>
     );

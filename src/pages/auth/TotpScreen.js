@@ -10,8 +10,8 @@ import Button from '~/components/Button';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import { formatDuration } from '~/global/i18n/formatters';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useCountdown } from '~/hooks/useCountdown';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { startRecovery } from '~/store/actions/security';
 import { signIn } from '~/store/actions/session';
 
@@ -47,8 +47,9 @@ export default function TotpScreen({ navigation }) {
         throw error;
     }
 
-    const verification = useAsyncAction(({ totpCode }) => submitFactors({ ...flow.factors, totpCode }).catch(handleRefusal));
-    const submit = form.handleSubmit(verification.run);
+    const verification = useFormSubmission(form, ({ totpCode }) =>
+        submitFactors({ ...flow.factors, totpCode }).catch(handleRefusal),
+    );
 
     return (
         <FormScreen
@@ -56,7 +57,12 @@ export default function TotpScreen({ navigation }) {
             title={t('totpStep.title')}
             description={t('totpStep.description')}
             footer={
-                <Button label={t('actions.continue')} isBusy={verification.isBusy} disabled={isLocked} onPress={submit} />
+                <Button
+                    label={t('actions.continue')}
+                    isBusy={verification.isBusy}
+                    disabled={isLocked}
+                    onPress={verification.submit}
+                />
             }
         >
             {!isLocked && (
@@ -65,7 +71,7 @@ export default function TotpScreen({ navigation }) {
                     autoFocus
                     errorText={verification.errorText}
                     onChange={verification.clearError}
-                    onComplete={submit}
+                    onComplete={verification.submit}
                 />
             )}
             {isLocked && (

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -9,17 +9,17 @@ import FormScreen from '~/components/FormScreen';
 import Logo from '~/components/Logo';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 import { selectEndReason } from '~/store/reducers/session';
 
-const MIN_SPACIOUS_HEIGHT = 740;
 const END_REASON_ICONS = { signedOutRemotely: 'logout', accountDeleted: 'trash-can-outline' };
 const FEATURE_ICONS = { mail: 'email-lock-outline', chats: 'message-lock-outline', aliases: 'shield-account-outline' };
 
 export default function WelcomeScreen({ navigation }) {
     const { t } = useTranslation('auth');
     const endReason = useSelector(selectEndReason);
-    const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_HEIGHT;
-    const headlineStyle = isSpacious && styles.largeHeadline;
+    const { isCompact } = useWindowLayout();
+    const headlineStyle = !isCompact && styles.largeHeadline;
 
     return (
         <FormScreen
@@ -35,8 +35,8 @@ export default function WelcomeScreen({ navigation }) {
                 </View>
             }
         >
-            <View style={[styles.content, isSpacious && styles.spaciousContent]}>
-                <Logo size={isSpacious ? 76 : 48} />
+            <View style={[styles.content, isCompact && styles.compactContent]}>
+                <Logo size={isCompact ? 48 : 76} />
                 <View style={styles.introduction}>
                     <Text variant="display" role="heading" style={headlineStyle}>
                         {t('welcome.headline')}
@@ -44,7 +44,9 @@ export default function WelcomeScreen({ navigation }) {
                             {t('welcome.headlineAccent')}
                         </Text>
                     </Text>
-                    <Text color="onSurfaceVariant">{t('welcome.description')}</Text>
+                    <Text variant={isCompact ? 'secondary' : 'body'} color="onSurfaceVariant">
+                        {t('welcome.description')}
+                    </Text>
                 </View>
                 <View style={styles.features}>
                     {Object.entries(FEATURE_ICONS).map(([name, icon]) => (
@@ -62,8 +64,8 @@ export default function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.sm },
-    spaciousContent: { gap: 28 },
+    content: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingTop: spacing.sm },
+    compactContent: { gap: spacing.lg },
     introduction: { gap: spacing.md },
     largeHeadline: { fontSize: 36, lineHeight: 42, letterSpacing: -0.9 },
     features: { gap: spacing.lg },

@@ -25,7 +25,7 @@ export default function NewRecoveryCodeScreen({ navigation }) {
     // After a failed request either code can be in use, because only the response may have been lost.
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const leaveTextKey = wasSubmitted ? 'newRecoveryCode.leaveUnconfirmed' : 'newRecoveryCode.leave';
-    const getEyebrow = stepNumber => t('auth:step', { step: stepNumber, stepCount: 3 });
+    const formatStep = stepNumber => t('auth:step', { step: stepNumber, stepCount: 3 });
 
     // A user who leaves after writing the words down would otherwise keep a code that does not work.
     usePreventRemove(step === 'display' || step === 'check', async ({ data }) => {
@@ -50,7 +50,7 @@ export default function NewRecoveryCodeScreen({ navigation }) {
     if (step === 'password') {
         return (
             <PasswordStep
-                eyebrow={getEyebrow(1)}
+                overline={formatStep(1)}
                 title={t('newRecoveryCode.title')}
                 description={t('newRecoveryCode.description')}
                 onSubmit={submitPassword}
@@ -61,7 +61,7 @@ export default function NewRecoveryCodeScreen({ navigation }) {
         return (
             <RecoveryCodeDisplay
                 header={<Header />}
-                eyebrow={getEyebrow(2)}
+                overline={formatStep(2)}
                 words={recoveryCode.words}
                 onContinue={() => setStep('check')}
             />
@@ -71,7 +71,7 @@ export default function NewRecoveryCodeScreen({ navigation }) {
         return (
             <RecoveryCodeCheck
                 header={<Header />}
-                eyebrow={getEyebrow(3)}
+                overline={formatStep(3)}
                 recoveryCode={recoveryCode}
                 submitLabel={t('newRecoveryCode.submit')}
                 onConfirmed={submitRecoveryCode}

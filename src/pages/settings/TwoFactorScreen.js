@@ -25,12 +25,12 @@ function SetupFlow() {
     const { t } = useTranslation('security');
     const dispatch = useDispatch();
     const [setup, setSetup] = useState(null);
-    const eyebrow = t('auth:step', { step: setup ? 2 : 1, stepCount: 2 });
+    const stepLabel = t('auth:step', { step: setup ? 2 : 1, stepCount: 2 });
 
     if (setup) {
         return (
             <TotpSetupStep
-                eyebrow={eyebrow}
+                overline={stepLabel}
                 setup={setup}
                 onSubmit={totpCode => dispatch(enableTotp({ authVerifier: setup.authVerifier, totpCode }))}
             />
@@ -38,7 +38,7 @@ function SetupFlow() {
     }
     return (
         <PasswordStep
-            eyebrow={eyebrow}
+            overline={stepLabel}
             title={t('twoFactor.title')}
             description={t('twoFactor.description')}
             onSubmit={async password => setSetup(await dispatch(startTotpSetup(password)))}

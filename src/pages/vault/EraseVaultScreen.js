@@ -2,15 +2,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import CurrentPasswordField from '~/components/auth/CurrentPasswordField';
 import Banner from '~/components/Banner';
-import FormField from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
-import PasswordField from '~/components/PasswordField';
 import SubmitButton from '~/components/SubmitButton';
-import { showFieldError } from '~/components/vault/showFieldError';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
+import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { eraseVault } from '~/store/actions/vault';
 
@@ -20,43 +18,34 @@ export default function EraseVaultScreen({ navigation }) {
     const confirm = useConfirm();
     const showSnackbar = useSnackbar();
     const form = useForm({ defaultValues: { accountPassword: '' } });
+    const erasure = useFormSubmission(form, confirmAndErase, {
+        area: 'vault',
+        fieldNamesByErrorCode: { wrong_password: 'accountPassword' },
+    });
 
     async function confirmAndErase({ accountPassword }) {
-        if (
-            await confirm({
-                title: t('erase.confirmTitle'),
-                message: t('erase.confirmMessage'),
-                confirmLabel: t('erase.confirm'),
-            })
-        ) {
+        if (await confirm(t('erase.confirmation', { returnObjects: true }))) {
             await dispatch(eraseVault(accountPassword));
             showSnackbar({ message: t('erase.done') });
             navigation.goBack();
         }
     }
 
-    const erasure = useAsyncAction(values => confirmAndErase(values).catch(error => showFieldError(form, error)), {
-        area: 'vault',
-    });
-    const submitForm = form.handleSubmit(erasure.run);
-
     return (
         <FormScreen
             header={<Header />}
             title={t('locked.forgot')}
             description={t('erase.description')}
-            footer={<SubmitButton variant="danger" label={t('erase.submit')} action={erasure} onPress={submitForm} />}
+            footer={<SubmitButton variant="danger" label={t('erase.submit')} action={erasure} onPress={erasure.submit} />}
         >
             <Banner isInline tone="error" icon="alert-outline" message={t('erase.warning')} />
-            <FormField
-                component={PasswordField}
+            <CurrentPasswordField
                 control={form.control}
                 name="accountPassword"
-                rules={{ required: t('erase.passwordHint') }}
                 label={t('erase.password')}
                 helperText={t('erase.passwordHint')}
-                returnKeyType="done"
-                onSubmitEditing={submitForm}
+                requiredText={t('erase.passwordHint')}
+                onSubmitEditing={erasure.submit}
             />
         </FormScreen>
     );

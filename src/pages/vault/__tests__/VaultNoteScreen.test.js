@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillFields, pressButton, pressTab } from '../../../../tests/support/interactions';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { signUpVaultDevice } from '../../../../tests/support/vault';
+
+let device;
+let user;
+
+beforeEach(async () => {
+    device = await signUpVaultDevice();
+    user = await renderApp(device);
+    await pressTab(user, 'Vault');
+    await pressButton(user, 'Add');
+    await pressButton(user, 'New note');
+});
+
+test('leaving before the autosave lists the note', async () => {
+    await fillFields(user, { Title: 'Door code' });
+
+    await pressButton(user, 'Back');
+
+    expect(await screen.findByRole('button', { name: 'Options for Door code' })).toBeOnTheScreen();
+});
+
+test('leaving asks for confirmation when the note cannot be saved', async () => {
+    jest.spyOn(device.session.outbox, 'enqueue').mockRejectedValue(new Error('ENOSPC'));
+    await fillFields(user, { Title: 'Door code' });
+
+    await pressButton(user, 'Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
