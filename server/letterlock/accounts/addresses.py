@@ -108,7 +108,7 @@ def _load_mailboxes(local_parts: list[str]) -> dict[str, Mailbox]:
             account_public_key=row.account_public_key,
             has_capacity=has_capacity(row),
         )
-        for row in db.session.execute(SELECT_MAILBOXES, parameters)
+        for row in db.session.connection().execute(SELECT_MAILBOXES, parameters).all()
     ]
     return {_extract_local_part(mailbox.address): mailbox for mailbox in mailboxes}
 

@@ -4,15 +4,24 @@ from uuid import UUID
 
 from letterlock.accounts.addresses import build_address
 from letterlock.accounts.models import Account
-from letterlock.accounts.plans import get_plan
+from letterlock.accounts.plans import PLAN_COLUMNS, get_plan
 from letterlock.accounts.schemas import AccountEntity
-from letterlock.database import db
+from letterlock.database import AnyRow, db
 from letterlock.sync.change_log import Change
 
 ACCOUNT_ENTITY_TYPE = "account"
+# A row with these columns can be passed instead of an `Account`.
+ACCOUNT_ENTITY_COLUMNS = (
+    Account.id,
+    Account.username,
+    Account.vault_bytes,
+    Account.totp_enabled,
+    Account.created_at,
+    *PLAN_COLUMNS,
+)
 
 
-def build_account_entity(account: Account) -> AccountEntity:
+def build_account_entity(account: "Account | AnyRow") -> AccountEntity:
     return AccountEntity(
         id=account.id,
         username=account.username,
@@ -28,7 +37,7 @@ def build_account_entity(account: Account) -> AccountEntity:
     )
 
 
-def build_account_change(account: Account) -> Change:
+def build_account_change(account: "Account | AnyRow") -> Change:
     return Change(account.id, ACCOUNT_ENTITY_TYPE, account.id, build_account_entity(account))
 
 

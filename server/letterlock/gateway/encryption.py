@@ -17,8 +17,8 @@ from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import ParsedMessage
 from letterlock.gateway.streams import open_block_stream
 from letterlock.mail.attachments import AttachedFile
-from letterlock.mail.delivery import MailContent, Recipient
-from letterlock.mail.inbound import store_inbound_mail
+from letterlock.mail.copies import MailContent, Recipient
+from letterlock.mail.delivery import store_inbound_mail
 from letterlock.mail.models import SpamReason
 from letterlock.mail.schemas import MAX_RECIPIENT_COUNT
 from letterlock.media.storage import get_ciphertext_size, store_inbound_attachment

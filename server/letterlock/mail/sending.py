@@ -15,7 +15,8 @@ from letterlock.errors import ValidationFailedError
 from letterlock.gateway.outbound import queue_outbound_mail, spool_outbound_mail
 from letterlock.mail.attachments import lock_attached_files
 from letterlock.mail.changes import MAIL_ENTITY_TYPE, is_selected
-from letterlock.mail.delivery import MailContent, Recipient, build_received_copies, build_sent_copy, store_copies
+from letterlock.mail.copies import MailContent, Recipient, build_received_copy, build_sent_copy
+from letterlock.mail.delivery import store_copies
 from letterlock.mail.drafts import remove_draft
 from letterlock.mail.errors import NoRecipientAcceptedError, SenderNotAllowedError
 from letterlock.mail.models import MailMessage
@@ -96,13 +97,13 @@ def _store_mail(
 ) -> None:
     content = _build_content(mail, sender)
     sent_copy = build_sent_copy(content, sender, mail.id, mail.enc_session_key)
-    sent_copy.enc_bcc = mail.enc_bcc
-    sent_copy.delivery_results = [result.model_dump(mode="json") for result in results if _is_result_stored(mail, result)]
+    sent_copy.entity.enc_bcc = mail.enc_bcc
+    sent_copy.entity.delivery_results = [result for result in results if _is_result_stored(mail, result)]
     accepted_recipients = [recipients[result.address] for result in results if result.status is DeliveryStatus.DELIVERED]
-    messages = [sent_copy, *build_received_copies(content, accepted_recipients)]
+    copies = [sent_copy, *(build_received_copy(content, recipient) for recipient in accepted_recipients)]
 
     draft_changes = [remove_draft(accounts[sender.account_id], mail.draft_id)] if mail.draft_id else []
-    record_changes([*draft_changes, *store_copies(content, messages)])
+    record_changes([*draft_changes, *store_copies(content, copies)])
 
 
 def _build_content(mail: SendMailRequest, sender: Mailbox) -> MailContent:

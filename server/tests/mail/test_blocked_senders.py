@@ -1,4 +1,8 @@
+from datetime import timedelta
+
+from letterlock.mail.tasks import purge_trash_and_spam
 from tests.factories import AccountFactory, get_address
+from tests.support.clock import advance_time
 from tests.support.mail import list_folder, receive_mail
 from tests.support.payloads import build_mail, create_id
 
@@ -42,3 +46,22 @@ def test_block_does_not_affect_other_recipients(api, account, recipient_address,
     api.post("/mail/send", json=build_mail(account, [get_address(blocking_account), recipient_address]))
 
     assert len(list_folder(recipient_api, "inbox")) == 1
+
+
+def test_live_event_shows_blocked_mail_in_spam(api, account, published_events):
+    block_address(api, "seller@example.com")
+    published_events.clear()
+
+    receive_mail(get_address(account), from_addr="seller@example.com")
+
+    assert [published_events[0].payload["entity"]] == list_folder(api, "spam")
+
+
+def test_blocked_mail_is_purged_after_30_days(api, account):
+    block_address(api, "seller@example.com")
+    mail_id = receive_mail(get_address(account), from_addr="seller@example.com")
+
+    with advance_time(timedelta(days=30)):
+        purge_trash_and_spam()
+
+    assert api.fetch_entities("mail") == {mail_id: None}

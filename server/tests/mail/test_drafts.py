@@ -67,6 +67,12 @@ def test_sending_deletes_the_draft(api, account, draft, recipient_address):
     assert api.fetch_entities("draft") == {draft["id"]: None}
 
 
+def test_sending_replaces_the_quota_of_the_draft_with_that_of_the_sent_copy(api, account, draft, recipient_address):
+    api.post("/mail/send", json=build_mail(account, [recipient_address], draftId=draft["id"], encBody=create_ciphertext(40)))
+
+    assert account.used_bytes == 40
+
+
 def test_first_save_that_arrives_after_the_send_is_refused(api, account, recipient_address):
     draft_id = create_id()
     api.post("/mail/send", json=build_mail(account, [recipient_address], draftId=draft_id))

@@ -40,6 +40,18 @@ def test_recipient_gets_the_mail_live(api, account, recipient, connect_socket):
     assert socket.wait_for_event("sync:change")["entity"]["envelopeId"] == mail["envelopeId"]
 
 
+def test_live_event_equals_the_stored_sent_copy(api, account, recipient_address, published_events):
+    attachments = [{"storageKey": api.upload_media(), "encName": create_ciphertext()}]
+    mail = build_mail(
+        account, [recipient_address], subject='"Grüße" \\x00 {}', encBcc=create_ciphertext(), attachments=attachments
+    )
+
+    api.post("/mail/send", json=mail)
+
+    entities = {event.payload["entityId"]: event.payload["entity"] for event in published_events}
+    assert [entities[mail["id"]]] == list_folder(api, "sent")
+
+
 def test_mail_to_oneself_is_in_both_inbox_and_sent(api, account):
     api.post("/mail/send", json=build_mail(account, [get_address(account)]))
 

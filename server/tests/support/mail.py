@@ -6,8 +6,8 @@ from sqlalchemy import select
 from letterlock.accounts.addresses import resolve_addresses
 from letterlock.clock import get_current_time
 from letterlock.database import db, transaction
-from letterlock.mail.delivery import MailContent, Recipient
-from letterlock.mail.inbound import store_inbound_mail
+from letterlock.mail.copies import MailContent, Recipient
+from letterlock.mail.delivery import store_inbound_mail
 from letterlock.mail.models import MailMessage
 
 
