@@ -48,4 +48,4 @@ def derive_password_keys(username, password, kdf_salt):
 
 
 def encrypt_bytes(file_key, plaintext):
-    return b"".join(encrypt_file(file_key, BytesIO(plaintext)))
+    return b"".join(encrypt_file(file_key, BytesIO(plaintext), len(plaintext)))

@@ -10,6 +10,7 @@ from letterlock.gateway import replies
 from letterlock.units import MIB
 
 MAX_MESSAGE_BYTES = 40 * MIB
+LARGE_MESSAGE_BYTES = MIB
 MAX_BUFFERED_BYTES = 5 * MAX_MESSAGE_BYTES
 MAX_CONNECTION_COUNT = 200
 MAX_CONNECTION_COUNT_PER_IP = 40
@@ -55,9 +56,19 @@ class DataBuffer:
     def _append(self, block: bytes) -> None:
         # A stuffed dot can follow a line break and a dot from the previous block.
         overlap = self._tail[-2:]
-        self.size_bytes += self._content.write((overlap + block).replace(b"\n..", b"\n.")[len(overlap) :])
+        unstuffed_block = (overlap + block).replace(b"\n..", b"\n.")[len(overlap) :]
+        if self.size_bytes < LARGE_MESSAGE_BYTES <= self.size_bytes + len(unstuffed_block):
+            self._reserve_maximum_size()
+        self.size_bytes += self._content.write(unstuffed_block)
         if self.size_bytes > MAX_MESSAGE_BYTES + len(b".\r\n"):
             self.reject(replies.MESSAGE_TOO_LARGE)
+
+    def _reserve_maximum_size(self) -> None:
+        # A buffer of this size gets its own memory mapping: only the written pages are resident, and freeing it returns
+        # them to the system. A buffer that grows on the heap is copied on the way, and the allocator keeps its pages.
+        received_content = self._content.getvalue()
+        self._content = BytesIO(bytes(MAX_MESSAGE_BYTES))
+        self._content.write(received_content)
 
 
 class SmtpConnection(SMTP):

@@ -40,7 +40,7 @@ def store_encrypted_attachment(attachment: ParsedAttachment) -> StoredAttachment
     ciphertext_digest = hashlib.sha256()
 
     def iterate_ciphertext() -> Iterator[bytes]:
-        for block in encrypt_file(file_key, open_block_stream(attachment.body.iterate_blocks())):
+        for block in encrypt_file(file_key, open_block_stream(attachment.body.iterate_blocks()), attachment.body.size_bytes):
             ciphertext_digest.update(block)
             yield block
 

@@ -9,7 +9,7 @@ from collections.abc import Iterator
 
 from letterlock.units import KIB
 
-BLOCK_SIZE_BYTES = 256 * KIB
+BLOCK_SIZE_BYTES = 64 * KIB
 
 
 def compute_body_hash(message: bytes, body_start: int, is_relaxed: bool) -> bytes:

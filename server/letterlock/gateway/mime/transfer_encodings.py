@@ -10,7 +10,7 @@ import pybase64
 
 from letterlock.units import KIB
 
-BLOCK_SIZE_BYTES = 256 * KIB
+BLOCK_SIZE_BYTES = 64 * KIB
 UNSUPPORTED_ENCODINGS = {"uuencode", "x-uuencode", "uue", "x-uue", "binhex", "binhex40"}
 WHITESPACE = string.whitespace.encode()
 BASE64_DIGITS = f"{string.ascii_letters}{string.digits}+/".encode()
@@ -42,9 +42,12 @@ def decode_base64(encoded: memoryview) -> DecodedBody:
     """Decode up to the first padding character. Wrong padding is tolerated; foreign or trailing text is reported."""
     padding = PADDING.search(encoded)
     unpadded = encoded[: padding.start()] if padding else encoded
-    non_digits = b"".join(block.translate(None, BASE64_DIGITS) for block in _split_blocks(unpadded))
-    is_intact = not non_digits.strip(WHITESPACE) and (padding is None or padding.end() == len(encoded))
-    digit_count = len(unpadded) - len(non_digits)
+    is_intact = padding is None or padding.end() == len(encoded)
+    digit_count = 0
+    for block in _split_blocks(unpadded):
+        non_digits = block.translate(None, BASE64_DIGITS)
+        is_intact &= not non_digits.strip(WHITESPACE)
+        digit_count += len(block) - len(non_digits)
     return DecodedBody(digit_count * 3 // 4, is_intact, lambda: _decode_base64_blocks(unpadded))
 
 
