@@ -1,6 +1,7 @@
 """One SMTP connection: aiosmtpd's protocol, with connection limits and DATA read in blocks."""
 
 import asyncio
+from collections.abc import Callable
 from io import BytesIO
 from typing import Any
 
@@ -80,6 +81,8 @@ class SmtpConnection(SMTP):
         )
         self.client_ip = ""
         self.data_buffer: DataBuffer | None = None
+        # Called once, at the first input after the reply to DATA. A client sends that only after reading the reply.
+        self.on_data_reply_received: Callable[[], None] | None = None
         self._open_connections = open_connections
 
     def connection_made(self, transport: asyncio.BaseTransport) -> None:
@@ -100,6 +103,9 @@ class SmtpConnection(SMTP):
             super().connection_lost(error)
 
     def data_received(self, data: bytes) -> None:
+        if self.data_buffer is None and self.on_data_reply_received:
+            self.on_data_reply_received()
+            self.on_data_reply_received = None
         if self.data_buffer is None or self.data_buffer.completed.is_set():
             super().data_received(data)
             return

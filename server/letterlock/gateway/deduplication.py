@@ -1,37 +1,44 @@
-"""Stores a message once when its sender repeats it because the 250 reply was never sent (RFC 1047).
+"""Stores a message once when its sender repeats it because it did not receive the 250 reply (RFC 1047).
 
-A fingerprint is committed with the message and deleted after the reply. A message that was acknowledged therefore
-suppresses nothing, not even an identical one.
+A fingerprint is committed with the message, and deleted once the sender's next command shows that the reply arrived.
+An acknowledged message therefore suppresses nothing, not even an identical one.
 """
 
 import hashlib
+import threading
 import time
 from collections.abc import Callable, Iterable
 from datetime import timedelta
 
-from sqlalchemy import bindparam, delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, text, update
 
 from letterlock.clock import get_current_time
-from letterlock.database import db, execute_in_autocommit, transaction
+from letterlock.database import db, execute_in_autocommit, match_any_parameter, transaction
+from letterlock.gateway.mime.parser import ParsedMessage
 from letterlock.gateway.models import UnacknowledgedMail
 from letterlock.server_keys import compute_keyed_hash
 
-# A younger fingerprint can belong to a running gateway that is about to reply.
+# A younger fingerprint can belong to a connection whose sender is about to receive the reply.
 ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=15)
 POLL_INTERVAL_SECONDS = 0.02
 
-INSERT_FINGERPRINT = (
-    insert(UnacknowledgedMail)
-    .values(fingerprint=bindparam("fingerprint"), stored_at=bindparam("stored_at"))
-    .on_conflict_do_nothing()
-    .returning(UnacknowledgedMail.stored_at)
+INSERT_FINGERPRINT = text(
+    "INSERT INTO unacknowledged_mail (fingerprint, stored_at) VALUES (:fingerprint, :stored_at) ON CONFLICT DO NOTHING"
 )
-DELETE_FINGERPRINT = (
+DELETE_FINGERPRINTS = (
     delete(UnacknowledgedMail)
-    .where(UnacknowledgedMail.fingerprint == bindparam("fingerprint"))
+    .where(match_any_parameter(UnacknowledgedMail.fingerprint, "fingerprints"))
     .returning(UnacknowledgedMail.fingerprint)
 )
+
+_deletion_queue: list[bytes] = []
+_deletion_queue_lock = threading.Lock()
+
+
+def has_unique_content(message: ParsedMessage) -> bool:
+    """Tell whether a message with the same bytes is the same message. Two identical alerts from a script are not."""
+    # A mail server that queues a message adds a Received field with its queue id and the time.
+    return bool(message.message_id) or any(name.lower() == "received" for name, _value in message.headers)
 
 
 def compute_fingerprint(mail_from: str, recipient_addresses: Iterable[str], raw_message: bytes) -> bytes:
@@ -46,20 +53,39 @@ def commit_once(fingerprint: bytes | None, store_message: Callable[[], None]) ->
             if fingerprint is None or _insert_fingerprint(fingerprint):
                 store_message()
                 return
-            if _has_acknowledgement_timed_out(fingerprint):
+            if _claim_timed_out_fingerprint(fingerprint):
                 return
-        time.sleep(POLL_INTERVAL_SECONDS)
+        if fingerprint not in delete_queued_fingerprints():
+            time.sleep(POLL_INTERVAL_SECONDS)
 
 
-def delete_fingerprint(fingerprint: bytes) -> None:
-    execute_in_autocommit(DELETE_FINGERPRINT, {"fingerprint": fingerprint})
+def queue_fingerprint_deletion(fingerprint: bytes) -> int:
+    """Return the length of the queue, which `delete_queued_fingerprints` empties with one statement."""
+    with _deletion_queue_lock:
+        _deletion_queue.append(fingerprint)
+        return len(_deletion_queue)
+
+
+def delete_queued_fingerprints() -> list[bytes]:
+    with _deletion_queue_lock:
+        fingerprints = _deletion_queue.copy()
+        _deletion_queue.clear()
+    if fingerprints:
+        execute_in_autocommit(DELETE_FINGERPRINTS, {"fingerprints": fingerprints})
+    return fingerprints
 
 
 def _insert_fingerprint(fingerprint: bytes) -> bool:
     parameters = {"fingerprint": fingerprint, "stored_at": get_current_time()}
-    return db.session.connection().scalar(INSERT_FINGERPRINT, parameters) is not None
+    return db.session.connection().execute(INSERT_FINGERPRINT, parameters).rowcount == 1
 
 
-def _has_acknowledgement_timed_out(fingerprint: bytes) -> bool:
-    stored_at = db.session.scalar(select(UnacknowledgedMail.stored_at).where(UnacknowledgedMail.fingerprint == fingerprint))
-    return stored_at is not None and stored_at + ACKNOWLEDGEMENT_TIMEOUT <= get_current_time()
+def _claim_timed_out_fingerprint(fingerprint: bytes) -> bool:
+    """Restart the timeout, so that one stored copy suppresses only one of several concurrent messages."""
+    now = get_current_time()
+    claim_fingerprint = (
+        update(UnacknowledgedMail)
+        .where(UnacknowledgedMail.fingerprint == fingerprint, UnacknowledgedMail.stored_at <= now - ACKNOWLEDGEMENT_TIMEOUT)
+        .values(stored_at=now)
+    )
+    return db.session.connection().execute(claim_fingerprint).rowcount == 1

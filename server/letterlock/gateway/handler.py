@@ -2,8 +2,10 @@
 
 import asyncio
 import logging
+import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from typing import TypeVar
 from weakref import WeakKeyDictionary
 
@@ -14,7 +16,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from letterlock.gateway import replies
 from letterlock.gateway.authentication.sender import SmtpSender
 from letterlock.gateway.connection import MAX_CONNECTION_COUNT, SmtpConnection
-from letterlock.gateway.deduplication import delete_fingerprint
+from letterlock.gateway.deduplication import delete_queued_fingerprints, queue_fingerprint_deletion
 from letterlock.gateway.inbound import Destination, RecipientRefusedError, receive_message, resolve_recipient
 from letterlock.gateway.mime.headers import replace_control_characters
 from letterlock.mail.schemas import MAX_RECIPIENT_COUNT
@@ -24,6 +26,8 @@ logger = logging.getLogger(__name__)
 logging.getLogger("mail.log").disabled = True
 
 NULL_SENDER = "<>"
+# The messages that are acknowledged within this time share one DELETE and its commit.
+FINGERPRINT_DELETION_DELAY_SECONDS = 0.25
 Result = TypeVar("Result")
 
 
@@ -64,8 +68,7 @@ class GatewayHandler:
         except RecipientRefusedError as refusal:
             return str(refusal)
         if fingerprint:
-            # The connection writes the returned reply before the event loop runs this callback.
-            asyncio.get_running_loop().call_soon(self._executor.submit, self._record_acknowledgement, fingerprint)
+            server.on_data_reply_received = partial(self._record_acknowledgement, fingerprint)
         logger.info("message accepted", extra={"size_bytes": len(raw_message), "recipient_count": len(destinations)})
         return replies.ACCEPTED
 
@@ -74,11 +77,17 @@ class GatewayHandler:
         return replies.INTERNAL_FAULT
 
     def _record_acknowledgement(self, fingerprint: bytes) -> None:
+        if queue_fingerprint_deletion(fingerprint) == 1:
+            self._executor.submit(self._delete_fingerprints_after_delay)
+
+    def _delete_fingerprints_after_delay(self) -> None:
+        # Unlike a timer of the event loop, a sleeping thread finishes its work when the process exits.
+        time.sleep(FINGERPRINT_DELETION_DELAY_SECONDS)
         try:
             with self._app.app_context():
-                delete_fingerprint(fingerprint)
+                delete_queued_fingerprints()
         except SQLAlchemyError:
-            logger.exception("fingerprint of an acknowledged message was not deleted")
+            logger.exception("fingerprints of acknowledged messages were not deleted")
 
     async def _run_in_app_context(self, function: Callable[[], Result]) -> Result:
         def call_function() -> Result:

@@ -9,7 +9,7 @@ from letterlock.database import db
 from letterlock.gateway import replies
 from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
 from letterlock.gateway.bounces import find_outbound_mail, parse_failed_recipients, store_failure_notice
-from letterlock.gateway.deduplication import commit_once, compute_fingerprint
+from letterlock.gateway.deduplication import commit_once, compute_fingerprint, has_unique_content
 from letterlock.gateway.encryption import store_encrypted_attachment, store_encrypted_message
 from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import parse_message
@@ -48,11 +48,10 @@ def resolve_recipient(address: str) -> Destination:
 
 
 def receive_message(sender: SmtpSender, destinations: list[Destination], raw_message: bytes) -> bytes | None:
-    """Commit `raw_message` for all `destinations`, or for none. Return the fingerprint to delete after the 250 reply."""
+    """Commit `raw_message` for all `destinations`, or for none. Return the fingerprint to delete once it is acknowledged."""
     message = parse_message(raw_message, get_current_time())
     addresses = [destination.address for destination in destinations]
-    # Without a Message-ID, two distinct messages can have the same bytes.
-    fingerprint = compute_fingerprint(sender.mail_from, addresses, raw_message) if message.message_id else None
+    fingerprint = compute_fingerprint(sender.mail_from, addresses, raw_message) if has_unique_content(message) else None
 
     returned_mail = destinations[0].returned_mail if len(destinations) == 1 else None
     if returned_mail and (reasons := parse_failed_recipients(message.delivery_status)):

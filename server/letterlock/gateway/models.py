@@ -37,7 +37,7 @@ class OutboundMail(Base):
 
 
 class UnacknowledgedMail(Base):
-    """An inbound message that is stored, but whose 250 reply has not been sent."""
+    """An inbound message that is stored, but whose sender is not known to have received the 250 reply."""
 
     __tablename__ = "unacknowledged_mail"
 

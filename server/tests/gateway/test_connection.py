@@ -8,14 +8,9 @@ from hypothesis import strategies as st
 from letterlock.gateway import connection
 from letterlock.gateway.connection import MAX_CONNECTION_COUNT_PER_IP, DataBuffer
 from tests.gateway.messages import build_part
+from tests.gateway.smtp import start_data
 
 SENDER = "jane@example.com"
-
-
-def start_data(smtp_client, recipient):
-    smtp_client.mail(SENDER)
-    smtp_client.rcpt(recipient)
-    smtp_client.docmd("DATA")
 
 
 def test_extensions_are_advertised(smtp_client):
@@ -47,7 +42,7 @@ def test_body_arrives_unchanged(smtp_client, user, body):
 
 @pytest.mark.parametrize("false_terminator", [b"\n.\n", b"\n.\r\n", b"\r\n.\n"])
 def test_dot_next_to_a_bare_line_feed_does_not_end_the_data(smtp_client, user, false_terminator):
-    start_data(smtp_client, user.address)
+    start_data(smtp_client, SENDER, user.address)
 
     smtp_client.send(b"\r\nHello" + false_terminator + b"RSET\r\n.\r\n")
     smtp_client.getreply()
@@ -56,7 +51,7 @@ def test_dot_next_to_a_bare_line_feed_does_not_end_the_data(smtp_client, user, f
 
 
 def test_command_sent_together_with_the_data_is_answered(smtp_client, user):
-    start_data(smtp_client, user.address)
+    start_data(smtp_client, SENDER, user.address)
 
     smtp_client.send(b"\r\nHello\r\n.\r\nQUIT\r\n")
 
