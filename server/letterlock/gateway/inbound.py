@@ -8,8 +8,9 @@ from letterlock.context import get_services, get_settings
 from letterlock.database import db
 from letterlock.gateway import replies
 from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
-from letterlock.gateway.bounces import find_outbound_mail, parse_failed_recipients, store_failure_notice
+from letterlock.gateway.bounces import filter_new_failures, find_outbound_mail, record_bounce
 from letterlock.gateway.deduplication import commit_once, compute_fingerprint, has_unique_content
+from letterlock.gateway.delivery_status import parse_failed_recipients
 from letterlock.gateway.encryption import store_encrypted_attachment, store_encrypted_message
 from letterlock.gateway.mime.headers import NamedAddress
 from letterlock.gateway.mime.parser import parse_message
@@ -53,9 +54,10 @@ def receive_message(sender: SmtpSender, destinations: list[Destination], raw_mes
     addresses = [destination.address for destination in destinations]
     fingerprint = compute_fingerprint(sender.mail_from, addresses, raw_message) if has_unique_content(message) else None
 
-    returned_mail = destinations[0].returned_mail if len(destinations) == 1 else None
-    if returned_mail and (reasons := parse_failed_recipients(message.delivery_status)):
-        commit_once(fingerprint, lambda: store_failure_notice(returned_mail, reasons))
+    # A bounce has the null sender and one recipient. Any other mail to a return path is ordinary mail.
+    returned_mail = destinations[0].returned_mail if len(destinations) == 1 and not sender.mail_from else None
+    if returned_mail and (reasons := filter_new_failures(returned_mail, parse_failed_recipients(message.delivery_status))):
+        commit_once(fingerprint, lambda: record_bounce(returned_mail, reasons))
         return fingerprint
 
     mailboxes = [destination.mailbox for destination in destinations if destination.mailbox]

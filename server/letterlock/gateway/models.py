@@ -30,6 +30,8 @@ class OutboundMail(Base):
     # Zero and empty until the send is committed.
     recipient_count: Mapped[int] = mapped_column(default=0)
     pending_recipients: Mapped[list[str]] = mapped_column(default=list)
+    # Keyed hashes of the recipients that have not bounced.
+    recipient_hashes: Mapped[list[str]] = mapped_column(server_default="{}")
     attempt_count: Mapped[int] = mapped_column(default=0)
     # NULL once the spool object is deleted.
     next_attempt_at: Mapped[datetime | None]

@@ -16,9 +16,10 @@ from letterlock.crypto.errors import DecryptionError
 from letterlock.crypto.records import build_context
 from letterlock.database import db, queue_task, transaction
 from letterlock.errors import ServiceUnavailableError, ValidationFailedError
+from letterlock.gateway.bounces import hash_recipient
 from letterlock.gateway.errors import DailyLimitReachedError
 from letterlock.gateway.models import OutboundMail
-from letterlock.gateway.outbound_content import OutboundContent
+from letterlock.gateway.outbound_content import OutboundContent, encode_address
 from letterlock.gateway.spool import delete_spool, write_spool
 from letterlock.gateway.tasks import relay_mail
 from letterlock.mail.schemas import SendMailRequest
@@ -59,6 +60,7 @@ def queue_outbound_mail(
         raise ServiceUnavailableError("The spooled content expired before the send was committed.")
     outbound.is_from_alias = sender.alias_id is not None
     outbound.pending_recipients = recipients
+    outbound.recipient_hashes = [hash_recipient(outbound_id, encode_address(address) or address) for address in recipients]
     outbound.recipient_count = len(recipients)
     outbound.next_attempt_at = get_current_time()
     # These references keep the attachments even if the Sent row is deleted first.

@@ -12,9 +12,10 @@ from letterlock.context import get_services, get_settings
 from letterlock.crypto.errors import DecryptionError
 from letterlock.crypto.files import decrypt_file
 from letterlock.database import db, transaction
-from letterlock.gateway.bounces import build_return_path, store_failure_notice
+from letterlock.gateway.bounces import build_return_path
 from letterlock.gateway.mime.builder import build_message
 from letterlock.gateway.models import OutboundMail
+from letterlock.gateway.notices import RELAY_FAILURE_NOTICE, store_notice
 from letterlock.gateway.outbound_content import OutboundAttachment, OutboundMailbox, encode_address
 from letterlock.gateway.relay_client import DeliveryFailure, submit_message
 from letterlock.gateway.signing import sign_message
@@ -101,7 +102,7 @@ def _record_attempt(outbound: OutboundMail, failures: dict[str, DeliveryFailure]
     backoff_factor = 2 ** min(outbound.attempt_count - 1, MAX_BACKOFF_EXPONENT)
     with transaction():
         if final_reasons:
-            store_failure_notice(outbound, final_reasons)
+            store_notice(outbound, RELAY_FAILURE_NOTICE, final_reasons)
         outbound.pending_recipients = [address for address in failures if address not in final_reasons]
         outbound.next_attempt_at = now + timedelta(seconds=get_settings().relay_first_retry_seconds * backoff_factor)
 

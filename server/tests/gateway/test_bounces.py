@@ -1,4 +1,4 @@
-from datetime import timedelta
+from functools import partial
 from smtplib import SMTPDataError
 
 import pytest
@@ -6,35 +6,32 @@ from sqlalchemy import update
 
 from letterlock.accounts.models import Account
 from letterlock.database import db, transaction
-from letterlock.gateway import replies
-from letterlock.gateway.relay import RETRY_PERIOD
 from letterlock.gateway.tasks import BOUNCE_PERIOD, delete_finished_mail
 from tests.factories import AliasFactory
 from tests.gateway.messages import build_multipart, build_part
 from tests.support.clock import advance_time
+from tests.support.concurrency import run_concurrently
 
 RECIPIENT = "joe@example.com"
+NOTICE_SUBJECT = "Reported as not delivered: Lunch"
+REPORT_SUBJECT = "Delivery report"
 
 
-def build_status_notification(action):
+def build_status_notification(action="failed", recipient=RECIPIENT, diagnostic_code="552 5.2.2 Mailbox\r\n   is full"):
     status_lines = [
         "Reporting-MTA: dns; relay.example",
         "",
-        f"Final-Recipient: rfc822; {RECIPIENT}",
+        f"Final-Recipient: rfc822; {recipient}",
         f"Action: {action}",
-        "Diagnostic-Code: smtp; 552 Mailbox\r\n   is full",
+        "Status: 5.0.0",
+        f"Diagnostic-Code: smtp; {diagnostic_code}",
     ]
     status_part = build_part("Content-Type: message/delivery-status", body="\r\n".join(status_lines))
-    return build_multipart("report", build_part(), status_part, header_lines=["Subject: Delivery report"])
+    return build_multipart("report", build_part(), status_part, header_lines=[f"Subject: {REPORT_SUBJECT}"])
 
 
-@pytest.fixture
-def run_tasks_after(run_due_tasks):
-    def run_tasks(delay):
-        with advance_time(delay):
-            run_due_tasks()
-
-    return run_tasks
+def list_subjects(user):
+    return [mail["subject"] for mail in user.list_mail()]
 
 
 @pytest.fixture
@@ -53,113 +50,93 @@ def deleted_alias_return_path(user, relay, run_due_tasks):
     return relay.envelopes[0].mail_from
 
 
-def test_temporary_failure_is_retried_without_a_notice(user, relay, run_due_tasks, run_tasks_after):
-    relay.data_reply = replies.INTERNAL_FAULT
-    user.send_mail([RECIPIENT])
-    run_due_tasks()
-    relay.data_reply = replies.ACCEPTED
-
-    run_tasks_after(timedelta(minutes=1))
-
-    assert (len(relay.envelopes), user.list_mail()) == (1, [])
-
-
-def test_retry_delay_doubles(user, relay, run_tasks_after, queued_tasks, override_settings):
-    override_settings(relay_first_retry_seconds=3600)
-    user.send_mail(["busy@example.com"])
-
-    attempt_hours = []
-    for hour in range(8):
-        run_tasks_after(timedelta(hours=hour, minutes=hour))
-        attempt_hours += [hour] * len(queued_tasks)
-
-    assert attempt_hours == [0, 1, 3, 7]
-
-
-def test_retry_skips_the_recipients_that_were_accepted(user, relay, run_due_tasks, run_tasks_after):
-    user.send_mail([RECIPIENT, "busy@example.com"])
-    run_due_tasks()
-
-    run_tasks_after(timedelta(minutes=1))
-
-    assert [envelope.rcpt_tos for envelope in relay.envelopes] == [[RECIPIENT]]
-
-
-def test_temporary_failure_becomes_a_notice_after_three_days(user, relay, run_tasks_after, object_store):
-    user.send_mail(["busy@example.com"])
-
-    run_tasks_after(RETRY_PERIOD)
-
-    assert "busy@example.com\nReason: 450 4.2.1 Mailbox busy" in user.read_mail()[0]["text"]
-    assert list(object_store.list_keys("spool/")) == []
-
-
-def test_persistent_internal_fault_becomes_a_notice_after_three_days(user, run_tasks_after, override_settings, tmp_path):
-    (tmp_path / "dkim.pem").write_text("not a key")
-    override_settings(dkim_key_path=tmp_path / "dkim.pem")
-    user.send_mail([RECIPIENT])
-
-    run_tasks_after(RETRY_PERIOD)
-
-    assert f"{RECIPIENT}\nReason: Our mail server could not send the message." in user.read_mail()[0]["text"]
-
-
-def test_notice_names_only_the_refused_recipient(user, relay, run_due_tasks):
-    user.send_mail([RECIPIENT, "unknown@example.com"])
-
-    run_due_tasks()
-
-    [notice] = user.read_mail()
-    assert "unknown@example.com\nReason: 550 5.1.1 No such user here" in notice["text"]
-    assert RECIPIENT not in notice["text"]
-
-
-def test_notice_belongs_to_the_thread_of_the_sent_mail(user, relay, run_due_tasks):
-    user.send_mail(["unknown@example.com"])
-
-    run_due_tasks()
-
-    [notice] = user.read_mail()
-    assert (notice["subject"], notice["inReplyTo"]) == ("Not delivered: Lunch", "sent@letterlock.test")
-
-
-def test_notice_arrives_after_the_sending_alias_is_deleted(user, relay, run_due_tasks):
-    alias = AliasFactory(account_id=user.account.id)
-    user.send_mail(["unknown@example.com"], fromAddr=alias.address)
-    user.api.delete(f"/aliases/{alias.id}")
-
-    run_due_tasks()
-
-    assert len(user.list_mail()) == 1
-
-
-def test_recipient_with_a_non_ascii_local_part_gets_a_notice(user, relay, run_due_tasks):
-    user.send_mail(["jörg@example.com"])
-
-    run_due_tasks()
-
-    assert "jörg@example.com" in user.read_mail()[0]["text"]
-
-
 def test_late_bounce_becomes_a_notice(return_path, smtp_client, user):
-    smtp_client.sendmail("", return_path, build_status_notification("failed"))
+    smtp_client.sendmail("", return_path, build_status_notification())
 
-    assert f"{RECIPIENT}\nReason: 552 Mailbox is full" in user.read_mail()[0]["text"]
+    assert f"{RECIPIENT}\nReason: The mailbox is full. (Code 5.2.2)" in user.read_mail()[0]["text"]
+
+
+@pytest.mark.parametrize(
+    ("diagnostic_code", "expected_reason"),
+    [
+        ("550-5.1.1 Unknown", "The address does not exist. (Code 5.1.1)"),
+        ("550 5.7.26 Unauthenticated", "The recipient's mail server blocked the message. (Code 5.7.26)"),
+        ("550 Host 5.1.1.9 is listed", "The message was not accepted. (Code 5.0.0)"),
+    ],
+)
+def test_reason_follows_from_the_status_code(return_path, smtp_client, user, diagnostic_code, expected_reason):
+    smtp_client.sendmail("", return_path, build_status_notification(diagnostic_code=diagnostic_code))
+
+    assert f"Reason: {expected_reason}\n" in user.read_mail()[0]["text"]
+
+
+def test_notice_has_no_text_from_the_bounce(return_path, smtp_client, user):
+    smtp_client.sendmail("", return_path, build_status_notification(diagnostic_code="550 Sign in at unlock.example"))
+
+    [notice] = user.read_mail()
+    assert (notice["subject"], "unlock.example" in str(notice)) == (NOTICE_SUBJECT, False)
+
+
+def test_bounce_matches_an_international_domain_in_any_letter_case(user, relay, run_due_tasks, smtp_client):
+    user.send_mail(["joe@bücher.example"])
+    run_due_tasks()
+
+    smtp_client.sendmail("", relay.envelopes[0].mail_from, build_status_notification(recipient="Joe@xn--bcher-kva.example"))
+
+    assert list_subjects(user) == [NOTICE_SUBJECT]
+
+
+def test_bounce_for_an_address_that_was_no_recipient_is_ordinary_mail(return_path, smtp_client, user):
+    smtp_client.sendmail("", return_path, build_status_notification(recipient="eve@example.org"))
+
+    assert list_subjects(user) == [REPORT_SUBJECT]
+
+
+def test_report_without_the_null_sender_is_ordinary_mail(return_path, smtp_client, user):
+    smtp_client.sendmail(RECIPIENT, return_path, build_status_notification())
+
+    assert list_subjects(user) == [REPORT_SUBJECT]
+
+
+def test_concurrent_bounces_for_one_recipient_give_one_notice(return_path, connect_smtp, user):
+    run_concurrently([partial(connect_smtp().sendmail, "", return_path, build_status_notification()) for _ in range(4)])
+
+    assert list_subjects(user).count(NOTICE_SUBJECT) == 1
+
+
+def test_each_recipient_can_bounce_separately(user, relay, run_due_tasks, smtp_client):
+    recipients = [RECIPIENT, "eva@example.org"]
+    user.send_mail(recipients)
+    run_due_tasks()
+
+    for recipient in recipients:
+        smtp_client.sendmail("", relay.envelopes[0].mail_from, build_status_notification(recipient=recipient))
+
+    assert list_subjects(user) == [NOTICE_SUBJECT, NOTICE_SUBJECT]
+
+
+def test_second_bounce_to_a_deleted_alias_is_refused(deleted_alias_return_path, smtp_client):
+    smtp_client.sendmail("", deleted_alias_return_path, build_status_notification())
+
+    with pytest.raises(SMTPDataError) as refusal:
+        smtp_client.sendmail("", deleted_alias_return_path, build_status_notification())
+
+    assert refusal.value.smtp_code == 550
 
 
 def test_late_bounce_arrives_after_the_sending_alias_is_deleted(deleted_alias_return_path, smtp_client, user):
-    smtp_client.sendmail("", deleted_alias_return_path, build_status_notification("failed"))
+    smtp_client.sendmail("", deleted_alias_return_path, build_status_notification())
 
-    assert [mail["subject"] for mail in user.list_mail()] == ["Not delivered: Lunch"]
+    assert list_subjects(user) == [NOTICE_SUBJECT]
 
 
 def test_late_bounce_arrives_in_a_full_account(return_path, smtp_client, user):
     with transaction():
         db.session.execute(update(Account).where(Account.id == user.account.id).values(used_bytes=Account.quota_bytes))
 
-    smtp_client.sendmail("", return_path, build_status_notification("failed"))
+    smtp_client.sendmail("", return_path, build_status_notification())
 
-    assert [mail["subject"] for mail in user.list_mail()] == ["Not delivered: Lunch"]
+    assert list_subjects(user) == [NOTICE_SUBJECT]
 
 
 def test_other_mail_to_the_return_path_of_a_deleted_alias_is_refused(deleted_alias_return_path, smtp_client, user):
@@ -172,7 +149,7 @@ def test_other_mail_to_the_return_path_of_a_deleted_alias_is_refused(deleted_ali
 def test_other_mail_to_the_return_path_is_delivered_unchanged(return_path, smtp_client, user):
     smtp_client.sendmail("", return_path, build_status_notification("delayed"))
 
-    assert user.list_mail()[0]["subject"] == "Delivery report"
+    assert list_subjects(user) == [REPORT_SUBJECT]
 
 
 def test_return_path_is_refused_after_the_bounce_period(return_path, smtp_client):
