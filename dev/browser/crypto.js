@@ -1,13 +1,44 @@
-import { gcm } from '@noble/ciphers/aes.js';
+import { ctr, gcm } from '@noble/ciphers/aes.js';
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { randomBytes } from '@noble/hashes/utils.js';
+import { concatBytes, randomBytes } from '@noble/hashes/utils.js';
+
+const AES_BLOCK_BYTES = 16;
+// GCM uses counter 1 for the tag, and encrypts the data in CTR mode from counter 2.
+const FIRST_DATA_COUNTER = 2;
 
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
+
+/** noble's GCM is not incremental, so `update` uses CTR mode. Every input but the last must consist of whole blocks. */
+function createGcmKeystream(key, nonce) {
+    const inputs = [];
+    let counter = FIRST_DATA_COUNTER;
+
+    function update(bytes) {
+        const counterBlock = concatBytes(nonce, new Uint8Array(AES_BLOCK_BYTES - nonce.length));
+        new DataView(counterBlock.buffer).setUint32(nonce.length, counter);
+        counter += bytes.length / AES_BLOCK_BYTES;
+        inputs.push(bytes);
+        return ctr(key, counterBlock).encrypt(bytes);
+    }
+
+    return { inputs, update };
+}
+
+function createAesGcmEncryptor({ key, nonce }) {
+    const { inputs, update } = createGcmKeystream(key, nonce);
+    const encryptInputs = () => gcm(key, nonce).encrypt(concatBytes(...inputs));
+    return { update, finish: () => encryptInputs().slice(-AES_BLOCK_BYTES) };
+}
+
+function createAesGcmDecryptor({ key, nonce, tag }) {
+    const { inputs, update } = createGcmKeystream(key, nonce);
+    return { update, finish: () => gcm(key, nonce).decrypt(concatBytes(...inputs, tag)) };
+}
 
 /** The `crypto` service in JavaScript, because the service is synchronous and WebCrypto is not. */
 export const crypto = {
@@ -23,6 +54,8 @@ export const crypto = {
     deriveHkdfSha256: ({ secret, info, length }) => hkdf(sha256, secret, undefined, info, length),
     deriveScrypt: ({ password, salt, length, N, r, p }) => scryptAsync(password, salt, { N, r, p, dkLen: length }),
 
+    createAesGcmEncryptor,
+    createAesGcmDecryptor,
     encryptAesGcm: ({ key, nonce, associatedData, plaintext }) => gcm(key, nonce, associatedData).encrypt(plaintext),
     decryptAesGcm: ({ key, nonce, associatedData, ciphertext }) => gcm(key, nonce, associatedData).decrypt(ciphertext),
 

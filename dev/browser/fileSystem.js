@@ -1,56 +1,36 @@
-import { createStore, promisifyRequest } from 'idb-keyval';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
-const getFileRange = path => IDBKeyRange.bound([path, 0], [path, Infinity]);
-const getDirectoryRange = path => IDBKeyRange.bound([`${path}/`], [`${path}/\uffff`]);
+/** Returns whether `path` is `parentPath` or lies below it. */
+const isWithin = (path, parentPath) => `${path}/`.startsWith(`${parentPath}/`);
 
 /**
- * Stores each file in IndexedDB as Blob parts keyed by `[path, offset]`, so an append never copies earlier parts.
- * Directories are implicit in the paths. `readBlob` and `writeBlob` serve the other browser stand-ins.
+ * Stores each file in IndexedDB as a Blob under its path. Directories are implicit in the paths.
+ * `readBlob` and `writeBlob` serve the other browser stand-ins.
  */
 export function createFileSystem() {
-    const runTransaction = createStore('letterlock-files', 'parts');
+    const store = createStore('letterlock-file-system', 'files');
     const objectUrls = new Map();
 
-    const readParts = range => runTransaction('readonly', store => promisifyRequest(store.getAll(range)));
-    const putPart = (store, path, offset, blob) => store.put({ path, offset, blob, modifiedAt: Date.now() }, [path, offset]);
-    const updateStore = update =>
-        runTransaction('readwrite', store => {
-            update(store);
-            return promisifyRequest(store.transaction);
-        });
-
-    async function readFileParts(path) {
-        const parts = await readParts(getFileRange(path));
-        if (parts.length === 0) {
-            throw new Error(`No file exists at path ${path}`);
-        }
-        return parts;
-    }
+    const writeBlob = (path, blob) => set(path, { blob, modifiedAt: Date.now() }, store);
+    const listPaths = async parentPath => (await keys(store)).filter(path => isWithin(path, parentPath));
 
     async function readBlob(path) {
-        return new Blob((await readFileParts(path)).map(part => part.blob));
+        const file = await get(path, store);
+        if (!file) {
+            throw new Error(`No file exists at path ${path}`);
+        }
+        return file.blob;
     }
 
-    function writeBlob(path, blob) {
-        return updateStore(store => {
-            store.delete(getFileRange(path));
-            putPart(store, path, 0, blob);
-        });
+    async function openReader(path) {
+        const bytes = new Uint8Array(await (await readBlob(path)).arrayBuffer());
+        const readBytes = async (offset, length) => bytes.slice(offset, offset + length);
+        return { sizeBytes: bytes.length, readBytes, close() {} };
     }
 
-    async function appendBytes(path, bytes) {
-        const blob = new Blob([bytes]);
-        const lastPart = (await readParts(getFileRange(path))).at(-1);
-        await updateStore(store => putPart(store, path, lastPart ? lastPart.offset + lastPart.blob.size : 0, blob));
-    }
-
-    async function move(sourcePath, targetPath) {
-        const parts = await readFileParts(sourcePath);
-        await updateStore(store => {
-            store.delete(getFileRange(targetPath));
-            parts.forEach(part => putPart(store, targetPath, part.offset, part.blob));
-            store.delete(getFileRange(sourcePath));
-        });
+    async function openWriter(path) {
+        const parts = [];
+        return { writeBytes: async bytes => parts.push(bytes), close: () => writeBlob(path, new Blob(parts)) };
     }
 
     async function importFile(objectUrl, targetPath) {
@@ -59,31 +39,26 @@ export function createFileSystem() {
     }
 
     async function listFiles(directory) {
-        const filesByName = new Map();
-        // Parts are ordered by offset, so the last part of each file determines its entry.
-        for (const { path, offset, blob, modifiedAt } of await readParts(getDirectoryRange(directory))) {
-            const name = path.slice(directory.length + 1);
-            filesByName.set(name, { name, sizeBytes: offset + blob.size, modifiedAt });
+        const files = [];
+        for (const path of await listPaths(directory)) {
+            const { blob, modifiedAt } = await get(path, store);
+            files.push({ name: path.slice(directory.length + 1), sizeBytes: blob.size, modifiedAt });
         }
-        return [...filesByName.values()].filter(file => !file.name.includes('/'));
+        return files.filter(file => !file.name.includes('/'));
     }
 
-    async function remove(path) {
-        for (const [filePath, objectUrl] of objectUrls) {
-            if (`${filePath}/`.startsWith(`${path}/`)) {
-                URL.revokeObjectURL(objectUrl);
-                objectUrls.delete(filePath);
-            }
+    async function remove(parentPath) {
+        const paths = await listPaths(parentPath);
+        for (const path of paths) {
+            URL.revokeObjectURL(objectUrls.get(path));
+            objectUrls.delete(path);
         }
-        await updateStore(store => {
-            store.delete(getFileRange(path));
-            store.delete(getDirectoryRange(path));
-        });
+        await delMany(paths, store);
     }
 
-    async function exists(path) {
-        const parts = await Promise.all([readParts(getFileRange(path)), readParts(getDirectoryRange(path))]);
-        return parts.flat().length > 0;
+    async function move(sourcePath, targetPath) {
+        await writeBlob(targetPath, await readBlob(sourcePath));
+        await remove(sourcePath);
     }
 
     async function getUri(path) {
@@ -98,15 +73,15 @@ export function createFileSystem() {
         cacheDirectory: '/cache',
         readText: async path => (await readBlob(path)).text(),
         writeText: (path, text) => writeBlob(path, new Blob([text])),
-        readBytes: async (path, offset, byteCount) =>
-            new Uint8Array(await (await readBlob(path)).slice(offset, offset + byteCount).arrayBuffer()),
-        appendBytes,
+        openReader,
+        openWriter,
         makeDirectory: async () => {},
-        exists,
+        exists: async path => (await listPaths(path)).length > 0,
         getSize: async path => (await readBlob(path)).size,
-        touch: path => appendBytes(path, new Uint8Array(0)),
+        touch: async path => writeBlob(path, await readBlob(path)),
         getUri,
         importFile,
+        discardPickedFile: async objectUrl => URL.revokeObjectURL(objectUrl),
         listFiles,
         move,
         remove,

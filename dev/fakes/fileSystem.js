@@ -5,14 +5,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-async function readBytes(path, offset, byteCount) {
+async function openReader(path) {
     const handle = await fs.open(path);
-    try {
-        const { buffer, bytesRead } = await handle.read(new Uint8Array(byteCount), 0, byteCount, offset);
+
+    async function readBytes(offset, length) {
+        const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
         return buffer.subarray(0, bytesRead);
-    } finally {
-        await handle.close();
     }
+
+    return { sizeBytes: (await handle.stat()).size, readBytes, close: () => handle.close() };
+}
+
+async function openWriter(path) {
+    const handle = await fs.open(path, 'wx');
+    return { writeBytes: bytes => handle.appendFile(bytes), close: () => handle.close() };
 }
 
 async function listFiles(directory) {
@@ -46,14 +52,15 @@ export function createFileSystem() {
         cacheDirectory,
         readText: path => fs.readFile(path, 'utf8'),
         writeText: (path, text) => fs.writeFile(path, text),
-        readBytes,
-        appendBytes: (path, bytes) => fs.appendFile(path, bytes),
+        openReader,
+        openWriter,
         makeDirectory: path => fs.mkdir(path, { recursive: true }),
         exists: async path => existsSync(path),
         getSize: async path => (await fs.stat(path)).size,
         touch: path => fs.utimes(path, Date.now() / 1000, Date.now() / 1000),
         getUri: async path => pathToFileURL(path).href,
         importFile: (uri, targetPath) => fs.rename(fileURLToPath(uri), targetPath),
+        discardPickedFile: uri => fs.rm(fileURLToPath(uri), { force: true }),
         listFiles,
         move: fs.rename,
         remove: path => fs.rm(path, { recursive: true, force: true }),

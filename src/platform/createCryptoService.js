@@ -1,3 +1,5 @@
+import { concat } from 'hpke';
+
 const AES_ALGORITHM = 'aes-256-gcm';
 const TAG_BYTES = 16;
 
@@ -38,6 +40,35 @@ export function createCryptoService(library, codecs) {
         };
     }
 
+    /** `update` returns the ciphertext of its argument, and `finish` the authentication tag. */
+    function createAesGcmEncryptor({ key, nonce, associatedData }) {
+        const cipher = library.createCipheriv(AES_ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });
+        if (associatedData?.length) {
+            cipher.setAAD(associatedData);
+        }
+        return {
+            update: plaintext => viewAsBytes(cipher.update(plaintext)),
+            finish() {
+                cipher.final();
+                return viewAsBytes(cipher.getAuthTag());
+            },
+        };
+    }
+
+    /** `update` returns plaintext that is unauthenticated until `finish` returns. `finish` throws if `tag` is wrong. */
+    function createAesGcmDecryptor({ key, nonce, associatedData, tag }) {
+        // quick-crypto accepts a truncated tag, which would be easier to forge.
+        if (tag.length !== TAG_BYTES) {
+            throw new RangeError(`tag must be ${TAG_BYTES} bytes, got ${tag.length}`);
+        }
+        const decipher = library.createDecipheriv(AES_ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });
+        if (associatedData?.length) {
+            decipher.setAAD(associatedData);
+        }
+        decipher.setAuthTag(tag);
+        return { update: ciphertext => viewAsBytes(decipher.update(ciphertext)), finish: () => decipher.final() };
+    }
+
     return {
         ...codecs,
         createUuid: () => library.randomUUID(),
@@ -61,30 +92,17 @@ export function createCryptoService(library, codecs) {
             });
         },
 
-        encryptAesGcm({ key, nonce, associatedData, plaintext }) {
-            const cipher = library.createCipheriv(AES_ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });
-            if (associatedData?.length) {
-                cipher.setAAD(associatedData);
-            }
-            const ciphertext = new Uint8Array(plaintext.length + TAG_BYTES);
-            ciphertext.set(cipher.update(plaintext));
-            cipher.final();
-            ciphertext.set(cipher.getAuthTag(), plaintext.length);
-            return ciphertext;
+        createAesGcmEncryptor,
+        createAesGcmDecryptor,
+        encryptAesGcm({ plaintext, ...parameters }) {
+            const encryptor = createAesGcmEncryptor(parameters);
+            return concat(encryptor.update(plaintext), encryptor.finish());
         },
-        decryptAesGcm({ key, nonce, associatedData, ciphertext }) {
-            // quick-crypto accepts a truncated tag, which would be easier to forge.
-            if (ciphertext.length < TAG_BYTES) {
-                throw new RangeError(`ciphertext must be at least ${TAG_BYTES} bytes, got ${ciphertext.length}`);
-            }
-            const decipher = library.createDecipheriv(AES_ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });
-            if (associatedData?.length) {
-                decipher.setAAD(associatedData);
-            }
-            decipher.setAuthTag(ciphertext.subarray(-TAG_BYTES));
-            const plaintext = decipher.update(ciphertext.subarray(0, -TAG_BYTES));
-            decipher.final();
-            return viewAsBytes(plaintext);
+        decryptAesGcm({ ciphertext, ...parameters }) {
+            const decryptor = createAesGcmDecryptor({ ...parameters, tag: ciphertext.subarray(-TAG_BYTES) });
+            const plaintext = decryptor.update(ciphertext.subarray(0, -TAG_BYTES));
+            decryptor.finish();
+            return plaintext;
         },
 
         importX25519PrivateKey,

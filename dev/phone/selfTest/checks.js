@@ -4,6 +4,7 @@ import { wordlist } from '@scure/bip39/wordlists/english.js';
 import { createCipher } from '~/global/crypto/cipher';
 import { DecryptionError } from '~/global/crypto/errors';
 import { migrations } from '~/global/database/migrations';
+import { runWithHandle } from '~/global/files/handles';
 import { renderMailDocument } from '~/global/html/document';
 import { inspectLink } from '~/global/html/links';
 
@@ -144,17 +145,17 @@ async function checkLargeFile(cipher, { fileSystem, crypto }) {
     await fileSystem.makeDirectory(fileSystem.cacheDirectory);
     await fileSystem.remove(path);
     try {
-        const file = await cipher.encryptFile({
-            sizeBytes: LARGE_FILE_BYTES,
-            readBytes: generateBytes,
-            writeBytes: bytes => fileSystem.appendBytes(path, bytes),
-        });
-        await cipher.decryptFile({
-            ...file,
-            ciphertextSizeBytes: await fileSystem.getSize(path),
-            readBytes: (offset, length) => fileSystem.readBytes(path, offset, length),
-            writeBytes: async bytes => outputHash.update(bytes),
-        });
+        const file = await runWithHandle(fileSystem.openWriter(path), ({ writeBytes }) =>
+            cipher.encryptFile({ sizeBytes: LARGE_FILE_BYTES, readBytes: generateBytes, writeBytes }),
+        );
+        await runWithHandle(fileSystem.openReader(path), ({ sizeBytes, readBytes }) =>
+            cipher.decryptFile({
+                ...file,
+                ciphertextSizeBytes: sizeBytes,
+                readBytes,
+                writeBytes: async bytes => outputHash.update(bytes),
+            }),
+        );
     } finally {
         await fileSystem.remove(path);
     }

@@ -1,21 +1,9 @@
 import { AppError } from '~/global/errors';
 import { encryptFile } from '~/global/files/encryption';
 import { hasLocalFile, releaseFile } from '~/global/files/localFiles';
-import { isPhoto, preparePhoto } from '~/global/files/photos';
-import { removePngMetadata } from '~/global/files/png';
-import { createTemporaryFile, removeTemporaryFile } from '~/global/files/temporaryFiles';
+import { isPhoto, removePhotoMetadata } from '~/global/files/photos';
+import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 import { uploadFile } from '~/global/files/upload';
-
-/** A PNG that fits keeps its pixels, because JPEG would blur a screenshot and fill a logo's transparency. */
-async function removePhotoMetadata(session, file, availableBytes) {
-    if (file.contentType === 'image/png' && file.sizeBytes <= availableBytes) {
-        const bytes = removePngMetadata(await session.services.fileSystem.readBytes(file.path, 0, file.sizeBytes));
-        if (bytes) {
-            return createTemporaryFile(session, { ...file, bytes });
-        }
-    }
-    return preparePhoto(session, file);
-}
 
 /**
  * Encrypts those of `temporaryFiles` that fit in `availableBytes`, photos without their metadata, and removes the plaintext.
@@ -27,7 +15,9 @@ export async function prepareAttachments(session, temporaryFiles, availableBytes
     let remainingBytes = availableBytes;
     try {
         for (const pickedFile of temporaryFiles) {
-            const file = isPhoto(pickedFile) ? await removePhotoMetadata(session, pickedFile, remainingBytes) : pickedFile;
+            const file = isPhoto(pickedFile)
+                ? await removePhotoMetadata(session, pickedFile, { maxPngBytes: remainingBytes })
+                : pickedFile;
             if (file.sizeBytes > remainingBytes) {
                 refusedFiles.push(file);
             } else {

@@ -5,11 +5,11 @@ const MAX_BUFFER_LENGTH = 2 ** 18;
 
 /** Streams what `writeContent(writeText)` produces into a temporary UTF-8 file. */
 export function writeTextFile(session, { signal, ...description }, writeContent) {
-    return writeTemporaryFile(session, description, async path => {
+    return writeTemporaryFile(session, description, async writeBytes => {
         let buffer = '';
 
         async function flushBuffer() {
-            await session.services.fileSystem.appendBytes(path, session.cipher.encodeUtf8(buffer));
+            await writeBytes(session.cipher.encodeUtf8(buffer));
             buffer = '';
         }
 

@@ -60,9 +60,9 @@ async function tryDownloadFile(session, file, signal) {
     }
 }
 
-async function writeArchive(session, path, entries, { signal, onChunk, onSkip }) {
+async function writeArchive(session, writeBytes, entries, { signal, onChunk, onSkip }) {
     const outputChunks = [];
-    const flushOutput = () => session.services.fileSystem.appendBytes(path, concat(...outputChunks.splice(0)));
+    const flushOutput = () => writeBytes(concat(...outputChunks.splice(0)));
     const archive = new Zip((error, chunk) => {
         if (error) {
             throw error;
@@ -121,8 +121,8 @@ export async function exportVault(session, { signal, onProgress }) {
                 contentType: 'application/zip',
             };
             files.push(
-                await writeTemporaryFile(session, description, path =>
-                    writeArchive(session, path, archiveEntries, { signal, onChunk, onSkip }),
+                await writeTemporaryFile(session, description, writeBytes =>
+                    writeArchive(session, writeBytes, archiveEntries, { signal, onChunk, onSkip }),
                 ),
             );
         }

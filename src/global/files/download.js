@@ -1,13 +1,12 @@
 import { AppError } from '~/global/errors';
 
-import { readPathChunks } from './chunks';
+import { runWithHandle } from './handles';
 import { checkStorageKey, hasLocalFile, keepFile, writeLocalFile } from './localFiles';
 import { runTransfer } from './transfers';
 
-async function checkDigest({ crypto, fileSystem }, path, ciphertextSha256) {
-    const hash = crypto.createSha256();
-    await readPathChunks(fileSystem, path, bytes => hash.update(bytes));
-    if (crypto.encodeBase64(hash.digest()) !== ciphertextSha256) {
+async function checkDigest({ cipher, services }, path, ciphertextSha256) {
+    const digest = await runWithHandle(services.fileSystem.openReader(path), cipher.hashFile);
+    if (digest !== ciphertextSha256) {
         throw new AppError('file_damaged', 'The downloaded file does not match ciphertextSha256');
     }
 }
@@ -22,7 +21,7 @@ async function downloadIfMissing(session, { storageKey, ciphertextSha256 }, { is
         await runTransfer(session, { storageKey, direction: 'download', signal }, controls =>
             services.fileTransfer.download({ ...request, ...controls }),
         );
-        await checkDigest(services, path, ciphertextSha256);
+        await checkDigest(session, path, ciphertextSha256);
     });
 }
 

@@ -3,7 +3,8 @@ import { concat } from 'hpke';
 import { AppError } from '~/global/errors';
 
 import { downloadFile } from './download';
-import { checkFileSize, convertFileError, throwIfCancelled } from './errors';
+import { checkFileSize, convertFileError, createCancellationError, throwIfCancelled } from './errors';
+import { runWithHandle } from './handles';
 import { MAX_DATA_URI_BYTES, MAX_FILE_BYTES } from './limits';
 import { accessLocalFile, writeLocalFile } from './localFiles';
 import { removeTemporaryFile, writeTemporaryFile } from './temporaryFiles';
@@ -22,53 +23,56 @@ import { removeTemporaryFile, writeTemporaryFile } from './temporaryFiles';
 
 /**
  * Encrypts `temporaryFile` under a new key into a kept file, then removes the plaintext.
- * `transformChunk(bytes, offset)` returns the bytes to encrypt instead of each chunk, with the same length.
+ * `transformBytes(bytes, offset)` returns what to encrypt instead of each slice of the file, with the same length.
  *
  * @returns {Promise<FileReference>}
  */
-export async function encryptFile(session, temporaryFile, { transformChunk = bytes => bytes } = {}) {
+export async function encryptFile(session, temporaryFile, { transformBytes = bytes => bytes } = {}) {
     const { fileSystem } = session.services;
     const { path, fileName, contentType, sizeBytes } = temporaryFile;
     checkFileSize(temporaryFile, MAX_FILE_BYTES);
     const storageKey = session.cipher.createId();
+
+    function writeCiphertext({ writeBytes }) {
+        return runWithHandle(fileSystem.openReader(path), reader => {
+            const readBytes = async (offset, length) => transformBytes(await reader.readBytes(offset, length), offset);
+            return session.cipher.encryptFile({ sizeBytes, readBytes, writeBytes });
+        });
+    }
+
     const { fileKey, ciphertextSha256 } = await writeLocalFile(session, { storageKey, isKept: true }, targetPath =>
-        session.cipher.encryptFile({
-            sizeBytes,
-            readBytes: async (offset, byteCount) =>
-                transformChunk(await fileSystem.readBytes(path, offset, byteCount), offset),
-            writeBytes: bytes => fileSystem.appendBytes(targetPath, bytes),
-        }),
+        runWithHandle(fileSystem.openWriter(targetPath), writeCiphertext),
     );
     await removeTemporaryFile(session, temporaryFile);
     return { fileName, contentType, sizeBytes, storageKey, fileKey, ciphertextSha256 };
 }
 
+/** Also marks the file as recently used. */
+function openCiphertext(session, storageKey) {
+    const { fileSystem } = session.services;
+    return accessLocalFile(session, storageKey, async path => {
+        if (path === null) {
+            throw new AppError('file_missing', `The file with storageKey ${storageKey} was removed before a read`);
+        }
+        await fileSystem.touch(path);
+        return fileSystem.openReader(path);
+    });
+}
+
 /** Downloads the file if necessary and calls `onChunk(bytes)` with its plaintext, which is authentic once this resolves. */
 export async function readFileChunks(session, reference, onChunk, { signal } = {}) {
-    const { fileSystem } = session.services;
     const { storageKey, fileKey, ciphertextSha256 } = reference;
 
-    // The file can move between the kept and cached directories while it is read.
-    function accessCiphertext(operation) {
+    function writeBytes(bytes) {
         throwIfCancelled(signal);
-        return accessLocalFile(session, storageKey, path => {
-            if (path === null) {
-                throw new AppError('file_missing', `The file with storageKey ${storageKey} was removed during a read`);
-            }
-            return operation(path);
-        });
+        return onChunk(bytes);
     }
 
     await downloadFile(session, reference, { signal });
     try {
-        await accessCiphertext(fileSystem.touch);
-        await session.cipher.decryptFile({
-            fileKey,
-            ciphertextSha256,
-            ciphertextSizeBytes: await accessCiphertext(fileSystem.getSize),
-            readBytes: (offset, byteCount) => accessCiphertext(path => fileSystem.readBytes(path, offset, byteCount)),
-            writeBytes: onChunk,
-        });
+        await runWithHandle(openCiphertext(session, storageKey), ({ sizeBytes, readBytes }) =>
+            session.cipher.decryptFile({ fileKey, ciphertextSha256, ciphertextSizeBytes: sizeBytes, readBytes, writeBytes }),
+        );
     } catch (error) {
         throw convertFileError(error);
     }
@@ -76,12 +80,16 @@ export async function readFileChunks(session, reference, onChunk, { signal } = {
 
 /** Returns a temporary file with the `uri` that image and video views load. The caller removes it. */
 export async function decryptFile(session, reference, { signal } = {}) {
-    const { fileSystem } = session.services;
-    const file = await writeTemporaryFile(session, reference, path =>
-        readFileChunks(session, reference, bytes => fileSystem.appendBytes(path, bytes), { signal }),
-    );
-    session.files.storageKeysByDecryptedPath.set(file.path, reference.storageKey);
-    return { ...file, uri: await fileSystem.getUri(file.path) };
+    const { storageKeysByDecryptedPath } = session.files;
+    const file = await writeTemporaryFile(session, reference, async (writeBytes, path) => {
+        storageKeysByDecryptedPath.set(path, reference.storageKey);
+        await readFileChunks(session, reference, writeBytes, { signal });
+        // The entry is gone if the message expired or the vault was locked during the decryption.
+        if (!storageKeysByDecryptedPath.has(path)) {
+            throw createCancellationError();
+        }
+    });
+    return { ...file, uri: await session.services.fileSystem.getUri(file.path) };
 }
 
 /** Decrypts a file of at most MAX_DATA_URI_BYTES in memory. */

@@ -15,7 +15,7 @@ export function isPermanentFileError(error) {
 }
 
 export function createCancellationError() {
-    return new AppError('transfer_cancelled', 'signal was aborted');
+    return new AppError('transfer_cancelled', 'The file operation was cancelled');
 }
 
 export function throwIfCancelled(signal) {

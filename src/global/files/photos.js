@@ -2,7 +2,9 @@ import { AppError } from '~/global/errors';
 
 import { getFileKind } from './fileKinds';
 import { splitFileName } from './fileNames';
+import { runWithHandle } from './handles';
 import { getJpegDimensions, removeJpegMetadata } from './jpeg';
+import { removePngMetadata } from './png';
 import { createTemporaryFile, removeTemporaryFile } from './temporaryFiles';
 
 const PHOTO_OPTIONS = { maxDimension: 2560, quality: 0.85 };
@@ -28,6 +30,22 @@ export async function preparePhoto(session, file, options) {
     const photo = await encodePhoto(session, file, { ...PHOTO_OPTIONS, ...options });
     await removeTemporaryFile(session, file);
     return photo;
+}
+
+/**
+ * Like `preparePhoto`, except that a PNG of at most `maxPngBytes` keeps its pixels: JPEG would blur a screenshot and fill
+ * a logo's transparency.
+ */
+export async function removePhotoMetadata(session, file, { maxPngBytes, ...jpegOptions }) {
+    if (file.contentType === 'image/png' && file.sizeBytes <= maxPngBytes) {
+        const opening = session.services.fileSystem.openReader(file.path);
+        const bytes = removePngMetadata(await runWithHandle(opening, reader => reader.readBytes(0, reader.sizeBytes)));
+        if (bytes) {
+            await removeTemporaryFile(session, file);
+            return createTemporaryFile(session, { ...file, bytes });
+        }
+    }
+    return preparePhoto(session, file, jpegOptions);
 }
 
 export function createThumbnail(session, file) {

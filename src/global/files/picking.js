@@ -38,10 +38,9 @@ async function openPicker({ files, services }, source, limit) {
  */
 export async function pickFiles(session, source, { limit = NO_LIMIT, maxSizeBytes = MAX_FILE_BYTES } = {}) {
     const selection = await openPicker(session, source, limit);
-    selection.forEach(selectedFile => checkFileSize(selectedFile, maxSizeBytes));
-
     const files = [];
     try {
+        selection.forEach(selectedFile => checkFileSize(selectedFile, maxSizeBytes));
         // Document pickers and older Android photo pickers do not enforce `limit`.
         for (const selectedFile of limit === NO_LIMIT ? selection : selection.slice(0, limit)) {
             files.push(await adoptTemporaryFile(session, selectedFile));
@@ -51,6 +50,11 @@ export async function pickFiles(session, source, { limit = NO_LIMIT, maxSizeByte
     } catch (error) {
         await Promise.all(files.map(file => removeTemporaryFile(session, file)));
         throw error;
+    } finally {
+        // The picker's plaintext copy of a refused file is outside the directories that sign-out removes.
+        await Promise.all(
+            selection.slice(files.length).map(({ uri }) => session.services.fileSystem.discardPickedFile(uri)),
+        );
     }
     return files;
 }

@@ -7,7 +7,7 @@ import { closeOfflineSessions, openOfflineSession, restartOfflineSession } from 
 import { getFileDirectories } from '../directories';
 import { copyFile, decryptFile, encryptFile, readFileAsDataUri, readFileChunks } from '../encryption';
 import { deleteLocalFile, findLocalPath, releaseFile } from '../localFiles';
-import { createTemporaryFile } from '../temporaryFiles';
+import { createTemporaryFile, removeDecryptedCopies } from '../temporaryFiles';
 
 let session;
 beforeEach(async () => {
@@ -32,7 +32,8 @@ test('encryption removes the plaintext', async () => {
 
 test('a full disk gives a storage error and keeps the plaintext for a retry', async () => {
     const file = await createTemporaryFile(session, { fileName: 'lease.pdf', bytes: randomBytes(10) });
-    jest.spyOn(session.services.fileSystem, 'appendBytes').mockRejectedValue(new Error('ENOSPC'));
+    const writer = { writeBytes: () => Promise.reject(new Error('ENOSPC')), close() {} };
+    jest.spyOn(session.services.fileSystem, 'openWriter').mockResolvedValue(writer);
 
     await expect(encryptFile(session, file)).rejects.toMatchObject({ code: 'file_storage_failed' });
 
@@ -48,7 +49,7 @@ test('a truncated file is rejected and leaves no plaintext', async () => {
     expect(countTemporaryFiles(session)).toBe(0);
 });
 
-test('a hostile file name stays inside its temporary directory', async () => {
+test('a file name with path segments stays inside its temporary directory', async () => {
     const reference = await createEncryptedFile(session);
 
     const file = await decryptFile(session, { ...reference, fileName: '../../../documents/evil' });
@@ -80,12 +81,13 @@ test('a copy has its own key', async () => {
 });
 
 test('a read continues when the file moves to the cache', async () => {
-    const reference = await createEncryptedFile(session, { bytes: randomBytes(2 ** 21) });
+    const bytes = randomBytes(2 ** 21);
+    const reference = await createEncryptedFile(session, { bytes });
     const onChunk = jest.fn(() => releaseFile(session, reference.storageKey));
 
     await readFileChunks(session, reference, onChunk);
 
-    expect(onChunk).toHaveBeenCalledTimes(2);
+    expect(bytes.equals(Buffer.concat(onChunk.mock.calls.flat()))).toBe(true);
 });
 
 test('a data URI takes only the media type from the content type', async () => {
@@ -99,6 +101,17 @@ test('deleting a file removes its decrypted copies', async () => {
     await decryptFile(session, reference);
 
     await deleteLocalFile(session, reference.storageKey);
+
+    expect(countTemporaryFiles(session)).toBe(0);
+});
+
+test('removing the decrypted copies cancels a running decryption and leaves no plaintext', async () => {
+    const reference = await createEncryptedFile(session);
+    jest.spyOn(session.services.fileSystem, 'touch').mockImplementation(() =>
+        removeDecryptedCopies(session, [reference.storageKey]),
+    );
+
+    await expect(decryptFile(session, reference)).rejects.toMatchObject({ code: 'transfer_cancelled' });
 
     expect(countTemporaryFiles(session)).toBe(0);
 });

@@ -8,7 +8,7 @@ test.each([
     ['line\nbreak\0.txt', 'line_break_.txt'],
     ['invoice\u202efdp.exe', 'invoice_fdp.exe'],
     ['lone\ud83d.txt', 'lone_.txt'],
-])('the hostile name %j becomes %j', (fileName, expectedName) => {
+])('the unsafe name %j becomes %j', (fileName, expectedName) => {
     expect(sanitizeFileName(fileName)).toBe(expectedName);
 });
 

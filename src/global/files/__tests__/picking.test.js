@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { pickFiles } from '../picking';
 
@@ -33,6 +35,17 @@ test('a selection is cut to the limit', async () => {
     const files = await pickFiles(session, 'photos', { limit: 1 });
 
     expect(files).toMatchObject([{ fileName: 'first.txt' }]);
+});
+
+test.each([
+    ['too large', { maxSizeBytes: 10 }],
+    ['beyond the limit', { limit: 1 }],
+])('the picker’s copy of a file that is %s is removed', async (_, options) => {
+    session.services.filePickers.queueSelection([createSelectedFile('small.txt', 10), createSelectedFile('large.txt', 11)]);
+
+    await Promise.allSettled([pickFiles(session, 'documents', options)]);
+
+    expect(await readdir(session.services.fileSystem.rootDirectory)).toEqual(['cache', 'documents']);
 });
 
 test('a denied camera permission is reported', async () => {
