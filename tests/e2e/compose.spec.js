@@ -50,3 +50,14 @@ test('a reopened reply requests nothing from the quoted mail', async ({ page }) 
     await expect(page.frameLocator('iframe[title="Message body"]').getByText('Offer')).toBeVisible();
     expect(requestedUrls).toEqual([]);
 });
+
+test('a tap on the empty space below the body focuses it', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await page.getByRole('button', { name: 'Compose' }).click();
+    await page.getByRole('textbox', { name: 'Subject' }).click();
+    const { width, height } = page.viewportSize();
+
+    await page.mouse.click(width / 2, height - 100);
+
+    await expect(page.getByRole('textbox', { name: 'Message' })).toBeFocused();
+});

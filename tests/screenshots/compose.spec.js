@@ -1,14 +1,15 @@
-import { createAlias } from '~/global/aliases/aliases';
+import { createAlias, setAliasActive } from '~/global/aliases/aliases';
 import { saveContact } from '~/global/contacts/contacts';
 import { setPreference } from '~/global/records/preferences';
 
 import { expireTrial } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { clickButton } from '../support/playwright/forms';
+import { longPress } from '../support/playwright/gestures';
 import { sendExternalMail } from '../support/server';
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function captureWhenShown(page, text, name) {
     await expect(page.getByText(text).last()).toBeVisible();
@@ -90,6 +91,17 @@ test('reply from an alias', async ({ page }) => {
     await page.getByRole('radio', { name: 'Travel' }).click();
     await clickButton(page, 'Send');
     await captureWhenShown(page, 'This reveals your main address', 'main-address-warning');
+
+    await clickButton(page, 'Keep editing');
+    await clickButton(page, 'Close');
+    await clickButton(page, 'Save draft');
+    await expect(page.getByText('Saved to Drafts')).toBeVisible();
+    await expect(page.getByText('Saved to Drafts')).toBeHidden();
+    await captureWhenShown(page, 'Continue your draft reply', 'draft-in-thread');
+
+    await setAliasActive(device.session, alias.id, false);
+    await clickButton(page, 'Forward');
+    await captureWhenShown(page, 'This alias is disabled', 'forward-from-disabled-alias');
 });
 
 test('drafts', async ({ page }) => {
@@ -97,6 +109,15 @@ test('drafts', async ({ page }) => {
     await page.getByText(/^Drafts/).click();
     await captureWhenShown(page, 'Keys and meter readings', 'drafts');
 
+    await longPress(page.getByText('Keys and meter readings'));
+    await captureScreen(page, 'draft-selection');
+
+    await clickButton(page, 'Select all');
+    await clickButton(page, 'Delete');
+    await captureWhenShown(page, 'Delete 2 drafts?', 'delete-drafts-dialog');
+
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Close');
     await page.getByText('Keys and meter readings').click();
     await captureWhenShown(page, 'Draft saved', 'reopened-draft');
 });
@@ -127,4 +148,22 @@ test('outbox', async ({ page }) => {
     await sendShortMail(page, 'office@lettings.example', 'Meter readings');
     await clickButton(page, /didn’t reach everyone/);
     await captureWhenShown(page, 'Meter readings', 'outbox');
+
+    await clickButton(page, 'Discard');
+    await captureWhenShown(page, 'Discard for good?', 'outbox-discard-dialog');
+});
+
+test('empty mail, offline', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await clickButton(page, 'Compose');
+    await page.context().setOffline(true);
+    await clickButton(page, 'Send');
+    await captureWhenShown(page, 'Add at least one recipient', 'no-recipient-offline');
+
+    await getField(page, 'To').fill('office@lettings.example');
+    await clickButton(page, 'Send');
+    await captureWhenShown(page, 'Send an empty mail?', 'empty-mail-dialog');
+
+    await clickButton(page, 'Send anyway');
+    await captureWhenShown(page, '1 mail in the Outbox', 'queued-banner');
 });

@@ -13,6 +13,7 @@ test('export', async ({ page }) => {
     await page.getByRole('button', { name: 'Export Mail' }).click();
     await expect(page.getByText('letterlock-mail.mbox')).toBeVisible();
     await page.getByRole('button', { name: 'Unlock Vault' }).click();
+    await captureScreen(page, 'unlock-vault');
     await submitVaultPassword(page, SEED_VAULT_PASSWORD);
     const heldDownload = new Promise(resolve => page.route('**/media/*', resolve));
     await page.getByRole('button', { name: 'Export Vault' }).click({ timeout: KEY_DERIVATION_TIMEOUT_MS });

@@ -1,11 +1,24 @@
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
+import { captureText, clickButton } from '../support/playwright/forms';
+import { longPress } from '../support/playwright/gestures';
 import { sendExternalMail } from '../support/server';
 
-const LONG_PRESS = { delay: 700 };
+// More than one page of the change log.
+const LARGE_MAILBOX_MAIL_COUNT = 220;
 
 function getRow(page, subject) {
     return page.getByRole('button', { name: new RegExp(subject) });
+}
+
+/** Delays the requests whose URL matches `urlPattern`, and resolves to the function that releases them. */
+async function holdRequests(page, urlPattern) {
+    let releaseRequests;
+    const release = new Promise(resolve => {
+        releaseRequests = resolve;
+    });
+    await page.route(urlPattern, route => release.then(() => route.continue()));
+    return releaseRequests;
 }
 
 test('folders', async ({ page }) => {
@@ -39,7 +52,7 @@ test('alias filter', async ({ page }) => {
 
 test('selection', async ({ page }) => {
     await openSignedInApp(page);
-    await getRow(page, 'Kit list').click(LONG_PRESS);
+    await longPress(getRow(page, 'Kit list'));
     await getRow(page, 'Photos from the ridge').click();
     await captureScreen(page, 'selection');
     await page.getByRole('button', { name: 'More options' }).click();
@@ -53,6 +66,12 @@ test('search', async ({ page }) => {
     await expect(page.getByRole('tab', { name: 'Spam 1' })).toBeAttached();
     await page.getByRole('button', { name: 'Search mail' }).click();
     await captureScreen(page, 'search-start');
+    await page.getByPlaceholder('Search mail').fill('saturday');
+    await expect(getRow(page, 'Keys and meter readings')).toBeVisible();
+    await captureScreen(page, 'search-with-draft');
+    await longPress(getRow(page, 'Kit list'));
+    await captureScreen(page, 'search-selection');
+    await clickButton(page, 'Close');
     await page.context().setOffline(true);
     await page.getByPlaceholder('Search mail').fill('deposit');
     await expect(page.getByText('searched on this phone')).toBeVisible();
@@ -96,11 +115,42 @@ test('long, right-to-left and missing text, with undo and confirmation', async (
     await openSignedInApp(page, device);
     await expect(getRow(page, 'No subject')).toBeVisible();
     await captureScreen(page, 'unusual-text');
-    await getRow(page, 'No subject').click(LONG_PRESS);
+    await longPress(getRow(page, 'No subject'));
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
     await expect(page.getByText('Moved to Trash')).toBeVisible();
     await captureScreen(page, 'undo');
     await page.getByRole('tab', { name: 'Trash' }).click();
     await page.getByRole('button', { name: 'Empty Trash' }).click();
     await captureScreen(page, 'empty-trash-dialog');
+    await clickButton(page, 'Cancel');
+    await longPress(getRow(page, 'No subject'));
+    await clickButton(page, 'Delete');
+    await captureText(page, 'Delete this mail forever?', 'delete-forever-dialog');
+});
+
+test('first sync of a large mailbox, then offline', async ({ page }) => {
+    const device = await signUpDevice();
+    await device.session.close();
+    for (let index = 0; index < LARGE_MAILBOX_MAIL_COUNT; index += 10) {
+        const subjects = Array.from({ length: 10 }, (_, offset) => `Daily digest ${index + offset + 1}`);
+        await Promise.all(
+            subjects.map(subject => sendExternalMail({ to: device.address, subject, text: 'Three new posts' })),
+        );
+    }
+    const releaseFirstPage = await holdRequests(page, /\/sync$|\/mail\?/);
+    const releaseLaterPages = await holdRequests(page, /\/sync\?cursor/);
+    await openSignedInApp(page, device);
+    await expect(page.getByLabel('Loading')).toBeVisible();
+    await captureText(page, 'Compose', 'loading');
+    releaseFirstPage();
+    await captureText(page, /^Getting your mail/, 'first-sync');
+    releaseLaterPages();
+    await expect(page.getByText('Getting your mail')).toBeHidden();
+
+    await page.context().setOffline(true);
+    await captureText(page, /^You’re offline/, 'offline');
+    await longPress(getRow(page, 'Daily digest 220'));
+    await clickButton(page, 'More options');
+    await clickButton(page, 'Select all');
+    await captureText(page, String(LARGE_MAILBOX_MAIL_COUNT), 'all-selected');
 });

@@ -1,5 +1,5 @@
 import { sendMail } from '~/global/compose/sending';
-import { updateMail } from '~/global/mail/actions';
+import { deleteMailPermanently, updateMail } from '~/global/mail/actions';
 import { setRecord } from '~/global/records/records';
 import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
@@ -131,4 +131,19 @@ test('offline', async ({ page }) => {
     await page.getByRole('button', { name: 'Load via proxy' }).click();
     await expect(page.getByText('1 image didn’t load')).toBeVisible();
     await captureScreen(page, 'offline');
+});
+
+test('unsafe link, then deletion on another device', async ({ page }) => {
+    const device = await signUpDevice();
+    const mail = await receiveExternalMail(device, {
+        subject: 'Invoice',
+        html: '<a href="http://b\u0430nk.example/pay">Pay now</a>',
+    });
+    await openSignedInApp(page, device);
+    await openMail(page, 'Invoice');
+    await page.frameLocator('iframe[title="Message body"]').getByText('Pay now').click();
+    await captureSheet(page, 'unsafe-link');
+    await deleteMailPermanently(device.session, [mail.id]);
+    await expect(page.getByText('This mail is gone')).toBeVisible();
+    await captureScreen(page, 'deleted');
 });

@@ -1,7 +1,8 @@
 import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardController, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConnectionBanner from '~/components/ConnectionBanner';
@@ -51,6 +52,8 @@ export default function ComposeForm({ editor }) {
     const [hasInitialBcc] = useState(draft.bcc.length > 0 || draft.typedText.bcc !== '');
     const isBccShown = isBccRequested || hasInitialBcc;
     useSaveOnLeave(editor, saveStatus);
+    // The navigator dismisses the keyboard only for a TextInput, which the rich text editor is not.
+    useFocusEffect(useCallback(() => () => KeyboardController.dismiss(), []));
 
     // Typed text is committed when another field takes the focus, not on blur, which a tap on a suggestion can also cause.
     const activateField = useCallback(
@@ -62,6 +65,7 @@ export default function ComposeForm({ editor }) {
         [editor],
     );
     const focusSubject = useCallback(() => subjectRef.current.focus(), []);
+    const focusBody = () => bodyRef.current.focus();
     const showBcc = useCallback(() => setIsBccRequested(true), []);
 
     const getRecipientFieldProps = field => ({
@@ -88,6 +92,7 @@ export default function ComposeForm({ editor }) {
                 bottomOffset={CARET_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 style={styles.scrollView}
+                contentContainerStyle={styles.content}
             >
                 <SenderField editor={editor} alias={draft.alias} />
                 <RecipientField
@@ -108,7 +113,7 @@ export default function ComposeForm({ editor }) {
                     submitBehavior="submit"
                     onChangeText={subject => editor.setFields({ subject })}
                     onFocus={() => activateField('subject')}
-                    onSubmitEditing={() => bodyRef.current.focus()}
+                    onSubmitEditing={focusBody}
                     style={styles.subject}
                 />
                 <ProtectionNotice
@@ -135,6 +140,7 @@ export default function ComposeForm({ editor }) {
                     <DraftAttachments editor={editor} attachments={draft.attachments} quote={draft.quote} />
                     {draft.quote && <QuotePreview editor={editor} quote={draft.quote} alias={draft.alias} />}
                 </View>
+                <Pressable aria-hidden tabIndex={-1} onPress={focusBody} style={styles.remainingSpace} />
             </KeyboardAwareScrollView>
             {activeField === 'body' && (
                 <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -147,6 +153,7 @@ export default function ComposeForm({ editor }) {
 
 const useStyles = makeStyles(({ colors }) => ({
     scrollView: { flex: 1 },
+    content: { flexGrow: 1 },
     subject: {
         minHeight: sizes.button,
         paddingHorizontal: spacing.lg,
@@ -155,5 +162,6 @@ const useStyles = makeStyles(({ colors }) => ({
         fontFamily: fontFamilies.semibold,
     },
     body: { ...typography.body, minHeight: 120, padding: spacing.lg, color: colors.onSurface },
+    remainingSpace: { flexGrow: 1 },
     extras: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

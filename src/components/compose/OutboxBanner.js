@@ -5,7 +5,7 @@ import Banner from '~/components/Banner';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
 import { useGetOutboxQuery } from '~/store/queries/compose';
 
-import { getFailureText, getShownState, STATE_APPEARANCES } from './outboxState';
+import { getShownState, listFailureTexts, STATE_APPEARANCES } from './outboxState';
 
 /** Summarizes the mail in the outbox, failures first, and opens the Outbox screen. */
 export default function OutboxBanner() {
@@ -25,7 +25,7 @@ export default function OutboxBanner() {
         <Banner
             {...STATE_APPEARANCES[state]}
             message={t(`outbox.banner.${state}`, { count })}
-            detail={item.error ? getFailureText(t, item) : t('outbox.banner.waiting', { count: items.length })}
+            detail={item.error ? listFailureTexts(t, item)[0] : t('outbox.banner.waiting', { count: items.length })}
             onPress={() => navigation.navigate('Outbox')}
         />
     );

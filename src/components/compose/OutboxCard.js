@@ -21,7 +21,7 @@ import { useGetConnectionStatusQuery } from '~/store/queries/account';
 import { useGetChatLockStateQuery } from '~/store/queries/chat';
 import { useGetConversationQuery } from '~/store/queries/groups';
 
-import { getFailureText, getShownState, STATE_APPEARANCES } from './outboxState';
+import { getShownState, listFailureTexts, STATE_APPEARANCES } from './outboxState';
 import { useOutboxActions } from './useOutboxActions';
 
 /** Returns whom a mail or chat message is for. The Outbox is outside the biometric lock, so it names no chat under one. */
@@ -121,7 +121,7 @@ function FailureReason({ item, canShowRecipients, tone }) {
     return (
         <Banner
             tone={tone}
-            message={getFailureText(t, item)}
+            message={listFailureTexts(t, item).join('\n')}
             actionLabel={isPlanError(item.error) ? t('actions.seePlans') : undefined}
             onAction={() => navigation.navigate('Subscription')}
         />

@@ -8,15 +8,13 @@ export const STATE_APPEARANCES = {
 };
 
 /** Explains why `item` failed: one sentence for each recipient that refused it, or else the text of its error. */
-export function getFailureText(t, { mail, error }) {
+export function listFailureTexts(t, { mail, error }) {
     if (mail?.refusedRecipients.length > 0) {
-        return mail.refusedRecipients
-            .map(({ name, address, status }) =>
-                t(`refusedRecipient.${status}`, { recipient: name ? `${name} (${address})` : address }),
-            )
-            .join('\n');
+        return mail.refusedRecipients.map(({ name, address, status }) =>
+            t(`refusedRecipient.${status}`, { recipient: name ? `${name} (${address})` : address }),
+        );
     }
-    return getErrorText(error, mail ? 'compose' : undefined);
+    return [getErrorText(error, mail ? 'compose' : undefined)];
 }
 
 /** Without a connection an entry is "Queued", also during an attempt that is about to time out. */

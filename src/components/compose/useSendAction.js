@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -47,7 +46,6 @@ export function useSendAction(editor) {
             return;
         }
         const entryId = await editor.send();
-        Keyboard.dismiss();
         navigation.goBack();
         showSnackbar({
             message: t(connectionStatus === 'connected' ? 'sendingSoon' : 'sendingLater'),

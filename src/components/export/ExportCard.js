@@ -26,6 +26,8 @@ export default function ExportCard({ category, actionLabel, onAction }) {
     const { t } = useTranslation('export');
     const { start, cancel, isRunning, percent, result, errorText } = useExport(category);
     const title = t(`categories.${category}.title`);
+    const hasFiles = result?.files.length > 0;
+    const resultText = hasFiles ? t('saveReminder') : t('empty');
     const label = actionLabel ?? t(errorText ? 'actions.retry' : 'start');
 
     return (
@@ -35,10 +37,10 @@ export default function ExportCard({ category, actionLabel, onAction }) {
                 <View style={styles.texts}>
                     <Text weight="medium">{title}</Text>
                     <Text variant="secondary" color="onSurfaceVariant">
-                        {t(result?.files.length === 0 ? 'empty' : `categories.${category}.format`)}
+                        {result ? resultText : t(`categories.${category}.description`)}
                     </Text>
                 </View>
-                {result?.files.length > 0 && <Icon name="check-circle" color="primary" label={t('ready')} />}
+                {hasFiles && <Icon name="check-circle" color="primary" label={t('ready')} />}
                 {!result && !isRunning && (
                     <Button
                         size="small"

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,7 +12,6 @@ import MailRefreshControl from './MailRefreshControl';
 
 export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }) {
     const { t } = useTranslation('mail');
-    const navigation = useNavigation();
     const copyText = useCopyText();
     const address = useSelector(selectAddress);
     const textKey = `empty.${alias ? 'alias' : folder}`;
@@ -47,11 +45,9 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
             </EmptyState>
         );
     }
-    const action =
-        folder === 'sent' || folder === 'drafts'
-            ? { actionLabel: t('empty.writeMail'), onAction: () => navigation.navigate('Compose') }
-            : { actionLabel: t('empty.showInbox'), onAction: onShowInbox };
-    return <EmptyState icon={FOLDER_ICONS[folder]} {...stateProps} {...action} />;
+    // The Compose button is the action of Sent and Drafts.
+    const actionLabel = folder === 'sent' || folder === 'drafts' ? null : t('empty.showInbox');
+    return <EmptyState icon={FOLDER_ICONS[folder]} {...stateProps} actionLabel={actionLabel} onAction={onShowInbox} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,12 +12,15 @@ import ExpandedMessage from './ExpandedMessage';
 import MessageBadges from './MessageBadges';
 
 const MIN_HIDDEN_COUNT = 2;
+// Each expanded message holds a web view.
+const MAX_EXPANDED_UNREAD_COUNT = 10;
 
-/** Read messages start collapsed, except the one that was opened and the latest. */
+/** Messages start collapsed, except the first unread ones, the one that was opened and the latest. */
 function listInitiallyCollapsedIds(messages, openedMailId) {
+    const firstUnreadMessages = messages.filter(message => !message.isRead).slice(0, MAX_EXPANDED_UNREAD_COUNT);
     return messages
         .slice(0, -1)
-        .filter(message => message.isRead && message.id !== openedMailId)
+        .filter(message => !firstUnreadMessages.includes(message) && message.id !== openedMailId)
         .map(message => message.id);
 }
 

@@ -20,7 +20,7 @@ export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, has
         p, ul, ol { margin: 0 0 12px; }
         ul, ol { padding-inline-start: 24px; }
         :where(body > :last-child) { margin-bottom: 0; }
-        blockquote { margin: 0 0 12px; padding-inline-start: 12px; border-inline-start: 3px solid ${colors.outlineVariant}; }
+        blockquote { margin: 8px 0 12px; padding-inline-start: 12px; border-inline-start: 3px solid ${colors.outlineVariant}; }
         hr { border: 0; border-top: 1px solid ${colors.outlineVariant}; }
         pre { white-space: pre-wrap; }
         :where(img:not(table img)) { max-width: 100%; height: auto; }

@@ -11,6 +11,7 @@ import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Fab from '~/components/Fab';
 import Header from '~/components/Header';
+import PlanBanner from '~/components/PlanBanner';
 import Screen from '~/components/Screen';
 import SearchHeader from '~/components/SearchHeader';
 import SkeletonRows from '~/components/SkeletonRows';
@@ -95,6 +96,7 @@ export default function AliasesScreen() {
                 />
             )}
             <ConnectionBanner offlineMessage={t('offline')} />
+            <PlanBanner />
             {renderContent()}
             {!isSearching && <Fab icon="plus" label={t('create.title')} onPress={newAliasSheet.open} />}
             <NewAliasSheet isVisible={newAliasSheet.isVisible} onClose={newAliasSheet.close} />

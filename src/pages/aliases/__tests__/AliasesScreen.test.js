@@ -21,9 +21,9 @@ async function openAliases(labels) {
 test('a new alias is copied to the clipboard', async () => {
     await openAliases([]);
 
-    await pressButton(user, user, 'New alias');
+    await pressButton(user, 'New alias');
     await user.paste(await screen.findByLabelText('Label'), 'Travel');
-    await pressButton(user, user, 'Create and copy');
+    await pressButton(user, 'Create and copy');
 
     await screen.findByText('Alias created and copied');
     const address = await device.services.clipboard.getString();
@@ -33,13 +33,13 @@ test('a new alias is copied to the clipboard', async () => {
 test('an abandoned creation does not return its alias to the next one', async () => {
     await openAliases([]);
     device.network.loseNextResponse('POST /aliases');
-    await pressButton(user, user, 'New alias');
-    await pressButton(user, user, 'Create and copy');
+    await pressButton(user, 'New alias');
+    await pressButton(user, 'Create and copy');
     await screen.findByText(/A new alias needs a connection/);
-    await pressButton(user, user, 'Dismiss');
+    await pressButton(user, 'Dismiss');
 
-    await pressButton(user, user, 'New alias');
-    await pressButton(user, user, 'Create and copy');
+    await pressButton(user, 'New alias');
+    await pressButton(user, 'Create and copy');
 
     await screen.findByText('Alias created and copied');
     expect((await device.session.api.get('/aliases')).items).toHaveLength(2);
@@ -48,8 +48,8 @@ test('an abandoned creation does not return its alias to the next one', async ()
 test('the trial limit is explained with a link to the plans', async () => {
     await openAliases(Array(TRIAL_ALIAS_LIMIT).fill(''));
 
-    await pressButton(user, user, 'New alias');
-    await pressButton(user, user, 'Create and copy');
+    await pressButton(user, 'New alias');
+    await pressButton(user, 'Create and copy');
 
     expect(await screen.findByText(/Your plan includes 10 aliases/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
@@ -58,7 +58,7 @@ test('the trial limit is explained with a link to the plans', async () => {
 test('search ignores case and accents', async () => {
     await openAliases(['Café', 'Travel']);
 
-    await pressButton(user, user, 'Search aliases');
+    await pressButton(user, 'Search aliases');
     await user.paste(screen.getByPlaceholderText('Search aliases'), 'CAFE');
 
     expect(await screen.findByText('Café')).toBeOnTheScreen();
@@ -68,10 +68,10 @@ test('search ignores case and accents', async () => {
 test('the label can be edited', async () => {
     await openAliases(['Travel']);
 
-    await pressButton(user, user, 'Options for Travel');
-    await pressButton(user, user, 'Edit label');
+    await pressButton(user, 'Options for Travel');
+    await pressButton(user, 'Edit label');
     await user.paste(await screen.findByLabelText('Label'), 'Trains');
-    await pressButton(user, user, 'Save');
+    await pressButton(user, 'Save');
 
     expect(await screen.findByText('Trains')).toBeOnTheScreen();
 });
@@ -79,9 +79,9 @@ test('the label can be edited', async () => {
 test('deleting the last alias shows the empty state', async () => {
     await openAliases(['Travel']);
 
-    await pressButton(user, user, 'Options for Travel');
-    await pressButton(user, user, 'Delete alias');
-    await pressButton(user, user, 'Delete');
+    await pressButton(user, 'Options for Travel');
+    await pressButton(user, 'Delete alias');
+    await pressButton(user, 'Delete');
 
     expect(await screen.findByText('Keep your address private')).toBeOnTheScreen();
 });
@@ -90,8 +90,8 @@ test('"Write from this alias" opens Compose with the alias as the sender', async
     await openAliases(['Travel']);
     const [{ address }] = await getAliases(device.session);
 
-    await pressButton(user, user, 'Options for Travel');
-    await pressButton(user, user, 'Write from this alias');
+    await pressButton(user, 'Options for Travel');
+    await pressButton(user, 'Write from this alias');
 
     expect(await screen.findByRole('button', { name: `From ${address}` })).toBeOnTheScreen();
 });

@@ -137,3 +137,13 @@ test('a saved reply reopens from its thread', async () => {
 
     expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Unfinished');
 });
+
+test('a long unread thread expands only its first ten messages and the latest', async () => {
+    for (let index = 0; index < 15; index += 1) {
+        await storeMail(device.session, { content: { references: ['first@example.com'] } });
+    }
+
+    await openMail();
+
+    expect(screen.getAllByTestId('html-view')).toHaveLength(11);
+});
