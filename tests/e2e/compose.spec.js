@@ -40,7 +40,6 @@ test('a reopened reply requests nothing from the quoted mail', async ({ page }) 
     await page.getByRole('button', { name: 'Reply', exact: true }).click();
     await page.getByRole('textbox', { name: 'Message' }).fill('No, thank you');
     await page.getByRole('button', { name: 'Close' }).click();
-    await page.getByRole('button', { name: 'Save draft' }).click();
     await expect(page.getByText('Saved to Drafts')).toBeVisible();
 
     await page.reload();

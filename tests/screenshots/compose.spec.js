@@ -67,7 +67,7 @@ test('new mail', async ({ page }) => {
 
     await clickButton(page, 'Remove');
     await clickButton(page, 'Close');
-    await captureWhenShown(page, 'Save draft', 'close-sheet');
+    await captureWhenShown(page, 'Saved to Drafts', 'closed');
 });
 
 test('reply from an alias', async ({ page }) => {
@@ -94,7 +94,6 @@ test('reply from an alias', async ({ page }) => {
 
     await clickButton(page, 'Keep editing');
     await clickButton(page, 'Close');
-    await clickButton(page, 'Save draft');
     await expect(page.getByText('Saved to Drafts')).toBeVisible();
     await expect(page.getByText('Saved to Drafts')).toBeHidden();
     await captureWhenShown(page, 'Continue your draft reply', 'draft-in-thread');

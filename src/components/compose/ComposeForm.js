@@ -10,6 +10,7 @@ import Screen from '~/components/Screen';
 import TextInput from '~/components/TextInput';
 import { commitTypedText } from '~/global/compose/draft';
 import { RECIPIENT_FIELDS } from '~/global/compose/recipients';
+import { isForward } from '~/global/compose/replies';
 import { MAX_SUBJECT_LENGTH } from '~/global/compose/sendChecks';
 import { fontFamilies, makeStyles, sizes, spacing, typography, useTheme } from '~/global/theme';
 import { useServices } from '~/hooks/useServices';
@@ -35,6 +36,16 @@ function getInitialField({ to, bodyHtml }) {
     return bodyHtml ? null : 'body';
 }
 
+function getTitle(t, draft, saveStatus) {
+    if (saveStatus !== 'new') {
+        return t('titles.draft');
+    }
+    if (!draft.quote) {
+        return t('titles.new');
+    }
+    return isForward(draft) ? t('titles.forward') : t('titles.reply');
+}
+
 export default function ComposeForm({ editor }) {
     const { t } = useTranslation('compose');
     const styles = useStyles();
@@ -45,6 +56,7 @@ export default function ComposeForm({ editor }) {
     const getRecipientStatus = useRecipientStatus(draft);
     const subjectRef = useRef(null);
     const bodyRef = useRef(null);
+    const [title] = useState(getTitle(t, draft, saveStatus));
     const [initialField] = useState(getInitialField(draft));
     const [activeField, setActiveField] = useState(initialField);
     const [activeFormats, setActiveFormats] = useState([]);
@@ -81,12 +93,7 @@ export default function ComposeForm({ editor }) {
 
     return (
         <Screen>
-            <ComposeHeader
-                editor={editor}
-                isReply={draft.inReplyTo !== null}
-                hasQuote={draft.quote !== null}
-                saveStatus={saveStatus}
-            />
+            <ComposeHeader editor={editor} title={title} saveStatus={saveStatus} />
             <ConnectionBanner offlineMessage={t('offline')} />
             <KeyboardAwareScrollView
                 bottomOffset={CARET_CLEARANCE}

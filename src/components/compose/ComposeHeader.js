@@ -2,7 +2,6 @@ import { memo, useEffect } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import ActionSheet from '~/components/ActionSheet';
 import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import FileSourceSheet from '~/components/files/FileSourceSheet';
@@ -21,15 +20,12 @@ function createRefusedFilesError([firstFile, ...otherFiles]) {
 }
 
 /** The actions of the Compose screen, and the banner that explains why the last one was refused. */
-function ComposeHeader({ editor, isReply, hasQuote, saveStatus }) {
+function ComposeHeader({ editor, title, saveStatus }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const fileSheet = useDisclosure();
-    const closeSheet = useDisclosure();
     const sending = useSendAction(editor);
     const attaching = useAsyncAction(attachFiles, { area: 'compose' });
-    const discarding = useAsyncAction(discardDraft, { area: 'compose', showsSnackbar: true });
-    const titleWithoutReply = hasQuote ? t('titles.forward') : t('titles.new');
     const needsPlan = Boolean(sending.error) && isPlanError(sending.error);
     const clearSendError = sending.clearError;
 
@@ -43,17 +39,11 @@ function ComposeHeader({ editor, isReply, hasQuote, saveStatus }) {
         }
     }
 
-    async function discardDraft() {
-        await editor.discard();
-        navigation.goBack();
-    }
-
     return (
         <>
             <Header
                 leading="close"
-                onLeadingPress={() => (editor.hasContent() ? closeSheet.open() : navigation.goBack())}
-                title={isReply ? t('titles.reply') : titleWithoutReply}
+                title={title}
                 subtitle={saveStatus === 'new' ? undefined : t(`saveStatus.${saveStatus}`)}
                 actions={[{ icon: 'paperclip', label: t('attach'), isBusy: attaching.isBusy, onPress: fileSheet.open }]}
                 trailing={
@@ -90,20 +80,6 @@ function ComposeHeader({ editor, isReply, hasQuote, saveStatus }) {
                 title={t('attach')}
                 onDismiss={fileSheet.close}
                 onPick={attaching.run}
-            />
-            <ActionSheet
-                isVisible={closeSheet.isVisible}
-                onClose={closeSheet.close}
-                actions={[
-                    { icon: 'content-save-outline', label: t('closeSheet.keep'), onPress: () => navigation.goBack() },
-                    {
-                        icon: 'trash-can-outline',
-                        label: t('closeSheet.delete'),
-                        description: t('drafts.deleteMessage', { count: 1 }),
-                        isDestructive: true,
-                        onPress: discarding.run,
-                    },
-                ]}
             />
         </>
     );

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useAliasActions } from '~/components/aliases/useAliasActions';
 import Badge from '~/components/Badge';
+import Banner from '~/components/Banner';
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import Icon from '~/components/Icon';
 import OptionSheet from '~/components/OptionSheet';
 import Text from '~/components/Text';
@@ -21,14 +24,21 @@ function SenderField({ editor, alias }) {
     const { t } = useTranslation('compose');
     const fieldStyles = useFieldStyles();
     const sheet = useDisclosure();
+    const aliasActions = useAliasActions();
     const mainAddress = useSelector(selectAddress);
     const { data: aliases = [], isLoading } = useGetAliasesQuery();
     const address = alias?.address ?? mainAddress;
+    const listedAlias = aliases.find(({ id }) => id === alias?.id);
     const isUnavailable = alias !== null && !isLoading && !isAliasActive(aliases, alias);
     const getAliasLabel = ({ id }) => aliases.find(candidate => candidate.id === id)?.label || t('sender.alias');
 
     const options = [
-        { value: mainAddress, label: t('sender.main'), description: mainAddress, icon: 'account-outline' },
+        {
+            value: mainAddress,
+            label: t('sender.main'),
+            description: formatWrappingAddress(mainAddress),
+            icon: 'account-outline',
+        },
         ...aliases
             .filter(({ state }) => state === 'active')
             .map(option => ({
@@ -44,6 +54,16 @@ function SenderField({ editor, alias }) {
         editor.setFields({ alias: selectedAlias ? { id: selectedAlias.id, address: selectedAddress } : null });
     }
 
+    async function enableAlias() {
+        await aliasActions.setActive(listedAlias, true);
+        // An edit clears the error of a refused send.
+        selectSender(address);
+    }
+
+    const unavailableNotice = listedAlias
+        ? { message: t('sender.disabled'), actionLabel: t('sender.enable'), onAction: enableAlias }
+        : { message: t('sender.deleted'), actionLabel: t('sender.change'), onAction: sheet.open };
+
     return (
         <View style={fieldStyles.divider}>
             <Touchable label={t('sender.label', { address })} onPress={sheet.open} style={fieldStyles.row}>
@@ -56,11 +76,7 @@ function SenderField({ editor, alias }) {
                 {alias && <Badge label={getAliasLabel(alias)} style={styles.badge} />}
                 <Icon name="chevron-down" size={20} />
             </Touchable>
-            {isUnavailable && (
-                <Text variant="caption" color="error" style={fieldStyles.error}>
-                    {t('sender.unavailable')}
-                </Text>
-            )}
+            {isUnavailable && <Banner tone="error" icon="shield-off-outline" {...unavailableNotice} style={styles.notice} />}
             <OptionSheet
                 isVisible={sheet.isVisible}
                 onClose={sheet.close}
@@ -78,5 +94,6 @@ export default memo(SenderField);
 
 const styles = StyleSheet.create({
     address: { flex: 1 },
+    notice: { marginTop: 0, marginBottom: spacing.md },
     badge: { maxWidth: '30%', marginHorizontal: spacing.xs },
 });

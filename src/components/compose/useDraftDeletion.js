@@ -5,6 +5,14 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { deleteSavedDraft } from '~/store/actions/compose';
 
+export function getDeletionDialog(t, draftCount) {
+    return {
+        title: t('compose:drafts.deleteTitle', { count: draftCount }),
+        message: t('compose:drafts.deleteMessage', { count: draftCount }),
+        confirmLabel: t('actions.delete'),
+    };
+}
+
 /** Returns the `useAsyncAction` that deletes the drafts `draftIds` after a confirmation. */
 export function useDraftDeletion(draftIds) {
     const { t } = useTranslation('compose');
@@ -12,12 +20,7 @@ export function useDraftDeletion(draftIds) {
     const confirm = useConfirm();
 
     async function deleteDrafts() {
-        const isConfirmed = await confirm({
-            title: t('drafts.deleteTitle', { count: draftIds.length }),
-            message: t('drafts.deleteMessage', { count: draftIds.length }),
-            confirmLabel: t('actions.delete'),
-        });
-        if (isConfirmed) {
+        if (await confirm(getDeletionDialog(t, draftIds.length))) {
             await Promise.all(draftIds.map(draftId => dispatch(deleteSavedDraft(draftId))));
         }
     }

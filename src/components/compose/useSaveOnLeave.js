@@ -2,12 +2,15 @@ import { useEffect } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useSnackbar } from '~/hooks/useSnackbar';
 
+import { getDeletionDialog } from './useDraftDeletion';
+
 const RETRY_SNACKBAR_DURATION_MS = 60000;
 
-/** Saves the draft when the screen closes, by whatever gesture. After a failed save, closing needs a confirmation. */
+/** Saves the draft when the screen closes, and offers to discard it. After a failed save, closing needs a confirmation. */
 export function useSaveOnLeave(editor, saveStatus) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
@@ -15,11 +18,18 @@ export function useSaveOnLeave(editor, saveStatus) {
     const showSnackbar = useSnackbar();
     const hasSaveFailed = saveStatus === 'failed';
 
+    async function discardAfterConfirmation() {
+        if (await confirm(getDeletionDialog(t, 1))) {
+            await editor.discard();
+        }
+    }
+    const { run: discardDraft } = useAsyncAction(discardAfterConfirmation, { area: 'compose', showsSnackbar: true });
+
     useEffect(() => {
         async function saveDraft() {
             try {
                 if (await editor.save()) {
-                    showSnackbar({ message: t('savedToDrafts') });
+                    showSnackbar({ message: t('savedToDrafts'), actionLabel: t('actions.discard'), onAction: discardDraft });
                 }
             } catch {
                 showSnackbar({
@@ -31,7 +41,7 @@ export function useSaveOnLeave(editor, saveStatus) {
             }
         }
         return hasSaveFailed ? undefined : navigation.addListener('beforeRemove', saveDraft);
-    }, [editor, hasSaveFailed, navigation, showSnackbar, t]);
+    }, [discardDraft, editor, hasSaveFailed, navigation, showSnackbar, t]);
 
     usePreventRemove(hasSaveFailed, async ({ data }) => {
         const isConfirmed = await confirm({

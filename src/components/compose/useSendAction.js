@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { UNDO_SEND_DELAY_MS } from '~/global/compose/draftEditor';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -24,7 +25,7 @@ export function useSendAction(editor) {
     function confirmWarnings({ mainAddressLeak, isEmpty }) {
         const labels = { confirmLabel: t('sendAnyway'), cancelLabel: t('keepEditing') };
         if (mainAddressLeak) {
-            const message = t(`mainAddressLeak.${mainAddressLeak}`, { address: mainAddress });
+            const message = t(`mainAddressLeak.${mainAddressLeak}`, { address: formatWrappingAddress(mainAddress) });
             return confirm({ ...labels, title: t('mainAddressLeak.title'), message });
         }
         return (

@@ -17,7 +17,7 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
     const textKey = `empty.${alias ? 'alias' : folder}`;
     const stateProps = {
         title: t(`${textKey}.title`),
-        message: t(`${textKey}.message`, { folder: t(`folders.${folder}`), address: alias?.address }),
+        message: t(`${textKey}.message`, { folder: t(`folders.${folder}`), name: alias?.label || alias?.address }),
         refreshControl: <MailRefreshControl />,
     };
 

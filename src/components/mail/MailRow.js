@@ -10,6 +10,7 @@ import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
 import { formatListTime } from '~/global/i18n/formatters';
 import { makeStyles, radii, sizes, spacing } from '~/global/theme';
+import { useToday } from '~/hooks/useToday';
 
 import SecurityIcon from './SecurityIcon';
 
@@ -24,17 +25,16 @@ function getTitle(t, { title, isOutgoing }) {
     return isOutgoing ? t('row.recipients', { names: title }) : title;
 }
 
-function getRowTexts(t, row) {
+function getRowTexts(t, row, today) {
     return {
         title: getTitle(t, row),
         subject: row.subject || t('row.noSubject'),
         preview: row.security === 'unreadable' ? t('row.unreadablePreview') : row.preview,
-        time: formatListTime(row.time),
+        time: formatListTime(row.time, today),
     };
 }
 
-function getAccessibleName(t, row, tagLabel) {
-    const { title, subject, preview, time } = getRowTexts(t, row);
+function getAccessibleName(t, row, { title, subject, preview, time, tagLabel }) {
     return [
         row.isUnread && t('row.unread'),
         title,
@@ -56,14 +56,14 @@ function getAccessibleName(t, row, tagLabel) {
 export default function MailRow({ row, tagLabel, searchText, isSelected = false, onPress, onLongPress, ...touchableProps }) {
     const { t } = useTranslation('mail');
     const styles = useStyles();
-    const { title, subject, preview, time } = getRowTexts(t, row);
+    const { title, subject, preview, time } = getRowTexts(t, row, useToday());
     const weight = row.isUnread ? 'semibold' : 'regular';
     const avatarName = row.isOutgoing ? row.title.split(', ')[0] : row.title;
     const lineProps = { searchText, numberOfLines: 1 };
 
     return (
         <Touchable
-            label={getAccessibleName(t, row, tagLabel)}
+            label={getAccessibleName(t, row, { title, subject, preview, time, tagLabel })}
             aria-selected={isSelected}
             onPress={() => onPress(row)}
             onLongPress={onLongPress && (() => onLongPress(row))}

@@ -22,7 +22,7 @@ export default function MessageMenu({ message, isForThread, threadActions, isVis
     function listThreadActions() {
         const canReportSpam = !isOutgoing && folder !== 'spam';
         return [
-            { icon: 'email-mark-as-unread', label: t('commands.markUnread'), onPress: threadActions.markUnread },
+            { icon: 'email-outline', label: t('commands.markUnread'), onPress: threadActions.markUnread },
             { icon: 'folder-move-outline', label: t('mail:mailActions.move'), onPress: moveSheet.open },
             canReportSpam && {
                 icon: 'alert-octagon-outline',

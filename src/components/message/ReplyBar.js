@@ -42,6 +42,6 @@ export default function ReplyBar({ message }) {
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    button: { flex: 1, paddingHorizontal: spacing.xs },
+    button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
     iconButton: { width: sizes.button, height: sizes.button },
 });

@@ -80,7 +80,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         setState({ saveStatus: 'saved' });
     }
 
-    /** Resolves to whether this editor has stored a revision. A draft that the user has emptied is deleted. */
+    /** Resolves to whether the draft is in Drafts. A draft that the user has emptied is deleted. */
     async function saveChanges() {
         const currentDraft = state.draft;
         if (isSentOrDiscarded) {
@@ -94,7 +94,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
             await storeRevision(currentDraft);
         }
         savedDraft = currentDraft;
-        return state.saveStatus === 'saved' && handle !== initialHandle;
+        return state.saveStatus === 'saved';
     }
 
     /** Throws if the draft cannot be sent. Otherwise resolves to `{mainAddressLeak, isEmpty}`, which the user must confirm. */
@@ -127,8 +127,6 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         getState: () => state,
         subscribe: listener => addListener('change', listener),
         subscribeToEdits: listener => addListener('edit', listener),
-        /** Whether closing leaves a draft behind. An untouched reply does not. */
-        hasContent: () => (state.saveStatus !== 'new' || state.draft !== savedDraft) && !isBlankDraft(state.draft),
         updateDraft,
         setFields,
         // The editor reports an empty body as markup, which is not an edit.

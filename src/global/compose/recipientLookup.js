@@ -1,16 +1,25 @@
 import { isInternalAddress, isValidAddress, removeAddressTag } from '~/global/addresses';
 import { filterPeople, getContacts } from '~/global/contacts/people';
+import { isUsername } from '~/global/contacts/typedAddress';
 import { findCorrespondents } from '~/global/mail/correspondents';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
-import { deduplicateRecipients } from './recipients';
+import { normalizeRecipients } from './recipients';
 
 const MAX_SUGGESTION_COUNT = 5;
 
-/** Returns matching contacts, then matching people from past mail. It searches only the device. */
+async function findCandidates(session, text) {
+    const people = [...filterPeople(await getContacts(session), text), ...(await findCorrespondents(session, text))];
+    const username = text.trim().toLowerCase();
+    return people.length === 0 && isUsername(username) ? [{ address: `${username}@${session.mailDomain}` }] : people;
+}
+
+/**
+ * Returns matching contacts, then matching people from past mail. Without either, a username is completed with the
+ * server's domain. It searches only the device.
+ */
 export async function suggestRecipients(session, { text, excludedAddresses }) {
-    const candidates = [...filterPeople(await getContacts(session), text), ...(await findCorrespondents(session, text))];
-    return deduplicateRecipients(candidates.map(({ name, address }) => ({ name, address: address.toLowerCase() })))
+    return normalizeRecipients(await findCandidates(session, text))
         .filter(({ address }) => isValidAddress(address) && !excludedAddresses.includes(address))
         .slice(0, MAX_SUGGESTION_COUNT);
 }

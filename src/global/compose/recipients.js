@@ -21,6 +21,12 @@ export function deduplicateRecipients(recipients) {
     return [...namesByAddress].map(([address, name]) => ({ name, address }));
 }
 
+/** Converts the addresses to lower case, and removes repeated and empty ones. */
+export function normalizeRecipients(recipients) {
+    const lowerCaseRecipients = recipients.map(({ name, address }) => ({ name, address: address.toLowerCase() }));
+    return deduplicateRecipients(lowerCaseRecipients).filter(({ address }) => address);
+}
+
 export function listRecipients({ to, cc, bcc }) {
     return deduplicateRecipients([...to, ...cc, ...bcc]);
 }

@@ -6,7 +6,7 @@ import { splitAttachments } from '~/global/message/attachments';
 
 import { createDraft } from './draft';
 import { convertEditorHtmlToMailHtml, convertTextToEditorHtml } from './editorHtml';
-import { deduplicateRecipients, formatRecipient, formatRecipients } from './recipients';
+import { formatRecipient, formatRecipients, normalizeRecipients } from './recipients';
 
 const MAX_REFERENCE_COUNT = 20;
 const REPLY_PREFIX = /^(re|aw|sv)\s*:/i;
@@ -71,11 +71,6 @@ function buildForwardQuote(mail, translate) {
 function buildReferences({ references, inReplyTo, messageId }) {
     const [firstId, ...laterIds] = [...new Set([...references, inReplyTo, messageId])].filter(Boolean);
     return firstId ? [firstId, ...laterIds.slice(1 - MAX_REFERENCE_COUNT)] : [];
-}
-
-function normalizeRecipients(recipients) {
-    const lowerCaseRecipients = recipients.map(({ name, address }) => ({ name, address: address.toLowerCase() }));
-    return deduplicateRecipients(lowerCaseRecipients).filter(({ address }) => address);
 }
 
 function getReplyRecipients({ content, from, isOutgoing, deliveredTo }, { replyAll, ownAddresses }) {

@@ -107,7 +107,7 @@ export default function MailScreen({ navigation, route }) {
                 offset={page.offset}
                 selection={mailSelection}
                 getMailIds={getMailIds}
-                getTagLabel={getAliasLabel}
+                getTagLabel={row => (alias ? null : getAliasLabel(row))}
                 loadRowsAround={loadRowsAround}
             />
         );

@@ -184,6 +184,12 @@ describe('recipient lookup', () => {
         expect(await findUnknownAddresses(sender.session, addresses)).toEqual([UNKNOWN_ADDRESS]);
     });
 
+    test('a username that matches nobody is completed with the domain', async () => {
+        expect(await suggestRecipients(sender.session, { text: 'Ben ', excludedAddresses: [] })).toEqual([
+            { name: '', address: 'ben@letterlock.test' },
+        ]);
+    });
+
     test('contacts are suggested before past correspondents', async () => {
         const contact = { name: 'Marek', address: 'marek@example.com' };
         await sendMail(sender.session, { to });

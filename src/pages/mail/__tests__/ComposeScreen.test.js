@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import Touchable from '~/components/Touchable';
-import { createAlias } from '~/global/aliases/aliases';
+import { createAlias, setAliasActive } from '~/global/aliases/aliases';
 import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 
 import { fillStorage } from '../../../../tests/support/billing';
@@ -9,6 +9,7 @@ import { sendDraft } from '../../../../tests/support/compose';
 import { writeMail } from '../../../../tests/support/composeScreen';
 import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
 import { pressButton } from '../../../../tests/support/interactions';
+import { receiveExternalMail } from '../../../../tests/support/receivedMail';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 // The real component, wrapped to count its renders.
@@ -84,10 +85,36 @@ test('a closed mail is listed under Drafts', async () => {
     await writeMail(user, { Subject: 'Spare keys' });
 
     await pressButton(user, 'Close');
-    await pressButton(user, 'Save draft');
     await user.press(await screen.findByText('Drafts 1'));
 
     expect(await screen.findByText('Spare keys')).toBeOnTheScreen();
+});
+
+test('Discard after closing deletes the draft', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { Subject: 'Spare keys' });
+    await pressButton(user, 'Close');
+    await user.press(await screen.findByText('Drafts 1'));
+
+    await pressButton(user, 'Discard');
+    await pressButton(user, 'Delete');
+
+    expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+});
+
+test('a reply is sent after its disabled alias is turned on in Compose', async () => {
+    const alias = await createAlias(device.session);
+    await receiveExternalMail(device, { to: alias.address, text: 'Your order' });
+    await setAliasActive(device.session, alias.id, false);
+    user = await renderApp(device);
+    await pressButton(user, /Your order/);
+    await pressButton(user, 'Reply');
+
+    await pressButton(user, 'Turn on');
+    await screen.findByText('Alias enabled');
+    await pressButton(user, 'Send');
+
+    expect(await screen.findByText('Sending…')).toBeOnTheScreen();
 });
 
 describe('offline', () => {
