@@ -10,6 +10,7 @@ from hypothesis import strategies as st
 from dev.dkim_key import generate_dkim_key
 from dev.resolver import FakeResolver
 from letterlock.gateway.authentication import body_hash
+from letterlock.gateway.authentication.dkim import MAX_FIELD_COUNT, MAX_SIGNATURE_BYTES
 from letterlock.gateway.authentication.results import Result
 from letterlock.gateway.authentication.sender import SmtpSender, authenticate_sender
 from letterlock.gateway.signing import build_dkim_record, sign_message
@@ -140,6 +141,19 @@ def test_malformed_signature_does_not_hide_a_valid_one(resolver):
     message = b"DKIM-Signature: v=1; a=; ;;\r\n" + add_signature(MESSAGE, "example.com")
 
     assert authenticate_message(resolver, message).dkim == "pass"
+
+
+def test_oversized_signature_fails_dkim(resolver):
+    signature = dkim.sign(MESSAGE, b"test", b"example.com", DKIM_KEY, include_headers=["from"] * (MAX_SIGNATURE_BYTES // 4))
+
+    assert authenticate_message(resolver, signature + MESSAGE).dkim == "fail"
+
+
+@pytest.mark.parametrize(("field_count", "expected_result"), [(MAX_FIELD_COUNT, "pass"), (MAX_FIELD_COUNT + 1, "fail")])
+def test_dkim_is_verified_up_to_the_field_limit(resolver, field_count, expected_result):
+    message = b"X-Trace: 1\r\n" * (field_count - 2) + add_signature(MESSAGE, "example.com")
+
+    assert authenticate_message(resolver, message).dkim == expected_result
 
 
 def test_changed_header_fails_dkim(resolver):

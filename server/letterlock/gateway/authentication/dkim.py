@@ -9,8 +9,12 @@ from letterlock.gateway.authentication.body_hash import compute_body_hash
 from letterlock.gateway.authentication.results import DomainResult, Result
 from letterlock.gateway.mime.parts import parse_part
 from letterlock.gateway.resolver import DnsError, Resolver
+from letterlock.units import KIB
 
 MAX_SIGNATURE_COUNT = 10
+# dkimpy's time grows with the square of a signature's size, and with that size times the number of fields.
+MAX_SIGNATURE_BYTES = 4 * KIB
+MAX_FIELD_COUNT = 1000
 # Enough for a 4096-bit key. Verification time grows with the cube of the key size.
 MAX_KEY_RECORD_LENGTH = 1024
 
@@ -33,6 +37,8 @@ def _verify_signature(
     domain = ""
     try:
         verifier = dkim.DKIM(header)
+        if _exceeds_size_limits(verifier.headers, signature_index):
+            return DomainResult(domain, Result.FAIL)
         tags, signed_names, signatures = verifier.verify_headerprep(signature_index)
         domain = tags[b"d"].decode().lower()
         # Without its bh= tag, dkimpy verifies the header alone.
@@ -46,6 +52,11 @@ def _verify_signature(
     # The whole body is hashed even with an l= tag, which would otherwise let anyone append to a signed message.
     is_valid = is_header_valid and signed_body_hash == get_body_hash(tags.get(b"c", b"").endswith(b"/relaxed"))
     return DomainResult(domain, Result.PASS if is_valid else Result.FAIL)
+
+
+def _exceeds_size_limits(fields: list[list[bytes]], signature_index: int) -> bool:
+    signatures = [value for name, value in fields if name.lower() == b"dkim-signature"]
+    return len(fields) > MAX_FIELD_COUNT or len(signatures[signature_index]) > MAX_SIGNATURE_BYTES
 
 
 def _fetch_key(resolver: Resolver, name: bytes, timeout: int) -> str | None:
