@@ -84,6 +84,7 @@ class SmtpConnection(SMTP):
         # Called once, at the first input after the reply to DATA. A client sends that only after reading the reply.
         self.on_data_reply_received: Callable[[], None] | None = None
         self._open_connections = open_connections
+        self._handler_task: asyncio.Task[str] | None = None
 
     def connection_made(self, transport: asyncio.BaseTransport) -> None:
         # STARTTLS calls this method a second time.
@@ -98,9 +99,14 @@ class SmtpConnection(SMTP):
         super().connection_made(transport)
 
     def connection_lost(self, error: Exception | None) -> None:
-        if self in self._open_connections:
+        if self not in self._open_connections:
+            return
+        if self._handler_task:
+            # The message stays in memory until the handler returns, so it counts toward the limits until then.
+            self._handler_task.add_done_callback(lambda _task: self._open_connections.discard(self))
+        else:
             self._open_connections.remove(self)
-            super().connection_lost(error)
+        super().connection_lost(error)
 
     def data_received(self, data: bytes) -> None:
         if self.data_buffer is None and self.on_data_reply_received:
@@ -122,16 +128,19 @@ class SmtpConnection(SMTP):
             return
         self.envelope = Envelope()
         self.data_buffer = data_buffer = DataBuffer()
+        await self.push(replies.START_DATA)
+        await data_buffer.completed.wait()
+        await self.push(data_buffer.rejection or await self._handle_message(envelope, data_buffer))
+        self.data_buffer = self._handler_task = None
+
+    async def _handle_message(self, envelope: Envelope, data_buffer: DataBuffer) -> str:
         try:
-            await self.push(replies.START_DATA)
-            await data_buffer.completed.wait()
-            if data_buffer.rejection:
-                await self.push(data_buffer.rejection)
-                return
             envelope.original_content = data_buffer.take_message()
-            await self.push(await self.event_handler.handle_DATA(self, self.session, envelope))
-        finally:
-            self.data_buffer = None
+            self._handler_task = asyncio.create_task(self.event_handler.handle_DATA(self, self.session, envelope))
+            # A disconnect cancels this coroutine, but cannot stop the handler's thread.
+            return await asyncio.shield(self._handler_task)
+        except Exception as error:
+            return await self.handle_exception(error)
 
     def _exceeds_connection_limit(self) -> bool:
         same_ip_count = sum(connection.client_ip == self.client_ip for connection in self._open_connections)

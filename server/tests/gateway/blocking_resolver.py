@@ -2,9 +2,11 @@ import threading
 
 from tests.support.clients import TIMEOUT_SECONDS
 
+SLOW_SENDER = "joe@slow.example"
+
 
 class BlockingResolver:
-    """Holds lookups of slow.example until `released` is set."""
+    """Blocks lookups of slow.example until `released` is set."""
 
     def __init__(self):
         self.blocked = threading.Event()

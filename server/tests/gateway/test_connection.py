@@ -7,8 +7,10 @@ from hypothesis import strategies as st
 
 from letterlock.gateway import connection
 from letterlock.gateway.connection import MAX_CONNECTION_COUNT_PER_IP, DataBuffer
+from tests.gateway.blocking_resolver import BlockingResolver
 from tests.gateway.messages import build_part
-from tests.gateway.smtp import start_data
+from tests.gateway.smtp import disconnect_during_processing, start_data
+from tests.support.deployment import wait_until
 
 SENDER = "jane@example.com"
 
@@ -70,6 +72,21 @@ def test_data_beyond_a_size_limit_is_refused(smtp_client, user, monkeypatch, lim
         smtp_client.sendmail(SENDER, user.address, build_part(body="a" * 1_000_000))
 
     assert (refusal.value.smtp_code, user.list_mail()) == (expected_status, [])
+
+
+def test_message_of_a_disconnected_client_counts_toward_the_buffer_limit(connect_smtp, user, override_services, monkeypatch):
+    monkeypatch.setattr(connection, "MAX_BUFFERED_BYTES", 1000)
+    resolver = BlockingResolver()
+    override_services(resolver=resolver)
+    message = build_part(body="a" * 600 + "\r\n")
+    disconnect_during_processing(connect_smtp(), resolver, user.address, message)
+
+    with pytest.raises(smtplib.SMTPDataError) as refusal:
+        connect_smtp().sendmail(SENDER, user.address, message)
+    resolver.released.set()
+    wait_until(user.list_mail, "the first message is stored")
+
+    assert refusal.value.smtp_code == 452
 
 
 def test_connection_beyond_the_limit_for_one_ip_address_is_deferred(connect_smtp):

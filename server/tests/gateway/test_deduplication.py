@@ -1,4 +1,3 @@
-import socket
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -11,9 +10,9 @@ from letterlock.gateway.inbound import receive_message, resolve_recipient
 from letterlock.gateway.models import UnacknowledgedMail
 from letterlock.gateway.tasks import FINGERPRINT_LIFETIME, delete_expired_fingerprints
 from tests.factories import AliasFactory
-from tests.gateway.blocking_resolver import BlockingResolver
+from tests.gateway.blocking_resolver import SLOW_SENDER, BlockingResolver
 from tests.gateway.messages import build_part
-from tests.gateway.smtp import start_data
+from tests.gateway.smtp import disconnect_during_processing, start_data
 from tests.support.clients import TIMEOUT_SECONDS
 from tests.support.clock import advance_time
 from tests.support.deployment import wait_until
@@ -75,17 +74,12 @@ def test_next_command_deletes_the_fingerprint(smtp_client, user):
 def test_retry_after_the_sender_timed_out_stores_no_second_copy(connect_smtp, user, override_services):
     resolver = BlockingResolver()
     override_services(resolver=resolver)
-    first_client = connect_smtp()
-    start_data(first_client, "joe@slow.example", user.address)
-    first_client.send(MESSAGE + b".\r\n")
-    resolver.blocked.wait(TIMEOUT_SECONDS)
-    first_client.sock.shutdown(socket.SHUT_WR)
-    first_client.sock.recv(1)
+    disconnect_during_processing(connect_smtp(), resolver, user.address, MESSAGE)
     resolver.released.set()
     wait_until(user.list_mail, "the first attempt is stored")
 
     with advance_time(ACKNOWLEDGEMENT_TIMEOUT):
-        connect_smtp().sendmail("joe@slow.example", user.address, MESSAGE)
+        connect_smtp().sendmail(SLOW_SENDER, user.address, MESSAGE)
 
     assert len(user.list_mail()) == 1
 

@@ -12,7 +12,7 @@ from dev.resolver import FakeResolver
 from letterlock.gateway.encryption import store_encrypted_attachment
 from letterlock.units import MIB
 from tests.factories import AliasFactory
-from tests.gateway.blocking_resolver import BlockingResolver
+from tests.gateway.blocking_resolver import SLOW_SENDER, BlockingResolver
 from tests.gateway.messages import build_multipart, build_part, parse_bytes
 from tests.gateway.users import User
 from tests.support.clients import TIMEOUT_SECONDS
@@ -106,7 +106,7 @@ def test_slow_message_does_not_stall_another_connection(connect_smtp, user, over
     override_services(resolver=resolver)
 
     with ThreadPoolExecutor() as executor:
-        executor.submit(connect_smtp().sendmail, "joe@slow.example", user.address, build_part())
+        executor.submit(connect_smtp().sendmail, SLOW_SENDER, user.address, build_part())
         resolver.blocked.wait(TIMEOUT_SECONDS)
         connect_smtp().sendmail(SENDER, user.address, build_part())
         senders_while_blocked = [mail["fromAddr"] for mail in user.list_mail()]
