@@ -100,7 +100,9 @@ def _store_mail(
     sent_copy.entity.enc_bcc = mail.enc_bcc
     sent_copy.entity.delivery_results = [result for result in results if _is_result_stored(mail, result)]
     accepted_recipients = [recipients[result.address] for result in results if result.status is DeliveryStatus.DELIVERED]
-    copies = [sent_copy, *(build_received_copy(content, recipient) for recipient in accepted_recipients)]
+    # Several spellings of one address, such as +tags, get one copy.
+    distinct_recipients = {recipient.mailbox.address: recipient for recipient in accepted_recipients}.values()
+    copies = [sent_copy, *(build_received_copy(content, recipient) for recipient in distinct_recipients)]
 
     draft_changes = [remove_draft(accounts[sender.account_id], mail.draft_id)] if mail.draft_id else []
     record_changes([*draft_changes, *store_copies(content, copies)])

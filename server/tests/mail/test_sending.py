@@ -64,6 +64,12 @@ def test_address_in_both_to_and_cc_gets_one_copy(api, account, recipient_address
     assert len(list_folder(recipient_api, "inbox")) == 1
 
 
+def test_address_with_and_without_a_tag_gets_one_copy(api, account, recipient_address, recipient_api):
+    api.post("/mail/send", json=build_mail(account, [recipient_address, recipient_address.replace("@", "+shop@")]))
+
+    assert len(list_folder(recipient_api, "inbox")) == 1
+
+
 def test_bcc_recipient_gets_a_copy(api, account, recipient_address, recipient_api):
     api.post("/mail/send", json=build_mail(account, [], bccAddrs=[recipient_address]))
 
