@@ -1,3 +1,4 @@
+import gc
 import socket
 import ssl
 
@@ -21,6 +22,8 @@ def run_gateway(script_info: ScriptInfo, /, host: str, port: int, reuse_port: bo
     """Receive mail over SMTP and encrypt it on arrival."""
     listener = SmtpListener(GatewayHandler(script_info.load_app()), _get_hostname(), _create_tls_context())
     family = socket.AF_INET6 if ":" in host else socket.AF_INET
+    # Otherwise every full collection traverses the imported modules.
+    gc.freeze()
     listener.serve_until_signal(socket.create_server((host, port), family=family, reuse_port=reuse_port))
 
 
