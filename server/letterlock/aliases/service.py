@@ -8,10 +8,11 @@ from letterlock.accounts.locking import lock_account
 from letterlock.accounts.models import Account, Plan
 from letterlock.accounts.plans import get_plan, require_active_plan
 from letterlock.aliases.changes import ALIAS_ENTITY_TYPE, build_alias_change, build_alias_entity, get_alias_state
+from letterlock.aliases.errors import AliasLimitReachedError
 from letterlock.aliases.models import Alias
 from letterlock.aliases.schemas import AliasEntity, AliasList, CreateAliasRequest, UpdateAliasRequest
 from letterlock.database import db, transaction
-from letterlock.errors import ConflictError, EntityDeletedError, NotFoundError
+from letterlock.errors import EntityDeletedError, NotFoundError
 from letterlock.sync.change_log import Change, is_entity_logged, record_changes
 
 TRIAL_ALIAS_LIMIT = 10
@@ -20,11 +21,6 @@ PAID_ALIAS_LIMIT = 50
 # No vowels, so that an address spells no word, and none of the characters that are confused when read aloud or retyped.
 LOCAL_PART_ALPHABET = "bcdfghjkmnpqrstvwxz23456789"
 LOCAL_PART_GROUP_LENGTH = 5
-
-
-class AliasLimitReachedError(ConflictError):
-    code = "alias_limit_reached"
-    message = "The account has as many aliases as its plan allows."
 
 
 def list_aliases(account_id: UUID) -> AliasList:

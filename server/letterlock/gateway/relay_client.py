@@ -63,5 +63,5 @@ def _send_message(
 
 def _build_failure(status_code: int, reply_text: bytes | str) -> DeliveryFailure:
     text = reply_text.decode(errors="replace") if isinstance(reply_text, bytes) else reply_text
-    # 530 means that the relay requires credentials, which is the operator's fault and not the message's.
+    # 530 means that the relay requires credentials, which is a configuration error and independent of the message.
     return DeliveryFailure(f"{status_code} {text}", is_permanent=status_code >= 500 and status_code != 530)

@@ -10,7 +10,7 @@ from letterlock.gateway.models import OutboundMail, UnacknowledgedMail
 from letterlock.gateway.relay import attempt_delivery
 
 DUE_BATCH_SIZE = 2000
-# Three days of our own retries, then the five days after which most relays give up, and a margin.
+# Three days of our own retries, then the five days after which most relays stop retrying, and a margin.
 BOUNCE_PERIOD = timedelta(days=10)
 # As long as most senders retry.
 FINGERPRINT_LIFETIME = timedelta(days=5)

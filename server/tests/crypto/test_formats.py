@@ -1,9 +1,11 @@
+from io import BytesIO
+
 import pytest
 from cryptography.exceptions import InvalidSignature, InvalidTag
 
 from letterlock.crypto.envelopes import seal_envelope
 from letterlock.crypto.errors import DecryptionError
-from letterlock.crypto.files import CHUNK_SIZE_BYTES, decrypt_file
+from letterlock.crypto.files import CHUNK_SIZE_BYTES, decrypt_file, encrypt_file
 from letterlock.crypto.keys import validate_public_key, validate_signing_public_key
 from letterlock.crypto.records import TAG_SIZE_BYTES, build_context, open_record, seal_record
 from tests.device import Identity, encrypt_bytes
@@ -68,6 +70,12 @@ def test_envelope_does_not_open_for_another_reader():
 @pytest.mark.parametrize("size_bytes", [0, 1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1])
 def test_file_survives_a_round_trip(size_bytes):
     assert decrypt_file(KEY, encrypt_bytes(KEY, bytes(size_bytes))) == bytes(size_bytes)
+
+
+@pytest.mark.parametrize("size_bytes", [2, 4])
+def test_plaintext_of_another_size_than_declared_is_rejected(size_bytes):
+    with pytest.raises(ValueError, match="size_bytes"):
+        list(encrypt_file(KEY, BytesIO(b"abc"), size_bytes))
 
 
 def test_file_with_a_changed_byte_is_rejected():

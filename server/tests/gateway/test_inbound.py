@@ -90,7 +90,7 @@ def test_attachment_is_encrypted_without_a_second_copy_in_memory(app_context):
 
     _, peak_bytes = tracemalloc.get_traced_memory()
     tracemalloc.stop()
-    assert peak_bytes < 8 * MIB
+    assert peak_bytes < 2 * MIB
 
 
 def test_attachment_reference_holds_the_hash_of_the_stored_ciphertext(smtp_client, user):

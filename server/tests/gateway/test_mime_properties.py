@@ -18,10 +18,12 @@ SYNTAX_FRAGMENTS = [
     *(b"multipart/mixed; boundary=b", b"\r\n--b\r\n", b"\r\n--b--", b"Mon, 1 Jan 1 00:00 +9999"),
 ]
 
-noise = st.lists(st.sampled_from(SYNTAX_FRAGMENTS) | st.binary(max_size=6), max_size=8).map(b"".join)
+malformed_values = st.lists(st.sampled_from(SYNTAX_FRAGMENTS) | st.binary(max_size=6), max_size=8).map(b"".join)
 transfer_encoding_lines = st.sampled_from(["base64", "quoted-printable", "8bit"]).map("Content-Transfer-Encoding: {}".format)
-malformed_lines = st.tuples(st.sampled_from(FIELD_NAMES), noise).map(b": ".join) | transfer_encoding_lines
-malformed_parts = st.builds(lambda lines, body: build_part(*lines, body=body), st.lists(malformed_lines, max_size=6), noise)
+malformed_lines = st.tuples(st.sampled_from(FIELD_NAMES), malformed_values).map(b": ".join) | transfer_encoding_lines
+malformed_parts = st.builds(
+    lambda lines, body: build_part(*lines, body=body), st.lists(malformed_lines, max_size=6), malformed_values
+)
 malformed_messages = st.recursive(
     malformed_parts, lambda parts: st.lists(parts, max_size=3).map(lambda children: build_multipart("mixed", *children))
 )
@@ -46,7 +48,7 @@ def test_any_input_parses_into_values_that_json_and_postgresql_accept(raw_messag
     assert "\x00" not in "".join([serialized["subject"], *addresses])
 
 
-@given(transfer_encoding_lines, noise | st.text("Aa+/=\r\n!"))
+@given(transfer_encoding_lines, malformed_values | st.text("Aa+/=\r\n!"))
 def test_declared_attachment_size_is_that_of_its_content(transfer_encoding_line, body):
     attachment = parse_bytes(build_part("Content-Type: image/png", transfer_encoding_line, body=body)).attachments[0]
 

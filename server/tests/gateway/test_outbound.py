@@ -60,7 +60,7 @@ def test_relayed_mail_has_a_valid_dkim_signature(user, relay, run_due_tasks, set
     assert dkim.verify(relay.envelopes[0].original_content, dnsfunc=lambda name, timeout: published_records[name])
 
 
-def test_mail_from_an_alias_has_no_trace_of_the_account(user, relay, run_due_tasks):
+def test_mail_from_an_alias_has_no_identifier_of_the_account(user, relay, run_due_tasks):
     alias = AliasFactory(account_id=user.account.id)
     author = {"name": "Maya Lindqvist", "address": user.address}
     user.send_mail([RECIPIENT], {"from": author, "replyTo": [author]}, fromAddr=alias.address)
@@ -69,7 +69,7 @@ def test_mail_from_an_alias_has_no_trace_of_the_account(user, relay, run_due_tas
 
     transmitted_text = relay.envelopes[0].mail_from + relay.envelopes[0].original_content.decode()
     assert f"From: {alias.address}\r\n" in transmitted_text
-    assert [trace for trace in (user.address, "Lindqvist", user.account.id.hex) if trace in transmitted_text] == []
+    assert [value for value in (user.address, "Lindqvist", user.account.id.hex) if value in transmitted_text] == []
 
 
 def test_bcc_recipient_is_only_in_the_envelope(user, relay, run_due_tasks):

@@ -43,9 +43,9 @@ def test_received_attachment_is_forwarded_without_an_upload(recipient, recipient
 
 
 def test_unreadable_object_cannot_be_attached(sign_in, sent_storage_key):
-    stranger = AccountFactory()
+    other_account = AccountFactory()
 
-    response = send_attachments(sign_in(stranger), stranger, get_address(stranger), sent_storage_key)
+    response = send_attachments(sign_in(other_account), other_account, get_address(other_account), sent_storage_key)
 
     assert response.json["code"] == "media_not_found"
 

@@ -39,7 +39,7 @@ def authenticate_sender(
     if not author_domains:
         dmarc_result = Result.NONE
     elif len(set(author_domains)) > 1:
-        # Otherwise an authenticated second author would vouch for the displayed first one.
+        # Otherwise DMARC could pass for the second author while the app displays the first.
         dmarc_result = Result.FAIL
     else:
         dmarc_result = check_dmarc(resolver, author_domains[0], spf_result, dkim_results)

@@ -1,5 +1,5 @@
 """A tolerant MIME parser.
 
 The standard library's `email` parser copies a message line by line, which costs seconds and ten times the message size
-for a large attachment, and it misreads many common faults. These modules work on views of the received bytes.
+for a large attachment, and it misparses many common syntax errors. These modules work on views of the received bytes.
 """

@@ -34,7 +34,7 @@ class Body:
 
 
 class BodyReader:
-    """Walks one message. `is_intact` turns false when any content is dropped or cannot be decoded."""
+    """Traverses one message. `is_intact` becomes false when any content is dropped or cannot be decoded."""
 
     def __init__(self) -> None:
         self.attachments: list[ParsedAttachment] = []

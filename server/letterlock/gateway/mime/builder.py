@@ -1,7 +1,7 @@
 """Construction of an outbound message from an allow-list of validated fields.
 
 The `email.mime` classes are used on purpose. `EmailMessage` decodes encoded words in the values that it is given, so a
-subject could smuggle in a line break.
+subject could inject a line break.
 """
 
 import re

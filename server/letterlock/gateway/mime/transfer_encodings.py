@@ -1,4 +1,4 @@
-"""Content-Transfer-Encoding decoders that salvage what they can and report whether anything was dropped."""
+"""Content-Transfer-Encoding decoders that tolerate malformed input and report whether anything was dropped."""
 
 import binascii
 import re
