@@ -8,6 +8,7 @@ from sqlalchemy import and_, select
 
 from letterlock.accounts.addresses import build_address
 from letterlock.accounts.models import Account
+from letterlock.chat.addresses import get_account_address
 from letterlock.chat.conversation_schemas import ConversationEntity, GroupProfileEntity, InviteEntity, MemberEntity
 from letterlock.chat.membership import IS_ACTIVE_MEMBER
 from letterlock.chat.models import Conversation, GroupProfile, Invite, Member, MemberRole, MemberState
@@ -85,6 +86,7 @@ def _build_entity(
         created_at=conversation.created_at,
         state=viewer.state,
         is_request=viewer.is_request,
+        added_by_address=get_account_address(viewer.added_by) if viewer.is_request and viewer.added_by else None,
         cleared_position=viewer.cleared_position,
     )
     if viewer.state is not MemberState.ACTIVE:
@@ -101,7 +103,7 @@ def _build_entity(
 def _load_member_entities(conversation_ids: Collection[UUID]) -> dict[UUID, list[MemberEntity]]:
     rows = db.session.execute(
         select(Member, Account.username, Account.public_key, Account.signing_public_key)
-        .join_from(Member, Account)
+        .join_from(Member, Account, Account.id == Member.account_id)
         .where(Member.conversation_id.in_(conversation_ids), IS_ACTIVE_MEMBER)
         .order_by(Member.joined_at, Member.account_id)
     )

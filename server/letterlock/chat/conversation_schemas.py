@@ -48,6 +48,7 @@ class ConversationEntity(Schema):
     created_at: datetime
     state: MemberState
     is_request: bool
+    added_by_address: str | None = Field(default=None, description="Who added the account, while a group is a request.")
     cleared_position: int
     join_policy: JoinPolicy | None = None
     members: list[MemberEntity] = Field(default_factory=list)

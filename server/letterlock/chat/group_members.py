@@ -15,7 +15,9 @@ from letterlock.contacts.privacy import Consent, get_consents
 from letterlock.database import db
 
 
-def insert_member(conversation_id: UUID, account_id: UUID, enc_group_key: bytes, *, is_request: bool = False) -> Member:
+def insert_member(
+    conversation_id: UUID, account_id: UUID, enc_group_key: bytes, *, added_by: UUID | None = None, is_request: bool = False
+) -> Member:
     """Add a member, or reactivate a former one."""
     return db.session.merge(
         Member(
@@ -24,6 +26,7 @@ def insert_member(conversation_id: UUID, account_id: UUID, enc_group_key: bytes,
             role=MemberRole.MEMBER,
             state=MemberState.ACTIVE,
             joined_at=get_current_time(),
+            added_by=added_by,
             departed_at=None,
             is_request=is_request,
             enc_group_key=enc_group_key,
@@ -49,7 +52,7 @@ def insert_members(conversation_id: UUID, admin_id: UUID, new_members: list[NewM
             refusals.append(MemberRefusal(address=new_member.address, code=GroupFullError.code))
         else:
             is_request = consents[account_id] is Consent.PENDING
-            insert_member(conversation_id, account_id, new_member.enc_group_key, is_request=is_request)
+            insert_member(conversation_id, account_id, new_member.enc_group_key, added_by=admin_id, is_request=is_request)
             member_ids.add(account_id)
     return refusals
 
@@ -72,7 +75,6 @@ def end_membership(member: Member, state: MemberState) -> None:
     """If `member` was the last admin, the earliest-joined member becomes admin."""
     member.state = state
     member.departed_at = get_current_time()
-    member.is_request = False
     member.enc_group_key = None
     remaining_members = list_active_members(member.conversation_id)
     if not remaining_members:

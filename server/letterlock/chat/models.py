@@ -81,6 +81,8 @@ class Member(Base):
     role: Mapped[MemberRole] = mapped_column(default=MemberRole.MEMBER)
     state: Mapped[MemberState] = mapped_column(default=MemberState.ACTIVE)
     joined_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # NULL for a member who created the conversation or joined by link.
+    added_by: Mapped[UUID | None] = mapped_column(ForeignKey("accounts.id", ondelete="SET NULL"), index=True)
     departed_at: Mapped[datetime | None]
     is_request: Mapped[bool]
     cleared_position: Mapped[int] = mapped_column(BigInteger, default=0)

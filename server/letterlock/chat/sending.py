@@ -63,7 +63,7 @@ SELECT_MEMBERS = (
         Account.signing_public_key,
         *PLAN_COLUMNS,
     )
-    .join_from(Member, Account)
+    .join_from(Member, Account, Account.id == Member.account_id)
     .where(match_any_parameter(Member.conversation_id, "conversation_ids"), IS_ACTIVE_MEMBER)
 )
 

@@ -30,6 +30,23 @@ def test_group_of_a_stranger_is_a_request(alice, bob):
     assert bob.fetch_conversation(group_id)["isRequest"] is True
 
 
+def test_group_request_names_who_added_the_member(alice, bob, create_participant, group_id):
+    dave = create_participant()
+    alice.api.post(f"/groups/{group_id}/members/{bob.id}/promote")
+
+    bob.add_members(group_id, dave)
+
+    assert dave.fetch_conversation(group_id)["addedByAddress"] == bob.address
+
+
+def test_removal_does_not_accept_a_request(alice, bob):
+    group_id = alice.create_group(bob)
+
+    alice.remove_member(group_id, bob, build_key_rotation([alice]))
+
+    assert bob.fetch_conversation(group_id)["isRequest"] is True
+
+
 def test_refusals_do_not_stop_the_other_members(alice, bob, carol):
     bob.update_privacy(whoCanAddToGroups="contacts")
     group = build_group([bob.address, "nobody@letterlock.test", carol.address])
