@@ -1,12 +1,12 @@
-import { applyBlockChange, blockOutboxHandlers } from './blocking';
-import { applyContactChange, contactOutboxHandlers } from './contacts';
+import { blockList } from './blocking';
+import { contactList } from './contacts';
 import { applyPrivacyChange, privacyOutboxHandlers } from './privacy';
 
 export const contactsFeature = {
     syncHandlers: {
-        contact: applyContactChange,
-        blockedAddress: applyBlockChange,
+        contact: contactList.applyChange,
+        blockedAddress: blockList.applyChange,
         privacySettings: applyPrivacyChange,
     },
-    outboxHandlers: { ...contactOutboxHandlers, ...blockOutboxHandlers, ...privacyOutboxHandlers },
+    outboxHandlers: { ...contactList.outboxHandlers, ...blockList.outboxHandlers, ...privacyOutboxHandlers },
 };

@@ -2,7 +2,7 @@ import { getLocalPart, isInternalAddress } from '~/global/addresses';
 import { foldText } from '~/global/database/fullTextSearch';
 import { getKeyChange, KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
-import { CONTACT_TOPIC } from './contacts';
+import { CONTACT_TOPIC } from './addressList';
 
 /**
  * Everything that this device knows about an address, whether or not it is a contact.

@@ -1,5 +1,7 @@
 import { patchPrivacySettings } from '~/global/api/contacts';
 
+import { CONTACT_QUEUE } from './addressList';
+
 export const PRIVACY_TOPIC = 'privacySettings';
 export const AUDIENCES = ['everyone', 'contacts', 'nobody'];
 
@@ -13,7 +15,7 @@ export async function getPrivacySettings({ database }) {
 export async function updatePrivacySettings(session, changes) {
     await session.outbox.enqueue({
         type: 'privacy.update',
-        queue: 'contacts',
+        queue: CONTACT_QUEUE,
         payload: changes,
         entityIds: [session.accountId],
     });

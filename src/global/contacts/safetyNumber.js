@@ -5,7 +5,7 @@ const BYTES_PER_GROUP = 5;
 /** Returns 30 digits that identify an address and both of its public keys. */
 export function computeFingerprint(cipher, { address, publicKey, signingPublicKey }) {
     const input = ['letterlock/v1/fingerprint', address, publicKey, signingPublicKey].join('\0');
-    const digest = cipher.hashSha256(new TextEncoder().encode(input));
+    const digest = cipher.hashSha256(cipher.encodeUtf8(input));
     const digitGroups = Array.from({ length: GROUP_COUNT }, (_, groupIndex) => {
         const bytes = digest.subarray(groupIndex * BYTES_PER_GROUP, (groupIndex + 1) * BYTES_PER_GROUP);
         const value = bytes.reduce((sum, byte) => sum * 256 + byte, 0);
