@@ -77,12 +77,12 @@ function storeConversation(transaction, conversation) {
     return transaction.query(
         `INSERT INTO conversations (
             id, type, state, isRequest, peerAddress, groupName, joinPolicy, profile, profileVersion, invite, createdAt,
-            clearedPosition
-        ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+            clearedPosition, addedByAddress
+        ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
         ON CONFLICT (id) DO UPDATE SET
             state = excluded.state, isRequest = excluded.isRequest, groupName = excluded.groupName,
             joinPolicy = excluded.joinPolicy, profile = excluded.profile, profileVersion = excluded.profileVersion,
-            invite = excluded.invite, clearedPosition = excluded.clearedPosition`,
+            invite = excluded.invite, clearedPosition = excluded.clearedPosition, addedByAddress = excluded.addedByAddress`,
         [
             conversation.id,
             conversation.type,
@@ -96,22 +96,20 @@ function storeConversation(transaction, conversation) {
             conversation.invite && JSON.stringify(conversation.invite),
             Date.parse(conversation.createdAt),
             conversation.clearedPosition,
+            conversation.addedByAddress?.toLowerCase() ?? null,
         ],
     );
 }
 
 async function storeMembers(session, transaction, { id, members }) {
+    await observeCurrentKeys(session, transaction, members);
+    const rows = members.map(({ address, accountId, role, joinedAt }) => [address, accountId, role, Date.parse(joinedAt)]);
     await transaction.query('DELETE FROM conversationMembers WHERE conversationId = ?', [id]);
-    for (const member of members) {
-        await observeCurrentKeys(session, transaction, member);
-        await transaction.query('INSERT OR REPLACE INTO conversationMembers VALUES (?, ?, ?, ?, ?)', [
-            id,
-            member.address,
-            member.accountId,
-            member.role,
-            Date.parse(member.joinedAt),
-        ]);
-    }
+    await transaction.query(
+        `INSERT OR REPLACE INTO conversationMembers (conversationId, address, accountId, role, joinedAt)
+        SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+        [id, JSON.stringify(rows)],
+    );
 }
 
 /** Events follow the newest stored message, so the server cannot hide one by dating it back. */

@@ -1,15 +1,21 @@
-import { Mutex } from 'async-mutex';
-
 import { putRecord } from '~/global/api/sync';
 import { CryptoError } from '~/global/crypto/errors';
-import { reportBackgroundError } from '~/global/logger';
+import { createSerialTask } from '~/global/serialTask';
 import { KEY_PIN_TOPIC, reconcileSyncedPin } from '~/global/trust/keyPins';
 
 import { enqueueProvisionalRecords } from './records';
 
+/** Sync returns every upload as a change, so an unchanged `value` notifies no query. */
 async function storeRecord(transaction, { purpose, name, value }) {
-    await transaction.query('INSERT OR REPLACE INTO records VALUES (?, ?, ?, 0)', [purpose, name, JSON.stringify(value)]);
-    transaction.notify(purpose);
+    const json = JSON.stringify(value);
+    const storedRow = await transaction.queryOne('SELECT value FROM records WHERE purpose = ? AND name = ?', [
+        purpose,
+        name,
+    ]);
+    await transaction.query('INSERT OR REPLACE INTO records VALUES (?, ?, ?, 0)', [purpose, name, json]);
+    if (json !== storedRow?.value) {
+        transaction.notify(purpose);
+    }
 }
 
 async function applyRecordChange(session, transaction, { entity }) {
@@ -43,18 +49,14 @@ function clearProvisionalFlag(transaction, { purpose, name }) {
 }
 
 function startProvisionalUploads(session) {
-    const mutex = new Mutex();
-
-    // During the initial sync, the server's copy of most provisional records is still to come.
-    function enqueueUploads() {
-        if (!session.sync.getProgress().isInitialSync && !session.signal.aborted) {
-            mutex.runExclusive(() => enqueueProvisionalRecords(session)).catch(reportBackgroundError);
+    const uploadTask = createSerialTask(session, async () => {
+        // During the initial sync, the server's copy of most provisional records is still to come.
+        if (!session.sync.getProgress().isInitialSync) {
+            await enqueueProvisionalRecords(session);
         }
-    }
-
-    session.events.on('sync:completed', enqueueUploads);
-    session.events.on('data:changed', topics => topics.includes('provisionalRecords') && enqueueUploads());
-    session.onClose(() => mutex.waitForUnlock());
+    });
+    session.events.on('sync:completed', uploadTask.schedule);
+    uploadTask.scheduleOnChange(['provisionalRecords']);
 }
 
 export const recordsFeature = {

@@ -40,10 +40,11 @@ export async function addProvisionalRecord(transaction, { purpose, name, value }
     transaction.notify('provisionalRecords');
 }
 
+/** Joining a large group adds one record per member, so these have their own queue and delay no `setRecord`. */
 export async function enqueueProvisionalRecords(session) {
     const rows = await session.database.query('SELECT purpose, name, value FROM records WHERE isProvisional = 1');
     for (const row of rows) {
         const payload = { ...row, id: getRecordId(session, row), value: JSON.parse(row.value) };
-        await session.outbox.enqueue({ type: 'record.create', queue: 'records', payload });
+        await session.outbox.enqueue({ type: 'record.create', queue: 'provisionalRecords', payload });
     }
 }

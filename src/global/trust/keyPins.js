@@ -46,14 +46,19 @@ async function storeKeyChange(transaction, address, { publicKey, signingPublicKe
     transaction.notify(KEY_PIN_TOPIC);
 }
 
-async function compareWithPin(session, transaction, { address, publicKey, signingPublicKey }, matchesPin) {
-    const pin = await getKeyPin(session, address);
+/** Deletes the key changes that match the SQL `condition`. */
+async function deleteKeyChanges(transaction, condition, parameters) {
+    const rows = await transaction.query(`DELETE FROM keyChanges WHERE ${condition} RETURNING address`, parameters);
+    if (rows.length > 0) {
+        transaction.notify(KEY_PIN_TOPIC);
+    }
+}
+
+/** Handles `keys` that `pin` does not cover, and returns whether they are trusted, which they are only on first use. */
+async function storeUnpinnedKeys(session, transaction, { address, publicKey, signingPublicKey }, pin) {
     if (!pin) {
         const value = { publicKey, signingPublicKey, previousSigningKeys: [], isVerified: false };
         await addProvisionalRecord(transaction, { purpose: KEY_PIN_TOPIC, name: address, value });
-        return true;
-    }
-    if (matchesPin(pin)) {
         return true;
     }
     if (address !== session.address) {
@@ -66,22 +71,28 @@ async function compareWithPin(session, transaction, { address, publicKey, signin
  * Checks the `{address, publicKey, signingPublicKey}` on a received message. Pins them on first use, records a key change
  * on a mismatch, and returns whether they are trusted.
  */
-export function observeSenderKeys(session, transaction, keys) {
-    return compareWithPin(session, transaction, keys, pin => isPinnedSigningKey(pin, keys.signingPublicKey));
+export async function observeSenderKeys(session, transaction, keys) {
+    const pin = await getKeyPin(session, keys.address);
+    return isPinnedSigningKey(pin, keys.signingPublicKey) || storeUnpinnedKeys(session, transaction, keys, pin);
 }
 
-/** Like `observeSenderKeys`, for keys that the server presents as current: a replaced key is not trusted. */
-export async function observeCurrentKeys(session, transaction, keys) {
-    const isTrusted = await compareWithPin(session, transaction, keys, pin => haveSameKeys(pin, keys));
-    if (isTrusted) {
-        const removedRows = await transaction.query('DELETE FROM keyChanges WHERE address = ? RETURNING address', [
-            keys.address,
-        ]);
-        if (removedRows.length > 0) {
-            transaction.notify(KEY_PIN_TOPIC);
-        }
+/**
+ * Like `observeSenderKeys`, for a list of keys that the server presents as current: a replaced key is not trusted.
+ * Returns a Map of each address to its keys and `isTrusted`.
+ */
+export async function observeCurrentKeys(session, transaction, presentedKeys) {
+    // `pins` is read once, so a repeated address would count as a first use twice. The Map keeps one entry for it.
+    const keysByAddress = new Map(presentedKeys.map(keys => [keys.address, keys]));
+    const pins = await getKeyPins(session, [...keysByAddress.keys()]);
+    const results = [];
+    for (const [address, keys] of keysByAddress) {
+        const pin = pins.get(address);
+        const isPinned = pin !== null && haveSameKeys(pin, keys);
+        results.push({ ...keys, isTrusted: isPinned || (await storeUnpinnedKeys(session, transaction, keys, pin)) });
     }
-    return isTrusted;
+    const trustedAddresses = results.filter(keys => keys.isTrusted).map(keys => keys.address);
+    await deleteKeyChanges(transaction, 'address IN (SELECT value FROM json_each(?))', [JSON.stringify(trustedAddresses)]);
+    return new Map(results.map(keys => [keys.address, keys]));
 }
 
 /**
@@ -89,10 +100,10 @@ export async function observeCurrentKeys(session, transaction, keys) {
  * change, and a change to keys that the user has since replaced is dropped.
  */
 export async function reconcileSyncedPin(session, transaction, address, syncedPin) {
-    await transaction.query(
-        'DELETE FROM keyChanges WHERE address = ? AND signingPublicKey IN (SELECT value FROM json_each(?))',
-        [address, JSON.stringify(syncedPin.previousSigningKeys)],
-    );
+    await deleteKeyChanges(transaction, 'address = ? AND signingPublicKey IN (SELECT value FROM json_each(?))', [
+        address,
+        JSON.stringify(syncedPin.previousSigningKeys),
+    ]);
     const localPin = await getKeyPin(session, address);
     if (localPin && !isPinnedSigningKey(syncedPin, localPin.signingPublicKey)) {
         await storeKeyChange(transaction, address, localPin);
@@ -102,13 +113,8 @@ export async function reconcileSyncedPin(session, transaction, address, syncedPi
 /** Fetches the keys of `addresses` as a Map of address to `{publicKey, signingPublicKey, isTrusted}`, without unknown addresses. */
 export async function lookUpKeys(session, addresses) {
     const { items } = await fetchPublicKeys(session.api, addresses);
-    return session.database.runTransaction(async transaction => {
-        const keysByAddress = new Map();
-        for (const keys of items.filter(item => addresses.includes(item.address))) {
-            keysByAddress.set(keys.address, { ...keys, isTrusted: await observeCurrentKeys(session, transaction, keys) });
-        }
-        return keysByAddress;
-    });
+    const requestedKeys = items.filter(item => addresses.includes(item.address));
+    return session.database.runTransaction(transaction => observeCurrentKeys(session, transaction, requestedKeys));
 }
 
 /** Builds the error that holds an outbox entry until the user accepts the new keys of `addresses`. */

@@ -6,6 +6,7 @@ import { contactsMigration } from './005-contacts';
 import { groupsMigration } from './006-groups';
 import { chatMigration } from './007-chat';
 import { mediaMigration } from './008-media';
+import { groupRequestsMigration } from './009-group-requests';
 
 // A migration's index is its version. Append new migrations; never edit or reorder a released one.
 export const migrations = [
@@ -17,4 +18,5 @@ export const migrations = [
     groupsMigration,
     chatMigration,
     mediaMigration,
+    groupRequestsMigration,
 ];

@@ -1,6 +1,6 @@
 import { createSender, storeMail } from '../../../../tests/support/mailEntities';
 import { closeOfflineSessions, openOfflineSession, storeEntities } from '../../../../tests/support/offlineSession';
-import { getKeyChange, KEY_PIN_TOPIC } from '../keyPins';
+import { getKeyChange, getKeyPin, KEY_PIN_TOPIC, observeCurrentKeys } from '../keyPins';
 
 const ADDRESS = 'mara@letterlock.test';
 
@@ -42,4 +42,19 @@ test('keys that the user replaced on another device are no key change', async ()
     await receivePinWithNewKeys({ previousSigningKeys });
 
     expect(await getKeyChange(session, ADDRESS)).toBeNull();
+});
+
+test('an address that is presented twice with different keys is trusted with the pinned ones', async () => {
+    const presentedKeys = [createSender(session, ADDRESS), createSender(session, ADDRESS)].map(({ identity }) => ({
+        address: ADDRESS,
+        publicKey: identity.publicKey,
+        signingPublicKey: identity.signingPublicKey,
+    }));
+
+    const keysByAddress = await session.database.runTransaction(transaction =>
+        observeCurrentKeys(session, transaction, presentedKeys),
+    );
+
+    const { publicKey } = await getKeyPin(session, ADDRESS);
+    expect(keysByAddress.get(ADDRESS)).toMatchObject({ publicKey, isTrusted: true });
 });

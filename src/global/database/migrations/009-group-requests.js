@@ -1,0 +1,1 @@
+export const groupRequestsMigration = ['ALTER TABLE conversations ADD COLUMN addedByAddress TEXT'];
