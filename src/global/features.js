@@ -5,7 +5,6 @@ import { chatFeature } from './chat/feature';
 import { composeFeature } from './compose/feature';
 import { contactsFeature } from './contacts/feature';
 import { filesFeature } from './files/feature';
-import { groupsFeature } from './groups/feature';
 import { mailFeature } from './mail/feature';
 import { mediaFeature } from './media/feature';
 import { messageFeature } from './message/feature';
@@ -34,7 +33,6 @@ export const features = [
     messageFeature,
     composeFeature,
     contactsFeature,
-    groupsFeature,
     chatFeature,
     mediaFeature,
     notificationsFeature,

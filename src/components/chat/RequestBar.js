@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
-import { getConversationTitle } from '~/components/groups/conversationText';
 import Text from '~/components/Text';
 import { makeStyles, spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
-import { acceptChatRequest, deleteChat } from '~/store/actions/chat';
-import { blockAddress } from '~/store/actions/contacts';
+import { acceptChatRequest, declineChatRequest } from '~/store/actions/chat';
 
 import { useDeleteChat } from './useDeleteChat';
 
@@ -20,14 +18,17 @@ export default function RequestBar({ conversation }) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const confirm = useConfirm();
-    const { id, type, peer } = conversation;
-    const name = peer?.address ?? getConversationTitle(t, conversation);
+    const { id, type, requester } = conversation;
+    const name = requester?.displayName ?? t('requests.unknownRequester');
 
     async function confirmBlock() {
-        const texts = { title: t('requests.blockTitle', { name: peer.displayName }), message: t('requests.blockMessage') };
-        if (await confirm({ ...texts, confirmLabel: t('requests.block') })) {
-            await dispatch(blockAddress(peer.address));
-            await dispatch(deleteChat(id));
+        const isConfirmed = await confirm({
+            title: t('requests.blockTitle', { name }),
+            message: t(`requests.blockMessage.${type}`),
+            confirmLabel: t('requests.block'),
+        });
+        if (isConfirmed) {
+            await dispatch(declineChatRequest(id, { blocksRequester: true }));
             navigation.goBack();
         }
     }
@@ -42,7 +43,7 @@ export default function RequestBar({ conversation }) {
                 {t(`requests.${type}`, { name })}
             </Text>
             <View style={styles.buttons}>
-                {peer && (
+                {requester && (
                     <Button
                         variant="dangerText"
                         size="small"
@@ -65,7 +66,13 @@ export default function RequestBar({ conversation }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    bar: { gap: spacing.md, padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+    bar: {
+        gap: spacing.md,
+        marginTop: spacing.sm,
+        padding: spacing.lg,
+        borderTopWidth: 1,
+        borderTopColor: colors.outlineVariant,
+    },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     button: { flexGrow: 1 },
 }));

@@ -3,8 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
-import { deleteChat } from '~/store/actions/chat';
-import { leaveGroup } from '~/store/actions/groups';
+import { declineChatRequest, deleteChat } from '~/store/actions/chat';
 
 function getDeletionKind({ type, state, isRequest }) {
     if (type === 'direct') {
@@ -23,21 +22,16 @@ export function useDeleteChat(conversation, onDeleted) {
     const confirm = useConfirm();
 
     async function confirmDeletion() {
-        const kind = getDeletionKind(conversation);
-        if (
-            !(await confirm({
-                title: t('deleteChat.title'),
-                message: t(`deleteChat.${kind}`),
-                confirmLabel: t('actions.delete'),
-            }))
-        ) {
-            return;
+        const { id, isRequest } = conversation;
+        const isConfirmed = await confirm({
+            title: t('deleteChat.title'),
+            message: t(`deleteChat.${getDeletionKind(conversation)}`),
+            confirmLabel: t('actions.delete'),
+        });
+        if (isConfirmed) {
+            await dispatch(isRequest ? declineChatRequest(id) : deleteChat(id));
+            onDeleted?.();
         }
-        if (kind === 'groupRequest') {
-            await dispatch(leaveGroup(conversation.id));
-        }
-        await dispatch(deleteChat(conversation.id));
-        onDeleted?.();
     }
 
     return useAsyncAction(confirmDeletion, { area: 'chat', showsSnackbar: true });

@@ -1,11 +1,11 @@
 import { emitDeletion, postConversationClearing } from '~/global/api/chat';
-import { getConversationQueue } from '~/global/conversations/requests';
 import { CONVERSATION_TOPIC } from '~/global/conversations/topics';
 import { AppError } from '~/global/errors';
 
 import { setChatPinned } from './chatList';
 import { saveChatDraft } from './drafts';
 import { getMessage } from './messages';
+import { getConversationQueue } from './outboxQueue';
 import { canDeleteForEveryone } from './permissions';
 import { deleteMessageRows, eraseMessageContent, findMessageRow, isUnsent, removeMessages } from './storage';
 import { getLastPosition } from './timeline';

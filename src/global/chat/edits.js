@@ -1,9 +1,9 @@
 import { emitEdit } from '~/global/api/chat';
-import { getConversationQueue } from '~/global/conversations/requests';
 import { AppError } from '~/global/errors';
 
 import { requireValidText } from './content';
 import { getMessage } from './messages';
+import { getConversationQueue } from './outboxQueue';
 import { canEdit } from './permissions';
 import { getNextRevisionNumber, openRevision, sealRevision } from './revisions';
 import { sendMessage } from './sending';

@@ -7,6 +7,7 @@ import { editOutboxHandlers } from './edits';
 import { startChatAutoLock } from './lock';
 import { applyReactionChange, reactionOutboxHandlers } from './reactions';
 import { applyReceiptChange, enqueueDeliveryReceipts, receiptOutboxHandlers } from './receipts';
+import { requestOutboxHandlers } from './requests';
 import { sendingOutboxHandlers } from './sending';
 import { applyChatChange, applyMessageChange } from './syncHandlers';
 import { startTypingListener } from './typing';
@@ -43,6 +44,7 @@ export const chatFeature = {
         ...reactionOutboxHandlers,
         ...editOutboxHandlers,
         ...deletionOutboxHandlers,
+        ...requestOutboxHandlers,
     },
     extendSession: () => ({ chat: createChatState() }),
     start: startChat,

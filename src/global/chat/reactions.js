@@ -1,8 +1,8 @@
 import { emitReaction } from '~/global/api/chat';
-import { getConversationQueue } from '~/global/conversations/requests';
 import { AppError } from '~/global/errors';
 import { observeSenderKeys } from '~/global/trust/keyPins';
 
+import { getConversationQueue } from './outboxQueue';
 import { canReact } from './permissions';
 import { getNextRevisionNumber, openRevision, sealRevision } from './revisions';
 import { findMessageRow, hasTombstone } from './storage';

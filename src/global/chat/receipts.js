@@ -1,14 +1,14 @@
 import { emitDeliveryReceipt, emitReadReceipt } from '~/global/api/chat';
-import { acceptRequest, getConversationQueue } from '~/global/conversations/requests';
 import { getPreferences } from '~/global/records/preferences';
 
 import { isChatLocked } from './lock';
+import { getConversationQueue } from './outboxQueue';
 import { hasTombstone, markRowsRead } from './storage';
 import { CHAT_TOPIC } from './topics';
 
 const MAX_BATCH_SIZE = 500;
 
-/** Receipts have a queue of their own, so an upload does not delay them. They must not overtake an acceptance, though. */
+/** Receipts have a queue of their own, so an upload does not delay them, unless they must follow a queued acceptance. */
 function getReceiptQueue({ outbox }, conversationId) {
     const conversationQueue = getConversationQueue(conversationId);
     const isAccepting = outbox
@@ -65,10 +65,9 @@ export async function markMessagesRead(
     }
 }
 
-/** Accepts a message request, and repeats the reads that the server withheld from its sender. */
-export async function acceptChatRequest(session, conversationId) {
-    await acceptRequest(session, conversationId);
-    await enqueueReadReceipts(session, conversationId, 'isUnread = 0 AND senderAddress != ?', [session.address]);
+/** Sends a read receipt again for every incoming message of the conversation that is read. */
+export function repeatReadReceipts(session, conversationId) {
+    return enqueueReadReceipts(session, conversationId, 'isUnread = 0 AND senderAddress != ?', [session.address]);
 }
 
 export async function applyReceiptChange(session, transaction, { entity }) {

@@ -1,9 +1,9 @@
 import { emitMessage } from '~/global/api/chat';
 import { getMembers, wrapKeyForMembers } from '~/global/conversations/members';
-import { getConversationQueue } from '~/global/conversations/requests';
 import { uploadFile } from '~/global/files/upload';
 
 import { isValidContent, listFileReferences, MESSAGE_PURPOSE, requireValidText } from './content';
+import { getConversationQueue } from './outboxQueue';
 import {
     deleteMessageFiles,
     deleteMessageRows,

@@ -15,6 +15,8 @@ import { MUTE_TOPIC } from './topics';
  * @property {import('~/global/contacts/people').Person | null} peer The other person of a direct conversation.
  * @property {number} memberCount
  * @property {boolean} isRequest Whether a stranger started it and the user has not accepted it.
+ * @property {import('~/global/contacts/people').Person | null} requester In a request, the peer or the admin who added the
+ *     user. Null if the server does not know that admin.
  * @property {boolean} isMuted
  * @property {boolean} canSend False after leaving or removal, and when the peer's account is deleted.
  * @property {'link' | 'admins' | null} joinPolicy
@@ -23,22 +25,24 @@ import { MUTE_TOPIC } from './topics';
  */
 
 const CONVERSATION_QUERY = `
-    SELECT id, type, state, isRequest, peerAddress, groupName, joinPolicy, createdAt, clearedPosition,
+    SELECT id, type, state, isRequest, peerAddress, addedByAddress, groupName, joinPolicy, createdAt, clearedPosition,
         (SELECT COUNT(*) FROM conversationMembers WHERE conversationId = conversations.id) AS memberCount
     FROM conversations`;
 
 async function queryConversations(session, condition = '', parameters = []) {
     const rows = await session.database.query(`${CONVERSATION_QUERY} ${condition}`, parameters);
-    const peers = await getPeople(session, rows.map(row => row.peerAddress).filter(Boolean));
-    const peersByAddress = new Map(peers.map(peer => [peer.address, peer]));
+    const people = await getPeople(session, rows.map(row => row.peerAddress ?? row.addedByAddress).filter(Boolean));
+    const peopleByAddress = new Map(people.map(person => [person.address, person]));
     const isMutedById = await getRecords(session, MUTE_TOPIC);
-    return rows.map(({ peerAddress, groupName, ...row }) => {
-        const peer = peersByAddress.get(peerAddress) ?? null;
+    return rows.map(({ peerAddress, addedByAddress, groupName, ...row }) => {
+        const peer = peopleByAddress.get(peerAddress) ?? null;
+        const requester = peer ?? peopleByAddress.get(addedByAddress) ?? null;
         return {
             ...row,
             peer,
             title: peer?.displayName ?? groupName,
             isRequest: row.isRequest === 1,
+            requester: row.isRequest === 1 ? requester : null,
             isMuted: isMutedById[row.id] === true,
             canSend: row.state === 'active' && (row.type === 'group' || row.memberCount === 2),
         };

@@ -5,6 +5,7 @@ import * as edits from '~/global/chat/edits';
 import * as lock from '~/global/chat/lock';
 import * as reactions from '~/global/chat/reactions';
 import * as receipts from '~/global/chat/receipts';
+import * as requests from '~/global/chat/requests';
 import * as sending from '~/global/chat/sending';
 import * as timeline from '~/global/chat/timeline';
 import * as typing from '~/global/chat/typing';
@@ -16,7 +17,8 @@ export const deleteMessage = createSessionThunk(deletion.deleteMessage);
 export const setReaction = createSessionThunk(reactions.setReaction);
 export const markMessagesRead = createSessionThunk(receipts.markMessagesRead);
 
-export const acceptChatRequest = createSessionThunk(receipts.acceptChatRequest);
+export const acceptChatRequest = createSessionThunk(requests.acceptChatRequest);
+export const declineChatRequest = createSessionThunk(requests.declineChatRequest);
 export const deleteChat = createSessionThunk(deletion.deleteChat);
 export const setChatPinned = createSessionThunk(chatList.setChatPinned);
 export const createChatDraftEditor = createSessionThunk(draftEditor.createChatDraftEditor);

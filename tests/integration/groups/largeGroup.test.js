@@ -13,15 +13,13 @@ const notifiedTopics = new Set();
 let device;
 let queuedPinCountAfterMute;
 
-function countQueuedEntries(type) {
-    return device.session.outbox.getEntries().filter(entry => entry.type === type).length;
-}
-
 // The user mutes a full group while the key pins of its members are queued for upload.
 beforeAll(async () => {
     device = await signUpDevice();
     const { outbox, events } = device.session;
+    const countQueuedEntries = type => outbox.getEntries().filter(entry => entry.type === type).length;
     const groupId = await createTestGroup(device);
+    // Sync calls `resume`, which would start the uploads before all of them are queued.
     jest.spyOn(outbox, 'resume').mockImplementation(() => {});
     outbox.pause();
     await fillGroup(device, groupId);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { deleteMessage } from '~/global/chat/deletion';
 import { getMessage } from '~/global/chat/messages';
-import { acceptChatRequest } from '~/global/chat/receipts';
+import { acceptChatRequest } from '~/global/chat/requests';
 import { sendMessage } from '~/global/chat/sending';
 import { startDirectChat } from '~/global/conversations/conversations';
 import { readFileChunks } from '~/global/files/encryption';
@@ -11,7 +11,13 @@ import { MAX_FILE_BYTES } from '~/global/files/limits';
 import { clearFileCache, hasLocalFile } from '~/global/files/localFiles';
 import { getTransfer } from '~/global/files/transfers';
 import { sendAttachments } from '~/global/media/attachments';
-import { cancelMessageDownload, downloadMessageMedia, getMediaStatus, MEDIA_LIFETIME_MS } from '~/global/media/downloads';
+import {
+    cancelMessageDownload,
+    downloadMessageMedia,
+    getMediaStatus,
+    MEDIA_LIFETIME_MS,
+    requestMessageMedia,
+} from '~/global/media/downloads';
 import { saveToVault } from '~/global/vault/imports';
 import { listVaultItems } from '~/global/vault/items';
 import { createVault } from '~/global/vault/passwords';
@@ -88,6 +94,15 @@ async function startStalledUpload() {
     const messageId = await sendAttachments(sender.session, { conversationId, kind: 'file', files: [file] });
     await waitUntil(() => getTransfer(sender.session, file.storageKey));
     return { file, messageId };
+}
+
+/** Takes the recipient offline, requests a file, and returns its message's id. */
+async function queueFileDownload() {
+    const messageId = await sendMedia(sender, conversationId, { kind: 'file', files: [await createDocument()] });
+    await synchronizeChats(recipient);
+    recipient.goOffline();
+    await expect(requestMessageMedia(recipient.session, messageId)).rejects.toMatchObject({ code: 'network_unreachable' });
+    return messageId;
 }
 
 test('a voice message downloads on arrival, intact', async () => {
@@ -196,7 +211,7 @@ test('a cancelled download does not restart by itself', async () => {
     const messageId = await sendPhotos(sender, conversationId);
     await waitUntil(() => download.mock.calls.length > 0);
 
-    cancelMessageDownload(recipient.session, messageId);
+    await cancelMessageDownload(recipient.session, messageId);
 
     expect(await getSettledStatus(messageId)).toMatchObject({ localKeys: [], isDownloading: false });
 });
@@ -219,7 +234,36 @@ test('an interrupted download is retried', async () => {
     await expect(waitForDownload(messageId)).resolves.toBe(true);
 });
 
-test('an upload does not hold up another chat', async () => {
+test('an interrupted download of a requested file is retried', async () => {
+    const messageId = await sendMedia(sender, conversationId, { kind: 'file', files: [await createDocument()] });
+    await synchronizeChats(recipient);
+    jest.spyOn(recipient.services.fileTransfer, 'download').mockRejectedValueOnce(new Error('Connection reset'));
+
+    await expect(requestMessageMedia(recipient.session, messageId)).rejects.toMatchObject({ code: 'network_unreachable' });
+
+    await expect(waitForDownload(messageId)).resolves.toBe(true);
+});
+
+test('a file that is requested offline downloads after a restart', async () => {
+    const messageId = await queueFileDownload();
+
+    await recipient.restart();
+    await recipient.goOnline();
+
+    await expect(waitForDownload(messageId)).resolves.toBe(true);
+});
+
+test('a queued download that is cancelled does not start', async () => {
+    const messageId = await queueFileDownload();
+
+    await cancelMessageDownload(recipient.session, messageId);
+    await recipient.goOnline();
+    await recipient.session.media.retryTask.run();
+
+    expect(await getMediaStatus(recipient.session, messageId)).toMatchObject({ localKeys: [], isQueued: false });
+});
+
+test('an upload does not delay another chat', async () => {
     const otherChatId = await startDirectChat(sender.session, stranger.address);
     const { file } = await startStalledUpload();
 

@@ -1,5 +1,0 @@
-import { requestOutboxHandlers } from '~/global/conversations/requests';
-
-export const groupsFeature = {
-    outboxHandlers: requestOutboxHandlers,
-};
