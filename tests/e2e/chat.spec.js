@@ -5,45 +5,68 @@ import { TIMELINE_PAGE_SIZE } from '~/global/chat/timeline';
 
 import { expect, test } from '../support/browser';
 import { createDirectChat, listSentMessages, sendText, signUpContacts, synchronizeChats } from '../support/chat';
-import { getMessageText, longPress, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
+import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
 import { clickButton } from '../support/playwright/forms';
+import { longPress, swipeHorizontally } from '../support/playwright/gestures';
 
 const HISTORY_LENGTH = 170;
+const QUESTION = 'Dinner on Friday?';
 
-async function swipeRight(page, locator) {
-    await locator.hover();
-    const { x, y, height } = await locator.boundingBox();
-    await page.mouse.move(x + 60, y + height / 2);
-    await page.mouse.down();
-    await page.mouse.move(x + 180, y + height / 2, { steps: 6 });
-    await page.mouse.up();
+/** Opens the preview as Robin, in a chat that holds `QUESTION` from Mara. */
+async function openChatWithQuestion(page) {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createDirectChat(mara, robin, QUESTION);
+    await openChatsTab(page, robin);
+    await openChat(page, 'Mara Okafor');
+    await expect(page.getByText('Today')).toBeVisible();
+    return { listPeerMessages: () => listSentMessages(mara, conversationId) };
 }
 
 function waitUntilRead(sender, messageId) {
     return expect.poll(() => getMessage(sender.session, messageId)).toMatchObject({ deliveryState: 'read' });
 }
 
-test('reads, reacts to and answers a message, and keeps unsent text', async ({ page }) => {
-    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
-    const conversationId = await createDirectChat(mara, robin, 'Dinner on Friday?');
-    await openChatsTab(page, robin);
-    await openChat(page, 'Mara Okafor');
+test('opening a chat sends a read receipt', async ({ page }) => {
+    const { listPeerMessages } = await openChatWithQuestion(page);
 
-    await longPress(getMessageText(page, 'Dinner on Friday?'));
+    await expect.poll(listPeerMessages).toMatchObject([{ deliveryState: 'read' }]);
+});
+
+test('a reaction from the long-press menu reaches the sender', async ({ page }) => {
+    const { listPeerMessages } = await openChatWithQuestion(page);
+
+    await longPress(getMessageText(page, QUESTION));
     await clickButton(page, 'React with 👍');
-    await swipeRight(page, getMessageText(page, 'Dinner on Friday?'));
+
+    await expect.poll(listPeerMessages).toMatchObject([{ reactions: [{ emoji: '👍' }] }]);
+});
+
+test('a swipe to the right quotes the message in the reply', async ({ page }) => {
+    const { listPeerMessages } = await openChatWithQuestion(page);
+
+    await swipeHorizontally(getMessageText(page, QUESTION), 120);
     await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
     await sendFromComposer(page, 'Friday works');
+
+    await expect.poll(listPeerMessages).toMatchObject([{}, { text: 'Friday works', quote: { text: QUESTION } }]);
+});
+
+test('unsent text is listed as a draft', async ({ page }) => {
+    await openChatWithQuestion(page);
+
     await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Shall I bring');
     await clickButton(page, 'Back');
 
     await expect(page.getByRole('button', { name: /Draft: Shall I bring/ })).toBeVisible();
-    await expect
-        .poll(() => listSentMessages(mara, conversationId))
-        .toMatchObject([
-            { deliveryState: 'read', reactions: [{ emoji: '👍' }] },
-            { text: 'Friday works', quote: { text: 'Dinner on Friday?' } },
-        ]);
+});
+
+test('the day separator of an open chat changes after midnight', async ({ page }) => {
+    await page.clock.install();
+    await openChatWithQuestion(page);
+
+    await page.clock.fastForward('24:00:00');
+
+    await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
 });
 
 test('moves through a long history without losing its position', async ({ page }) => {

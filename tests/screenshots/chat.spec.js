@@ -6,9 +6,12 @@ import { removeMember } from '~/global/groups/groups';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../support/chat';
 import { signUpDevice } from '../support/devices';
-import { createTestGroup, replaceServerKeys, republishGroup } from '../support/groups';
+import { createTestGroup, replaceServerKeys, republishGroup, signUpDevices } from '../support/groups';
 import { getMessageText, longPress, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
 import { captureText, clickButton } from '../support/playwright/forms';
+
+const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
+const RIGHT_TO_LEFT_TEXT = 'نلتقي عند البوابة الشمالية في الساعة السابعة صباحًا، لا تتأخروا!';
 
 test('seeded chats', async ({ page }) => {
     test.slow();
@@ -26,14 +29,14 @@ test('seeded chats', async ({ page }) => {
     await clickButton(page, 'Back');
 
     await clickButton(page, '1 message request');
-    await captureText(page, 'Message requests', 'requests');
-    await openChat(page, 'priya.raman');
     await captureText(page, 'Accept', 'request');
     await clickButton(page, 'Back');
     await expect(page.getByText('Accept', { exact: true })).toBeHidden();
-    await clickButton(page, 'Back');
 
     await clickButton(page, 'Search chats');
+    await captureText(page, 'Search your chats', 'search-start');
+    await page.getByPlaceholder('Search chats').fill('zeppelin');
+    await captureText(page, 'Nothing found', 'search-empty');
     await page.getByPlaceholder('Search chats').fill('ridge');
     await captureText(page, 'Messages', 'search');
     await page.getByRole('button', { name: 'ridge-loop' }).click();
@@ -61,7 +64,9 @@ test('states of a chat', async ({ page }) => {
 
     await longPress(getMessageText(page, 'Yes, at six'));
     await clickButton(page, 'Edit');
-    await page.getByRole('textbox', { name: 'Edit message' }).fill('Yes, at seven');
+    const editField = page.getByRole('textbox', { name: 'Edit message' });
+    await expect(editField).toHaveJSProperty('selectionStart', 'Yes, at six'.length);
+    await editField.fill('Yes, at seven');
     await captureScreen(page, 'editing');
     await clickButton(page, 'Save');
     await expect(page.getByText(/^Edited/)).toBeVisible();
@@ -97,6 +102,54 @@ test('states of a chat', async ({ page }) => {
     await captureText(page, 'Delete this chat?', 'delete-chat');
     await clickButton(page, 'Delete');
     await expect(page.getByText('Ridge walkers')).toHaveCount(0);
+});
+
+test('message requests', async ({ page }) => {
+    const [robin, stranger] = await signUpDevices(2);
+    await createDirectChat(stranger, robin, 'Hello, is the bike still for sale?');
+    await sendText(stranger, await createTestGroup(stranger, robin), 'Welcome, everyone!');
+    await openChatsTab(page, robin);
+    await captureText(page, '2 message requests', 'list-only-requests');
+    await clickButton(page, '2 message requests');
+    await captureText(page, 'Message requests', 'requests');
+
+    await openChat(page, 'Welcome, everyone!');
+    await captureText(page, 'Accept', 'request-group');
+    await clickButton(page, 'Block');
+    await captureText(page, /^You leave this group/, 'request-group-block');
+    await clickButton(page, 'Block');
+    await expect(page.getByText(/message request/i)).toHaveCount(0);
+});
+
+test('long names, right-to-left text and a large unread count', async ({ page }) => {
+    test.slow();
+    const [robin, maximiliane, layla] = await signUpContacts('Robin Vale', LONG_NAME, 'ليلى حداد 🌿');
+    const conversationId = await createTestGroup(maximiliane, robin, layla);
+    await createDirectChat(maximiliane, robin, '🎉🎉🎉');
+    await createDirectChat(layla, robin, RIGHT_TO_LEFT_TEXT);
+    await Promise.all([robin.session.close(), layla.session.close()]);
+    for (let index = 1; index <= 100; index += 1) {
+        await sendText(maximiliane, conversationId, `Waypoint ${index}`);
+    }
+    const replyToId = await sendText(maximiliane, conversationId, 'Donaudampfschifffahrtsgesellschaftskapitän 🚢');
+    await sendText(maximiliane, conversationId, '🥾🎉');
+    await layla.restart();
+    await synchronizeChats(layla);
+    await sendText(layla, conversationId, RIGHT_TO_LEFT_TEXT, { replyToId });
+
+    await openChatsTab(page, robin);
+    await captureText(page, '99+', 'list-long-names');
+    await openChat(page, 'Ridge walkers');
+    await captureText(page, '103 unread messages', 'unread');
+    await clickButton(page, 'Jump to latest');
+    await expect(getMessageText(page, RIGHT_TO_LEFT_TEXT)).toBeInViewport();
+    await captureScreen(page, 'right-to-left');
+    await longPress(getMessageText(page, RIGHT_TO_LEFT_TEXT));
+    await clickButton(page, 'Delete for me');
+    await captureText(page, 'Delete for you?', 'delete-message');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'View ليلى حداد 🌿');
+    await expect(page.getByRole('button', { name: 'Report abuse' })).toBeVisible();
 });
 
 test('chat messages in the outbox', async ({ page }) => {

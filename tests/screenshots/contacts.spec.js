@@ -31,7 +31,7 @@ test('contacts and safety number', async ({ page }) => {
     await captureText(page, 'Standard mail', 'contact-external');
     await clickButton(page, 'Back');
     await clickButton(page, 'Jonas Lind');
-    await captureText(page, 'Start chat', 'contact-verified');
+    await captureText(page, 'Open chat', 'contact-verified');
     await clickButton(page, 'Safety number');
     await captureText(page, 'You have verified Jonas Lind', 'safety-number');
     await denyCamera(page);
@@ -72,16 +72,20 @@ test('empty lists', async ({ page }) => {
     await page.getByRole('radio', { name: 'Contacts' }).click();
     await clickButton(page, 'Blocked addresses');
     await captureText(page, 'No one is blocked', 'blocked-empty');
+    await clickButton(page, 'Block an address');
+    await page.getByLabel('Address', { exact: true }).fill('not an address');
+    await clickButton(page, 'Block');
+    await captureText(page, /^Enter a username/, 'block-error');
 });
 
 test('long names, a key change and blocks', async ({ page }) => {
-    const [owner, friend] = await signUpDevices(2);
-    await addContact(owner.session, { addressText: friend.address, name: LONG_NAME });
+    const [owner, peer] = await signUpDevices(2);
+    await addContact(owner.session, { addressText: peer.address, name: LONG_NAME });
     await addContact(owner.session, { addressText: 'layla@example.org', name: 'ليلى حداد 🌿' });
     await blockAddress(owner.session, 'layla@example.org');
     await blockAddress(owner.session, 'unbeatable.weekly.offers@newsletter.prizedraw.example');
     await synchronizeDevices(owner);
-    await replaceServerKeys(friend);
+    await replaceServerKeys(peer);
 
     await openSignedInApp(page, owner);
     await openFromDrawer(page, 'Contacts');
@@ -90,8 +94,13 @@ test('long names, a key change and blocks', async ({ page }) => {
     await captureText(page, /This number is new/, 'safety-number-changed');
     await clickButton(page, 'Back');
     await captureText(page, /Nothing is sent to them until you accept/, 'contact-key-changed');
+    await clickButton(page, 'Edit name');
+    await captureText(page, 'Only you see this name.', 'edit-name');
+    await clickButton(page, 'Cancel');
     await clickButton(page, 'Back');
     await captureText(page, 'layla@example.org', 'list-long-names');
+    await page.getByPlaceholder('Search contacts').fill('zeppelin');
+    await captureText(page, 'No one found', 'list-no-matches');
     await clickButton(page, 'Back');
     await openFromDrawer(page, 'Settings');
     await clickButton(page, 'Blocked addresses');

@@ -1,26 +1,15 @@
-import { saveContact } from '~/global/contacts/contacts';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { promoteMember, removeMember, renameGroup, setJoinPolicy } from '~/global/groups/groups';
 import { getOrCreateInviteLink, revokeInviteLink } from '~/global/groups/invites';
 
 import { expect, openSignedInApp, test } from '../support/browser';
-import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { signUpContacts } from '../support/chat';
+import { synchronizeDevices } from '../support/devices';
 import { createTestGroup, fillGroup, GROUP_NAME, signUpDevices } from '../support/groups';
 import { captureText, clickButton } from '../support/playwright/forms';
 
-const CONTACT_NAMES = ['Jonas Lind', 'Mara Okafor', 'Priya Raman'];
+const NAMES = ['Robin Vale', 'Jonas Lind', 'Mara Okafor', 'Priya Raman'];
 const LONG_GROUP_NAME = 'Saturday sunrise ridge walkers and their very good dogs 🐕';
-
-/** Returns an owner followed by one mutual contact per entry of `names`. */
-async function signUpOwnerWithContacts(names) {
-    const [owner, ...contacts] = await signUpDevices(names.length + 1);
-    for (const [index, contact] of contacts.entries()) {
-        await saveContact(owner.session, { address: contact.address, name: names[index] });
-        await saveContact(contact.session, { address: owner.address, name: 'Robin Vale' });
-    }
-    await synchronizeDevices(owner, ...contacts);
-    return [owner, ...contacts];
-}
 
 async function openNewChatScreen(page) {
     await page.getByRole('tab', { name: 'Chats' }).click();
@@ -35,7 +24,7 @@ async function openGroupInfo(page, groupName) {
 }
 
 test('new chat and new group', async ({ page }) => {
-    const [owner, , , priya] = await signUpOwnerWithContacts(CONTACT_NAMES);
+    const [owner, , , priya] = await signUpContacts(...NAMES);
     await updatePrivacySettings(priya.session, { whoCanMessage: 'nobody', whoCanAddToGroups: 'nobody' });
     await synchronizeDevices(priya);
 
@@ -49,18 +38,31 @@ test('new chat and new group', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Jonas Lind' }).click();
     await page.getByRole('checkbox', { name: 'Priya Raman' }).click();
     await captureText(page, '2 people selected', 'new-group');
+    await clickButton(page, 'Back');
+    await captureText(page, 'Discard this group?', 'new-group-discard');
+    await clickButton(page, 'Cancel');
     await clickButton(page, 'Create group');
     await captureText(page, '1 person wasn’t added', 'new-group-refusal');
 });
 
 test('new chat without contacts', async ({ page }) => {
-    await openSignedInApp(page, await signUpDevice());
+    const [owner, stranger] = await signUpDevices(2);
+    const searchField = page.getByRole('searchbox', { name: 'Name, username or address' });
+    await openSignedInApp(page, owner);
     await openNewChatScreen(page);
     await captureText(page, 'No contacts yet', 'new-chat-empty');
+    await expect(searchField).toBeFocused();
+    await searchField.fill('ines@example.org');
+    await captureText(page, 'Not a Letterlock address', 'new-chat-external');
+    await searchField.fill(stranger.username);
+    await captureText(page, 'Not in your contacts', 'new-chat-username');
+    await clickButton(page, stranger.username);
+    await captureText(page, 'No messages yet', 'new-chat-started');
+    await expect(page.getByRole('textbox', { name: 'Message', exact: true })).toBeFocused();
 });
 
 test('group info for an admin', async ({ page }) => {
-    const [owner, jonas, mara] = await signUpOwnerWithContacts(CONTACT_NAMES);
+    const [owner, jonas, mara] = await signUpContacts(...NAMES);
     const groupId = await createTestGroup(owner, jonas, mara);
     await promoteMember(owner.session, groupId, jonas.accountId);
 
@@ -85,8 +87,32 @@ test('group info for an admin', async ({ page }) => {
     await captureText(page, '1 person selected', 'add-members');
 });
 
+test('dialogs of group info', async ({ page }) => {
+    const [owner, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    await setJoinPolicy(owner.session, await createTestGroup(owner, mara), 'admins');
+
+    await openSignedInApp(page, owner);
+    await openGroupInfo(page, GROUP_NAME);
+    await clickButton(page, 'Rename group');
+    await captureText(page, 'Rename group', 'rename');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'QR code');
+    await captureText(page, 'Let people join by link?', 'invite-enable');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Leave group');
+    await captureText(page, /You’re the only admin/, 'leave');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Mara Okafor');
+    await clickButton(page, 'Make group admin');
+    await captureText(page, 'Make Mara Okafor an admin?', 'member-promote');
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Mara Okafor');
+    await clickButton(page, 'Send a message');
+    await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
+});
+
 test('group info for a member', async ({ page }) => {
-    const [owner, member] = await signUpOwnerWithContacts(['Mara Okafor']);
+    const [owner, member] = await signUpContacts('Robin Vale', 'Mara Okafor');
     const groupId = await createTestGroup(owner, member);
     await renameGroup(owner.session, groupId, LONG_GROUP_NAME);
 
@@ -131,6 +157,17 @@ test('an invite that is opened again after joining', async ({ page }) => {
     await captureText(page, 'You’re already in this group', 'join-again');
     await clickButton(page, 'Open chat');
     await expect(page.getByRole('textbox', { name: 'Message', exact: true })).toBeVisible();
+});
+
+test('group info with 200 members', async ({ page }) => {
+    const [owner] = await signUpDevices(1);
+    await fillGroup(owner, await createTestGroup(owner));
+    await owner.session.close();
+
+    await openSignedInApp(page, owner);
+    await openGroupInfo(page, GROUP_NAME);
+    await page.getByText('Leave group').scrollIntoViewIfNeeded();
+    await captureText(page, 'Show all 200', 'info-full');
 });
 
 test('a full group', async ({ page }) => {

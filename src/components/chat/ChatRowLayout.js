@@ -8,10 +8,12 @@ import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
 import { formatListTime } from '~/global/i18n/formatters';
 import { sizes, spacing } from '~/global/theme';
+import { useToday } from '~/hooks/useToday';
 
 /** A chat's avatar, title and time, with `children` as the second line. Screen readers announce the row's content. */
 export default function ChatRowLayout({ chat, time, isUnread = false, searchText, children, ...touchableProps }) {
     const { t } = useTranslation('chat');
+    const today = useToday();
 
     return (
         <Touchable style={styles.row} {...touchableProps}>
@@ -31,7 +33,7 @@ export default function ChatRowLayout({ chat, time, isUnread = false, searchText
                             weight={isUnread ? 'semibold' : 'regular'}
                             color={isUnread ? 'primary' : 'onSurfaceVariant'}
                         >
-                            {formatListTime(time)}
+                            {formatListTime(time, today)}
                         </Text>
                     )}
                 </View>

@@ -21,6 +21,7 @@ export default function ChatView({ conversation, initialStart }) {
     const [editedMessage, setEditedMessage] = useState(null);
     const restartList = useCallback(nextStart => setStart(({ listKey }) => ({ ...nextStart, listKey: listKey + 1 })), []);
     const canRespond = conversation.canSend && !conversation.isRequest && !conversation.peer?.isBlocked;
+    const isNewDirectChat = conversation.type === 'direct' && initialStart.anchorPosition === 0;
 
     function handleSent() {
         selection.cancelReply();
@@ -46,6 +47,7 @@ export default function ChatView({ conversation, initialStart }) {
                 ) : (
                     <Composer
                         conversationId={conversation.id}
+                        autoFocus={isNewDirectChat}
                         replyToId={selection.replyToId}
                         onCancelReply={selection.cancelReply}
                         onSent={handleSent}

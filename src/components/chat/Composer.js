@@ -20,7 +20,7 @@ import { useDraftText } from './useDraftText';
 // Below this window width the field has no room for the camera button, which the attachment sheet also offers.
 const CAMERA_BUTTON_MIN_WIDTH = 360;
 
-export default function Composer({ conversationId, replyToId, onCancelReply, onSent }) {
+export default function Composer({ conversationId, autoFocus, replyToId, onCancelReply, onSent }) {
     const { t } = useTranslation('chat');
     const dispatch = useDispatch();
     const inputRef = useRef(null);
@@ -74,7 +74,7 @@ export default function Composer({ conversationId, replyToId, onCancelReply, onS
             )}
             <VoiceInputRow sendButton={hasText && sendButton} onSend={sendFields}>
                 <AttachButton camera={camera} expiresAfterSec={expiresAfterSec} initialCaption={text} onSend={sendFields} />
-                <ComposerField ref={inputRef} value={text} onChangeText={changeText}>
+                <ComposerField ref={inputRef} autoFocus={autoFocus} value={text} onChangeText={changeText}>
                     <TimerButton conversationId={conversationId} expiresAfterSec={expiresAfterSec} />
                     {showsCameraButton && (
                         <IconButton

@@ -8,7 +8,7 @@ import { useGetChatMessageQuery } from '~/store/queries/chat';
 import MessageQuote from './MessageQuote';
 
 /** The message that the composer replies to or edits. It follows the database, so deleted text does not stay on screen. */
-export default function ComposerTarget({ messageId, icon, cancelLabel, onCancel }) {
+export default function ComposerTarget({ messageId, icon, title, cancelLabel, onCancel }) {
     const styles = useStyles();
     const { data: message } = useGetChatMessageQuery(messageId);
 
@@ -18,7 +18,13 @@ export default function ComposerTarget({ messageId, icon, cancelLabel, onCancel 
     return (
         <View style={styles.target}>
             <Icon name={icon} size={20} color="primary" />
-            <MessageQuote message={message} color="onSurfaceVariant" nameColor="primary" style={styles.quote} />
+            <MessageQuote
+                message={message}
+                title={title}
+                color="onSurfaceVariant"
+                nameColor="primary"
+                style={styles.quote}
+            />
             <IconButton icon="close" size={20} color="onSurfaceVariant" label={cancelLabel} onPress={onCancel} />
         </View>
     );

@@ -17,6 +17,8 @@ export default function EditComposer({ message, onClose }) {
     const { t } = useTranslation('chat');
     const dispatch = useDispatch();
     const [text, setText] = useState(message.text);
+    // Only the initial selection is controlled: the caret starts at the end of the text.
+    const [selection, setSelection] = useState({ start: text.length, end: text.length });
     const saving = useAsyncAction(
         async () => {
             await dispatch(editMessage(message.id, text));
@@ -28,9 +30,22 @@ export default function EditComposer({ message, onClose }) {
 
     return (
         <View>
-            <ComposerTarget messageId={message.id} icon="pencil" cancelLabel={t('composer.cancelEdit')} onCancel={onClose} />
+            <ComposerTarget
+                messageId={message.id}
+                icon="pencil"
+                title={t('composer.editing')}
+                cancelLabel={t('composer.cancelEdit')}
+                onCancel={onClose}
+            />
             <View style={composerStyles.inputRow}>
-                <ComposerField autoFocus aria-label={t('composer.editing')} value={text} onChangeText={setText} />
+                <ComposerField
+                    autoFocus
+                    aria-label={t('composer.editing')}
+                    value={text}
+                    selection={selection}
+                    onFocus={() => setSelection(undefined)}
+                    onChangeText={setText}
+                />
                 <IconButton
                     icon="check"
                     variant="filled"

@@ -11,7 +11,7 @@ import { useGetMessageRecipientsQuery } from '~/store/queries/chat';
 import DeliveryMark from './DeliveryMark';
 import SectionLabel from './SectionLabel';
 
-/** Shows who sent a message or how far it has got with each recipient, and who reacted to it. */
+/** Shows a message's reactions, and its sender or the delivery state for each recipient. */
 export default function MessageDetailsSheet({ message, ...sheetProps }) {
     const { t } = useTranslation('chat');
 
@@ -33,18 +33,22 @@ function MessagePeople({ message }) {
 
     return (
         <View style={styles.content}>
-            <SectionLabel label={t('details.from')} />
-            <PersonRow person={message.sender} />
-            {recipients.length > 0 && <SectionLabel label={t('details.to')} />}
-            {recipients.map(recipient => (
-                <PersonRow key={recipient.address} person={recipient} trailing={<RecipientState recipient={recipient} />} />
-            ))}
+            {!message.isOutgoing && (
+                <>
+                    <SectionLabel label={t('details.from')} />
+                    <PersonRow person={message.sender} />
+                </>
+            )}
             {message.reactions.length > 0 && <SectionLabel label={t('details.reactions')} />}
             {message.reactions.flatMap(({ emoji, people }) =>
                 people.map(person => (
                     <PersonRow key={person.address} person={person} trailing={<Text variant="title">{emoji}</Text>} />
                 )),
             )}
+            {recipients.length > 0 && <SectionLabel label={t('details.to')} />}
+            {recipients.map(recipient => (
+                <PersonRow key={recipient.address} person={recipient} trailing={<RecipientState recipient={recipient} />} />
+            ))}
         </View>
     );
 }

@@ -111,7 +111,6 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                 onViewableItemsChanged={handleViewableItemsChanged}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
             />
             {(isScrolledUp || hasNewer) && <JumpToLatestButton conversationId={conversation.id} onPress={jumpToLatest} />}
         </View>
@@ -132,7 +131,7 @@ function EncryptionNote() {
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1 },
-    content: { paddingBottom: spacing.sm },
+    // FlashList aligns a short history to its bottom edge, so padding inside the list would make it scroll.
+    container: { flex: 1, paddingBottom: spacing.xs },
     note: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
 });

@@ -7,8 +7,8 @@ import { spacing } from '~/global/theme';
 
 import { getMessageSummary, getSenderName } from './messageSummary';
 
-/** The sender and summary of a quoted `message`, which is null if this device does not have it. */
-export default function MessageQuote({ message, color, nameColor = color, style }) {
+/** The sender and summary of `message`, which is null if this device does not have it. `title` replaces the sender. */
+export default function MessageQuote({ message, title, color, nameColor = color, style }) {
     const { t } = useTranslation('chat');
     const { icon, text } = message ? getMessageSummary(t, message) : { text: t('summary.missingQuote') };
 
@@ -16,7 +16,7 @@ export default function MessageQuote({ message, color, nameColor = color, style 
         <View style={style}>
             {message && (
                 <Text variant="secondary" weight="semibold" color={nameColor} numberOfLines={1}>
-                    {getSenderName(t, message)}
+                    {title ?? getSenderName(t, message)}
                 </Text>
             )}
             <View style={styles.summary}>

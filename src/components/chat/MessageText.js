@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { tokenize } from 'linkifyjs';
 
 import Text from '~/components/Text';
+import { isEmojiOnly } from '~/global/chat/emoji';
 import { spacing } from '~/global/theme';
 
 import { getBubbleColors } from './bubbleColors';
@@ -35,7 +36,7 @@ export default function MessageText({ message }) {
     return (
         <View style={styles.container}>
             {message.text !== '' && (
-                <Text color={color} style={styles.text}>
+                <Text color={color} style={[styles.text, isEmojiOnly(message.text) && styles.largeEmoji]}>
                     {tokenize(message.text).map(renderToken)}
                 </Text>
             )}
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.sm,
     },
     text: { flexShrink: 1, minWidth: 0 },
+    largeEmoji: { fontSize: 36, lineHeight: 46 },
     link: { textDecorationLine: 'underline' },
 });

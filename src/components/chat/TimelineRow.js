@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import Avatar from '~/components/Avatar';
 import ConversationEventRow from '~/components/groups/ConversationEventRow';
 import CaptureNoticeRow from '~/components/media/CaptureNoticeRow';
-import Text from '~/components/Text';
+import Touchable from '~/components/Touchable';
 import { canReply } from '~/global/chat/permissions';
-import { formatDay } from '~/global/i18n/formatters';
 import { CAPTURE_EVENT_TYPE } from '~/global/media/captureNotices';
-import { makeStyles, spacing } from '~/global/theme';
+import { makeStyles, radii, sizes, spacing } from '~/global/theme';
 
+import DaySeparator from './DaySeparator';
 import { MessageActionsContext } from './MessageActionsContext';
 import MessageBubble from './MessageBubble';
 import ReactionChips from './ReactionChips';
 import SendFailure from './SendFailure';
 import SwipeToReply from './SwipeToReply';
+import UnreadDivider from './UnreadDivider';
 
 const AVATAR_SIZE = 28;
 
@@ -23,7 +24,7 @@ const AVATAR_SIZE = 28;
 function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, onQuotePress }) {
     const { t } = useTranslation('chat');
     const styles = useStyles();
-    const { startReply, openDetails } = useContext(MessageActionsContext);
+    const { startReply, openDetails, openSender } = useContext(MessageActionsContext);
     const { message } = item;
 
     if (!message) {
@@ -37,27 +38,8 @@ function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, on
 
     return (
         <View style={!item.joinsPrevious && styles.separatedRow}>
-            {item.startsDay && (
-                <Text
-                    variant="caption"
-                    weight="semibold"
-                    color="onSurfaceVariant"
-                    align="center"
-                    role="heading"
-                    style={styles.day}
-                >
-                    {formatDay(message.sentAt)}
-                </Text>
-            )}
-            {unreadCount > 0 && (
-                <View style={styles.unreadDivider}>
-                    <View style={styles.dividerLine} />
-                    <Text variant="caption" weight="semibold" color="primary">
-                        {t('timeline.unreadCount', { count: unreadCount })}
-                    </Text>
-                    <View style={styles.dividerLine} />
-                </View>
-            )}
+            {item.startsDay && <DaySeparator time={message.sentAt} />}
+            {unreadCount > 0 && <UnreadDivider unreadCount={unreadCount} />}
             <SwipeToReply
                 isOutgoing={isOutgoing}
                 isEnabled={isReplyEnabled}
@@ -66,7 +48,16 @@ function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, on
             >
                 {hasAvatarColumn && (
                     <View style={styles.avatarColumn}>
-                        {showsSender && <Avatar address={sender.address} name={sender.name} size={AVATAR_SIZE} />}
+                        {showsSender && (
+                            <Touchable
+                                label={t('message.viewSender', { name: sender.displayName })}
+                                hitSlop={(sizes.touchTarget - AVATAR_SIZE) / 2}
+                                onPress={() => openSender(message)}
+                                style={styles.avatarButton}
+                            >
+                                <Avatar address={sender.address} name={sender.name} size={AVATAR_SIZE} />
+                            </Touchable>
+                        )}
                     </View>
                 )}
                 <View style={[styles.column, isOutgoing && styles.outgoingColumn]}>
@@ -90,20 +81,11 @@ export default memo(TimelineRow);
 
 const useStyles = makeStyles(({ colors }) => ({
     separatedRow: { paddingTop: 6 },
-    day: { paddingTop: spacing.xs, paddingBottom: 10 },
-    unreadDivider: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        paddingHorizontal: spacing.md,
-        paddingTop: spacing.xs,
-        paddingBottom: 10,
-    },
-    dividerLine: { flex: 1, height: 1, backgroundColor: colors.outlineVariant },
     line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 1 },
     outgoingLine: { justifyContent: 'flex-end' },
     highlightedLine: { backgroundColor: colors.primaryContainer },
     avatarColumn: { width: AVATAR_SIZE },
+    avatarButton: { borderRadius: radii.full },
     column: { alignItems: 'flex-start', width: '82%' },
     outgoingColumn: { alignItems: 'flex-end' },
 }));

@@ -23,6 +23,7 @@ export function useMessageSelection() {
                 setSheet({ name: 'menu', messageId: message.id });
             },
             openDetails: message => setSheet({ name: 'details', messageId: message.id }),
+            openSender: message => navigation.navigate('Contact', { address: message.sender.address }),
             startReply: message => setReplyToId(message.id),
             openLink: href =>
                 isCompleteInviteLink(href) ? navigation.navigate('JoinGroup', { link: href }) : handleLinkPress(href),

@@ -6,11 +6,25 @@ import Icon from '~/components/Icon';
 import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
+import { getDomain, getLocalPart } from '~/global/addresses';
 import { spacing } from '~/global/theme';
 
+import { formatWrappingAddress } from './addressText';
 import VerifiedMark from './VerifiedMark';
 
-const AVATAR_SIZE = 40;
+export const PERSON_AVATAR_SIZE = 40;
+
+/** An external address without a name is split over the two texts, which then wrap to show all of it. */
+function getRowTexts(name, address) {
+    if (name !== address) {
+        return { title: name, subtitle: address, lineCount: 1 };
+    }
+    return {
+        title: formatWrappingAddress(getLocalPart(address)),
+        subtitle: `@${formatWrappingAddress(getDomain(address))}`,
+        lineCount: 2,
+    };
+}
 
 export default function PersonRow({
     person,
@@ -21,14 +35,14 @@ export default function PersonRow({
     ...touchableProps
 }) {
     const { t } = useTranslation('contacts');
-    const title = person.isSelf ? t('you') : person.displayName;
-    const isTitleAddress = title === person.address;
+    const name = person.isSelf ? t('you') : person.displayName;
+    const { title, subtitle, lineCount } = getRowTexts(name, person.address);
     const content = (
         <>
-            <Avatar address={person.address} name={person.name} size={AVATAR_SIZE} />
+            <Avatar address={person.address} name={person.name} size={PERSON_AVATAR_SIZE} />
             <View style={styles.texts}>
                 <View style={styles.titleLine}>
-                    <Text weight="medium" numberOfLines={isTitleAddress ? 4 : 1} style={styles.title}>
+                    <Text weight="medium" numberOfLines={lineCount} style={styles.title}>
                         {title}
                     </Text>
                     {person.isVerified && <VerifiedMark />}
@@ -37,11 +51,9 @@ export default function PersonRow({
                     )}
                     {hasBlockedMark && <Icon name="cancel" size={16} color="error" label={t('blocked.label')} />}
                 </View>
-                {!isTitleAddress && (
-                    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
-                        {person.address}
-                    </Text>
-                )}
+                <Text variant="secondary" color="onSurfaceVariant" numberOfLines={lineCount}>
+                    {subtitle}
+                </Text>
             </View>
             {isBusy ? <Spinner /> : trailing && <View>{trailing}</View>}
         </>
@@ -52,7 +64,7 @@ export default function PersonRow({
     }
     return (
         <Touchable
-            label={title}
+            label={name}
             accessibilityHint={person.address}
             onPress={() => onPress(person)}
             style={styles.row}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import SectionLabel from '~/components/chat/SectionLabel';
+import { PERSON_AVATAR_SIZE } from '~/components/contacts/PersonRow';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import SkeletonRows from '~/components/SkeletonRows';
@@ -16,7 +17,7 @@ function getEmptyStateName(searchText, isExternalAddress) {
 }
 
 /** Lists the people who can be chatted with for `searchText`, each drawn by `renderPerson(person)`. */
-export default function CandidateList({ searchText, title, renderPerson }) {
+export default function CandidateList({ searchText, renderPerson }) {
     const { t } = useTranslation('groups');
     const { people, isExternalAddress, error, refetch } = useChatCandidates(searchText);
 
@@ -24,7 +25,7 @@ export default function CandidateList({ searchText, title, renderPerson }) {
         return <ErrorState error={error} onRetry={refetch} />;
     }
     if (!people) {
-        return <SkeletonRows avatarSize={40} />;
+        return <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />;
     }
     if (people.length === 0) {
         const stateName = getEmptyStateName(searchText, isExternalAddress);
@@ -40,14 +41,16 @@ export default function CandidateList({ searchText, title, renderPerson }) {
         <FlashList
             data={people}
             keyExtractor={person => person.address}
-            renderItem={({ item }) => (
+            renderItem={({ item, index }) => (
                 <>
-                    {!item.isContact && <SectionLabel label={t('candidates.notContact')} />}
+                    {item.isContact !== people[index - 1]?.isContact && (
+                        <SectionLabel label={t(item.isContact ? 'contacts:list.title' : 'candidates.notContact')} />
+                    )}
                     {renderPerson(item)}
                 </>
             )}
-            ListHeaderComponent={title ? <SectionLabel label={title} /> : null}
             maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
         />
     );

@@ -60,13 +60,12 @@ export default function GroupActions({ group }) {
 
     const revocation = useAsyncAction(async () => {
         sheet.close();
-        if (
-            await confirm({
-                title: t('invite.revokeTitle'),
-                message: t('invite.revokeMessage'),
-                confirmLabel: t('invite.revokeConfirm'),
-            })
-        ) {
+        const isConfirmed = await confirm({
+            title: t('invite.revokeTitle'),
+            message: t('invite.revokeMessage'),
+            confirmLabel: t('invite.revokeConfirm'),
+        });
+        if (isConfirmed) {
             await dispatch(revokeInviteLink(group.id));
             showSnackbar({ message: t('invite.revoked') });
         }

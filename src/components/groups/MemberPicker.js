@@ -9,6 +9,7 @@ import Icon from '~/components/Icon';
 import SearchField from '~/components/SearchField';
 import { MAX_MEMBER_COUNT } from '~/global/groups/groups';
 import { spacing } from '~/global/theme';
+import { useBackHandler } from '~/hooks/useBackHandler';
 import { useSnackbar } from '~/hooks/useSnackbar';
 
 import CandidateList from './CandidateList';
@@ -19,6 +20,7 @@ export default function MemberPicker({ selectedPeople, onChange, memberAddresses
     const showSnackbar = useSnackbar();
     const [searchText, setSearchText] = useState('');
     const isSelected = person => selectedPeople.some(({ address }) => address === person.address);
+    useBackHandler(searchText !== '', () => setSearchText(''));
 
     function togglePerson(person) {
         if (isSelected(person)) {

@@ -13,6 +13,7 @@ import { useDisclosure } from '~/hooks/useDisclosure';
 import { promoteMember, removeMember } from '~/store/actions/groups';
 
 import MemberSheet from './MemberSheet';
+import { useDirectChatStart } from './useDirectChatStart';
 
 const COLLAPSED_MEMBER_COUNT = 8;
 
@@ -33,6 +34,8 @@ export default function MemberSection({ group }) {
         area: 'groups',
         showsSnackbar: true,
     });
+    const chatStart = useDirectChatStart();
+    const isBusy = change.isBusy || chatStart.isBusy;
     const members = [...group.members].sort(compareListedMembers);
     const visibleMembers = isExpanded ? members : members.slice(0, COLLAPSED_MEMBER_COUNT);
 
@@ -42,15 +45,13 @@ export default function MemberSection({ group }) {
     }
 
     async function confirmPromotion() {
-        const title = t('member.promoteTitle', { name: selectedMember.displayName });
-        if (
-            await confirm({
-                title,
-                message: t('member.promoteMessage'),
-                confirmLabel: t('member.promoteConfirm'),
-                isDestructive: false,
-            })
-        ) {
+        const isConfirmed = await confirm({
+            title: t('member.promoteTitle', { name: selectedMember.displayName }),
+            message: t('member.promoteMessage'),
+            confirmLabel: t('member.promoteConfirm'),
+            isDestructive: false,
+        });
+        if (isConfirmed) {
             change.run(promoteMember);
         }
     }
@@ -69,8 +70,8 @@ export default function MemberSection({ group }) {
                     key={member.address}
                     person={member}
                     trailing={member.role === 'admin' && <Badge tone="accent" label={t('member.admin')} />}
-                    isBusy={change.isBusy && member.address === selectedMember.address}
-                    disabled={change.isBusy}
+                    isBusy={isBusy && member.address === selectedMember.address}
+                    disabled={isBusy}
                     onPress={member.isSelf ? undefined : selectMember}
                 />
             ))}
@@ -87,6 +88,7 @@ export default function MemberSection({ group }) {
                     onClose={sheet.close}
                     member={selectedMember}
                     canManage={group.isAdmin}
+                    onStartChat={() => chatStart.run(selectedMember.address)}
                     onPromote={confirmPromotion}
                     onRemove={confirmRemoval}
                 />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ActionSheet from '~/components/ActionSheet';
 
 /** The actions for one other `member` of a group. Promotion and removal need `canManage`. */
-export default function MemberSheet({ member, canManage, onPromote, onRemove, ...sheetProps }) {
+export default function MemberSheet({ member, canManage, onStartChat, onPromote, onRemove, ...sheetProps }) {
     const { t } = useTranslation('groups');
     const navigation = useNavigation();
     const { address } = member;
@@ -15,6 +15,7 @@ export default function MemberSheet({ member, canManage, onPromote, onRemove, ..
             title={member.displayName}
             description={address}
             actions={[
+                { icon: 'message-outline', label: t('member.message'), onPress: onStartChat },
                 {
                     icon: 'account-outline',
                     label: t('member.view'),

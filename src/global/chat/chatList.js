@@ -1,5 +1,5 @@
 import { getConversations } from '~/global/conversations/conversations';
-import { getRecords, setRecord } from '~/global/records/records';
+import { getRecord, getRecords, setRecord } from '~/global/records/records';
 
 import { getMessages } from './messages';
 import { CHAT_PIN_TOPIC } from './topics';
@@ -63,12 +63,13 @@ export async function listChats(session) {
     return { chats: listedChats.filter(chat => !chat.isRequest), requests: listedChats.filter(isPendingRequest) };
 }
 
-/** Counts the accepted, unmuted chats that have an unread message. */
+/** Counts the unmuted chats and pending requests that have an unread message. */
 export async function countUnreadChats(session) {
     const rows = await session.database.query('SELECT DISTINCT conversationId FROM chatMessages WHERE isUnread = 1');
     const unreadIds = new Set(rows.map(row => row.conversationId));
     const conversations = await getConversations(session);
-    return conversations.filter(({ id, isMuted, isRequest }) => unreadIds.has(id) && !isMuted && !isRequest).length;
+    const unreadChats = conversations.filter(({ id, isMuted }) => unreadIds.has(id) && !isMuted);
+    return unreadChats.filter(chat => !chat.isRequest || isPendingRequest(chat)).length;
 }
 
 export async function countUnreadMessages({ database }, conversationId) {
@@ -77,6 +78,10 @@ export async function countUnreadMessages({ database }, conversationId) {
         [conversationId],
     );
     return count;
+}
+
+export async function isChatPinned(session, conversationId) {
+    return (await getRecord(session, CHAT_PIN_TOPIC, conversationId)) === true;
 }
 
 export function setChatPinned(session, conversationId, isPinned) {

@@ -12,11 +12,11 @@ export function canReact(message) {
 }
 
 export function canEdit(message) {
-    const isSettled = canReply(message) || message.deliveryState === 'failed';
-    return isSettled && message.isOutgoing && message.kind === 'text' && !message.expiresAfterSec;
+    const isSentOrFailed = canReply(message) || message.deliveryState === 'failed';
+    return isSentOrFailed && message.isOutgoing && message.kind === 'text' && !message.expiresAfterSec;
 }
 
-/** The clipboard would outlive a timer. */
+/** The clipboard would keep the text after the timer expires. */
 export function canCopy(message) {
     return message.text !== '' && !message.expiresAfterSec && !message.viewOnce;
 }

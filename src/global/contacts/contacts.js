@@ -1,5 +1,6 @@
 import { isInternalAddress } from '~/global/addresses';
 import { deleteContact, putContact } from '~/global/api/contacts';
+import { parseAddressList } from '~/global/compose/addressList';
 import { CryptoError } from '~/global/crypto/errors';
 import { AppError, isTransientError } from '~/global/errors';
 import { getKeyPin, lookUpKeys } from '~/global/trust/keyPins';
@@ -61,7 +62,10 @@ async function isUnknownAddress(session, address) {
     }
 }
 
-/** Like `saveContact`, for an address that the user typed: refuses a duplicate, and an internal one that does not exist. */
+/**
+ * Like `saveContact`, for an address that the user typed: refuses a duplicate, and an internal one that does not exist.
+ * A blank `name` defaults to the one in `Name <address>`.
+ */
 export async function addContact(session, { addressText, name }) {
     const address = requireOtherAddress(session, addressText);
     if (await session.database.queryOne('SELECT id FROM contacts WHERE address = ?', [address])) {
@@ -70,5 +74,6 @@ export async function addContact(session, { addressText, name }) {
     if (await isUnknownAddress(session, address)) {
         throw new AppError('unknown_address', 'No account has this address');
     }
-    await saveContact(session, { address, name });
+    const [recipient] = parseAddressList(addressText);
+    await saveContact(session, { address, name: name?.trim() || recipient.name.slice(0, MAX_CONTACT_NAME_LENGTH) });
 }

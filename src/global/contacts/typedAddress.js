@@ -2,12 +2,14 @@ import { isInternalAddress, isValidAddress, removeAddressTag } from '~/global/ad
 import { parseAddressList } from '~/global/compose/addressList';
 import { AppError } from '~/global/errors';
 
-const USERNAME_PATTERN = /^@?([a-z0-9.]{3,32})$/;
+export function isUsername(text) {
+    return /^[a-z0-9.]{3,32}$/.test(text);
+}
 
 /** Returns the address in `text`, which holds a username, an address or `Name <address>`, or null if it holds none. */
 export function parseTypedAddress(text, mailDomain) {
-    const username = USERNAME_PATTERN.exec(text.trim().toLowerCase())?.[1];
-    const [recipient, ...otherRecipients] = parseAddressList(username ? `${username}@${mailDomain}` : text);
+    const username = text.trim().toLowerCase().replace(/^@/, '');
+    const [recipient, ...otherRecipients] = parseAddressList(isUsername(username) ? `${username}@${mailDomain}` : text);
     if (!recipient || otherRecipients.length > 0) {
         return null;
     }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from '~/components/Banner';
 import ChatList from '~/components/chat/ChatList';
+import RequestsBanner from '~/components/chat/RequestsBanner';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
@@ -59,13 +59,7 @@ export default function ChatsScreen({ navigation }) {
             />
             <ConnectionBanner offlineMessage={t('offline')} />
             <PlanBanner />
-            {list?.requests.length > 0 && (
-                <Banner
-                    icon="message-question-outline"
-                    message={t('requests.count', { count: list.requests.length })}
-                    onPress={() => navigation.navigate('MessageRequests')}
-                />
-            )}
+            {list?.requests.length > 0 && <RequestsBanner requests={list.requests} />}
             {list?.chats.length > 0 && <NotificationPrompt />}
             {renderContent()}
             <Fab icon="message-plus-outline" label={t('newChat')} onPress={openNewChat} />

@@ -1,42 +1,32 @@
+import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '~/components/Banner';
 import ChatList from '~/components/chat/ChatList';
-import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
 import { useListChatsQuery } from '~/store/queries/chat';
 
-export default function MessageRequestsScreen() {
+/** Lists the pending requests, and closes when none remains. */
+export default function MessageRequestsScreen({ navigation }) {
     const { t } = useTranslation('chat');
+    const isFocused = useIsFocused();
     const { data: list, error, refetch } = useListChatsQuery();
+    const isEmpty = list?.requests.length === 0;
 
-    function renderContent() {
-        if (!list) {
-            return error && <ErrorState error={error} onRetry={refetch} />;
+    useEffect(() => {
+        if (isEmpty && isFocused) {
+            navigation.goBack();
         }
-        if (list.requests.length === 0) {
-            return (
-                <EmptyState
-                    icon="message-question-outline"
-                    title={t('requests.empty.title')}
-                    message={t('requests.empty.message')}
-                />
-            );
-        }
-        return (
-            <>
-                <Banner icon="eye-off-outline" message={t('requests.note')} />
-                <ChatList chats={list.requests} />
-            </>
-        );
-    }
+    }, [isEmpty, isFocused, navigation]);
 
     return (
         <Screen>
             <Header title={t('requests.title')} />
-            {renderContent()}
+            <Banner icon="eye-off-outline" message={t('requests.note')} />
+            {error ? <ErrorState error={error} onRetry={refetch} /> : list && <ChatList chats={list.requests} />}
         </Screen>
     );
 }

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
 import ConnectionBanner from '~/components/ConnectionBanner';
-import PersonRow from '~/components/contacts/PersonRow';
+import PersonRow, { PERSON_AVATAR_SIZE } from '~/components/contacts/PersonRow';
 import { useBlockToggle } from '~/components/contacts/useBlockToggle';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
@@ -44,7 +44,7 @@ export default function BlockedAddressesScreen() {
         <Screen>
             <Header title={t('blocked.title')} />
             <ConnectionBanner offlineMessage={t('blocked.offline')} />
-            {isLoading && <SkeletonRows avatarSize={40} />}
+            {isLoading && <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />}
             {error && <ErrorState error={error} onRetry={refetch} />}
             {people?.length === 0 && (
                 <EmptyState icon="account-cancel-outline" title={t('blocked.emptyTitle')} message={t('blocked.effect')} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import ConnectionBanner from '~/components/ConnectionBanner';
 import AddContactSheet from '~/components/contacts/AddContactSheet';
-import PersonRow from '~/components/contacts/PersonRow';
+import PersonRow, { PERSON_AVATAR_SIZE } from '~/components/contacts/PersonRow';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Fab from '~/components/Fab';
@@ -15,6 +15,7 @@ import SearchField from '~/components/SearchField';
 import SkeletonRows from '~/components/SkeletonRows';
 import { filterPeople } from '~/global/contacts/people';
 import { sizes, spacing } from '~/global/theme';
+import { useBackHandler } from '~/hooks/useBackHandler';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetContactsQuery } from '~/store/queries/contacts';
 
@@ -25,13 +26,13 @@ export default function ContactsScreen({ navigation }) {
     const openScanner = () => navigation.navigate('ScanCode');
 
     return (
-        <Screen>
+        <Screen avoidsKeyboard>
             <Header
                 title={t('list.title')}
                 actions={[{ icon: 'qrcode-scan', label: t('scan.title'), onPress: openScanner }]}
             />
             <ConnectionBanner />
-            {isLoading && <SkeletonRows avatarSize={40} />}
+            {isLoading && <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />}
             {error && <ErrorState error={error} onRetry={refetch} />}
             {contacts?.length === 0 && (
                 <EmptyState
@@ -56,6 +57,8 @@ function ContactList({ contacts, onSelect }) {
     const { t } = useTranslation('contacts');
     const [searchText, setSearchText] = useState('');
     const matches = filterPeople(contacts, searchText);
+    const clearSearch = () => setSearchText('');
+    useBackHandler(searchText !== '', clearSearch);
 
     return (
         <>
@@ -70,6 +73,8 @@ function ContactList({ contacts, onSelect }) {
                     icon="account-search-outline"
                     title={t('list.noMatchesTitle')}
                     message={t('list.noMatchesMessage')}
+                    actionLabel={t('actions.clearSearch')}
+                    onAction={clearSearch}
                 />
             ) : (
                 <FlashList

@@ -17,6 +17,7 @@ import { splitDigitGroups } from '~/global/contacts/safetyNumber';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useCopyText } from '~/hooks/useCopyText';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 import { clearVerification, confirmSafetyNumber } from '~/store/actions/contacts';
 import { useGetPersonQuery, useGetSafetyNumberQuery, useRefreshKeysQuery } from '~/store/queries/contacts';
 
@@ -56,6 +57,7 @@ function SafetyNumberDetails({ person, safetyNumber }) {
     const { t } = useTranslation('contacts');
     const dispatch = useDispatch();
     const navigation = useNavigation();
+    const { isCompact } = useWindowLayout();
     const verificationToggle = useAsyncAction(
         () => dispatch(isVerified ? clearVerification(address) : confirmSafetyNumber(address, safetyNumber)),
         { area: 'contacts', showsSnackbar: true },
@@ -70,8 +72,12 @@ function SafetyNumberDetails({ person, safetyNumber }) {
                 <Banner tone="warning" icon="shield-alert-outline" message={t('safetyNumber.changedNotice')} />
             )}
             <ScrollView contentContainerStyle={styles.content}>
-                <Card style={styles.card}>
-                    <QrCodeCard value={formatSafetyCode(safetyNumber)} label={t('safetyNumber.codeLabel')} size={160} />
+                <Card style={isCompact ? styles.compactCard : styles.card}>
+                    <QrCodeCard
+                        value={formatSafetyCode(safetyNumber)}
+                        label={t('safetyNumber.codeLabel')}
+                        size={isCompact ? 128 : 192}
+                    />
                     <View style={styles.digitGroups}>
                         {splitDigitGroups(safetyNumber).map((digits, index) => (
                             <Text key={index} weight="medium" align="center" style={styles.digitGroup}>
@@ -81,7 +87,7 @@ function SafetyNumberDetails({ person, safetyNumber }) {
                     </View>
                 </Card>
                 <Text variant="secondary" color="onSurfaceVariant" align="center">
-                    {t('safetyNumber.explanation', { name })}
+                    {t('safetyNumber.explanation')}
                 </Text>
             </ScrollView>
             <View style={styles.footer}>
@@ -110,6 +116,7 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.sm,
     },
     card: { gap: spacing.xl, paddingVertical: spacing.xl },
+    compactCard: { gap: spacing.md },
     digitGroups: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.sm },
     digitGroup: { minWidth: '25%', paddingHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
     footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

@@ -78,6 +78,7 @@ export default function ScanCodeScreen({ navigation }) {
                 )}
                 {scan.error && <Banner isInline tone="error" icon="alert-circle-outline" message={scan.errorText} />}
                 <Button variant="secondary" icon="link-variant" label={t('scan.enterLink')} onPress={linkSheet.open} />
+                <Button variant="text" label={t('scan.showMyCode')} onPress={() => navigation.popTo('MyCode')} />
             </View>
             <BottomSheet isVisible={linkSheet.isVisible} onClose={linkSheet.close} title={t('scan.linkTitle')}>
                 {linkForm}
@@ -87,5 +88,11 @@ export default function ScanCodeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    content: { flex: 1, justifyContent: 'flex-end', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+    content: {
+        flex: 1,
+        justifyContent: 'flex-end',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+    },
 });

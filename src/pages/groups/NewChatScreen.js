@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
 import ConnectionBanner from '~/components/ConnectionBanner';
-import PersonRow from '~/components/contacts/PersonRow';
+import PersonRow, { PERSON_AVATAR_SIZE } from '~/components/contacts/PersonRow';
 import CandidateList from '~/components/groups/CandidateList';
 import Header from '~/components/Header';
 import IconTile from '~/components/IconTile';
@@ -14,11 +14,15 @@ import Screen from '~/components/Screen';
 import SearchField from '~/components/SearchField';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useBackHandler } from '~/hooks/useBackHandler';
 import { startDirectChat } from '~/store/actions/groups';
+import { useListChatCandidatesQuery } from '~/store/queries/chat';
 
 export default function NewChatScreen({ navigation }) {
     const { t } = useTranslation('groups');
     const dispatch = useDispatch();
+    const searchFieldRef = useRef(null);
+    const hasNoCandidates = useListChatCandidatesQuery().data?.length === 0;
     const [searchText, setSearchText] = useState('');
     const [selectedAddress, setSelectedAddress] = useState(null);
     const chatStart = useAsyncAction(
@@ -34,11 +38,19 @@ export default function NewChatScreen({ navigation }) {
         chatStart.clearError();
     }
 
+    useBackHandler(searchText !== '', () => handleSearchChange(''));
+    useEffect(() => {
+        if (hasNoCandidates) {
+            searchFieldRef.current.focus();
+        }
+    }, [hasNoCandidates]);
+
     return (
         <Screen avoidsKeyboard>
             <Header title={t('newChat.title')} />
             <ConnectionBanner offlineMessage={t('newChat.offline')} />
             <SearchField
+                ref={searchFieldRef}
                 value={searchText}
                 onChangeText={handleSearchChange}
                 placeholder={t('candidates.search')}
@@ -51,12 +63,12 @@ export default function NewChatScreen({ navigation }) {
             {!searchText && (
                 <>
                     <ListRow
-                        leading={<IconTile icon="account-multiple-plus-outline" size={40} />}
+                        leading={<IconTile icon="account-multiple-plus-outline" size={PERSON_AVATAR_SIZE} />}
                         title={t('newGroup.title')}
                         onPress={() => navigation.navigate('NewGroup')}
                     />
                     <ListRow
-                        leading={<IconTile icon="qrcode-scan" size={40} />}
+                        leading={<IconTile icon="qrcode-scan" size={PERSON_AVATAR_SIZE} />}
                         title={t('newChat.scan')}
                         onPress={() => navigation.navigate('ScanCode')}
                     />
@@ -64,7 +76,6 @@ export default function NewChatScreen({ navigation }) {
             )}
             <CandidateList
                 searchText={searchText}
-                title={searchText ? null : t('contacts:list.title')}
                 renderPerson={person => (
                     <PersonRow
                         person={person}

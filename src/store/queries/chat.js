@@ -1,4 +1,5 @@
-import { countUnreadChats, countUnreadMessages, listChats } from '~/global/chat/chatList';
+import { listChatCandidates } from '~/global/chat/candidates';
+import { countUnreadChats, countUnreadMessages, isChatPinned, listChats } from '~/global/chat/chatList';
 import { getChatDraft } from '~/global/chat/drafts';
 import { getChatLockState } from '~/global/chat/lock';
 import { getMessage, getMessageRecipients } from '~/global/chat/messages';
@@ -9,7 +10,6 @@ import { CHAT_DRAFT_TOPIC, CHAT_LOCK_TOPIC, CHAT_PIN_TOPIC, CHAT_TOPIC, getTypin
 import { getTypingMembers } from '~/global/chat/typing';
 import { PRIVACY_TOPIC } from '~/global/contacts/privacy';
 import { CONVERSATION_TOPICS } from '~/global/conversations/topics';
-import { getRecord } from '~/global/records/records';
 
 import { createTopicTags, defineSessionQuery, localQueries } from './baseQueries';
 
@@ -29,10 +29,6 @@ function defineMessageQuery(loadData, topics, listMessages) {
     };
 }
 
-function isChatPinned(session, conversationId) {
-    return getRecord(session, CHAT_PIN_TOPIC, conversationId);
-}
-
 const chatQueries = localQueries.injectEndpoints({
     endpoints: build => ({
         listChats: build.query(
@@ -46,6 +42,7 @@ const chatQueries = localQueries.injectEndpoints({
         searchChats: build.query(defineSessionQuery(searchChats, [...MESSAGE_TOPICS, ...LOCK_TOPICS])),
         countUnreadChats: build.query(defineSessionQuery(countUnreadChats, MESSAGE_TOPICS)),
         countUnreadMessages: build.query(defineSessionQuery(countUnreadMessages, [CHAT_TOPIC])),
+        listChatCandidates: build.query(defineSessionQuery(listChatCandidates, CONVERSATION_TOPICS)),
         isChatPinned: build.query(defineSessionQuery(isChatPinned, [CHAT_PIN_TOPIC])),
         getTypingMembers: build.query(
             defineSessionQuery(getTypingMembers, conversationId => [getTypingTopic(conversationId)]),
@@ -65,6 +62,7 @@ export const {
     useSearchChatsQuery,
     useCountUnreadChatsQuery,
     useCountUnreadMessagesQuery,
+    useListChatCandidatesQuery,
     useIsChatPinnedQuery,
     useGetTypingMembersQuery,
     useGetChatLockStateQuery,

@@ -125,7 +125,7 @@ describe('receipts', () => {
         expect((await fetchMessage(sender, messageId)).deliveryState).toBe('delivered');
     });
 
-    test("with read receipts off, only the reader's other device learns of a read", async () => {
+    test("with read receipts off, only the reader's other device receives a read", async () => {
         const messageId = await deliverText('Private');
         await setPreference(recipient.session, 'sendReadReceipts', false);
 
@@ -172,7 +172,7 @@ describe('changes to a message', () => {
         expect((await getMessage(recipient.session, replyId)).quote.text).toBe('Question');
     });
 
-    test('text that is deleted for everyone does not live on in a quote', async () => {
+    test('text that is deleted for everyone is removed from a quote', async () => {
         const targetId = await deliverText('Regret');
         const replyId = await deliverText('Answer', { replyToId: targetId });
 
@@ -192,7 +192,7 @@ describe('changes to a message', () => {
 });
 
 describe('deleting a chat', () => {
-    test("the chat leaves the list on the account's other device", async () => {
+    test("the chat is no longer listed on the account's other device", async () => {
         await deliverText('Old');
 
         await deleteChat(recipient.session, conversationId);

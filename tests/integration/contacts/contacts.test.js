@@ -22,14 +22,14 @@ beforeEach(() => {
 });
 
 test('a contact that is added offline reaches other devices', async () => {
-    const friend = await signUpDevice();
+    const peer = await signUpDevice();
     phone.goOffline();
 
-    await addContact(phone.session, { addressText: friend.username, name: NAME });
+    await addContact(phone.session, { addressText: peer.username, name: NAME });
     await phone.goOnline();
     await synchronizeDevices(phone, tablet);
 
-    expect(await getPerson(tablet.session, friend.address)).toMatchObject({ isContact: true, displayName: NAME });
+    expect(await getPerson(tablet.session, peer.address)).toMatchObject({ isContact: true, displayName: NAME });
 });
 
 test('the server does not hold the name in clear', async () => {
@@ -69,6 +69,12 @@ test.each([
     ['text without an address', () => 'not an address', 'invalid_address'],
 ])('adding %s is refused', async (description, getAddressText, code) => {
     await expect(addContact(phone.session, { addressText: getAddressText() })).rejects.toMatchObject({ code });
+});
+
+test('a pasted "Name <address>" supplies the name', async () => {
+    await addContact(phone.session, { addressText: `${NAME} <${address}>`, name: '' });
+
+    expect((await getPerson(phone.session, address)).name).toBe(NAME);
 });
 
 test('adding an existing contact is refused', async () => {

@@ -69,7 +69,7 @@ describe('a replaced key', () => {
         [target] = await signUpDevices(1);
     });
 
-    test('holds encryption to the group', async () => {
+    test('blocks encryption to the group', async () => {
         await addMembers(admin.session, groupId, [target.address]);
         await replaceServerKeys(target);
         await republishGroup(admin, groupId);
@@ -80,7 +80,7 @@ describe('a replaced key', () => {
         });
     });
 
-    test('holds encryption when the address is listed in another letter case', async () => {
+    test('blocks encryption when the address is listed in another letter case', async () => {
         await addMembers(admin.session, groupId, [target.address]);
         await replaceServerKeys(target);
         await queryServerDatabase('UPDATE accounts SET username = upper(username) WHERE id = $1', [target.accountId]);

@@ -54,3 +54,11 @@ test('a safety number can be marked as verified', async () => {
 
     expect(await screen.findByText(`You have verified ${mara.username}`)).toBeOnTheScreen();
 });
+
+test('Report abuse opens a mail to the operator', async () => {
+    const user = await renderApp(robin);
+
+    await pressButton(user, 'Report abuse');
+
+    expect(await screen.findByText(`abuse@${robin.session.mailDomain}`)).toBeOnTheScreen();
+});

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { startDirectChat } from '~/store/actions/groups';
+
+import { showChat } from './showChat';
+
+/** Returns the action whose `run(address)` opens the direct chat with `address`, and creates it if necessary. */
+export function useDirectChatStart() {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+
+    return useAsyncAction(async address => showChat(navigation, await dispatch(startDirectChat(address))), {
+        area: 'contacts',
+        showsSnackbar: true,
+    });
+}
