@@ -10,8 +10,8 @@ export function createPeer({ cipher }, address) {
     return { cipher, address, accountId: cipher.createId(), keyring: cipher.createKeyring(cipher.createKey()) };
 }
 
-export function buildDirectConversationEntity(session, peer, id = session.cipher.createId()) {
-    const members = [session, peer].map(({ address, accountId, keyring: { identity } }) => ({
+function buildConversationEntity(session, type, peers) {
+    const members = [session, ...peers].map(({ address, accountId, keyring: { identity } }) => ({
         address,
         accountId,
         publicKey: identity.publicKey,
@@ -21,8 +21,8 @@ export function buildDirectConversationEntity(session, peer, id = session.cipher
     }));
     const groupFields = { joinPolicy: null, profile: null, invite: null };
     return {
-        id,
-        type: 'direct',
+        id: session.cipher.createId(),
+        type,
         state: 'active',
         isRequest: false,
         clearedPosition: 0,
@@ -30,6 +30,16 @@ export function buildDirectConversationEntity(session, peer, id = session.cipher
         members,
         ...groupFields,
     };
+}
+
+export function buildDirectConversationEntity(session, peer) {
+    return buildConversationEntity(session, 'direct', [peer]);
+}
+
+/** Builds an unnamed group of the session's account and `memberCount - 1` new peers. */
+export function buildGroupEntity(session, memberCount) {
+    const peers = Array.from({ length: memberCount - 1 }, (_, index) => createPeer(session, `peer${index}@letterlock.test`));
+    return buildConversationEntity(session, 'group', peers);
 }
 
 /** Opens a session that needs no server and has one direct conversation. Returns `{session, peer, conversationId}`. */
