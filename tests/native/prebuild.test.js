@@ -65,7 +65,7 @@ describe('release prebuild', () => {
     let infoPlist;
 
     before(async () => {
-        for (const name of ['app.config.js', 'app.json', 'assets', 'package.json']) {
+        for (const name of ['app.config.js', 'app.json', 'assets', 'package.json', 'plugins']) {
             cpSync(path.join(PROJECT_DIRECTORY, name), path.join(projectCopyDirectory, name), { recursive: true });
         }
         symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(projectCopyDirectory, 'node_modules'));
@@ -88,6 +88,27 @@ describe('release prebuild', () => {
 
     test('Android excludes app data from cloud backups', () => {
         assert.equal(getMainApplicationOrThrow(manifest).$['android:allowBackup'], 'false');
+    });
+
+    test('Android excludes the database and files from device transfers', () => {
+        assert.equal(
+            getMainApplicationOrThrow(manifest).$['android:dataExtractionRules'],
+            '@xml/secure_store_data_extraction_rules',
+        );
+    });
+
+    test('Android keeps a left-to-right layout in every system language', () => {
+        assert.equal(getMainApplicationOrThrow(manifest).$['android:supportsRtl'], 'false');
+    });
+
+    test("Android overrides the libraries' conflicting application attributes", () => {
+        assert.equal(getMainApplicationOrThrow(manifest).$['tools:replace'], 'android:allowBackup,android:supportsRtl');
+    });
+
+    test('Android gives AsyncStorage 64 MB', () => {
+        const properties = readFileSync(path.join(projectCopyDirectory, 'android/gradle.properties'), 'utf8');
+
+        assert.match(properties, /^AsyncStorage_db_size_in_MB=64$/m);
     });
 
     test('Android refuses clear-text traffic', () => {

@@ -4,7 +4,7 @@ import { reportBackgroundError } from '~/global/logger';
 import { getAccountDirectories } from '~/global/session/accountStorage';
 
 const KEY_PREFIX = 'outbox/';
-// AsyncStorage holds 6 MB in total on Android, so a longer payload record goes in a file.
+// Android limits AsyncStorage to about 2 MB a value and 64 MB in total, so a longer payload record goes in a file.
 const MAX_INLINE_PAYLOAD_LENGTH = 4096;
 
 /** Persists outbox entries as encrypted records. */
