@@ -27,6 +27,13 @@ async function listPresented() {
     return notifications.map(({ request }) => ({ id: request.identifier, data: request.content.data }));
 }
 
+/** Android's launchers derive the badge from the notifications, and there the library cancels them all for a `count` of 0. */
+async function setBadgeCount(count) {
+    if (Platform.OS === 'ios') {
+        await Notifications.setBadgeCountAsync(count);
+    }
+}
+
 function subscribe(listener) {
     function handleResponse(response) {
         Notifications.clearLastNotificationResponse();
@@ -50,7 +57,7 @@ export function createNotifications() {
         show,
         dismiss: Notifications.dismissNotificationAsync,
         dismissAll: Notifications.dismissAllNotificationsAsync,
-        setBadgeCount: Notifications.setBadgeCountAsync,
+        setBadgeCount,
         listPresented,
         subscribe,
     };
