@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -14,10 +14,15 @@ async function openFile({ path, contentType }) {
     return canPreview;
 }
 
+function shareFile({ path, contentType }) {
+    // iOS reads the type from the extension. Given a `mimeType`, the library shares `a.jpg` as a copy `a.jpg.jpeg` and keeps it.
+    return shareAsync(convertPathToUri(path), Platform.OS === 'android' ? { mimeType: contentType } : {});
+}
+
 export function createSharing() {
     return {
         openFile,
-        shareFile: ({ path, contentType }) => shareAsync(convertPathToUri(path), { mimeType: contentType }),
+        shareFile,
         shareText: text => Share.share({ message: text }),
     };
 }
