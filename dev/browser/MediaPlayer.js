@@ -41,7 +41,7 @@ export default function MediaPlayer({
                 src={uri}
                 controls={hasControls}
                 style={VIDEO_STYLE}
-                onLoadedMetadata={event => onLoad?.({ durationMs: event.target.duration * 1000 })}
+                onLoadedMetadata={onLoad}
                 onTimeUpdate={event => onProgress?.({ positionMs: event.target.currentTime * 1000 })}
                 onEnded={onEnd}
                 onError={onError}

@@ -30,8 +30,12 @@ export default function MediaPlayer({
             style={style}
             resizeMode="contain"
             ignoreSilentSwitch="ignore"
+            // On iOS the library otherwise resets the audio session to playback while paused, which silences a recording.
+            disableAudioSessionManagement={isPaused}
+            // AirPlay would take a timed video out of the screen's capture protection.
+            allowsExternalPlayback={false}
             progressUpdateInterval={PROGRESS_INTERVAL_MS}
-            onLoad={({ duration }) => onLoad?.({ durationMs: duration * 1000 })}
+            onLoad={onLoad}
             onProgress={({ currentTime }) => onProgress?.({ positionMs: currentTime * 1000 })}
             onEnd={onEnd}
             onError={onError}

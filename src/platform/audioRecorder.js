@@ -33,7 +33,8 @@ async function releaseRecorder(recorder) {
 }
 
 async function start() {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    // By default iOS keeps another app's music playing during the recording.
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
     const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
     try {
         await recorder.prepareToRecordAsync();
