@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { decodeQR } from 'qr/decode.js';
-import { Camera, isScannedCode, useCameraDevice, useObjectOutput, usePhotoOutput } from 'react-native-vision-camera';
+import { Camera, isScannedCode, useObjectOutput, usePhotoOutput } from 'react-native-vision-camera';
 
 import { convertPathToUri } from './fileUri';
 
@@ -79,13 +79,10 @@ function PhotoCamera({ ref, ...cameraProps }) {
 
 const CodeScanner = Platform.OS === 'ios' ? ObjectScanner : SnapshotScanner;
 
-/** Scans QR codes when `onCodeScanned` is set; otherwise `ref` exposes `takePhoto()`. */
+/** Scans QR codes when `onCodeScanned` is set; otherwise `ref` exposes `takePhoto()`. A missing camera calls `onError`. */
 export default function CameraPreview({ ref, style, isActive = true, facing = 'back', onCodeScanned, onError }) {
-    const device = useCameraDevice(facing);
-    if (!device) {
-        return <View style={style} />;
-    }
-    const cameraProps = { device, style, isActive, onError };
+    // Android's default `implementationMode` draws on a SurfaceView, which ignores rounded corners and screen transitions.
+    const cameraProps = { device: facing, implementationMode: 'compatible', style, isActive, onError };
     return onCodeScanned ? (
         <CodeScanner {...cameraProps} onCodeScanned={onCodeScanned} />
     ) : (
