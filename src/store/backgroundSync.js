@@ -15,5 +15,7 @@ export async function runBackgroundSync(services) {
     await session.sync.fetchChanges().catch(reportBackgroundError);
     await session.media.expiryTask.run();
     await session.notifications.updateTask.run();
+    // Chat messages and receipts are sent on the socket, which can still be connecting.
+    await session.socket.waitForConnection();
     await Promise.all([session.outbox.flush(), session.media.downloadTask.run()]);
 }

@@ -63,8 +63,25 @@ export function createSocket({ baseUrl, token, onSessionRejected }) {
         return acknowledgement.result;
     }
 
+    /** Resolves when the socket is connected or `REQUEST_TIMEOUT_MS` has passed, and at once if it is not connecting. */
+    async function waitForConnection() {
+        if (socket.connected || !socket.active) {
+            return;
+        }
+        await new Promise(resolve => {
+            const timeoutId = setTimeout(stopWaiting, REQUEST_TIMEOUT_MS);
+            function stopWaiting() {
+                clearTimeout(timeoutId);
+                socket.off('connect', stopWaiting);
+                resolve();
+            }
+            socket.on('connect', stopWaiting);
+        });
+    }
+
     return {
         sendRequest,
+        waitForConnection,
         /** Emits an event that is dropped while disconnected. */
         emitVolatile: (eventName, payload) => socket.volatile.emit(eventName, payload),
         on: (eventName, listener) => socket.on(eventName, listener),
