@@ -30,7 +30,7 @@ export function createFileSystem() {
 
     async function openWriter(path) {
         const parts = [];
-        return { writeBytes: async bytes => parts.push(bytes), close: () => writeBlob(path, new Blob(parts)) };
+        return { writeBytes: async bytes => parts.push(bytes.slice()), close: () => writeBlob(path, new Blob(parts)) };
     }
 
     async function importFile(objectUrl, targetPath) {

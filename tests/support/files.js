@@ -14,7 +14,7 @@ export async function createEncryptedFile(
 
 export async function readPlaintext(session, reference) {
     const chunks = [];
-    await readFileChunks(session, reference, chunk => chunks.push(chunk));
+    await readFileChunks(session, reference, chunk => chunks.push(chunk.slice()));
     return Buffer.concat(chunks);
 }
 

@@ -9,7 +9,7 @@ export const FILE_CHUNK_BYTES = 2 ** 20;
  * The most that one read, write or cipher call handles. Each returns a new buffer, and Hermes keeps those that are in use
  * during a minor garbage collection until the next major one, so peak memory grows with this size.
  */
-export const FILE_SLICE_BYTES = 2 ** 16;
+export const FILE_SLICE_BYTES = 2 ** 15;
 
 const ENCRYPTED_CHUNK_BYTES = FILE_CHUNK_BYTES + TAG_BYTES;
 
@@ -82,7 +82,7 @@ export function createFileCipher(crypto) {
         return { fileKey, ciphertextSha256: crypto.encodeBase64(hash.digest()) };
     }
 
-    /** Decrypts `chunk` into `plaintextBuffer`, adds its ciphertext to `hash`, and returns the authenticated byte count. */
+    /** Decrypts `chunk` into `plaintextBuffer`, adds its ciphertext to `hash`, and returns the authenticated length. */
     async function decryptChunk(chunk, { fileKey, readBytes, hash, plaintextBuffer }) {
         const body = { offset: chunk.offset, length: chunk.length - TAG_BYTES };
         if (body.length < 0) {
@@ -101,7 +101,10 @@ export function createFileCipher(crypto) {
         return body.length;
     }
 
-    /** Writes a chunk only after its tag is verified. The output is the sender's, and complete, only once this resolves. */
+    /**
+     * Writes a chunk only after its tag is verified. The output is the sender's, and complete, only once this resolves.
+     * `writeBytes` receives views of a reused buffer, so it must copy what it retains.
+     */
     async function decryptFile({ fileKey, ciphertextSha256, ciphertextSizeBytes, readBytes, writeBytes }) {
         if (!(ciphertextSizeBytes >= getCiphertextSize(0))) {
             throw new DecryptionError(
@@ -115,10 +118,11 @@ export function createFileCipher(crypto) {
 
         const content = { offset: header.length, length: ciphertextSizeBytes - header.length };
         const plaintextBuffer = new Uint8Array(Math.min(FILE_CHUNK_BYTES, content.length));
-        const readPlaintext = (offset, length) => plaintextBuffer.slice(offset, offset + length);
         for (const chunk of listChunks(content, ENCRYPTED_CHUNK_BYTES)) {
-            const length = await decryptChunk(chunk, { fileKey, readBytes, hash, plaintextBuffer });
-            await readSlices(readPlaintext, { offset: 0, length }, plaintext => writeBytes(plaintext));
+            const plaintextLength = await decryptChunk(chunk, { fileKey, readBytes, hash, plaintextBuffer });
+            for (const { offset, length } of splitRange({ offset: 0, length: plaintextLength }, FILE_SLICE_BYTES)) {
+                await writeBytes(plaintextBuffer.subarray(offset, offset + length));
+            }
         }
         // Every recipient knows `fileKey`, so only the signed digest proves that the sender wrote these bytes.
         if (crypto.encodeBase64(hash.digest()) !== ciphertextSha256) {

@@ -59,7 +59,10 @@ function openCiphertext(session, storageKey) {
     });
 }
 
-/** Downloads the file if necessary and calls `onChunk(bytes)` with its plaintext, which is authentic once this resolves. */
+/**
+ * Downloads the file if necessary and calls `onChunk(bytes)` with its plaintext, which is authentic once this resolves.
+ * `bytes` is overwritten after `onChunk` resolves.
+ */
 export async function readFileChunks(session, reference, onChunk, { signal } = {}) {
     const { storageKey, fileKey, ciphertextSha256 } = reference;
 
@@ -101,7 +104,7 @@ export async function readFileAsDataUri(session, reference) {
         // The sender's `reference.sizeBytes` can understate the size.
         sizeBytes += bytes.length;
         checkFileSize({ ...reference, sizeBytes }, MAX_DATA_URI_BYTES);
-        chunks.push(bytes);
+        chunks.push(bytes.slice());
     });
     // The URI is embedded in HTML and CSS, so the sender's `contentType` must not contribute quotes or parentheses.
     const mediaType = /^[\w.+-]+\/[\w.+-]+/.exec(reference.contentType)?.[0] ?? '';

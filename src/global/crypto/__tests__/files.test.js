@@ -19,7 +19,7 @@ function createMemoryStreams(input) {
     const outputParts = [];
     return {
         readBytes: async (offset, length) => input.subarray(offset, offset + length),
-        writeBytes: async bytes => outputParts.push(bytes),
+        writeBytes: async bytes => outputParts.push(bytes.slice()),
         outputParts,
     };
 }

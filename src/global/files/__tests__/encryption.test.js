@@ -83,11 +83,23 @@ test('a copy has its own key', async () => {
 test('a read continues when the file moves to the cache', async () => {
     const bytes = randomBytes(2 ** 21);
     const reference = await createEncryptedFile(session, { bytes });
-    const onChunk = jest.fn(() => releaseFile(session, reference.storageKey));
+    const chunks = [];
 
-    await readFileChunks(session, reference, onChunk);
+    await readFileChunks(session, reference, chunk => {
+        chunks.push(chunk.slice());
+        return releaseFile(session, reference.storageKey);
+    });
 
-    expect(bytes.equals(Buffer.concat(onChunk.mock.calls.flat()))).toBe(true);
+    expect(bytes.equals(Buffer.concat(chunks))).toBe(true);
+});
+
+test('a data URI holds every chunk of the file', async () => {
+    const bytes = randomBytes(2 ** 20 + 100);
+    const reference = await createEncryptedFile(session, { bytes });
+
+    const uri = await readFileAsDataUri(session, reference);
+
+    expect(uri.endsWith(bytes.toString('base64'))).toBe(true);
 });
 
 test('a data URI takes only the media type from the content type', async () => {
