@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import ActionSheet from '~/components/ActionSheet';
-import { useSaveToVault } from '~/components/vault/useSaveToVault';
 import { getSafeFileName } from '~/global/files/fileNames';
 import { formatBytes } from '~/global/i18n/formatters';
+
+import { useExportActions } from './useExportActions';
 
 /** The actions for a received file. `fileActions` is the result of `useFileActions`. */
 export default function FileActionSheet({ file, fileActions, isVisible, onClose, onOpen }) {
     const { t } = useTranslation('files');
-    const saveToVault = useSaveToVault();
+    const exportActions = useExportActions(fileActions);
 
     return (
         <ActionSheet
@@ -18,9 +19,7 @@ export default function FileActionSheet({ file, fileActions, isVisible, onClose,
             description={formatBytes(file.sizeBytes)}
             actions={[
                 { icon: 'eye-outline', label: t('open'), onPress: onOpen },
-                { icon: 'share-variant-outline', label: t('actions.share'), onPress: () => fileActions.shareFile(file) },
-                { icon: 'tray-arrow-down', label: t('saveToPhone'), onPress: () => fileActions.saveFile(file) },
-                { icon: 'safe-square-outline', label: t('saveToVault'), onPress: () => saveToVault(file) },
+                ...exportActions.map(({ icon, label, exportFile }) => ({ icon, label, onPress: () => exportFile(file) })),
             ]}
         />
     );

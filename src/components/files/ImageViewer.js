@@ -2,39 +2,11 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '~/components/IconButton';
 import MediaOverlay from '~/components/MediaOverlay';
-import { useSaveToVault } from '~/components/vault/useSaveToVault';
 import { getSafeFileName } from '~/global/files/fileNames';
 
 import ImageViewerPage from './ImageViewerPage';
-import { useFileActions } from './useFileActions';
-
-function ImageActions({ file, canSaveToVault }) {
-    const { t } = useTranslation('files');
-    const { shareFile, saveFile } = useFileActions();
-    const saveToVault = useSaveToVault();
-
-    return (
-        <>
-            <IconButton
-                icon="share-variant-outline"
-                color="onMedia"
-                label={t('actions.share')}
-                onPress={() => shareFile(file)}
-            />
-            <IconButton icon="tray-arrow-down" color="onMedia" label={t('saveToPhone')} onPress={() => saveFile(file)} />
-            {canSaveToVault && (
-                <IconButton
-                    icon="safe-square-outline"
-                    color="onMedia"
-                    label={t('saveToVault')}
-                    onPress={() => saveToVault(file)}
-                />
-            )}
-        </>
-    );
-}
+import ViewerActions from './ViewerActions';
 
 /** Shows image references full screen, with paging and zoom, for as long as it is mounted. `title` replaces the file name. */
 export default function ImageViewer({ files, initialIndex = 0, title, hasActions = true, canSaveToVault = true, onClose }) {
@@ -53,7 +25,7 @@ export default function ImageViewer({ files, initialIndex = 0, title, hasActions
         <MediaOverlay
             title={title ?? getSafeFileName(files[index])}
             subtitle={files.length > 1 && t('viewer.position', { position: index + 1, total: files.length })}
-            actions={hasActions && <ImageActions file={files[index]} canSaveToVault={canSaveToVault} />}
+            actions={hasActions && <ViewerActions file={files[index]} canSaveToVault={canSaveToVault} />}
             onClose={onClose}
         >
             <FlatList

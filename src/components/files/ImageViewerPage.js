@@ -10,10 +10,12 @@ import OverlayMessage from '~/components/OverlayMessage';
 import ProgressBar from '~/components/ProgressBar';
 import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
+import { getSafeFileName } from '~/global/files/fileNames';
 import { getErrorText } from '~/global/i18n/errorText';
 import { spacing } from '~/global/theme';
 import { cancelTransfer } from '~/store/actions/files';
 
+import { getTransferText } from './transferText';
 import { useDecryptedUri } from './useDecryptedUri';
 import { useFileTransfer } from './useFileTransfer';
 
@@ -39,7 +41,7 @@ function ImageProgress({ storageKey }) {
             </View>
         );
     }
-    const label = t('transfer.download', { percent: Math.round(transfer.progress * 100) });
+    const label = getTransferText(t, transfer);
     return (
         <View style={styles.status}>
             <Text color="onMedia">{label}</Text>
@@ -74,7 +76,7 @@ export default function ImageViewerPage({ file }) {
         <Zoomable isDoubleTapEnabled>
             <Image
                 accessible
-                accessibilityLabel={file.fileName}
+                accessibilityLabel={getSafeFileName(file)}
                 source={{ uri }}
                 // The image cache would keep a plaintext copy on disk.
                 cachePolicy="none"

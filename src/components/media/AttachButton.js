@@ -4,50 +4,19 @@ import { useDispatch } from 'react-redux';
 import ActionSheet from '~/components/ActionSheet';
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import IconButton from '~/components/IconButton';
-import { hasInAppViewer } from '~/global/files/fileKinds';
 import { MAX_FILE_BYTES } from '~/global/files/limits';
 import { formatBytes } from '~/global/i18n/formatters';
 import { EMPTY_ALBUM } from '~/global/media/albumDraft';
 import { MAX_ALBUM_PHOTO_COUNT } from '~/global/media/attachments';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
-import { useConfirm } from '~/hooks/useConfirm';
 import { useDisclosure } from '~/hooks/useDisclosure';
-import { pickFiles, removeTemporaryFile } from '~/store/actions/files';
-import { createAlbumDraft, createAttachment, createVideoAttachment } from '~/store/actions/media';
+import { pickFiles } from '~/store/actions/files';
+import { createAlbumDraft } from '~/store/actions/media';
 
 import CameraOverlay from './CameraOverlay';
 import PhotoReview from './PhotoReview';
+import { useFileSending } from './useFileSending';
 import { useStateMachine } from './useStateMachine';
-
-const ERROR_OPTIONS = { area: 'files', showsSnackbar: true };
-
-function useFileSending(expiresAfterSec, onSend) {
-    const { t } = useTranslation('media');
-    const dispatch = useDispatch();
-    const confirm = useConfirm();
-
-    return useAsyncAction(async source => {
-        const [file] = await dispatch(pickFiles(source, { limit: 1 }));
-        if (!file) {
-            return;
-        }
-        // A timed file is never passed to another app, so with a timer the recipient could not open this one.
-        const omitsTimer = Boolean(expiresAfterSec) && !hasInAppViewer(file);
-        const textKey = omitsTimer ? 'sendFileWithoutTimer' : 'sendFile';
-        const isConfirmed = await confirm({
-            title: t(`${textKey}.title`),
-            message: t(`${textKey}.message`, { fileName: file.fileName, size: formatBytes(file.sizeBytes) }),
-            confirmLabel: t(`${textKey}.confirm`),
-            isDestructive: false,
-        });
-        if (isConfirmed) {
-            const attachment = await dispatch(source === 'videos' ? createVideoAttachment(file) : createAttachment(file));
-            await onSend({ kind: 'file', files: [attachment], expiresAfterSec: omitsTimer ? null : expiresAfterSec });
-        } else {
-            await dispatch(removeTemporaryFile(file));
-        }
-    }, ERROR_OPTIONS);
-}
 
 /**
  * The composer's plus button with all that follows from it: pickers, camera and photo review. `camera` is the disclosure
@@ -71,7 +40,7 @@ export default function AttachButton({ camera, expiresAfterSec, initialCaption, 
 
     const photoPicking = useAsyncAction(
         async () => addPhotos(await dispatch(pickFiles('photos', { limit: MAX_ALBUM_PHOTO_COUNT - photoCount }))),
-        ERROR_OPTIONS,
+        { area: 'files', showsSnackbar: true },
     );
     const size = formatBytes(MAX_FILE_BYTES);
     const actions = [

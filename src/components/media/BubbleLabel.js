@@ -12,14 +12,16 @@ export default function BubbleLabel({ message, icon, label, isProminent = false 
 
     return (
         <View style={[styles.row, isProminent && styles.prominentRow]}>
-            <Icon name={icon} size={isProminent ? 26 : 22} color={isProminent ? accent : secondaryText} />
-            <Text
-                weight={isProminent ? 'semibold' : 'regular'}
-                color={isProminent ? text : secondaryText}
-                style={styles.label}
-            >
-                {label}
-            </Text>
+            <View style={styles.summary}>
+                <Icon name={icon} size={isProminent ? 26 : 22} color={isProminent ? accent : secondaryText} />
+                <Text
+                    weight={isProminent ? 'semibold' : 'regular'}
+                    color={isProminent ? text : secondaryText}
+                    style={styles.label}
+                >
+                    {label}
+                </Text>
+            </View>
             <MessageMeta message={message} style={styles.meta} />
         </View>
     );
@@ -28,12 +30,15 @@ export default function BubbleLabel({ message, icon, label, isProminent = false 
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: spacing.sm,
+        alignContent: 'center',
+        columnGap: spacing.sm,
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.sm,
     },
     prominentRow: { minHeight: sizes.touchTarget },
+    summary: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     label: { flexShrink: 1 },
-    meta: { paddingLeft: spacing.xs, paddingTop: spacing.xs },
+    meta: { paddingTop: spacing.xs },
 });

@@ -14,7 +14,7 @@ import { makeStyles, radii, spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
-import { adoptTemporaryFile } from '~/store/actions/media';
+import { adoptTemporaryFile } from '~/store/actions/files';
 
 /** `onCapture(temporaryFile)` takes ownership of the photo. */
 export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {

@@ -6,6 +6,7 @@ import { getBubbleColors } from '~/components/chat/bubbleColors';
 import MessageMeta from '~/components/chat/MessageMeta';
 import MessageText from '~/components/chat/MessageText';
 import { getFileIcon } from '~/components/files/fileIcons';
+import { getTransferText } from '~/components/files/transferText';
 import { useFileActions } from '~/components/files/useFileActions';
 import Icon from '~/components/Icon';
 import Spinner from '~/components/Spinner';
@@ -33,7 +34,7 @@ export default function FileBody({ message, status, pressableProps }) {
     const { accent, inset, text, secondaryText } = getBubbleColors(message.isOutgoing);
     const [file] = message.files;
     const fileName = getSafeFileName(file);
-    const progressText = transfer && t(`transfer.${transfer.direction}`, { percent: Math.round(transfer.progress * 100) });
+    const progressText = transfer && getTransferText(t, transfer);
     const detail = [formatBytes(file.sizeBytes), progressText ?? status.timeLeftText].filter(Boolean).join(' · ');
 
     function handlePress() {

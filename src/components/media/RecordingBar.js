@@ -70,7 +70,7 @@ function ActiveRecording({ recorder: { status, durationMs, recentLevels }, onSto
     );
 }
 
-/** Takes the place of the composer's field while `recorder`, the recorder's state, is not idle. */
+/** Replaces the composer's field while `recorder`, the recorder's state, is not idle. */
 export default function RecordingBar({ recorder, onStop, onDiscard, style }) {
     const { t } = useTranslation('media');
     const styles = useStyles();
@@ -102,7 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6,
-        height: sizes.touchTarget,
+        minHeight: sizes.touchTarget,
         borderRadius: radii.full,
         backgroundColor: colors.surfaceVariant,
     },

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 2,
         minWidth: sizes.touchTarget,
-        height: sizes.touchTarget,
+        minHeight: sizes.touchTarget,
         paddingHorizontal: 10,
         borderRadius: radii.full,
     },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle } from 'react-native-svg';
 
+import { getTransferText } from '~/components/files/transferText';
 import IconButton from '~/components/IconButton';
 import { sizes, useTheme } from '~/global/theme';
 
@@ -29,7 +30,7 @@ export default function TransferButton({ transfer, color, onCancel, style }) {
                 size={20}
                 color={color}
                 label={t(`cancelTransfer.${direction}`)}
-                accessibilityHint={t(`files:transfer.${direction}`, { percent: Math.round(progress * 100) })}
+                accessibilityHint={getTransferText(t, transfer)}
                 onPress={onCancel}
             />
         </View>

@@ -4,14 +4,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDecryptedUri } from '~/components/files/useDecryptedUri';
+import ViewerActions from '~/components/files/ViewerActions';
 import MediaOverlay, { useOverlayPadding } from '~/components/MediaOverlay';
 import OverlayMessage from '~/components/OverlayMessage';
 import Spinner from '~/components/Spinner';
+import { getSafeFileName } from '~/global/files/fileNames';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useServices } from '~/hooks/useServices';
 
 /** Plays a video or audio file with the system's controls. */
-export default function VideoViewer({ file, title, onClose }) {
+export default function VideoViewer({ file, title, hasActions, onClose }) {
     const { t } = useTranslation('media');
     const { MediaPlayer } = useServices();
     const padding = useOverlayPadding();
@@ -43,7 +45,12 @@ export default function VideoViewer({ file, title, onClose }) {
     }
 
     return (
-        <MediaOverlay title={title} subtitle={file.fileName} onClose={onClose}>
+        <MediaOverlay
+            title={title}
+            subtitle={getSafeFileName(file)}
+            actions={hasActions && <ViewerActions file={file} />}
+            onClose={onClose}
+        >
             <View style={[styles.fill, padding]}>{renderContent()}</View>
         </MediaOverlay>
     );

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,44 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { composerStyles } from '~/components/chat/composerStyles';
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import IconButton from '~/components/IconButton';
-import { reportBackgroundError } from '~/global/logger';
 import { IDLE_RECORDER_STATE } from '~/global/media/voiceRecorder';
 import { spacing } from '~/global/theme';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useServices } from '~/hooks/useServices';
 import { createVoiceRecorder } from '~/store/actions/media';
 
 import RecordButton from './RecordButton';
 import RecordingBar from './RecordingBar';
+import { useMicrophoneDenial } from './useMicrophoneDenial';
 import { useStateMachine } from './useStateMachine';
 import { VoicePlaybackContext } from './VoicePlaybackProvider';
-
-/** Returns whether the microphone permission is denied, and a function that explains the denial. */
-function useMicrophoneDenial() {
-    const { t } = useTranslation('media');
-    const { appState, audioRecorder, linking } = useServices();
-    const confirm = useConfirm();
-    const [isDenied, setIsDenied] = useState(false);
-
-    useEffect(() => {
-        function readPermission() {
-            audioRecorder.getPermission().then(permission => setIsDenied(permission === 'denied'), reportBackgroundError);
-        }
-        readPermission();
-        // The user can grant the permission in the system settings and return.
-        return appState.subscribe(readPermission);
-    }, [appState, audioRecorder]);
-
-    async function handlePermissionDenial() {
-        setIsDenied(true);
-        const texts = { title: t('voice.denied.title'), message: t('voice.denied.message') };
-        if (await confirm({ ...texts, confirmLabel: t('actions.openSettings'), isDestructive: false })) {
-            await linking.openSettings();
-        }
-    }
-
-    return { isDenied, handlePermissionDenial };
-}
 
 /** The composer's row: `children`, which a recording covers, then `sendButton` or, without one, the microphone. */
 export default function VoiceInputRow({ sendButton, onSend, children }) {
@@ -51,7 +23,7 @@ export default function VoiceInputRow({ sendButton, onSend, children }) {
     const navigation = useNavigation();
     const confirm = useConfirm();
     const showError = useFileErrorSnackbar();
-    const { dispatchPlayback } = useContext(VoicePlaybackContext);
+    const { playback, dispatchPlayback } = useContext(VoicePlaybackContext);
     const { isDenied, handlePermissionDenial } = useMicrophoneDenial();
     const [recorder, getRecorder] = useStateMachine(createVoiceRecorder, IDLE_RECORDER_STATE, {
         onSend: attachment => onSend({ kind: 'voice', files: [attachment] }),
@@ -60,6 +32,12 @@ export default function VoiceInputRow({ sendButton, onSend, children }) {
     const isIdle = recorder.status === 'idle';
 
     useEffect(() => navigation.addListener('blur', () => getRecorder().stop()), [navigation, getRecorder]);
+    useEffect(() => {
+        // On iOS, playback takes the audio session, and the rest of the recording would be silent.
+        if (!playback.isPaused) {
+            getRecorder().stop();
+        }
+    }, [playback.isPaused, getRecorder]);
     usePreventRemove(!isIdle, async ({ data }) => {
         await getRecorder().stop();
         const texts = { title: t('voice.leaveTitle'), message: t('review.discardMessage') };

@@ -19,6 +19,7 @@ export function useMediaStatus(message) {
     return {
         needsDownload,
         isDownloading: Boolean(status?.isDownloading),
+        isQueued: needsDownload && status.isQueued,
         isExpired,
         isUnavailable: isExpired && !message.files.some(isLocal),
         isLocal,

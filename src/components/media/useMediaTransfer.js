@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import { deleteMessage } from '~/store/actions/chat';
-import { cancelMessageDownload, downloadMessageMedia } from '~/store/actions/media';
+import { cancelMessageDownload, requestMessageMedia } from '~/store/actions/media';
 import { useGetMessageTransferQuery } from '~/store/queries/media';
 
 /** No transfer runs between two of `files`, so the last progress is kept while `isActive`. */
@@ -19,8 +19,8 @@ function useTransferProgress(files, isActive) {
 }
 
 /**
- * Returns the running `transfer` of `message` with its controls. `status` comes from `useMediaStatus`, and `download`
- * resolves to whether it succeeded.
+ * Returns the running or queued `transfer` of `message` with its controls. `status` comes from `useMediaStatus`, and
+ * `download` resolves to whether it succeeded.
  */
 export function useMediaTransfer(message, status) {
     const dispatch = useDispatch();
@@ -31,7 +31,7 @@ export function useMediaTransfer(message, status) {
 
     async function download() {
         try {
-            await dispatch(downloadMessageMedia(message.id));
+            await dispatch(requestMessageMedia(message.id));
             return true;
         } catch (error) {
             // The bubble itself reports an expiry.
@@ -47,9 +47,11 @@ export function useMediaTransfer(message, status) {
             // The scope applies if the send completes just before the press.
             dispatch(deleteMessage(message.id, 'everyone')).catch(showError);
         } else {
-            dispatch(cancelMessageDownload(message.id));
+            dispatch(cancelMessageDownload(message.id)).catch(showError);
         }
     }
 
-    return { transfer: isActive ? { direction: isUploading ? 'upload' : 'download', progress } : null, download, cancel };
+    const { isQueued } = status;
+    const transfer = isActive || isQueued ? { direction: isUploading ? 'upload' : 'download', progress, isQueued } : null;
+    return { transfer, download, cancel };
 }

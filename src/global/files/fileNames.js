@@ -7,6 +7,7 @@ const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu
 const EXTENSIONS_BY_CONTENT_TYPE = new Map([
     ['application/pdf', '.pdf'],
     ['image/gif', '.gif'],
+    ['image/heic', '.heic'],
     ['image/jpeg', '.jpg'],
     ['image/png', '.png'],
     ['image/webp', '.webp'],
@@ -16,6 +17,8 @@ const EXTENSIONS_BY_CONTENT_TYPE = new Map([
     ['text/html', '.html'],
     ['text/plain', '.txt'],
     ['text/vcard', '.vcf'],
+    ['video/mp4', '.mp4'],
+    ['video/quicktime', '.mov'],
 ]);
 
 export function splitFileName(fileName) {

@@ -3,10 +3,8 @@ import { sendMessage } from '~/global/chat/sending';
 import { deleteMessageFiles } from '~/global/chat/storage';
 import { encryptFile } from '~/global/files/encryption';
 import { checkFileSize } from '~/global/files/errors';
-import { runWithHandle } from '~/global/files/handles';
 import { MAX_DATA_URI_BYTES } from '~/global/files/limits';
 import { keepFile, releaseFile } from '~/global/files/localFiles';
-import { eraseBoxes, findMetadataBoxes } from '~/global/files/mp4';
 import { createThumbnail, preparePhoto } from '~/global/files/photos';
 import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 
@@ -41,14 +39,6 @@ export async function createPhotoAttachment(session, temporaryFile) {
     } finally {
         await removeTemporaryFile(session, photo);
     }
-}
-
-/** Like `createAttachment`, without the video's metadata, which holds its GPS position. */
-export async function createVideoAttachment(session, temporaryFile) {
-    const boxes = await runWithHandle(session.services.fileSystem.openReader(temporaryFile.path), reader =>
-        findMetadataBoxes(reader.readBytes, { endOffset: reader.sizeBytes }),
-    );
-    return createAttachment(session, temporaryFile, { transformBytes: (bytes, offset) => eraseBoxes(boxes, bytes, offset) });
 }
 
 /** Like `sendMessage`, for `files` that are attachments. If it rejects, they can be sent again. */

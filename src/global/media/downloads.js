@@ -1,32 +1,21 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getBackoffDelay } from '~/global/backoff';
 import { listFileReferences } from '~/global/chat/content';
-import { deleteMessageFiles, findMessageRow, isUnsent, UNSENT_POSITION } from '~/global/chat/storage';
-import { CHAT_TOPIC } from '~/global/chat/topics';
-import { CONVERSATION_TOPIC } from '~/global/conversations/topics';
+import { deleteMessageFiles, findMessageRow, isUnsent } from '~/global/chat/storage';
 import { isTransientError } from '~/global/errors';
 import { downloadFile } from '~/global/files/download';
 import { throwIfCancelled } from '~/global/files/errors';
 import { hasLocalFile } from '~/global/files/localFiles';
-import { createSerialTask } from '~/global/serialTask';
 
 export const MEDIA_LIFETIME_MS = millisecondsInDay;
 
 const EXPIRY_ERROR_CODES = ['media_expired', 'media_not_found'];
 
-const PENDING_DOWNLOAD_QUERY = `
-    SELECT message.id FROM chatMessages AS message
-    CROSS JOIN conversations AS conversation ON conversation.id = message.conversationId
-    WHERE kind IN ('album', 'voice') AND sentAt > ? AND position < ? AND contentState = 'readable' AND isRequest = 0
-        AND message.id NOT IN (SELECT messageId FROM chatDownloads)
-    ORDER BY sentAt DESC`;
-
 export function getDownloadTopic(messageId) {
     return `chatDownload/${messageId}`;
 }
 
-function isRetryable(session, error) {
+export function isRetryable(session, error) {
     return isTransientError(error) || error.code === 'file_storage_failed' || session.signal.aborted;
 }
 
@@ -56,12 +45,19 @@ async function downloadReferences(session, references, signal) {
     }
 }
 
+/** Thumbnails are small, so round trips dominate their time. Every request has ended when this rejects. */
+async function downloadThumbnails(session, files, signal) {
+    const thumbnails = files.flatMap(file => file.thumbnail || []);
+    const downloads = thumbnails.map(thumbnail => downloadReferences(session, [thumbnail], signal));
+    await Promise.allSettled(downloads);
+    await Promise.all(downloads);
+}
+
 async function runDownload(session, messageId, signal) {
     const row = await findMessageRow(session.database, messageId);
     const files = row ? JSON.parse(row.files) : [];
-    const thumbnails = files.flatMap(file => file.thumbnail || []);
     try {
-        await downloadReferences(session, thumbnails, signal);
+        await downloadThumbnails(session, files, signal);
         session.notify(getDownloadTopic(messageId));
         await downloadReferences(session, files, signal);
     } catch (error) {
@@ -86,9 +82,29 @@ export function downloadMessageMedia(session, messageId) {
     return activeDownloads.get(messageId).completion;
 }
 
-/** A cancelled download does not start again automatically. */
-export function cancelMessageDownload(session, messageId) {
+/** Downloads at the user's request. The `pending` result makes `retryTask` repeat it, also after a restart. */
+export async function requestMessageMedia(session, messageId) {
+    await session.database.runTransaction(transaction =>
+        transaction.query("INSERT OR REPLACE INTO chatDownloads SELECT id, 'pending' FROM chatMessages WHERE id = ?", [
+            messageId,
+        ]),
+    );
+    await downloadMessageMedia(session, messageId).finally(session.media.retryTask.schedule);
+}
+
+export function abortMessageDownload(session, messageId) {
     session.media.activeDownloads.get(messageId)?.controller.abort();
+}
+
+/** Cancels a running or queued download. It does not start again automatically. */
+export async function cancelMessageDownload(session, messageId) {
+    abortMessageDownload(session, messageId);
+    await session.database.runTransaction(async transaction => {
+        await transaction.query("UPDATE chatDownloads SET result = 'stopped' WHERE messageId = ? AND result = 'pending'", [
+            messageId,
+        ]);
+        transaction.notify(getDownloadTopic(messageId));
+    });
 }
 
 async function filterLocalKeys(session, storageKeys) {
@@ -97,8 +113,8 @@ async function filterLocalKeys(session, storageKeys) {
 }
 
 /**
- * Returns `{localKeys, isComplete, isDownloading, availableUntil}`. `localKeys` are the storage keys that are on the device,
- * and `availableUntil` is when the server's copy expires: 0 once the server has reported it expired.
+ * Returns `{localKeys, isComplete, isDownloading, isQueued, availableUntil}`. `localKeys` are the storage keys that are on
+ * the device, and `availableUntil` is when the server's copy expires: 0 once the server has reported it expired.
  */
 export async function getMediaStatus(session, messageId) {
     const row = await session.database.queryOne(
@@ -112,51 +128,12 @@ export async function getMediaStatus(session, messageId) {
     const isKnownLocal = row.result === 'downloaded' || isUnsent(row);
     const localKeys = isKnownLocal ? storageKeys : await filterLocalKeys(session, storageKeys);
     const isComplete = localKeys.length === storageKeys.length;
+    const isActive = session.media.activeDownloads.has(messageId);
     return {
         localKeys,
         isComplete,
-        isDownloading: !isComplete && session.media.activeDownloads.has(messageId),
+        isDownloading: !isComplete && isActive,
+        isQueued: !isComplete && !isActive && row.result === 'pending',
         availableUntil: row.result === 'expired' ? 0 : row.sentAt + MEDIA_LIFETIME_MS,
     };
-}
-
-/** Creates the task that downloads the photos and voice messages of accepted chats, newest first. */
-export function createDownloadTask(session) {
-    let failureCount = 0;
-    let retryTimer;
-
-    async function downloadPendingMedia() {
-        clearTimeout(retryTimer);
-        if (session.connection.getStatus() === 'offline') {
-            return;
-        }
-        const rows = await session.database.query(PENDING_DOWNLOAD_QUERY, [Date.now() - MEDIA_LIFETIME_MS, UNSENT_POSITION]);
-        for (const { id } of rows) {
-            try {
-                await downloadMessageMedia(session, id);
-                failureCount = 0;
-            } catch (error) {
-                // Any other failure is stored as the message's result.
-                if (isRetryable(session, error)) {
-                    failureCount += 1;
-                    retryTimer = setTimeout(task.schedule, getBackoffDelay(failureCount));
-                    return;
-                }
-            }
-        }
-    }
-
-    session.onClose(() => clearTimeout(retryTimer));
-    const task = createSerialTask(session, downloadPendingMedia);
-    return task;
-}
-
-export function startAutomaticDownloads(session) {
-    const { events } = session;
-    const { downloadTask } = session.media;
-    downloadTask.scheduleOnChange([CHAT_TOPIC, CONVERSATION_TOPIC]);
-    events.on('sync:completed', downloadTask.schedule);
-    events.on('chat:removed', ({ messageIds }) =>
-        messageIds.forEach(messageId => cancelMessageDownload(session, messageId)),
-    );
 }

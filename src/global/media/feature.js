@@ -1,5 +1,5 @@
+import { createDownloadTasks, startAutomaticDownloads } from './automaticDownloads';
 import { applyCaptureNotice, captureOutboxHandlers } from './captureNotices';
-import { createDownloadTask, startAutomaticDownloads } from './downloads';
 import { createExpiryTask, startMessageExpiry } from './timers';
 
 export const mediaFeature = {
@@ -9,7 +9,7 @@ export const mediaFeature = {
         media: {
             activeDownloads: new Map(),
             expiryTask: createExpiryTask(session),
-            downloadTask: createDownloadTask(session),
+            ...createDownloadTasks(session),
         },
     }),
     async start(session) {

@@ -46,7 +46,7 @@ function MessageViewer({ message, fileIndex, onClose }) {
             />
         );
     }
-    return <VideoViewer {...viewerProps} file={message.files[0]} />;
+    return <VideoViewer {...viewerProps} file={message.files[0]} hasActions={canSaveFiles(message)} />;
 }
 
 /** Shows the media of a message full screen, and closes when the message expires or is deleted. */

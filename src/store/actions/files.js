@@ -7,6 +7,7 @@ import * as transfers from '~/global/files/transfers';
 import { createSessionThunk } from '../createSessionThunk';
 
 export const pickFiles = createSessionThunk(picking.pickFiles);
+export const adoptTemporaryFile = createSessionThunk(temporaryFiles.adoptTemporaryFile);
 export const decryptFile = createSessionThunk(encryption.decryptFile);
 export const cancelTransfer = createSessionThunk(transfers.cancelTransfer);
 export const clearFileCache = createSessionThunk(localFiles.clearFileCache);

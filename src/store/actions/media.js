@@ -1,21 +1,20 @@
-import * as temporaryFiles from '~/global/files/temporaryFiles';
 import * as albumDraft from '~/global/media/albumDraft';
 import * as attachments from '~/global/media/attachments';
 import * as captureNotices from '~/global/media/captureNotices';
 import * as downloads from '~/global/media/downloads';
+import * as fileAttachments from '~/global/media/fileAttachments';
 import * as timers from '~/global/media/timers';
 import * as viewOnce from '~/global/media/viewOnce';
 import * as voiceRecorder from '~/global/media/voiceRecorder';
 import * as voiceTracks from '~/global/media/voiceTracks';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
-export const adoptTemporaryFile = createSessionThunk(temporaryFiles.adoptTemporaryFile);
 export const createAlbumDraft = createSessionThunk(albumDraft.createAlbumDraft);
 export const createVoiceRecorder = createSessionThunk(voiceRecorder.createVoiceRecorder);
-export const createAttachment = createSessionThunk(attachments.createAttachment);
-export const createVideoAttachment = createSessionThunk(attachments.createVideoAttachment);
+export const pickChatFile = createSessionThunk(fileAttachments.pickChatFile);
+export const createFileAttachment = createSessionThunk(fileAttachments.createFileAttachment);
 export const sendAttachments = createSessionThunk(attachments.sendAttachments);
-export const downloadMessageMedia = createSessionThunk(downloads.downloadMessageMedia);
+export const requestMessageMedia = createSessionThunk(downloads.requestMessageMedia);
 export const cancelMessageDownload = createSessionThunk(downloads.cancelMessageDownload);
 export const findNextVoiceFile = createSessionThunk(voiceTracks.findNextVoiceFile);
 export const setChatTimer = createSessionThunk(timers.setChatTimer);

@@ -138,6 +138,33 @@ test('the end of a voice message starts the next one in the same player', async 
     expect(screen.getByTestId('media-player')).toHaveProp('isPaused', false);
 });
 
+test('playing a voice message stops a running recording', async () => {
+    const { audioRecorder } = sender.services;
+    audioRecorder.setPermission('granted');
+    await sendMedia(sender, conversationId, { kind: 'voice', files: [await createSampleVoice(sender.session, 9000)] });
+    const user = await renderApp(sender);
+    await openChat(user, 'Mara');
+    await tapRecordButton();
+    await screen.findByRole('button', { name: 'Stop and listen' });
+
+    await user.press(await screen.findByHintText('0:09'));
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Stop and listen' })).toBeNull());
+    expect(audioRecorder.isRecording()).toBe(false);
+});
+
+test('the video viewer shares its file', async () => {
+    const file = { fileName: 'summit.webm', contentType: 'video/webm', bytes: Buffer.from('frames') };
+    await sendMedia(sender, conversationId, { kind: 'file', files: [await createSampleFile(sender.session, file)] });
+    const user = await renderApp(sender);
+    await openChat(user, 'Mara');
+    await pressButton(user, /^summit\.webm/);
+
+    await pressButton(user, 'Share');
+
+    await waitFor(() => expect(sender.services.sharing.sharedFiles).toContainEqual(file));
+});
+
 test('a document is sent without the chat’s timer once the user agrees', async () => {
     const file = { fileName: 'lease.pdf', contentType: 'application/pdf', bytes: Buffer.from('Lease') };
     sender.services.filePickers.queueSelection([file]);

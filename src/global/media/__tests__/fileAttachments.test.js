@@ -1,9 +1,9 @@
 import { FILE_CHUNK_BYTES } from '~/global/crypto/files';
-import { readFileChunks } from '~/global/files/encryption';
-import { createTemporaryFile } from '~/global/files/temporaryFiles';
 
+import { drawSamplePhoto } from '../../../../dev/fakes/sampleMedia';
+import { countTemporaryFiles, readPlaintext } from '../../../../tests/support/files';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
-import { createVideoAttachment } from '../attachments';
+import { createFileAttachment, getLocationTagHandling, pickChatFile } from '../fileAttachments';
 
 const LOCATION = Buffer.from('+46.5586+007.8353/');
 
@@ -28,13 +28,43 @@ function buildLargeBox(type, content) {
 
 const PADDING_BOX = buildBox('free', Buffer.alloc(LOCATION.length));
 
-/** Returns the bytes that the recipient of the video `bytes` decrypts. */
-async function getSentBytes(bytes) {
-    const file = await createTemporaryFile(session, { fileName: 'summit.mp4', contentType: 'video/mp4', bytes });
-    const chunks = [];
-    await readFileChunks(session, await createVideoAttachment(session, file), chunk => chunks.push(chunk));
-    return Buffer.concat(chunks);
+/** Returns what the recipient decrypts after `bytes` is picked as a file. */
+async function getSentBytes(bytes, fileName = 'summit.mp4') {
+    session.services.filePickers.queueSelection([{ fileName, contentType: null, bytes }]);
+    return readPlaintext(session, await createFileAttachment(session, await pickChatFile(session, 'documents')));
 }
+
+test('a photo that is picked as a file loses its EXIF location', async () => {
+    const photo = Buffer.from(await drawSamplePhoto({ width: 16, height: 16 }));
+    const exifHeader = Buffer.of(0xff, 0xe1, 0, LOCATION.length + 2);
+    const taggedPhoto = Buffer.concat([photo.subarray(0, 2), exifHeader, LOCATION, photo.subarray(2)]);
+    jest.spyOn(session.services.imageProcessor, 'encodeJpeg').mockResolvedValueOnce(taggedPhoto);
+
+    expect(await getSentBytes(taggedPhoto, 'summit.jpg')).toEqual(photo);
+});
+
+test('a photo whose metadata cannot be removed is refused and leaves no plaintext', async () => {
+    await expect(getSentBytes(LOCATION, 'summit.heic')).rejects.toMatchObject({ code: 'photo_unreadable' });
+
+    expect(countTemporaryFiles(session)).toBe(0);
+});
+
+test('a document that resembles a video is unchanged', async () => {
+    const bytes = buildBox('udta', LOCATION);
+
+    expect(await getSentBytes(bytes, 'survey.bin')).toEqual(bytes);
+});
+
+test.each([
+    ['image/heic', 'removed'],
+    ['video/quicktime', 'removed'],
+    ['image/x-adobe-dng', 'kept'],
+    ['video/x-matroska', 'kept'],
+    ['image/gif', null],
+    ['application/pdf', null],
+])('the location tag handling of %s is %s', (contentType, expectedHandling) => {
+    expect(getLocationTagHandling({ contentType })).toBe(expectedHandling);
+});
 
 test.each([
     ['moov/udta', 'udta', box => buildBox('moov', box)],
