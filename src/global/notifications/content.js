@@ -6,7 +6,8 @@ import { i18n } from '~/global/i18n';
 import { getPreferences } from '~/global/records/preferences';
 
 /**
- * What a notification announces. The system stores it with the notification, so it holds ids only.
+ * The mail or chat message that a notification refers to.
+ * The system stores it with the notification, so it holds ids only.
  *
  * @typedef {{type: 'mail', mailId: string} | {type: 'chat', conversationId: string, messageId: string}} Target
  */

@@ -35,13 +35,13 @@ function sendTestMail() {
     return sendMail(sender.session, { to: [{ address: recipient.address }], subject: 'Lease', text: 'Signed today' });
 }
 
-test('a live chat message is announced on another screen', async () => {
+test('a live chat message raises a notification on another screen', async () => {
     await sendText(sender, conversationId, 'On my way');
 
     expect(await waitForNotification()).toMatchObject({ title: 'Robin', body: 'On my way', data: { conversationId } });
 });
 
-test('a message in the open chat is not announced', async () => {
+test('a message in the open chat raises no notification', async () => {
     setVisibleRoute(recipient.session, { name: 'Chat', params: { conversationId } });
 
     await sendText(sender, conversationId, 'On my way');
@@ -51,7 +51,7 @@ test('a message in the open chat is not announced', async () => {
     expect(notifications.getPresented()).toEqual([]);
 });
 
-test('background sync has announced a message when it returns', async () => {
+test('background sync has shown the notification when it returns', async () => {
     await recipient.session.close();
     recipient.services.appState.setState('background');
     await sendText(sender, conversationId, 'Are you there?');
@@ -71,7 +71,7 @@ test('reading on another device clears the notification', async () => {
     await expect(waitForDismissal()).resolves.toBe(true);
 });
 
-test('new mail is announced with its subject and preview', async () => {
+test('the notification of new mail has its subject and preview', async () => {
     await sendTestMail();
 
     expect(await waitForNotification()).toMatchObject({ body: 'Lease\nSigned today', channel: { id: 'mail' } });

@@ -23,7 +23,7 @@ afterEach(closeOfflineSessions);
 
 async function receiveAndNotify(options) {
     const entity = await receiveMessage(chat, { text: TEXT, ...options });
-    // An offline session never finishes its initial sync, during which arrivals are not announced.
+    // An offline session never finishes its initial sync, during which no `chat:received` event is emitted.
     chat.session.events.emit('chat:received', entity);
     await chat.session.notifications.updateTask.run();
     return entity;
