@@ -15,7 +15,8 @@ export default function FormField({ component: Field = TextField, control, name,
             ref={ref}
             value={value}
             onChangeText={onChange}
-            onBlur={onBlur}
+            // An empty field is validated only on submit, so that leaving an autofocused one shows no error.
+            onBlur={value ? onBlur : undefined}
             errorText={fieldState.error?.message ?? errorText}
             submitCount={submitCount}
             {...fieldProps}

@@ -16,9 +16,12 @@ const NOTICE_APPEARANCES = {
     expired: { icon: 'alert-circle-outline', tone: 'error' },
 };
 
-/** Warns about the plan's end and full storage. With `showsTrial` it also counts down a trial that has no warning. */
-export default function PlanBanner({ showsTrial = false, ...bannerProps }) {
-    const { t } = useTranslation();
+/**
+ * Warns about the plan's end and full storage. With `showsTrial` it also counts down a trial that has no warning.
+ * The i18n namespace `area` can override a text.
+ */
+export default function PlanBanner({ area, showsTrial = false, ...bannerProps }) {
+    const { t } = useTranslation(area);
     const navigation = useNavigation();
     const status = usePlanStatus();
     const notice = status?.warning ?? (showsTrial && status?.state === 'trial' ? 'trial' : null);

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { makeStyles, radii, spacing, useTheme } from '~/global/theme';
-import { usePasswordScore } from '~/hooks/usePasswordScore';
 
 import Text from './Text';
 
@@ -15,15 +14,11 @@ const LEVELS_BY_SCORE = [
     { name: 'veryStrong', color: 'primary' },
 ];
 
-export default function StrengthMeter({ password, userInputs, style }) {
+/** `score` comes from `usePasswordScore`. */
+export default function StrengthMeter({ score }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const { colors } = useTheme();
-    const score = usePasswordScore(password, userInputs);
-
-    if (score === null) {
-        return null;
-    }
     const level = LEVELS_BY_SCORE[score];
     const levelText = t(`passwordStrength.${level.name}`);
 
@@ -33,7 +28,7 @@ export default function StrengthMeter({ password, userInputs, style }) {
             role="progressbar"
             aria-label={t('passwordStrength.label')}
             aria-valuetext={levelText}
-            style={[styles.meter, style]}
+            style={styles.meter}
         >
             {SEGMENT_SCORES.map(segmentScore => (
                 <View

@@ -62,6 +62,7 @@ export default function TextField({
                         styles.input,
                         inputProps.multiline && styles.multilineInput,
                         Boolean(suffix || trailing) && styles.adjoinedInput,
+                        inputProps.readOnly && styles.readOnlyInput,
                         inputStyle,
                     ]}
                     {...inputProps}
@@ -95,6 +96,7 @@ const useStyles = makeStyles(({ colors }) => ({
     focusedFrame: { padding: 0, borderWidth: 2, borderColor: colors.primary },
     invalidFrame: { borderColor: colors.error },
     input: { flex: 1, minHeight: sizes.field - 4, paddingLeft: spacing.lg, paddingRight: spacing.lg },
+    readOnlyInput: { color: colors.onSurfaceVariant },
     adjoinedInput: { paddingRight: spacing.xs },
     multilineInput: {
         minHeight: sizes.field * 2,

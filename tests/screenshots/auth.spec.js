@@ -1,4 +1,4 @@
-import { deleteAccount } from '~/global/billing/accountDeletion';
+import { deleteAccount } from '~/global/account/deletion';
 import { changePassword, getDevices, signOutDevice } from '~/global/security/accountSecurity';
 
 import { generateExpiredCode, setUpAuthenticator } from '../support/authenticator';
@@ -45,7 +45,7 @@ test('sign-in and recovery', async ({ page }) => {
     await clickButton(page, 'Continue');
     await captureText(page, /looks misspelt/, 'recover-misspelt');
     await clickButton(page, 'Lost your recovery code?');
-    await captureText(page, 'Nothing can be recovered', 'lost-both');
+    await captureText(page, 'Nothing can be recovered', 'lost-access');
     await clickButton(page, 'Back');
     await fillFields(page, { 'Recovery code': recoveryWords.join(' ') });
     await clickButton(page, 'Continue');
@@ -79,6 +79,8 @@ test('revoked session', async ({ page }) => {
     await openSignedInApp(page, device);
     await changePassword(device.session, { currentPassword: device.password, newPassword: 'a brand new password' });
     await captureText(page, 'Sign in again', 'sign-in-again');
+    await clickButton(page, 'Use another account');
+    await captureText(page, 'Erase this phone’s data?', 'erase-device');
 });
 
 test('remote sign-out', async ({ page }) => {

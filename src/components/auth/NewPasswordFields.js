@@ -5,12 +5,17 @@ import FormField, { getNextFieldProps } from '~/components/FormField';
 import PasswordField from '~/components/PasswordField';
 import StrengthMeter from '~/components/StrengthMeter';
 import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '~/global/security/credentialRules';
+import { usePasswordScore } from '~/hooks/usePasswordScore';
+
+const MAX_WEAK_SCORE = 1;
 
 /** The fields `password` and `confirmation` of `form`, with the strength meter. */
-export default function NewPasswordFields({ form, username, label, confirmationLabel, onSubmit, ...fieldProps }) {
+export default function NewPasswordFields({ form, username, label, confirmationLabel, autoFocus, onSubmit, ...fieldProps }) {
     const { t } = useTranslation('auth');
     const [password, confirmation] = useWatch({ control: form.control, name: ['password', 'confirmation'] });
     const lengthRequirement = t('fields.passwordLength', { count: MIN_PASSWORD_LENGTH });
+    const score = usePasswordScore(password, [username]);
+    const strengthAdvice = score !== null && score <= MAX_WEAK_SCORE ? t('fields.passwordAdvice') : undefined;
 
     return (
         <>
@@ -24,12 +29,13 @@ export default function NewPasswordFields({ form, username, label, confirmationL
                 }}
                 isNew
                 label={label ?? t('fields.newPassword')}
-                helperText={isPasswordLongEnough(password) ? undefined : lengthRequirement}
+                helperText={isPasswordLongEnough(password) ? strengthAdvice : lengthRequirement}
+                autoFocus={autoFocus}
                 passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
                 {...getNextFieldProps(form, 'confirmation')}
                 {...fieldProps}
             >
-                <StrengthMeter password={password} userInputs={[username]} />
+                {score !== null && <StrengthMeter score={score} />}
             </FormField>
             <FormField
                 component={PasswordField}

@@ -41,6 +41,7 @@ export default function PasswordChangeForm({ area, fieldNamesByErrorCode, onSubm
             <CurrentPasswordField
                 control={form.control}
                 name="currentPassword"
+                autoFocus
                 label={t('current')}
                 requiredText={t('currentRequired')}
                 {...getNextFieldProps(form, 'password')}

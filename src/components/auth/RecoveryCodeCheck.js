@@ -35,6 +35,7 @@ export default function RecoveryCodeCheck({ recoveryCode, submitLabel, onConfirm
                     name={`answers.${fieldIndex}`}
                     rules={{ validate: answer => validateAnswer(answer, wordIndex) }}
                     label={t('recoveryCheck.word', { position: wordIndex + 1 })}
+                    autoFocus={fieldIndex === 0}
                     autoCapitalize="none"
                     autoCorrect={false}
                     autoComplete="off"

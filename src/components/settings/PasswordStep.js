@@ -23,6 +23,8 @@ export default function PasswordStep({ onSubmit, children, ...screenProps }) {
             <CurrentPasswordField
                 control={form.control}
                 name="password"
+                // The keyboard would cover an explanation in `children`.
+                autoFocus={!children}
                 errorText={submission.errorText}
                 onChange={submission.clearError}
                 onSubmitEditing={submission.submit}

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import TextPromptDialog from '~/components/TextPromptDialog';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { cancelSaveToVault, completeSaveToVault } from '~/store/actions/vault';
-import { useGetFileNameAwaitingPasswordQuery } from '~/store/queries/vault';
+import { useGetFileNameAwaitingPasswordQuery, useGetVaultStatusQuery } from '~/store/queries/vault';
 
 /** Asks for the vault password, over any screen, while a file waits to be saved to the locked vault. */
 export default function SaveToVaultPrompt() {
@@ -12,6 +12,7 @@ export default function SaveToVaultPrompt() {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const { data: fileName } = useGetFileNameAwaitingPasswordQuery();
+    const { data: status } = useGetVaultStatusQuery(undefined, { skip: !fileName });
 
     async function saveFile(password) {
         await dispatch(completeSaveToVault(password));
@@ -21,7 +22,7 @@ export default function SaveToVaultPrompt() {
     return (
         <TextPromptDialog
             isPassword
-            isVisible={Boolean(fileName)}
+            isVisible={Boolean(fileName) && status === 'locked'}
             area="vault"
             title={t('saveToVault.title')}
             message={t('saveToVault.message', { fileName })}

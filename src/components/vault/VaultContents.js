@@ -88,7 +88,7 @@ export default function VaultContents() {
                 ]}
             />
             <ConnectionBanner offlineMessage={t('offline')} />
-            <PlanBanner />
+            <PlanBanner area="vault" />
             <SearchField
                 value={searchText}
                 onChangeText={setSearchText}

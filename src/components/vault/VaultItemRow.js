@@ -77,7 +77,14 @@ export default function VaultItemRow({ item, searchText, isBusy, onPress, onShow
             >
                 <IconTile {...getTileProps(item)} />
                 <View style={styles.texts}>
-                    <HighlightedText text={title} searchText={searchText} weight="medium" numberOfLines={1} />
+                    <HighlightedText
+                        text={title}
+                        searchText={searchText}
+                        weight="medium"
+                        align="left"
+                        numberOfLines={1}
+                        ellipsizeMode={item.file ? 'middle' : 'tail'}
+                    />
                     {transfer ? (
                         <FileTransferProgress transfer={transfer} style={styles.progress} />
                     ) : (

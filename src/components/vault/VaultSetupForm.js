@@ -13,21 +13,26 @@ import { selectUsername } from '~/store/reducers/session';
 
 import VaultIntroduction from './VaultIntroduction';
 
-export default function VaultSetupForm({ header }) {
+/** Creates the vault, then awaits `onCreated`. `screenProps` go to its `FormScreen`. */
+export default function VaultSetupForm({ onCreated, ...screenProps }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const username = useSelector(selectUsername);
     const { isCompact } = useWindowLayout();
     const form = useForm({ mode: 'onTouched', defaultValues: { password: '', confirmation: '' } });
-    const creation = useFormSubmission(form, ({ password }) => dispatch(createVault(password)), {
+    const creation = useFormSubmission(form, submitPassword, {
         area: 'vault',
         fieldNamesByErrorCode: { vault_password_reused: 'password' },
     });
 
+    async function submitPassword({ password }) {
+        await dispatch(createVault(password));
+        await onCreated?.();
+    }
+
     return (
         <FormScreen
-            isTab
-            header={header}
+            {...screenProps}
             footer={<SubmitButton label={t('setup.submit')} action={creation} onPress={creation.submit} />}
         >
             <VaultIntroduction

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
-import { getTabRoute } from '~/global/tabRoute';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { saveToVault } from '~/store/actions/vault';
 
@@ -15,18 +14,15 @@ export function useSaveToVault() {
     const showSnackbar = useSnackbar();
     const showError = useFileErrorSnackbar();
 
-    function reportStatus(status) {
+    function handleStatus(status) {
         if (status === 'unlocked') {
             showSnackbar({ message: t('saveToVault.saved') });
-        } else if (status !== 'locked') {
-            const openVault = () => navigation.navigate(...getTabRoute('Vault'));
-            showSnackbar({
-                message: t(`saveToVault.${status}`),
-                actionLabel: t('saveToVault.openVault'),
-                onAction: openVault,
-            });
+        } else if (status === 'syncing') {
+            showSnackbar({ message: t('saveToVault.syncing') });
+        } else if (status === 'uninitialized') {
+            navigation.navigate('VaultSetup');
         }
     }
 
-    return reference => dispatch(saveToVault(reference)).then(reportStatus, showError);
+    return reference => dispatch(saveToVault(reference)).then(handleStatus, showError);
 }

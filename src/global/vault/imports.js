@@ -32,14 +32,14 @@ export function getFileNameAwaitingPassword(session) {
 }
 
 /**
- * Copies a mail or chat file into an unlocked vault, and resolves to the vault's status. With a locked vault the file waits
- * for `completeSaveToVault` or `cancelSaveToVault`.
+ * Copies a mail or chat file into an unlocked vault, and resolves to the vault's status. If it is `locked` or
+ * `uninitialized`, the file waits for `completeSaveToVault` or `cancelSaveToVault`.
  */
 export async function saveToVault(session, reference) {
     const status = await getVaultStatus(session);
     if (status === 'unlocked') {
         await enqueueImport(session, requireOpenKey(session), await copyFile(session, reference));
-    } else if (status === 'locked') {
+    } else if (status !== 'syncing') {
         setFileAwaitingPassword(session, reference);
     }
     return status;
@@ -49,9 +49,10 @@ export function cancelSaveToVault(session) {
     setFileAwaitingPassword(session, null);
 }
 
-/** Saves the waiting file. The vault stays locked. */
+/** Saves the waiting file. A locked vault needs `password`, and stays locked. */
 export async function completeSaveToVault(session, password) {
     const reference = session.vault.fileAwaitingPassword;
-    await enqueueImport(session, await openVaultKey(session, password), await copyFile(session, reference));
+    const openKey = session.vault.openKey ?? (await openVaultKey(session, password));
+    await enqueueImport(session, openKey, await copyFile(session, reference));
     setFileAwaitingPassword(session, null);
 }

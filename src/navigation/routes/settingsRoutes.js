@@ -1,3 +1,4 @@
+import DeleteAccountScreen from '~/pages/settings/DeleteAccountScreen';
 import ServerVisibilityScreen from '~/pages/settings/ServerVisibilityScreen';
 import SettingsScreen from '~/pages/settings/SettingsScreen';
 
@@ -5,5 +6,6 @@ export const settingsRoutes = {
     screens: [
         { name: 'Settings', component: SettingsScreen },
         { name: 'ServerVisibility', component: ServerVisibilityScreen },
+        { name: 'DeleteAccount', component: DeleteAccountScreen },
     ],
 };

@@ -29,7 +29,7 @@ export default function ResetPasswordScreen() {
             description={t('resetPassword.description')}
             footer={<SubmitButton label={t('resetPassword.submit')} action={reset} onPress={reset.submit} />}
         >
-            <NewPasswordFields form={form} username={recovery.username} onSubmit={reset.submit} />
+            <NewPasswordFields autoFocus form={form} username={recovery.username} onSubmit={reset.submit} />
         </FormScreen>
     );
 }

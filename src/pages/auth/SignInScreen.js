@@ -49,6 +49,7 @@ export default function SignInScreen({ navigation }) {
             footer={<SubmitButton label={t('signIn.action')} action={signInAction} onPress={signInAction.submit} />}
         >
             <ExistingUsernameField
+                autoFocus={!isExpired}
                 control={form.control}
                 onChange={signInAction.clearError}
                 {...getNextFieldProps(form, 'password')}

@@ -70,6 +70,7 @@ export default function SignUpScreen({ navigation }) {
                 component={UsernameField}
                 control={form.control}
                 name="username"
+                autoFocus
                 rules={{ validate: validateUsername }}
                 errorText={isAvailable === false ? t('signUp.unavailable') : undefined}
                 successText={isAvailable ? t('signUp.available') : undefined}

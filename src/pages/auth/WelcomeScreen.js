@@ -23,11 +23,6 @@ export default function WelcomeScreen({ navigation }) {
 
     return (
         <FormScreen
-            header={
-                END_REASON_ICONS[endReason] && (
-                    <Banner tone="warning" icon={END_REASON_ICONS[endReason]} message={t(`welcome.${endReason}`)} />
-                )
-            }
             footer={
                 <View style={styles.buttons}>
                     <Button label={t('welcome.signUp')} onPress={() => navigation.navigate('SignUp')} />
@@ -35,6 +30,15 @@ export default function WelcomeScreen({ navigation }) {
                 </View>
             }
         >
+            {END_REASON_ICONS[endReason] && (
+                <Banner
+                    isInline
+                    tone="warning"
+                    icon={END_REASON_ICONS[endReason]}
+                    message={t(`welcome.${endReason}`)}
+                    style={styles.banner}
+                />
+            )}
             <View style={[styles.content, isCompact && styles.compactContent]}>
                 <Logo size={isCompact ? 48 : 76} />
                 <View style={styles.introduction}>
@@ -64,6 +68,7 @@ export default function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+    banner: { marginTop: spacing.md },
     content: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingTop: spacing.sm },
     compactContent: { gap: spacing.lg },
     introduction: { gap: spacing.md },

@@ -8,8 +8,9 @@ import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
 import TextField from '~/components/TextField';
+import { normalizeUsername } from '~/global/security/credentialRules';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
-import { deleteAccount } from '~/store/actions/billing';
+import { deleteAccount } from '~/store/actions/account';
 import { selectUsername } from '~/store/reducers/session';
 
 const CONSEQUENCES = [
@@ -20,40 +21,17 @@ const CONSEQUENCES = [
 ];
 
 export default function DeleteAccountScreen({ navigation }) {
-    const { t } = useTranslation('billing');
+    const { t } = useTranslation('settings');
     const dispatch = useDispatch();
     const username = useSelector(selectUsername);
     const [enteredUsername, setEnteredUsername] = useState('');
     const prompt = { promptMessage: t('deleteAccount.prompt'), cancelLabel: t('actions.cancel') };
-    const deletion = useAsyncAction(() => dispatch(deleteAccount({ username: enteredUsername, prompt })), {
-        area: 'billing',
+    const deletion = useAsyncAction(() => dispatch(deleteAccount({ username, prompt })), {
+        area: 'settings',
     });
 
     return (
-        <FormScreen
-            header={<Header title={t('deleteAccount.title')} />}
-            footer={
-                <>
-                    <TextField
-                        label={t('deleteAccount.usernameLabel')}
-                        helperText={t('deleteAccount.usernameHint', { username })}
-                        value={enteredUsername}
-                        autoCapitalize="none"
-                        autoComplete="off"
-                        autoCorrect={false}
-                        returnKeyType="done"
-                        onChangeText={setEnteredUsername}
-                    />
-                    <SubmitButton
-                        variant="danger"
-                        label={t('deleteAccount.submit')}
-                        action={deletion}
-                        disabled={enteredUsername.trim().toLowerCase() !== username}
-                        onPress={deletion.run}
-                    />
-                </>
-            }
-        >
+        <FormScreen header={<Header title={t('deleteAccount.title')} />}>
             {CONSEQUENCES.map(({ name, ...appearance }) => (
                 <FeatureRow
                     key={name}
@@ -67,6 +45,24 @@ export default function DeleteAccountScreen({ navigation }) {
                 icon="tray-arrow-down"
                 message={t('deleteAccount.export')}
                 onPress={() => navigation.navigate('Export')}
+            />
+            {/* Not in the footer: on a small screen the user must scroll past every consequence to reach it. */}
+            <TextField
+                label={t('deleteAccount.usernameLabel')}
+                helperText={t('deleteAccount.usernameHint', { username })}
+                value={enteredUsername}
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                returnKeyType="done"
+                onChangeText={setEnteredUsername}
+            />
+            <SubmitButton
+                variant="danger"
+                label={t('deleteAccount.submit')}
+                action={deletion}
+                disabled={normalizeUsername(enteredUsername) !== username}
+                onPress={deletion.run}
             />
         </FormScreen>
     );

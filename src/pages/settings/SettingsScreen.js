@@ -11,7 +11,10 @@ import MailSection from '~/components/settings/MailSection';
 import NotificationsSection from '~/components/settings/NotificationsSection';
 import SecuritySection from '~/components/settings/SecuritySection';
 import StorageCard from '~/components/StorageCard';
+import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
+
+import appConfig from '../../../app.json';
 
 export default function SettingsScreen({ navigation }) {
     const { t } = useTranslation('settings');
@@ -28,6 +31,9 @@ export default function SettingsScreen({ navigation }) {
                 <NotificationsSection />
                 <LocalMediaSection />
                 <AccountSection />
+                <Text variant="caption" color="onSurfaceVariant" align="center">
+                    {t('version', { version: appConfig.expo.version })}
+                </Text>
             </ScrollView>
         </Screen>
     );

@@ -18,7 +18,7 @@ import { useGetAccountQuery } from '~/store/queries/account';
 export default function TwoFactorScreen({ navigation }) {
     const { data: account } = useGetAccountQuery();
 
-    return account?.totpEnabled ? <EnabledView onDisabled={navigation.goBack} /> : <SetupFlow />;
+    return account?.totpEnabled ? <EnabledView onClose={navigation.goBack} /> : <SetupFlow />;
 }
 
 function SetupFlow() {
@@ -57,7 +57,7 @@ function SetupFlow() {
     );
 }
 
-function EnabledView({ onDisabled }) {
+function EnabledView({ onClose }) {
     const { t } = useTranslation('security');
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
@@ -66,7 +66,7 @@ function EnabledView({ onDisabled }) {
     async function submitPassword(password) {
         await dispatch(disableTotp(password));
         showSnackbar({ message: t('twoFactor.disable.done') });
-        onDisabled();
+        onClose();
     }
 
     return (
@@ -76,6 +76,8 @@ function EnabledView({ onDisabled }) {
                 icon="shield-check-outline"
                 title={t('twoFactor.enabledTitle')}
                 message={t('twoFactor.enabledMessage')}
+                actionLabel={t('actions.done')}
+                onAction={onClose}
             >
                 <Button variant="dangerText" label={t('twoFactor.disable.action')} onPress={dialog.open} />
             </EmptyState>

@@ -21,7 +21,7 @@ export default function VaultScreen() {
         case 'locked':
             return <VaultUnlockForm header={header} />;
         case 'uninitialized':
-            return <VaultSetupForm header={header} />;
+            return <VaultSetupForm isTab header={header} />;
         default:
             return (
                 <Screen isTab>

@@ -1,3 +1,4 @@
+import { getOutboxItems } from '~/global/compose/outboxItems';
 import { reportBackgroundError } from '~/global/logger';
 import * as preferences from '~/global/records/preferences';
 import { eraseAccountData, loadCredentials } from '~/global/session/accountStorage';
@@ -74,4 +75,7 @@ export const signIn = createSignInThunk(authentication.signIn);
 export const signOut = createSessionThunk(authentication.signOut);
 export const setPreference = createSessionThunk(preferences.setPreference);
 export const refreshConnection = createSessionThunk(session => session.connection.refresh());
-export const getOutboxCount = createSessionThunk(session => session.outbox.getEntries().length);
+export const getOutboxCount = createSessionThunk(session => {
+    const { items, pendingChangeCount } = getOutboxItems(session);
+    return items.length + pendingChangeCount;
+});

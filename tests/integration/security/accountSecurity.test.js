@@ -1,4 +1,4 @@
-import { deleteAccount } from '~/global/billing/accountDeletion';
+import { deleteAccount } from '~/global/account/deletion';
 import { getPreferences, setPreference } from '~/global/records/preferences';
 import { changePassword, disableTotp, getDevices, signOutDevice } from '~/global/security/accountSecurity';
 import { checkRevokedSession } from '~/global/security/revokedSession';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { deleteAccount } from '~/global/billing/accountDeletion';
+import { deleteAccount } from '~/global/account/deletion';
 import { changePassword, getDevices, signOutDevice } from '~/global/security/accountSecurity';
 
 import { submitSignIn } from '../../../../tests/support/authScreens';
