@@ -88,6 +88,8 @@ function createPhoneProject(platform) {
 module.exports = {
     passWithNoTests: false,
     testTimeout: 120_000,
+    // RTK Query keeps a 500 ms timer after a store's last action, which outlasts the default of 500 ms.
+    workerGracefulExitTimeout: 5000,
     workerIdleMemoryLimit: '1500MB',
     projects: [
         {
