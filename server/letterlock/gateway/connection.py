@@ -106,6 +106,7 @@ class SmtpConnection(SMTP):
             self._handler_task.add_done_callback(lambda _task: self._open_connections.discard(self))
         else:
             self._open_connections.remove(self)
+            self.data_buffer = None
         super().connection_lost(error)
 
     def data_received(self, data: bytes) -> None:
@@ -122,23 +123,24 @@ class SmtpConnection(SMTP):
 
     @syntax("DATA")
     async def smtp_DATA(self, arg: str) -> None:  # noqa: N802
-        envelope = self.envelope
-        if envelope is None or not envelope.rcpt_tos:
+        if self.envelope is None or not self.envelope.rcpt_tos:
             await self.push(replies.RECIPIENT_REQUIRED)
             return
-        self.envelope = Envelope()
-        self.data_buffer = data_buffer = DataBuffer()
+        self.data_buffer = DataBuffer()
         await self.push(replies.START_DATA)
-        await data_buffer.completed.wait()
-        await self.push(data_buffer.rejection or await self._handle_message(envelope, data_buffer))
+        await self.data_buffer.completed.wait()
+        self._handler_task = asyncio.create_task(self._handle_message(self.envelope, self.data_buffer))
+        self.envelope = Envelope()
+        # A disconnect cancels this coroutine, but cannot stop the handler's thread.
+        await self.push(await asyncio.shield(self._handler_task))
         self.data_buffer = self._handler_task = None
 
     async def _handle_message(self, envelope: Envelope, data_buffer: DataBuffer) -> str:
+        if data_buffer.rejection:
+            return data_buffer.rejection
         try:
             envelope.original_content = data_buffer.take_message()
-            self._handler_task = asyncio.create_task(self.event_handler.handle_DATA(self, self.session, envelope))
-            # A disconnect cancels this coroutine, but cannot stop the handler's thread.
-            return await asyncio.shield(self._handler_task)
+            return str(await self.event_handler.handle_DATA(self, self.session, envelope))
         except Exception as error:
             return await self.handle_exception(error)
 

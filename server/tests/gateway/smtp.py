@@ -10,10 +10,15 @@ def start_data(smtp_client, sender, recipient):
     smtp_client.docmd("DATA")
 
 
+def disconnect_client(smtp_client):
+    """Return once the gateway has closed its side too."""
+    smtp_client.sock.shutdown(socket.SHUT_WR)
+    smtp_client.sock.recv(1)
+
+
 def disconnect_during_processing(smtp_client, blocking_resolver, recipient, message):
-    """Send `message` from SLOW_SENDER, disconnect while its DNS lookup blocks, and wait until the gateway has noticed."""
+    """Send `message` from SLOW_SENDER, and disconnect while its DNS lookup blocks."""
     start_data(smtp_client, SLOW_SENDER, recipient)
     smtp_client.send(message + b".\r\n")
     blocking_resolver.blocked.wait(TIMEOUT_SECONDS)
-    smtp_client.sock.shutdown(socket.SHUT_WR)
-    smtp_client.sock.recv(1)
+    disconnect_client(smtp_client)

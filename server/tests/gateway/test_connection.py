@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+import tracemalloc
 
 import pytest
 from hypothesis import given
@@ -7,9 +8,10 @@ from hypothesis import strategies as st
 
 from letterlock.gateway import connection
 from letterlock.gateway.connection import MAX_CONNECTION_COUNT_PER_IP, DataBuffer
+from letterlock.units import MIB
 from tests.gateway.blocking_resolver import BlockingResolver
 from tests.gateway.messages import build_part
-from tests.gateway.smtp import disconnect_during_processing, start_data
+from tests.gateway.smtp import disconnect_client, disconnect_during_processing, start_data
 from tests.support.deployment import wait_until
 
 SENDER = "jane@example.com"
@@ -87,6 +89,18 @@ def test_message_of_a_disconnected_client_counts_toward_the_buffer_limit(connect
     wait_until(user.list_mail, "the first message is stored")
 
     assert refusal.value.smtp_code == 452
+
+
+def test_disconnect_during_the_transfer_frees_the_buffer(smtp_client, user):
+    start_data(smtp_client, SENDER, user.address)
+    tracemalloc.start()
+    smtp_client.send(bytes(8 * MIB))
+
+    disconnect_client(smtp_client)
+
+    allocated_bytes, _ = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    assert allocated_bytes < 2 * MIB
 
 
 def test_connection_beyond_the_limit_for_one_ip_address_is_deferred(connect_smtp):
