@@ -1,9 +1,17 @@
+import { randomBytes } from 'node:crypto';
+
+import { listVaultItems } from '~/global/vault/items';
+import { createVault } from '~/global/vault/passwords';
+
 import { expect, test } from '../support/browser';
 import { listSentMessages } from '../support/chat';
 import { readPlaintext } from '../support/files';
-import { createSampleVoice, sendMedia } from '../support/media';
+import { createSampleFile, createSampleVoice, sendMedia } from '../support/media';
 import { clickButton } from '../support/playwright/forms';
+import { longPress } from '../support/playwright/gestures';
 import { attachPhotos, holdRecordButton, openNewChat } from '../support/playwright/media';
+import { KEY_DERIVATION_TIMEOUT_MS } from '../support/playwright/vault';
+import { VAULT_PASSWORD } from '../support/vault';
 import { waitUntil } from '../support/waitUntil';
 
 const JPEG_SIGNATURE = 'ffd8ff';
@@ -65,4 +73,19 @@ test('a 10-photo album arrives with its caption and opens in the viewer', async 
     expect(await Promise.all(files.map(file => readSignature(chat, file)))).toEqual(Array(10).fill(JPEG_SIGNATURE));
     await clickButton(page, 'Photo 9 of 10');
     await expect(page.getByRole('img', { name: 'ridge-9.jpg' })).toBeInViewport();
+});
+
+test('a received file that is saved to the vault opens on another device', async ({ page }) => {
+    const { owner, peer, conversationId } = await openNewChat(page, chat => createVault(chat.owner.session, VAULT_PASSWORD));
+    const file = { fileName: 'Permit.pdf', contentType: 'application/pdf', bytes: randomBytes(1_200_000) };
+    await sendMedia(peer, conversationId, { kind: 'file', files: [await createSampleFile(peer.session, file)] });
+    await longPress(page.getByRole('button', { name: /^Permit/ }));
+
+    await clickButton(page, 'Save to vault');
+    await page.getByLabel('Vault password', { exact: true }).fill(VAULT_PASSWORD);
+    await clickButton(page, 'Save');
+
+    await expect(page.getByText('Saved to your vault')).toBeVisible({ timeout: KEY_DERIVATION_TIMEOUT_MS });
+    const item = await waitUntil(async () => (await listVaultItems(owner.session))[0]);
+    expect(file.bytes.equals(await readPlaintext(owner.session, item.file))).toBe(true);
 });

@@ -30,6 +30,11 @@ test('attachments and local media', async ({ page }) => {
     await page.getByRole('button', { name: /^view-from/ }).click();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureScreen(page, 'viewer-error');
+    await page.route('**/media/*', () => {}, { times: 1 });
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByRole('button', { name: 'Cancel', exact: true })).toBeVisible();
+    await captureScreen(page, 'viewer-downloading');
+    await page.getByRole('button', { name: 'Cancel', exact: true }).click();
     await page.getByRole('button', { name: 'Retry' }).click();
     await expect(page.getByRole('img', { name: /^view-from/ })).toBeVisible();
     await page.getByRole('button', { name: 'Close', exact: true }).click();
@@ -47,6 +52,7 @@ test('attachments and local media', async ({ page }) => {
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('button', { name: 'Open menu' }).click();
     await page.getByRole('button', { name: 'Settings' }).click();
-    await page.getByText('Downloaded files').scrollIntoViewIfNeeded();
+    await expect(page.getByText('Saved to your vault')).toBeHidden();
+    await page.getByText('Downloaded files').evaluate(element => element.scrollIntoView({ block: 'center' }));
     await captureScreen(page, 'local-media');
 });

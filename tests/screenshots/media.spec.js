@@ -3,8 +3,8 @@ import { reportCapture } from '~/global/media/captureNotices';
 import { captureScreen, expect, test } from '../support/browser';
 import { sendText } from '../support/chat';
 import { backdateUploads, createSampleFile, createSampleVoice, sendMedia, sendPhotos } from '../support/media';
-import { longPress } from '../support/playwright/chat';
-import { captureText, clickButton } from '../support/playwright/forms';
+import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { longPress } from '../support/playwright/gestures';
 import { attachFiles, attachPhotos, holdRecordButton, openNewChat, waitForRecording } from '../support/playwright/media';
 
 const size = { width: 400, height: 300 };
@@ -12,6 +12,11 @@ const size = { width: 400, height: 300 };
 async function captureButton(page, buttonName, name) {
     await expect(page.getByRole('button', { name: buttonName }).last()).toBeEnabled();
     await captureScreen(page, name);
+}
+
+/** The review draws a thumbnail for each photo, and the selected photo twice. */
+function waitForImages(page, imageCount) {
+    return expect(page.locator('img[src^="blob:"]')).toHaveCount(imageCount);
 }
 
 /** Runs in the page. Resolves to the bytes of a short video from the browser's test camera. */
@@ -42,7 +47,7 @@ test('received media', async ({ page }) => {
 
     await longPress(page.getByRole('button', { name: /^Ridge loop/ }));
     await captureButton(page, 'Save to vault', 'file-menu');
-    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+    await dismissSheet(page);
     await clickButton(page, 'Photo 1 of 2');
     await expect(page.getByRole('img', { name: /\.jpg$/ }).first()).toBeVisible();
     await captureButton(page, 'Share', 'viewer');
@@ -67,6 +72,9 @@ test('voice recording and timer', async ({ page }) => {
     await clickButton(page, 'Stop and listen');
     await expect(page.getByRole('slider')).toHaveCount(2);
     await captureScreen(page, 'voice-preview');
+    await clickButton(page, 'Back');
+    await captureText(page, 'Discard this recording?', 'voice-discard');
+    await clickButton(page, 'Cancel');
     await clickButton(page, 'Discard recording');
 
     await clickButton(page, 'Disappearing messages: Off');
@@ -75,6 +83,59 @@ test('voice recording and timer', async ({ page }) => {
     await sendPhotos(owner, conversationId, { viewOnce: true });
     await reportCapture(peer.session, await sendText(owner, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 }));
     await captureText(page, 'Jonas Lind tried to take a screenshot', 'timer');
+    await attachFiles(page, 'File', {
+        name: 'Lease agreement.pdf',
+        mimeType: 'application/pdf',
+        buffer: Buffer.alloc(92_000),
+    });
+    await captureButton(page, 'Send without timer', 'file-without-timer');
+});
+
+test('album grids', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page);
+    for (const photoCounts of [
+        [1, 4],
+        [5, 6],
+        [7, 8],
+    ]) {
+        for (const photoCount of photoCounts) {
+            await sendPhotos(peer, conversationId, { photoCount, size: { width: 200, height: 150 } });
+            const lastTile = page.getByRole('button', { name: `Photo ${photoCount} of ${photoCount}` });
+            await expect(lastTile.locator('img').first()).toBeVisible();
+        }
+        await captureScreen(page, `albums-of-${photoCounts.join('-and-')}`);
+    }
+});
+
+test('media that cannot be downloaded or shown', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page);
+    const sendFile = async file =>
+        sendMedia(peer, conversationId, { kind: 'file', files: [await createSampleFile(peer.session, file)] });
+    await sendFile({ fileName: 'Summit.mkv', contentType: 'video/x-matroska', bytes: Buffer.alloc(2000) });
+    await clickButton(page, /^Summit.*left$/);
+    await clickButton(page, /^Summit.*KB$/);
+    await captureText(page, 'This phone can’t play this file.', 'video-error');
+    await clickButton(page, 'Close');
+
+    await page.route('**/media/*', route => route.abort());
+    await sendPhotos(peer, conversationId, { photoCount: 2 });
+    await sendFile({
+        fileName: 'تقرير المسار الجبلي الكامل لشهر يناير.pdf',
+        contentType: 'application/pdf',
+        bytes: Buffer.alloc(184_000),
+    });
+    await sendPhotos(peer, conversationId, { viewOnce: true });
+    await clickButton(page, 'View photo once');
+    await captureButton(page, 'Retry', 'view-once-error');
+    await clickButton(page, 'Close');
+    await clickButton(page, /\.pdf.*left$/);
+    await page.evaluate(() => {
+        window.services.screenCapture.block = () => Promise.reject(new Error('No key window'));
+    });
+    await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+    await expect(page.getByText(/couldn’t block screenshots/)).toBeVisible();
+    await expect(page.getByText(/^Can’t reach Letterlock/)).toBeHidden();
+    await captureButton(page, /Queued$/, 'unavailable');
 });
 
 test('sending photos and files', async ({ page }) => {
@@ -85,13 +146,19 @@ test('sending photos and files', async ({ page }) => {
     await captureButton(page, 'Take photo', 'camera');
     await clickButton(page, 'Take photo');
     await page.getByRole('switch', { name: 'View once' }).click();
+    await waitForImages(page, 3);
     await captureButton(page, 'Send photo', 'review-view-once');
     await clickButton(page, 'Send photo');
 
     await attachPhotos(page, 4);
     await expect(page.getByRole('button', { name: 'Send 4 photos' })).toBeEnabled();
     await clickButton(page, 'Remove photo');
-    await captureButton(page, 'Send 3 photos', 'review');
+    await expect(page.getByRole('button', { name: 'Send 3 photos' })).toBeEnabled();
+    await waitForImages(page, 5);
+    await captureScreen(page, 'review');
+    await clickButton(page, 'Close');
+    await captureText(page, 'Discard these photos?', 'review-discard');
+    await clickButton(page, 'Cancel');
     await clickButton(page, 'Send 3 photos');
 
     const buffer = Buffer.from(await page.evaluate(recordVideo));
