@@ -31,6 +31,14 @@ export function ModalHost({ children }) {
     );
 }
 
+/** Returns whether a modal is open that was not open when the calling component mounted. */
+export function useHasLaterModal() {
+    const { modalIds } = useContext(ModalStackContext);
+    const [initialModalIds] = useState(modalIds);
+
+    return modalIds.some(modalId => !initialModalIds.includes(modalId));
+}
+
 /** Keeps a modal on the stack while `isOpen`. Returns view props that hide it from TalkBack under a later modal. */
 export function useModalLayer(isOpen) {
     const modalId = useId();

@@ -9,6 +9,8 @@ import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSessionEnd } from '~/hooks/useSessionEnd';
 import { SnackbarContext, SnackbarVisibilityContext } from '~/hooks/useSnackbar';
 
+import { useHasLaterModal } from './ModalStack';
+
 const DEFAULT_DURATION_MS = 5000;
 // Keeps the tab bar, a composer or a form's button usable while a snackbar shows.
 const BOTTOM_OFFSET = 72;
@@ -33,6 +35,8 @@ export default function SnackbarProvider({ children }) {
 function TimedSnackbar({ isVisible, message, onUndo, actionLabel, onAction, durationMs = DEFAULT_DURATION_MS, onDismiss }) {
     const { t } = useTranslation();
     const keyboardHeight = useKeyboardState(state => state.height);
+    // The snackbar is drawn above every modal, so it would cover the content of one that opens after it.
+    const hasLaterModal = useHasLaterModal();
     const handleAction = onUndo ?? onAction;
     const label = onUndo ? t('actions.undo') : actionLabel;
 
@@ -44,7 +48,7 @@ function TimedSnackbar({ isVisible, message, onUndo, actionLabel, onAction, dura
             duration={durationMs}
             action={handleAction ? { label, onPress: () => handleAction() } : undefined}
             onDismiss={onDismiss}
-            wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
+            wrapperStyle={[{ bottom: keyboardHeight + BOTTOM_OFFSET }, hasLaterModal && styles.hidden]}
             style={styles.snackbar}
         >
             {message}
@@ -53,5 +57,6 @@ function TimedSnackbar({ isVisible, message, onUndo, actionLabel, onAction, dura
 }
 
 const styles = StyleSheet.create({
+    hidden: { display: 'none' },
     snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.field },
 });

@@ -22,6 +22,10 @@ test('sign-up', async ({ page }) => {
     await clickButton(page, 'Create account');
     await captureText(page, 'Your recovery code', 'recovery-code');
     await clickButton(page, 'I wrote it down');
+    await page
+        .getByLabel(/^Word \d+$/)
+        .first()
+        .fill('unknown word');
     await clickButton(page, 'Open my inbox');
     await captureText(page, /^That isn’t word/, 'recovery-check-error');
     await clickButton(page, 'Back');

@@ -1,6 +1,6 @@
 import { Profiler, useState } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, isHiddenFromAccessibility, render, screen, waitFor } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -69,9 +69,10 @@ function EraseButton({ onAnswer }) {
 test('a busy button ignores further presses', async () => {
     const onSave = jest.fn(() => new Promise(() => {}));
     await renderComponent(<SaveButton onSave={onSave} />);
+    const button = screen.getByRole('button', { name: 'Save' });
 
-    await pressButton(user, 'Save');
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await user.press(button);
+    await user.press(button);
 
     expect(onSave).toHaveBeenCalledTimes(1);
 });
@@ -84,6 +85,21 @@ test('a snackbar offers Undo', async () => {
     await pressButton(user, 'Undo');
 
     expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('a snackbar is hidden while a later sheet is open', async () => {
+    await renderComponent(
+        <>
+            <DeleteButton />
+            <OptionRow title="Theme" options={[{ value: 'dark', label: 'Dark' }]} />
+        </>,
+    );
+    await pressButton(user, 'Delete');
+    const message = await screen.findByText('Deleted');
+
+    await pressButton(user, 'Theme');
+
+    expect(isHiddenFromAccessibility(message)).toBe(true);
 });
 
 test('a confirmation that a later one replaces is declined', async () => {

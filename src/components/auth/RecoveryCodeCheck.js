@@ -33,7 +33,10 @@ export default function RecoveryCodeCheck({ recoveryCode, submitLabel, onConfirm
                     key={wordIndex}
                     control={form.control}
                     name={`answers.${fieldIndex}`}
-                    rules={{ validate: answer => validateAnswer(answer, wordIndex) }}
+                    rules={{
+                        required: t('recoveryCheck.missingWord', { position: wordIndex + 1 }),
+                        validate: answer => validateAnswer(answer, wordIndex),
+                    }}
                     label={t('recoveryCheck.word', { position: wordIndex + 1 })}
                     autoFocus={fieldIndex === 0}
                     autoCapitalize="none"

@@ -8,6 +8,7 @@ import FormScreen from '~/components/FormScreen';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
 import { useCopyText } from '~/hooks/useCopyText';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 const MIN_THREE_COLUMN_WIDTH = 380;
 
@@ -16,7 +17,12 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
     const { t } = useTranslation('auth');
     const copyText = useCopyText();
     const { width, fontScale } = useWindowDimensions();
-    const cellStyle = [styles.cell, width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideCell];
+    const { isCompact } = useWindowLayout();
+    const cellStyle = [
+        styles.cell,
+        isCompact && styles.compactCell,
+        width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideCell,
+    ];
 
     return (
         <FormScreen title={t('recoveryCode.title')} description={t('recoveryCode.description')} {...screenProps}>
@@ -55,6 +61,7 @@ const styles = StyleSheet.create({
     code: { gap: spacing.xs },
     grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
     cell: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '33.3%', paddingVertical: 7 },
+    compactCell: { paddingVertical: 3 },
     wideCell: { minWidth: '50%' },
     position: { minWidth: 16 },
     copyButton: { alignSelf: 'center' },

@@ -39,5 +39,6 @@ export default function RecoveryCodeField({ control, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    input: { minHeight: 156 },
+    // With one word per line, an unbounded input would push its message off the screen.
+    input: { minHeight: 156, maxHeight: 180 },
 });

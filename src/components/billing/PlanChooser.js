@@ -14,7 +14,13 @@ import PurchaseFooter from './PurchaseFooter';
 import SizePicker from './SizePicker';
 
 const BYTES_PER_GB = 2 ** 30;
-const DEFAULT_SELECTION = { gb: 5, months: 12 };
+const DEFAULT_MONTHS = 12;
+
+/** Returns the smallest product that holds `usedBytes`, or else the largest. `products` are in ascending order of size. */
+function getDefaultProduct(products, usedBytes) {
+    const productsOfPeriod = products.filter(product => product.months === DEFAULT_MONTHS);
+    return productsOfPeriod.find(product => usedBytes < product.gb * BYTES_PER_GB) ?? productsOfPeriod.at(-1);
+}
 
 function getPurchaseKind(currentGb, selectedGb) {
     if (currentGb === undefined) {
@@ -26,13 +32,13 @@ function getPurchaseKind(currentGb, selectedGb) {
 /** `status` comes from `usePlanStatus`. `subscription` is null for an account that has never paid. */
 export default function PlanChooser({ catalogue, status, subscription, onPurchased }) {
     const { t } = useTranslation('billing');
-    const [{ gb, months }, setSelection] = useState(subscription ?? DEFAULT_SELECTION);
+    const { usedBytes } = status.account;
+    const [{ gb, months }, setSelection] = useState(subscription ?? getDefaultProduct(catalogue.items, usedBytes));
     const productsOfSize = catalogue.items.filter(product => product.gb === gb);
     const productsOfPeriod = catalogue.items.filter(product => product.months === months);
     const selectedProduct = productsOfSize.find(product => product.months === months);
     const currentGb = status.state === 'paid' ? subscription?.gb : undefined;
     const purchaseKind = getPurchaseKind(currentGb, gb);
-    const { usedBytes } = status.account;
 
     return (
         <>
@@ -61,7 +67,7 @@ export default function PlanChooser({ catalogue, status, subscription, onPurchas
                     />
                 )}
                 <Text variant="secondary" color="onSurfaceVariant" align="center">
-                    {t(`terms.${purchaseKind}`, { currentGb, gb })}
+                    {t(`terms.${purchaseKind}`, { currentGb, gb, period: t('period.months', { count: months }) })}
                 </Text>
             </ScrollView>
             <PurchaseFooter

@@ -42,7 +42,7 @@ export default function TotpSetupStep({ setup, onSubmit, ...screenProps }) {
         >
             <View>
                 <Card style={[styles.secretCard, !hasLargeText && styles.secretRow]}>
-                    <QrCodeCard value={setup.uri} label={t('qrCode')} size={isCompact ? 104 : 140} />
+                    <QrCodeCard value={setup.uri} label={t('qrCode')} size={isCompact ? 112 : 140} />
                     <View style={styles.secret}>
                         <Text variant="caption" color="onSurfaceVariant">
                             {t('secret')}

@@ -7,7 +7,6 @@ import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
 import SubmitButton from '~/components/SubmitButton';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
-import { useWindowLayout } from '~/hooks/useWindowLayout';
 import { createVault } from '~/store/actions/vault';
 import { selectUsername } from '~/store/reducers/session';
 
@@ -18,7 +17,6 @@ export default function VaultSetupForm({ onCreated, ...screenProps }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const username = useSelector(selectUsername);
-    const { isCompact } = useWindowLayout();
     const form = useForm({ mode: 'onTouched', defaultValues: { password: '', confirmation: '' } });
     const creation = useFormSubmission(form, submitPassword, {
         area: 'vault',
@@ -35,11 +33,7 @@ export default function VaultSetupForm({ onCreated, ...screenProps }) {
             {...screenProps}
             footer={<SubmitButton label={t('setup.submit')} action={creation} onPress={creation.submit} />}
         >
-            <VaultIntroduction
-                icon={isCompact ? undefined : 'safe-square-outline'}
-                title={t('setup.title')}
-                message={t('setup.message')}
-            />
+            <VaultIntroduction title={t('setup.title')} message={t('setup.message')} />
             <Banner isInline tone="warning" icon="alert-outline" message={t('setup.warning')} />
             <NewPasswordFields
                 form={form}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -14,7 +14,9 @@ import { getNextFieldProps } from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
+import Text from '~/components/Text';
 import { normalizeUsername } from '~/global/security/credentialRules';
+import { spacing } from '~/global/theme';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { signIn } from '~/store/actions/session';
 import { selectUsername } from '~/store/reducers/session';
@@ -61,9 +63,16 @@ export default function SignInScreen({ navigation }) {
                 onSubmitEditing={signInAction.submit}
             />
             <View>
+                <Text variant="secondary" color="onSurfaceVariant" align="center" style={styles.recoveryHint}>
+                    {t('signIn.forgotPassword')}
+                </Text>
                 <Button variant="text" label={t('signIn.useRecoveryCode')} onPress={openRecovery} />
                 {isExpired && <Button variant="text" label={t('signIn.useAnotherAccount')} onPress={erasure.run} />}
             </View>
         </FormScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    recoveryHint: { marginTop: spacing.sm, marginBottom: -spacing.sm },
+});
