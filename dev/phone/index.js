@@ -1,6 +1,6 @@
-import { DevSettings } from 'react-native';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
 
 import { defineBackgroundTask } from '~/platform/backgroundTasks';
 import { createNativeServices } from '~/platform/createNativeServices';
@@ -16,14 +16,19 @@ const { hostname } = new URL(`http://${hostUri}`);
 const billing = createFakeBilling();
 const services = { ...createNativeServices({ apiBaseUrl: `http://${hostname}:${extra.apiPort}` }), billing };
 
-for (const outcome of BILLING_OUTCOMES) {
-    DevSettings.addMenuItem(`Purchase outcome: ${outcome}`, () => billing.setOutcome(outcome));
+function registerMenuItems(openSelfTest) {
+    const billingItems = BILLING_OUTCOMES.map(outcome => ({
+        name: `Purchase outcome: ${outcome}`,
+        callback: () => billing.setOutcome(outcome),
+        shouldCollapse: true,
+    }));
+    registerDevMenuItems([{ name: 'Device self-test', callback: openSelfTest, shouldCollapse: true }, ...billingItems]);
 }
 
 defineBackgroundTask(() => runBackgroundSync(services));
 registerRootComponent(() => (
     <>
         <App services={services} />
-        <SelfTestModal services={services} />
+        <SelfTestModal services={services} onReady={registerMenuItems} />
     </>
 ));

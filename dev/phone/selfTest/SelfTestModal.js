@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { Modal } from 'react-native';
-import { registerDevMenuItems } from 'expo-dev-client';
+import { Modal, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -9,20 +8,25 @@ import { useDisclosure } from '~/hooks/useDisclosure';
 
 import SelfTestScreen from './SelfTestScreen';
 
-const THEME = createTheme('dark', DEFAULT_ACCENT_NAME);
+const DARK_THEME = createTheme('dark', DEFAULT_ACCENT_NAME);
+const LIGHT_THEME = createTheme('light', DEFAULT_ACCENT_NAME);
 
-/** Opens from the developer menu. It is mounted beside the app, so it works when a native module keeps the app from starting. */
-export default function SelfTestModal({ services }) {
+/**
+ * Mounted beside the app, so it works when a native module keeps the app from starting.
+ * `onReady` receives the function that opens it.
+ */
+export default function SelfTestModal({ services, onReady }) {
+    const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
     const { isVisible, open, close } = useDisclosure();
 
     useEffect(() => {
-        registerDevMenuItems([{ name: 'Device self-test', callback: open, shouldCollapse: true }]);
-    }, [open]);
+        onReady(open);
+    }, [onReady, open]);
 
     return (
         <Modal visible={isVisible} animationType="slide" onRequestClose={close}>
             <SafeAreaProvider>
-                <ThemeProvider theme={THEME}>
+                <ThemeProvider theme={theme}>
                     <SelfTestScreen services={services} onClose={close} />
                 </ThemeProvider>
             </SafeAreaProvider>

@@ -44,7 +44,7 @@ export default function SelfTestScreen({ services, onClose }) {
                     Device self-test
                 </Text>
             </View>
-            <ScrollView>
+            <ScrollView contentContainerStyle={styles.content}>
                 <ListSection
                     title={results ? `${passedCount} of ${CHECKS.length} passed` : 'Native modules'}
                     footer="Account data is not touched."
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
         minHeight: sizes.header,
         paddingHorizontal: spacing.xs,
     },
+    content: { paddingHorizontal: spacing.lg },
     button: { margin: spacing.lg },
 });
