@@ -14,10 +14,9 @@ test('export', async ({ page }) => {
     await expect(page.getByText('letterlock-mail.mbox')).toBeVisible();
     await page.getByRole('button', { name: 'Unlock Vault' }).click();
     await captureScreen(page, 'unlock-vault');
-    await submitVaultPassword(page, SEED_VAULT_PASSWORD);
     const heldDownload = new Promise(resolve => page.route('**/media/*', resolve));
-    await page.getByRole('button', { name: 'Export Vault' }).click({ timeout: KEY_DERIVATION_TIMEOUT_MS });
-    await expect(page.getByText('Exporting')).toBeVisible();
+    await submitVaultPassword(page, SEED_VAULT_PASSWORD);
+    await expect(page.getByText('Exporting')).toBeVisible({ timeout: KEY_DERIVATION_TIMEOUT_MS });
     await captureScreen(page, 'progress');
 
     await (await heldDownload).abort();

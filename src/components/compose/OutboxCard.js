@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '~/components/Badge';
@@ -11,38 +10,22 @@ import Card from '~/components/Card';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import FileTransferProgress from '~/components/files/FileTransferProgress';
 import { useFileTransfer } from '~/components/files/useFileTransfer';
-import { getConversationTitle } from '~/components/groups/conversationText';
 import Text from '~/components/Text';
-import { formatRecipientNames } from '~/global/compose/recipients';
 import { isPlanError } from '~/global/compose/sendChecks';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
-import { useGetChatLockStateQuery } from '~/store/queries/chat';
-import { useGetConversationQuery } from '~/store/queries/groups';
 
 import { getShownState, listFailureTexts, STATE_APPEARANCES } from './outboxState';
 import { useOutboxActions } from './useOutboxActions';
-
-/** Returns whom a mail or chat message is for. The Outbox is outside the biometric lock, so it names no chat under one. */
-function useRecipientNames({ mail, conversationId }) {
-    const { t } = useTranslation('compose');
-    const { data: lockState } = useGetChatLockStateQuery();
-    const canShowChatTitle = conversationId && lockState === 'off';
-    const { currentData: conversation } = useGetConversationQuery(canShowChatTitle ? conversationId : skipToken);
-
-    if (mail) {
-        return formatRecipientNames(mail.recipients);
-    }
-    return conversation ? getConversationTitle(t, conversation) : null;
-}
+import { useOutboxSummary } from './useOutboxSummary';
 
 function OutboxCard({ item }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const { editing, retrying, discarding } = useOutboxActions(item);
     const { data: connectionStatus } = useGetConnectionStatusQuery();
-    const recipientNames = useRecipientNames(item);
+    const { title, recipientNames } = useOutboxSummary(item);
     const { mail, conversationId, error } = item;
     const state = getShownState(item, connectionStatus);
     const isPartlyDelivered = state === 'partlyDelivered';
@@ -58,7 +41,7 @@ function OutboxCard({ item }) {
                     </Text>
                 </View>
                 <Text weight="semibold" numberOfLines={2}>
-                    {mail ? mail.subject || t('mail:row.noSubject') : t([`outbox.kinds.${item.kind}`, 'outbox.kinds.other'])}
+                    {title}
                 </Text>
                 {recipientNames !== null && (
                     <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>

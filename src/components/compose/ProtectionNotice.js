@@ -8,15 +8,13 @@ import { SECURITY_APPEARANCES } from '~/components/mail/SecurityIcon';
 import Text from '~/components/Text';
 import { isValidAddress, removeAddressTag } from '~/global/addresses';
 import { commitAllTypedText } from '~/global/compose/draft';
-import { listRecipients } from '~/global/compose/recipients';
+import { listAddresses, listRecipients } from '~/global/compose/recipients';
 import { spacing } from '~/global/theme';
 
 /** Shows how the mail would be protected if it were sent now, so an address that is still being typed counts too. */
 function ProtectionNotice({ getRecipientStatus, ...recipientFields }) {
     const { t } = useTranslation('compose');
-    const addresses = listRecipients(commitAllTypedText(recipientFields))
-        .map(recipient => recipient.address)
-        .filter(isValidAddress);
+    const addresses = listAddresses(listRecipients(commitAllTypedText(recipientFields))).filter(isValidAddress);
     if (addresses.length === 0) {
         return null;
     }

@@ -8,6 +8,7 @@ import Touchable from '~/components/Touchable';
 import { makeStyles, radii, sizes, spacing } from '~/global/theme';
 import { useCopyText } from '~/hooks/useCopyText';
 import { useDisclosure } from '~/hooks/useDisclosure';
+import { useGetPersonQuery } from '~/store/queries/contacts';
 
 const CHIP_HEIGHT = 36;
 const VERTICAL_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
@@ -23,7 +24,8 @@ function RecipientChip({ recipient, status, onEdit, onRemove }) {
     const styles = useStyles();
     const sheet = useDisclosure();
     const copyText = useCopyText();
-    const title = recipient.name || recipient.address;
+    const { currentData: person } = useGetPersonQuery(recipient.address);
+    const title = person?.name || recipient.name || recipient.address;
     const hasError = STATUS_ICONS[status].color === 'error';
 
     return (

@@ -6,7 +6,9 @@ import Text from '~/components/Text';
 import TextInput from '~/components/TextInput';
 import Touchable from '~/components/Touchable';
 import { addRecipients, commitTypedText, editRecipient, removeRecipient, setTypedText } from '~/global/compose/draft';
+import { listAddresses } from '~/global/compose/recipients';
 import { radii, sizes, spacing } from '~/global/theme';
+import { useSuggestRecipientsQuery } from '~/store/queries/compose';
 
 import { useFieldStyles } from './fieldStyles';
 import RecipientChip from './RecipientChip';
@@ -30,6 +32,10 @@ function RecipientField({
     const { t } = useTranslation('compose');
     const fieldStyles = useFieldStyles();
     const inputRef = useRef(null);
+    const suggestionQuery = useSuggestRecipientsQuery(
+        { text, excludedAddresses: listAddresses(recipients) },
+        { skip: !isActive },
+    );
     const firstErrorAddress = recipients.find(({ address }) =>
         ERROR_STATUSES.includes(getRecipientStatus(address)),
     )?.address;
@@ -45,6 +51,21 @@ function RecipientField({
         },
         [editor, field],
     );
+
+    function addRecipient(recipient) {
+        editor.updateDraft(draft => addRecipients(draft, field, [recipient]));
+    }
+
+    function handleSubmit() {
+        const firstSuggestion = suggestionQuery.currentData?.[0];
+        if (text === '') {
+            onSubmitEmpty();
+        } else if (firstSuggestion && !text.includes('@')) {
+            addRecipient(firstSuggestion.recipient);
+        } else {
+            editor.updateDraft(draft => commitTypedText(draft, field));
+        }
+    }
 
     function handleKeyPress({ nativeEvent }) {
         if (nativeEvent.key === 'Backspace' && text === '' && recipients.length > 0) {
@@ -82,9 +103,7 @@ function RecipientField({
                         onChangeText={nextText => editor.updateDraft(draft => setTypedText(draft, field, nextText))}
                         onFocus={() => onFocus(field)}
                         onKeyPress={handleKeyPress}
-                        onSubmitEditing={() =>
-                            text ? editor.updateDraft(draft => commitTypedText(draft, field)) : onSubmitEmpty()
-                        }
+                        onSubmitEditing={handleSubmit}
                         style={[styles.input, text !== '' && styles.filledInput]}
                     />
                 </View>
@@ -101,12 +120,8 @@ function RecipientField({
                     {t(`recipientError.${getRecipientStatus(firstErrorAddress)}`, { address: firstErrorAddress })}
                 </Text>
             )}
-            {isActive && text.trim() !== '' && (
-                <RecipientSuggestions
-                    text={text}
-                    excludedAddresses={recipients.map(recipient => recipient.address)}
-                    onSelect={recipient => editor.updateDraft(draft => addRecipients(draft, field, [recipient]))}
-                />
+            {isActive && text !== '' && (
+                <RecipientSuggestions suggestions={suggestionQuery.data ?? []} onSelect={addRecipient} />
             )}
         </View>
     );

@@ -1,19 +1,16 @@
 import Avatar from '~/components/Avatar';
 import ListRow from '~/components/ListRow';
-import { useSuggestRecipientsQuery } from '~/store/queries/compose';
 
-export default function RecipientSuggestions({ text, excludedAddresses, onSelect }) {
-    const { data: suggestions = [] } = useSuggestRecipientsQuery({ text, excludedAddresses });
-
-    return suggestions.map(({ name, address }) => (
+export default function RecipientSuggestions({ suggestions, onSelect }) {
+    return suggestions.map(({ recipient, displayName }) => (
         <ListRow
-            key={address}
-            leading={<Avatar address={address} name={name} size={36} />}
-            title={name || address}
-            subtitle={name && address}
+            key={recipient.address}
+            leading={<Avatar address={recipient.address} name={displayName} size={36} />}
+            title={displayName || recipient.address}
+            subtitle={displayName && recipient.address}
             subtitleLineCount={1}
             hasChevron={false}
-            onPress={() => onSelect({ name, address })}
+            onPress={() => onSelect(recipient)}
         />
     ));
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -21,14 +22,20 @@ const ICONS_BY_CATEGORY = {
     vault: 'safe-square-outline',
 };
 
-/** `actionLabel` and `onAction` replace the button that starts the export. */
-export default function ExportCard({ category, actionLabel, onAction }) {
+/** `actionLabel` and `onAction` replace the button that starts the export. With `startsOnMount` it needs no press. */
+export default function ExportCard({ category, startsOnMount = false, actionLabel, onAction }) {
     const { t } = useTranslation('export');
     const { start, cancel, isRunning, percent, result, errorText } = useExport(category);
     const title = t(`categories.${category}.title`);
     const hasFiles = result?.files.length > 0;
     const resultText = hasFiles ? t('saveReminder') : t('empty');
     const label = actionLabel ?? t(errorText ? 'actions.retry' : 'start');
+
+    useEffect(() => {
+        if (startsOnMount) {
+            start();
+        }
+    }, [startsOnMount, start]);
 
     return (
         <Card style={styles.card}>

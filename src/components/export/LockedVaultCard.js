@@ -7,10 +7,15 @@ import { unlockVault } from '~/store/actions/vault';
 
 import ExportCard from './ExportCard';
 
-export default function LockedVaultCard() {
+export default function LockedVaultCard({ onUnlock }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const dialog = useDisclosure();
+
+    async function submitPassword(password) {
+        await dispatch(unlockVault(password));
+        onUnlock();
+    }
 
     return (
         <>
@@ -24,7 +29,7 @@ export default function LockedVaultCard() {
                 label={t('password')}
                 autoComplete="off"
                 submitLabel={t('locked.unlock')}
-                onSubmit={password => dispatch(unlockVault(password))}
+                onSubmit={submitPassword}
             />
         </>
     );

@@ -9,14 +9,14 @@ import Touchable from '~/components/Touchable';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 
-import { getSenderName } from './senderName';
+import { getSenderAvatarProps, getSenderName } from './senderName';
 
 export default function CollapsedMessage({ message, onPress }) {
     const { t } = useTranslation('message');
 
     return (
         <Touchable aria-expanded={false} onPress={onPress} style={styles.row}>
-            <Avatar address={message.from.address} name={message.contactName || message.from.name} />
+            <Avatar {...getSenderAvatarProps(message)} />
             <View style={styles.texts}>
                 <View style={styles.line}>
                     <Text weight="medium" numberOfLines={1} style={styles.name}>

@@ -14,7 +14,14 @@ import { formatListTime } from '~/global/i18n/formatters';
 import { radii, sizes, spacing } from '~/global/theme';
 
 import MessageDetails from './MessageDetails';
-import { getSenderName } from './senderName';
+import { getSenderAvatarProps, getSenderName } from './senderName';
+
+function getRecipientNames({ title, content, isOutgoing, deliveredTo }) {
+    if (isOutgoing) {
+        return title;
+    }
+    return (content && formatRecipientNames([...content.to, ...content.cc])) || deliveredTo;
+}
 
 /** `onMenuPress` adds a menu button, for a message that shares its screen with others. */
 export default function MessageHeader({ message, onMenuPress }) {
@@ -22,8 +29,7 @@ export default function MessageHeader({ message, onMenuPress }) {
     const navigation = useNavigation();
     const senderName = getSenderName(t, message);
     const [areDetailsShown, setAreDetailsShown] = useState(false);
-    const { from, content, bcc, isOutgoing } = message;
-    const recipientNames = content && formatRecipientNames([...content.to, ...content.cc, ...bcc]);
+    const { from, content, isOutgoing } = message;
     const showsRecipients = isOutgoing ? content !== null : senderName === from.address;
 
     return (
@@ -36,7 +42,7 @@ export default function MessageHeader({ message, onMenuPress }) {
                     onPress={() => navigation.navigate('Contact', { address: from.address.toLowerCase() })}
                     style={styles.avatarButton}
                 >
-                    <Avatar address={from.address} name={message.contactName || from.name} />
+                    <Avatar {...getSenderAvatarProps(message)} />
                 </Touchable>
                 <Touchable
                     aria-expanded={areDetailsShown}
@@ -61,9 +67,7 @@ export default function MessageHeader({ message, onMenuPress }) {
                             ellipsizeMode={showsRecipients ? 'tail' : 'middle'}
                             style={styles.shrinkingText}
                         >
-                            {showsRecipients
-                                ? t('toRecipients', { recipients: recipientNames || message.deliveredTo })
-                                : from.address}
+                            {showsRecipients ? t('toRecipients', { recipients: getRecipientNames(message) }) : from.address}
                         </Text>
                         <Icon name={areDetailsShown ? 'chevron-up' : 'chevron-down'} size={18} />
                     </View>

@@ -3,7 +3,7 @@ import { convertTextToEditorHtml, sanitizeEditorHtml } from './editorHtml';
 import { deduplicateRecipients, listRecipients, RECIPIENT_FIELDS } from './recipients';
 
 /**
- * @typedef {{name: string, address: string}} Recipient
+ * @typedef {{name: string, address: string}} Recipient `name` is sent with the mail.
  *
  * @typedef {object} Draft
  * @property {{id: string, address: string} | null} alias The sending alias, or null for the main address.

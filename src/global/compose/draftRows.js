@@ -5,38 +5,46 @@ import { buildMatchExcerpts, buildPreview } from '~/global/mail/preview';
 import { commitAllTypedText, createDraft } from './draft';
 import { discardDraft, getSavedDraft, listSavedDrafts } from './drafts';
 import { discardRefusedSends } from './queuedMail';
+import { applyContactNames } from './recipientNames';
 import { formatRecipientNames, formatRecipients, listRecipients } from './recipients';
 
-function getSearchableFields(draft) {
+async function summarizeDraft(session, { id, draft, updatedAt }) {
+    const { subject, bodyHtml, attachments, ...recipientFields } = draft ?? createDraft();
     return {
-        recipients: listRecipients(commitAllTypedText(draft)),
-        subject: draft.subject,
-        bodyText: convertHtmlToText(draft.bodyHtml),
-        fileNames: draft.attachments.map(({ fileName }) => fileName).join(', '),
+        id,
+        updatedAt,
+        isReadable: draft !== null,
+        recipients: await applyContactNames(session, listRecipients(commitAllTypedText(recipientFields))),
+        subject,
+        bodyText: convertHtmlToText(bodyHtml),
+        hasAttachments: attachments.length > 0,
+        fileNames: attachments.map(({ fileName }) => fileName).join(', '),
     };
 }
 
-function buildDraftRow({ id, draft, updatedAt }, searchText = '') {
-    const { recipients, subject, bodyText, fileNames } = getSearchableFields(draft ?? createDraft());
+async function listDraftSummaries(session) {
+    return Promise.all((await listSavedDrafts(session)).map(savedDraft => summarizeDraft(session, savedDraft)));
+}
+
+function buildDraftRow(summary, searchText) {
     return {
-        id,
-        title: formatRecipientNames(recipients),
-        avatarAddress: recipients[0]?.address ?? '',
-        ...buildMatchExcerpts({ subject, preview: buildPreview(bodyText), bodyText, fileNames }, searchText),
-        time: updatedAt,
+        id: summary.id,
+        title: formatRecipientNames(summary.recipients),
+        avatarAddress: summary.recipients[0]?.address ?? '',
+        ...buildMatchExcerpts({ ...summary, preview: buildPreview(summary.bodyText) }, searchText),
+        time: summary.updatedAt,
         isOutgoing: true,
-        hasAttachments: draft?.attachments.length > 0,
-        security: draft ? null : 'unreadable',
+        hasAttachments: summary.hasAttachments,
+        security: summary.isReadable ? null : 'unreadable',
     };
 }
 
 export async function listDraftRows(session) {
-    return (await listSavedDrafts(session)).map(savedDraft => buildDraftRow(savedDraft));
+    return (await listDraftSummaries(session)).map(summary => buildDraftRow(summary, ''));
 }
 
-function isMatchingDraft(draft, searchText) {
-    const { recipients, subject, bodyText, fileNames } = getSearchableFields(draft);
-    return matchesSearchText([formatRecipients(recipients), subject, bodyText, fileNames].join('\n'), searchText);
+function getSearchableText({ recipients, subject, bodyText, fileNames }) {
+    return [formatRecipients(recipients), subject, bodyText, fileNames].join('\n');
 }
 
 /** Returns the rows of the drafts that match a mail search. Unsent edits are outbox entries, so no index has them. */
@@ -45,9 +53,9 @@ export async function searchDraftRows(session, { searchText, filter }) {
     if (!canMatch) {
         return [];
     }
-    return (await listSavedDrafts(session))
-        .filter(({ draft }) => draft && isMatchingDraft(draft, searchText))
-        .map(savedDraft => buildDraftRow(savedDraft, searchText))
+    return (await listDraftSummaries(session))
+        .filter(summary => matchesSearchText(getSearchableText(summary), searchText))
+        .map(summary => buildDraftRow(summary, searchText))
         .filter(row => filter === 'all' || row.hasAttachments);
 }
 

@@ -4,9 +4,10 @@ import { getMail } from '~/global/mail/messages';
 
 import { createDraft } from './draft';
 import { createDraftEditor } from './draftEditor';
-import { getSavedDraft } from './drafts';
+import { getSavedDraft, listSavedDrafts } from './drafts';
 import { parseMailto } from './mailto';
 import { discardRefusedSends } from './queuedMail';
+import { listAddresses, listRecipients } from './recipients';
 import { createForwardDraft, createReplyDraft } from './replies';
 
 async function loadSavedDraft(session, draftId) {
@@ -37,6 +38,18 @@ async function createInitialDraft(session, { replyToMailId, replyAll, forwardMai
     return createDraft({ ...(mailto && parseMailto(mailto)), alias });
 }
 
+function getRecipientKey(draft) {
+    return listAddresses(listRecipients(draft)).sort().join();
+}
+
+/** Returns the saved draft that continues `reply`. The recipients are compared, because Reply and Reply all differ in them. */
+async function findSavedReply(session, reply) {
+    const savedDrafts = await listSavedDrafts(session);
+    return savedDrafts.find(
+        ({ draft }) => draft?.inReplyTo === reply.inReplyTo && getRecipientKey(draft) === getRecipientKey(reply),
+    );
+}
+
 /**
  * Opens an editor for `source`, which holds `draftId`, `replyToMailId` with `replyAll`, `forwardMailId`, or the optional
  * `mailto` and `alias` of a new mail. `translate` looks up a string of the `compose` namespace.
@@ -45,5 +58,7 @@ export async function openDraftEditor(session, source, translate) {
     if (source.draftId) {
         return createDraftEditor(session, await loadSavedDraft(session, source.draftId));
     }
-    return createDraftEditor(session, { draft: await createInitialDraft(session, source, translate) });
+    const draft = await createInitialDraft(session, source, translate);
+    const savedReply = draft.inReplyTo && (await findSavedReply(session, draft));
+    return createDraftEditor(session, savedReply ? await loadSavedDraft(session, savedReply.id) : { draft });
 }

@@ -18,6 +18,8 @@ import { listRefusedResults } from './sendRequest';
  */
 
 const SEND_CHAT_MESSAGE = 'chat.send';
+// Key pins and receipts, which the app queues without a user action.
+const AUTOMATIC_ENTRY_TYPES = ['record.create', 'chat.delivered', 'chat.read'];
 
 function isListedEntry({ type, error }) {
     return type === SEND_MAIL || type === SEND_CHAT_MESSAGE || error !== null;
@@ -49,7 +51,7 @@ function describeEntry(entry) {
 }
 
 /**
- * Lists mail, chat messages and whatever has failed, newest first. Other entries are only counted.
+ * Lists mail, chat messages and whatever has failed, newest first. The user's other changes are only counted.
  *
  * @returns {{items: OutboxItem[], pendingChangeCount: number}}
  */
@@ -57,9 +59,10 @@ export function getOutboxItems(session) {
     const entries = session.outbox.getEntries();
     // The draft saves in the queue of a mail are part of sending it.
     const mailQueues = entries.filter(entry => entry.type === SEND_MAIL).map(entry => entry.queue);
+    const otherEntries = entries.filter(entry => !isListedEntry(entry) && !mailQueues.includes(entry.queue));
     return {
         items: entries.filter(isListedEntry).map(describeEntry).reverse(),
-        pendingChangeCount: entries.filter(entry => !isListedEntry(entry) && !mailQueues.includes(entry.queue)).length,
+        pendingChangeCount: otherEntries.filter(entry => !AUTOMATIC_ENTRY_TYPES.includes(entry.type)).length,
     };
 }
 

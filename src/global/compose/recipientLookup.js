@@ -4,24 +4,31 @@ import { isUsername } from '~/global/contacts/typedAddress';
 import { findCorrespondents } from '~/global/mail/correspondents';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
+import { applyContactNames } from './recipientNames';
 import { normalizeRecipients } from './recipients';
 
 const MAX_SUGGESTION_COUNT = 5;
 
 async function findCandidates(session, text) {
-    const people = [...filterPeople(await getContacts(session), text), ...(await findCorrespondents(session, text))];
+    if (text.trim() === '') {
+        return [];
+    }
+    const contacts = filterPeople(await getContacts(session), text).map(({ address }) => ({ address }));
+    const people = [...contacts, ...(await findCorrespondents(session, text))];
     const username = text.trim().toLowerCase();
     return people.length === 0 && isUsername(username) ? [{ address: `${username}@${session.mailDomain}` }] : people;
 }
 
 /**
- * Returns matching contacts, then matching people from past mail. Without either, a username is completed with the
- * server's domain. It searches only the device.
+ * Returns `{recipient, displayName}` for matching contacts, then for matching people from past mail. Without either, a
+ * username is completed with the server's domain. It searches only the device.
  */
 export async function suggestRecipients(session, { text, excludedAddresses }) {
-    return normalizeRecipients(await findCandidates(session, text))
+    const recipients = normalizeRecipients(await findCandidates(session, text))
         .filter(({ address }) => isValidAddress(address) && !excludedAddresses.includes(address))
         .slice(0, MAX_SUGGESTION_COUNT);
+    const displayedRecipients = await applyContactNames(session, recipients);
+    return recipients.map((recipient, index) => ({ recipient, displayName: displayedRecipients[index].name }));
 }
 
 /**

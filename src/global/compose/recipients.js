@@ -31,6 +31,10 @@ export function listRecipients({ to, cc, bcc }) {
     return deduplicateRecipients([...to, ...cc, ...bcc]);
 }
 
+export function listAddresses(recipients) {
+    return recipients.map(recipient => recipient.address);
+}
+
 export function formatRecipientNames(recipients) {
     return recipients.map(({ name, address }) => name || address).join(', ');
 }

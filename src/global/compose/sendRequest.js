@@ -6,16 +6,12 @@ import { getMissingAttachments, releaseAttachments, uploadAttachment } from './a
 import { pinDraftId } from './draftRequests';
 import { discardReplaceableSaves } from './drafts';
 import { lookUpRecipients } from './recipientLookup';
-import { deduplicateRecipients, listRecipients } from './recipients';
+import { deduplicateRecipients, listAddresses, listRecipients } from './recipients';
 
 const ACCEPTED_STATUSES = ['delivered', 'queued'];
 
 export function listRefusedResults(results) {
     return results.filter(result => !ACCEPTED_STATUSES.includes(result.status));
-}
-
-function listAddresses(recipients) {
-    return recipients.map(recipient => recipient.address);
 }
 
 /** Returns `{address, keys}` for each internal recipient that exists. The server reports the others as unknown. */

@@ -21,7 +21,7 @@ function buildListRow(row) {
     return {
         ...buildRowState(row),
         aliasId: row.aliasId,
-        title: row.contactName || row.title,
+        title: row.title,
         avatarAddress: row.avatarAddress,
         subject: row.subject,
         preview: row.preview,

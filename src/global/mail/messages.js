@@ -18,7 +18,7 @@ function buildMessage(row) {
         isStarred: row.isStarred === 1,
         receivedAt: row.receivedAt,
         from: { name: row.fromName, address: row.fromAddress },
-        contactName: row.contactName,
+        title: row.title,
         subject: row.subject,
         preview: row.preview,
         hasAttachments: row.hasAttachments === 1,

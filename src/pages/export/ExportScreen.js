@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ import { useGetVaultStatusQuery } from '~/store/queries/vault';
 export default function ExportScreen() {
     const { t } = useTranslation('export');
     const { data: vaultStatus } = useGetVaultStatusQuery();
+    const [wasUnlockedForExport, setWasUnlockedForExport] = useState(false);
 
     return (
         <Screen>
@@ -31,8 +33,8 @@ export default function ExportScreen() {
                 <ExportCard category="chats" />
                 <ExportCard category="contacts" />
                 <ExportCard category="aliases" />
-                {vaultStatus === 'unlocked' && <ExportCard category="vault" />}
-                {vaultStatus === 'locked' && <LockedVaultCard />}
+                {vaultStatus === 'unlocked' && <ExportCard category="vault" startsOnMount={wasUnlockedForExport} />}
+                {vaultStatus === 'locked' && <LockedVaultCard onUnlock={() => setWasUnlockedForExport(true)} />}
                 <Text variant="secondary" color="onSurfaceVariant" style={styles.footer}>
                     {t('footer')}
                 </Text>

@@ -2,28 +2,21 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import Banner from '~/components/Banner';
 import DraftList from '~/components/compose/DraftList';
 import DraftSelectionHeader from '~/components/compose/DraftSelectionHeader';
-import OutboxBanner from '~/components/compose/OutboxBanner';
-import ConnectionBanner from '~/components/ConnectionBanner';
 import ErrorState from '~/components/ErrorState';
 import Fab from '~/components/Fab';
 import Header from '~/components/Header';
 import EmptyFolder from '~/components/mail/EmptyFolder';
+import FolderBanners from '~/components/mail/FolderBanners';
 import FolderTabs from '~/components/mail/FolderTabs';
 import MailList from '~/components/mail/MailList';
 import MailSelectionHeader from '~/components/mail/MailSelectionHeader';
-import SyncProgress from '~/components/mail/SyncProgress';
-import { useMailActions } from '~/components/mail/useMailActions';
 import { usePagedSelection } from '~/components/mail/usePagedSelection';
 import { useRowRange } from '~/components/mail/useRowRange';
 import { useRowSelection } from '~/components/mail/useRowSelection';
-import NotificationPrompt from '~/components/notifications/NotificationPrompt';
-import PlanBanner from '~/components/PlanBanner';
 import Screen from '~/components/Screen';
 import SkeletonRows from '~/components/SkeletonRows';
-import { isPurgedFolder } from '~/global/mail/folders';
 import { getListedMailIds } from '~/store/actions/mail';
 import { useGetSyncProgressQuery } from '~/store/queries/account';
 import { useGetAliasesQuery } from '~/store/queries/aliases';
@@ -33,7 +26,6 @@ import { useListThreadsQuery } from '~/store/queries/mail';
 export default function MailScreen({ navigation, route }) {
     const { t } = useTranslation('mail');
     const dispatch = useDispatch();
-    const mailActions = useMailActions();
     const { data: aliases = [] } = useGetAliasesQuery();
     const { data: syncProgress } = useGetSyncProgressQuery();
     const alias = aliases.find(({ id }) => id === route.params?.aliasId);
@@ -123,19 +115,7 @@ export default function MailScreen({ navigation, route }) {
                 onFolderChange={selectFolder}
                 onAliasChange={selectAlias}
             />
-            <ConnectionBanner offlineMessage={t('offline')} />
-            <PlanBanner showsTrial={folder === 'inbox'} />
-            <OutboxBanner />
-            {folder === 'inbox' && rows?.length > 0 && <NotificationPrompt />}
-            <SyncProgress />
-            {isPurgedFolder(folder) && !alias && rows?.length > 0 && (
-                <Banner
-                    icon="delete-clock-outline"
-                    message={t('purge.notice')}
-                    actionLabel={t('purge.action', { folder: t(`folders.${folder}`) })}
-                    onAction={() => mailActions.emptyFolder(folder)}
-                />
-            )}
+            <FolderBanners folder={folder} hasRows={rows?.length > 0} isFiltered={Boolean(alias)} />
             {renderContent()}
             {!mailSelection.isActive && !draftSelection.isActive && (
                 <Fab icon="pencil-outline" label={t('compose')} onPress={() => navigation.navigate('Compose')} />

@@ -3,6 +3,7 @@ import { createTemporaryFile } from '~/global/files/temporaryFiles';
 import { drawSamplePhoto } from '../../../../dev/fakes/sampleMedia';
 import { editDraft, listDraftSubjects, openEditor } from '../../../../tests/support/compose';
 import { countTemporaryFiles, readPlaintext } from '../../../../tests/support/files';
+import { storeMail } from '../../../../tests/support/mailEntities';
 import {
     closeOfflineSessions,
     openOfflineSession,
@@ -123,6 +124,27 @@ describe('saving', () => {
         await storeEntities(session, 'draft', [entity]);
 
         expect(await listDraftRows(session)).toMatchObject([{ id: entity.id, security: 'unreadable' }]);
+    });
+});
+
+describe('with a saved reply', () => {
+    let replyToMailId;
+
+    beforeEach(async () => {
+        replyToMailId = await storeMail(session, { content: { messageId: 'first@example.com', cc: to } });
+        await editDraft(session, { subject: 'Unfinished' }, { replyToMailId });
+    });
+
+    test('Reply reopens it', async () => {
+        editor = await openEditor(session, { replyToMailId });
+
+        expect(editor.getState().draft.subject).toBe('Unfinished');
+    });
+
+    test('Reply all starts another draft', async () => {
+        editor = await openEditor(session, { replyToMailId, replyAll: true });
+
+        expect(editor.getState().draft).toMatchObject({ subject: 'Re: Subject', cc: to });
     });
 });
 

@@ -15,8 +15,8 @@ beforeEach(async () => {
 
 afterEach(closeOfflineSessions);
 
-async function getNewestRowTitle() {
-    const { rows } = await listThreads(session, { folder: 'inbox', limit: 1 });
+async function getNewestRowTitle(folder = 'inbox') {
+    const { rows } = await listThreads(session, { folder, limit: 1 });
     return rows[0].title;
 }
 
@@ -38,4 +38,13 @@ test("mail under a changed key is not listed under the contact's name", async ()
     await storeMail(session, { sender: createSender(session, CONTACT.address) });
 
     expect(await getNewestRowTitle()).toBe(CONTACT.address);
+});
+
+test("a recipient without a name is listed under the contact's name", async () => {
+    const sender = { address: session.address, identity: session.keyring.identity };
+    const to = [{ address: CONTACT.address }, { address: 'office@example.com' }];
+
+    await storeMail(session, { sender, folder: 'sent', deliveredTo: null, content: { to } });
+
+    expect(await getNewestRowTitle('sent')).toBe('Mum, office@example.com');
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import Touchable from '~/components/Touchable';
 import { createAlias, setAliasActive } from '~/global/aliases/aliases';
 import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
+import { saveContact } from '~/global/contacts/contacts';
 
 import { fillStorage } from '../../../../tests/support/billing';
 import { sendDraft } from '../../../../tests/support/compose';
@@ -39,6 +40,17 @@ test('invalid and unknown addresses are marked on their chips', async () => {
 
     expect(await screen.findByLabelText('Nobody, No one on Letterlock has this address')).toBeOnTheScreen();
     expect(screen.getByLabelText('mara@example, Not a valid mail address')).toBeOnTheScreen();
+});
+
+test('Return after part of a name takes the first suggestion', async () => {
+    await saveContact(device.session, { name: 'Landlady', address: 'office@example.com' });
+    user = await renderApp(device);
+    await writeMail(user, { To: 'land' });
+    await screen.findByText('Landlady');
+
+    await user.type(screen.getByLabelText('To'), '', { submitEditing: true });
+
+    expect(await screen.findByRole('button', { name: /^Landlady, Outside Letterlock/ })).toBeOnTheScreen();
 });
 
 test('sending from an alias warns when the text holds the main address', async () => {

@@ -32,6 +32,14 @@ describe('a chat message that a key change holds', () => {
         expect(await listSentTexts(robin, conversationId)).toEqual(['Hello', 'Is that you?']);
     });
 
+    test('is listed with its text', async () => {
+        const user = await renderApp(robin);
+
+        await pressDrawerEntry(user, 'Outbox');
+
+        expect(await screen.findByText('Is that you?')).toBeOnTheScreen();
+    });
+
     test('shows neither its text nor its recipient under the biometric lock', async () => {
         await updatePrivacySettings(robin.session, { biometricLock: true });
         const user = await renderApp(robin);
