@@ -7,11 +7,27 @@ import { signInDevice } from './devices';
 export { expect };
 export { captureScreen } from './playwright/captureScreen';
 
-/** Playwright's `test`. It closes the test's headless devices, and fails on an uncaught error in the page. */
+// react-native-paper asks for the native animation driver, which only a phone has.
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+function isUnexpectedMessage(message) {
+    // Chromium's own messages, such as the report of a failed request, have no arguments.
+    const isFromScript = message.args().length > 0;
+    return (
+        isFromScript && ['warning', 'error'].includes(message.type()) && !message.text().startsWith(NATIVE_DRIVER_WARNING)
+    );
+}
+
+/** Playwright's `test`. It closes the test's headless devices, and fails if the page throws, warns or logs an error. */
 export const test = baseTest.extend({
     async page({ page }, runTest) {
         const pageErrors = [];
         page.on('pageerror', error => pageErrors.push(error));
+        page.on('console', message => {
+            if (isUnexpectedMessage(message)) {
+                pageErrors.push(message.text());
+            }
+        });
         await runTest(page);
         await runCleanups();
         expect(pageErrors).toEqual([]);
@@ -19,7 +35,8 @@ export const test = baseTest.extend({
 });
 
 async function readStoredItems({ secureStore, keyValueStore }) {
-    const keys = await keyValueStore.getAllKeys();
+    // An outbox entry can refer to a file, which the preview lacks. Its first sync queues the same receipts again.
+    const keys = (await keyValueStore.getAllKeys()).filter(key => !key.startsWith('outbox/'));
     return {
         credentials: await secureStore.getItem('credentials'),
         entries: await Promise.all(keys.map(async key => [key, await keyValueStore.getItem(key)])),
