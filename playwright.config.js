@@ -7,7 +7,7 @@ import { WAIT_TIMEOUT_MS } from './tests/support/waitUntil';
 export default defineConfig({
     globalSetup: './tests/support/playwright/globalSetup.js',
     projects: [
-        { name: 'e2e', testDir: './tests/e2e' },
+        { name: 'e2e', testDir: './tests/e2e', fullyParallel: true },
         { name: 'screenshots', testDir: './tests/screenshots', timeout: 600_000 },
     ],
     forbidOnly: Boolean(process.env.CI),

@@ -9,7 +9,6 @@ import { getApiBaseUrl, getMetroArguments, PROJECT_DIRECTORY } from './settings'
 
 const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/browser');
 const PUBLIC_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'public');
-const EXPORT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 const SQLITE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules/@sqlite.org/sqlite-wasm/dist');
 
 /** Writes the files that the preview loads at run time. */
@@ -18,12 +17,18 @@ export async function writePreviewFiles(settings, directory = PUBLIC_DIRECTORY) 
     await writeFile(path.join(directory, 'settings.json'), JSON.stringify({ apiBaseUrl: getApiBaseUrl(settings) }));
 }
 
-/** Exports the preview and serves it on `PREVIEW_PORT`. Returns a function that stops serving. */
-export async function serveStaticPreview(settings) {
-    const exportArguments = ['expo', 'export', '--platform', 'web', '--no-minify', ...getMetroArguments(settings)];
-    await runProcess('npx', exportArguments, { cwd: PREVIEW_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] });
-    await writePreviewFiles(settings, EXPORT_DIRECTORY);
-    const server = http.createServer(sirv(EXPORT_DIRECTORY, { single: true }));
+export function exportPreview(outputDirectory) {
+    const exportOptions = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory, ...getMetroArguments()];
+    return runProcess('npx', ['expo', 'export', ...exportOptions], {
+        cwd: PREVIEW_DIRECTORY,
+        stdio: ['ignore', 'ignore', 'inherit'],
+    });
+}
+
+/** Serves the result of `exportPreview` on `PREVIEW_PORT`. Returns a function that stops serving. */
+export async function servePreview(exportDirectory, settings) {
+    await writePreviewFiles(settings, exportDirectory);
+    const server = http.createServer(sirv(exportDirectory, { single: true }));
     await once(server.listen(settings.PREVIEW_PORT, '127.0.0.1'), 'listening');
     return () => server.close();
 }
