@@ -38,6 +38,7 @@ const missingProperties = [
     { object: 'Uint8Array', property: 'fromBase64' },
     ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(property => ({ object: 'Intl', property })),
 ];
+const barrelImports = [{ name: 'date-fns', message: 'The index loads every function. Import `date-fns/<function>`.' }];
 const importZones = [
     ...LAYERS.slice(1).map((target, index) => ({
         target,
@@ -87,6 +88,7 @@ module.exports = defineConfig([
             'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
             'import/no-restricted-paths': ['error', { zones: importZones }],
             'no-restricted-globals': ['error', ...missingGlobals.map(name => ({ name, message: MISSING_ON_PHONE }))],
+            'no-restricted-imports': ['error', { paths: barrelImports }],
             'no-restricted-properties': [
                 'error',
                 ...missingProperties.map(entry => ({ ...entry, message: MISSING_ON_PHONE })),
@@ -99,7 +101,10 @@ module.exports = defineConfig([
         rules: {
             'no-restricted-imports': [
                 'error',
-                { patterns: [{ regex: '^@?(react|expo)($|[-/])', message: 'global/ also runs on Node. Use `services`.' }] },
+                {
+                    paths: barrelImports,
+                    patterns: [{ regex: '^@?(react|expo)($|[-/])', message: 'global/ also runs on Node. Use `services`.' }],
+                },
             ],
         },
     },
