@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function tapPhotoBubble() {
-    await user.press(await screen.findByRole('button', { name: OPEN_LABEL }));
+    await pressButton(user, OPEN_LABEL);
 }
 
 async function openPhoto() {

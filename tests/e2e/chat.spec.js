@@ -6,7 +6,7 @@ import { TIMELINE_PAGE_SIZE } from '~/global/chat/timeline';
 import { expect, test } from '../support/browser';
 import { createDirectChat, listSentMessages, sendText, signUpContacts, synchronizeChats } from '../support/chat';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
-import { clickButton } from '../support/playwright/forms';
+import { clickButton, getField } from '../support/playwright/forms';
 import { longPress, swipeHorizontally } from '../support/playwright/gestures';
 
 const HISTORY_LENGTH = 170;
@@ -54,7 +54,7 @@ test('a swipe to the right quotes the message in the reply', async ({ page }) =>
 test('unsent text is listed as a draft', async ({ page }) => {
     await openChatWithQuestion(page);
 
-    await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Shall I bring');
+    await getField(page, 'Message').fill('Shall I bring');
     await clickButton(page, 'Back');
 
     await expect(page.getByRole('button', { name: /Draft: Shall I bring/ })).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect, openSignedInApp, test } from '../support/browser';
 import { listFolderMessages } from '../support/compose';
 import { signUpDevice } from '../support/devices';
+import { clickButton } from '../support/playwright/forms';
 import { sendExternalMail } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
@@ -37,7 +38,7 @@ test('a reopened reply requests nothing from the quoted mail', async ({ page }) 
     });
     await openSignedInApp(page, device);
     await page.getByText('Winter sale').click();
-    await page.getByRole('button', { name: 'Reply', exact: true }).click();
+    await clickButton(page, 'Reply');
     await page.getByRole('textbox', { name: 'Message' }).fill('No, thank you');
     await page.getByRole('button', { name: 'Close' }).click();
     await expect(page.getByText('Saved to Drafts')).toBeVisible();

@@ -7,6 +7,7 @@ import { drawSamplePhoto } from '../../dev/fakes/sampleMedia';
 import { expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { exchangeMail } from '../support/mailbox';
+import { clickButton } from '../support/playwright/forms';
 import { sendExternalMail } from '../support/server';
 
 const SUBJECT = 'Lease';
@@ -20,9 +21,9 @@ async function openThread(page, messages) {
     await page.getByText(SUBJECT).click();
 }
 
-// The preview's stand-ins hand the file to the browser as a download.
+// The preview's stand-ins export the file as a browser download.
 for (const action of ['Open', 'Share', 'Save to phone']) {
-    test(`"${action}" hands over the decrypted attachment`, async ({ page }) => {
+    test(`"${action}" exports the decrypted attachment`, async ({ page }) => {
         const content = randomBytes(1_500_000);
         await openThread(page, [{ attachments: [{ filename: 'lease.pdf', content }] }]);
         await page.getByRole('button', { name: 'Save or share lease.pdf' }).click();
@@ -44,7 +45,7 @@ test('a photo inside the body opens in the viewer', async ({ page }) => {
         { html: '<img src="cid:part1">', attachments: [{ filename: 'ridge.jpg', cid: 'part1', content }] },
     ]);
 
-    await page.getByRole('button', { name: 'ridge.jpg', exact: true }).click();
+    await clickButton(page, 'ridge.jpg');
 
     await expect(page.getByRole('img', { name: 'ridge.jpg' })).toBeVisible();
 });

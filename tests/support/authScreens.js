@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from './interactions';
 
-export { fillFields, pressButton, pressDrawerEntry } from './interactions';
-
 /** Goes from Welcome to Sign in and submits the form. */
 export async function submitSignIn(user, { username, password }) {
     await pressButton(user, 'Sign in');

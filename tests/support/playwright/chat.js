@@ -1,6 +1,5 @@
 import { openSignedInApp } from '../browser';
-
-const LONG_PRESS_MS = 900;
+import { clickButton, getField } from './forms';
 
 export async function openChatsTab(page, credentials) {
     await openSignedInApp(page, credentials);
@@ -16,11 +15,7 @@ export function getMessageText(page, text) {
     return page.getByText(text, { exact: true }).last();
 }
 
-export function longPress(locator) {
-    return locator.click({ delay: LONG_PRESS_MS });
-}
-
 export async function sendFromComposer(page, text) {
-    await page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
-    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await getField(page, 'Message').fill(text);
+    await clickButton(page, 'Send');
 }

@@ -6,9 +6,18 @@ export function clickButton(page, name) {
     return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export function getField(page, name) {
+    return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Clicks a corner of the backdrop, because the sheet can cover its center. */
+export function dismissSheet(page) {
+    return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+}
+
 export async function fillFields(page, textByLabel) {
     for (const [name, text] of Object.entries(textByLabel)) {
-        await page.getByRole('textbox', { name, exact: true }).fill(text);
+        await getField(page, name).fill(text);
     }
 }
 

@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { clickButton } from './forms';
+
 // The preview derives keys with a JavaScript scrypt.
 export const KEY_DERIVATION_TIMEOUT_MS = 90_000;
 
 export async function submitVaultPassword(page, password) {
     await page.getByLabel('Vault password', { exact: true }).fill(password);
-    await page.getByRole('button', { name: 'Unlock', exact: true }).click();
+    await clickButton(page, 'Unlock');
 }
 
 export async function openUnlockedVault(page, password) {
@@ -17,7 +19,7 @@ export async function openUnlockedVault(page, password) {
 /** `file` is Playwright's `{name, mimeType, buffer}`. */
 export async function addVaultFile(page, file) {
     const fileChooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Add', exact: true }).click();
-    await page.getByRole('button', { name: 'Files', exact: true }).click();
+    await clickButton(page, 'Add');
+    await clickButton(page, 'Files');
     await (await fileChooser).setFiles(file);
 }
