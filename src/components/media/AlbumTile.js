@@ -11,14 +11,15 @@ export default function AlbumTile({ photo, status, isLarge, iconColor, ...toucha
     const { t } = useTranslation('media');
     const styles = useStyles();
     const isExpired = status.isExpired && !status.isLocal(photo);
-    const references = [photo.thumbnail, (isLarge || !photo.thumbnail) && photo].filter(status.isLocal);
+    const thumbnail = status.isLocal(photo.thumbnail) ? photo.thumbnail : null;
+    const showsPhoto = (isLarge || !photo.thumbnail) && status.isLocal(photo);
 
     return (
         <Touchable style={styles.tile} {...touchableProps}>
             {isExpired ? (
                 <Icon name="clock-remove-outline" color={iconColor} label={t('expired')} />
             ) : (
-                references.map(file => <DecryptedImage key={file.storageKey} file={file} contentFit="cover" />)
+                <DecryptedImage thumbnail={thumbnail} photo={showsPhoto ? photo : null} contentFit="cover" />
             )}
         </Touchable>
     );

@@ -66,10 +66,7 @@ export default function PhotoReview({ album, initialCaption, onRemove, onSend, o
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                     <View style={styles.fill}>
                         {selectedPhoto ? (
-                            <>
-                                <DecryptedImage file={selectedPhoto.thumbnail} contentFit="contain" />
-                                <DecryptedImage file={selectedPhoto} contentFit="contain" />
-                            </>
+                            <DecryptedImage thumbnail={selectedPhoto.thumbnail} photo={selectedPhoto} contentFit="contain" />
                         ) : (
                             <Spinner color="onMedia" size="large" style={styles.fill} />
                         )}

@@ -29,7 +29,7 @@ export default function ReviewStrip({ album, selectedPhoto, canAdd, onSelect, on
                     onPress={() => onSelect(index)}
                     style={styles.tile}
                 >
-                    <DecryptedImage file={photo.thumbnail} contentFit="cover" />
+                    <DecryptedImage thumbnail={photo.thumbnail} contentFit="cover" />
                     {photo === selectedPhoto && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
                 </Touchable>
             ))}

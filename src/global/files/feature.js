@@ -10,6 +10,7 @@ export const filesFeature = {
             transfers: new Map(),
             downloads: new Map(),
             storageKeysByDecryptedPath: new Map(),
+            thumbnailReads: new Map(),
             isPickerOpen: false,
         },
     }),

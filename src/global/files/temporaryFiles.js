@@ -53,8 +53,9 @@ export function adoptTemporaryFile(session, { uri, ...description }) {
     return storeTemporaryFile(session, description, path => session.services.fileSystem.importFile(uri, path));
 }
 
-/** Removes every decrypted copy of the files in `storageKeys`. */
+/** Removes every decrypted copy of the files in `storageKeys`, on disk and in memory. */
 export async function removeDecryptedCopies(session, storageKeys) {
+    storageKeys.forEach(storageKey => session.files.thumbnailReads.delete(storageKey));
     for (const [path, storageKey] of session.files.storageKeysByDecryptedPath) {
         if (storageKeys.includes(storageKey)) {
             await removeTemporaryFile(session, { path });

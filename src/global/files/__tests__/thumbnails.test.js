@@ -1,0 +1,32 @@
+import { createEncryptedFile } from '../../../../tests/support/files';
+import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
+import { deleteLocalFile } from '../localFiles';
+import { readThumbnail } from '../thumbnails';
+
+let session;
+beforeEach(async () => {
+    session = await openOfflineSession();
+});
+afterEach(closeOfflineSessions);
+
+test.each([
+    [1000, 1],
+    [100_000, 2],
+])('two reads of a thumbnail of %i bytes decrypt it %i times', async (sizeBytes, expectedCount) => {
+    const reference = await createEncryptedFile(session, { bytes: Buffer.alloc(sizeBytes) });
+    const openReader = jest.spyOn(session.services.fileSystem, 'openReader');
+
+    await readThumbnail(session, reference);
+    await readThumbnail(session, reference);
+
+    expect(openReader).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('deleting a thumbnail removes it from memory', async () => {
+    const reference = await createEncryptedFile(session);
+    await readThumbnail(session, reference);
+
+    await deleteLocalFile(session, reference.storageKey);
+
+    expect(session.files.thumbnailReads.size).toBe(0);
+});
