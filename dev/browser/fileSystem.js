@@ -23,9 +23,9 @@ export function createFileSystem() {
     }
 
     async function openReader(path) {
-        const bytes = new Uint8Array(await (await readBlob(path)).arrayBuffer());
-        const readBytes = async (offset, length) => bytes.slice(offset, offset + length);
-        return { sizeBytes: bytes.length, readBytes, close() {} };
+        const blob = await readBlob(path);
+        const readBytes = async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+        return { sizeBytes: blob.size, readBytes, close() {} };
     }
 
     async function openWriter(path) {

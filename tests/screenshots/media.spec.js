@@ -16,7 +16,7 @@ async function captureButton(page, buttonName, name) {
 
 /** The review draws a thumbnail for each photo, and the selected photo twice. */
 function waitForImages(page, imageCount) {
-    return expect(page.locator('img[src^="blob:"]')).toHaveCount(imageCount);
+    return expect(page.locator('img[src^="blob:"], img[src^="data:image/jpeg"]')).toHaveCount(imageCount);
 }
 
 /** Runs in the page. Resolves to the bytes of a short video from the browser's test camera. */
@@ -113,7 +113,6 @@ test('media that cannot be downloaded or shown', async ({ page }) => {
         sendMedia(peer, conversationId, { kind: 'file', files: [await createSampleFile(peer.session, file)] });
     await sendFile({ fileName: 'Summit.mkv', contentType: 'video/x-matroska', bytes: Buffer.alloc(2000) });
     await clickButton(page, /^Summit.*left$/);
-    await clickButton(page, /^Summit.*KB$/);
     await captureText(page, 'This phone can’t play this file.', 'video-error');
     await clickButton(page, 'Close');
 
@@ -195,6 +194,21 @@ test('denied permissions and a running upload', async ({ page }) => {
     await captureScreen(page, 'camera-denied');
 });
 
+test('encrypting a large file', async ({ page }) => {
+    await openNewChat(page);
+    await page.evaluate(() => {
+        const readBytes = async (offset, length) => (offset < 2 ** 22 ? new Uint8Array(length) : new Promise(() => {}));
+        window.services.fileSystem.openReader = async () => ({ readBytes });
+    });
+    await attachFiles(page, 'File', {
+        name: 'Trail survey.zip',
+        mimeType: 'application/zip',
+        buffer: Buffer.alloc(7_000_000),
+    });
+    await clickButton(page, 'Send');
+    await captureText(page, 'Encrypting file', 'file-encrypting');
+});
+
 test('notifications', async ({ page }) => {
     // Headless Chromium denies notifications without a prompt.
     await page.addInitScript(() => {
@@ -211,4 +225,6 @@ test('notifications', async ({ page }) => {
     await clickButton(page, 'Settings');
     await page.getByText('New chat messages').evaluate(element => element.scrollIntoView({ block: 'center' }));
     await captureScreen(page, 'notification-settings');
+    await clickButton(page, /^Show/);
+    await captureText(page, 'Sender and preview', 'notification-content');
 });

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
+import TransferButton from '~/components/media/TransferButton';
 import OverlayMessage from '~/components/OverlayMessage';
-import ProgressBar from '~/components/ProgressBar';
 import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
 import { getSafeFileName } from '~/global/files/fileNames';
@@ -41,17 +41,10 @@ function ImageProgress({ storageKey }) {
             </View>
         );
     }
-    const label = getTransferText(t, transfer);
     return (
         <View style={styles.status}>
-            <Text color="onMedia">{label}</Text>
-            <ProgressBar progress={transfer.progress} label={label} style={styles.progressBar} />
-            <Button
-                size="small"
-                variant="secondary"
-                label={t('actions.cancel')}
-                onPress={() => dispatch(cancelTransfer(storageKey))}
-            />
+            <TransferButton transfer={transfer} color="onMedia" onCancel={() => dispatch(cancelTransfer(storageKey))} />
+            <Text color="onMedia">{getTransferText(t, transfer)}</Text>
         </View>
     );
 }
@@ -91,6 +84,5 @@ export default function ImageViewerPage({ file }) {
 
 const styles = StyleSheet.create({
     status: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
-    progressBar: { width: 200 },
     image: { flex: 1 },
 });

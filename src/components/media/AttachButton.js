@@ -14,6 +14,7 @@ import { pickFiles } from '~/store/actions/files';
 import { createAlbumDraft } from '~/store/actions/media';
 
 import CameraOverlay from './CameraOverlay';
+import EncryptionDialog from './EncryptionDialog';
 import PhotoReview from './PhotoReview';
 import { useFileSending } from './useFileSending';
 import { useStateMachine } from './useStateMachine';
@@ -75,6 +76,7 @@ export default function AttachButton({ camera, expiresAfterSec, initialCaption, 
                 onPress={sheet.open}
             />
             <ActionSheet isVisible={sheet.isVisible} onClose={sheet.close} actions={actions} />
+            {fileSending.encryption && <EncryptionDialog {...fileSending.encryption} />}
             {photoCount > 0 && (
                 <PhotoReview
                     album={album}

@@ -37,15 +37,21 @@ export default function FileBody({ message, status, pressableProps }) {
     const progressText = transfer && getTransferText(t, transfer);
     const detail = [formatBytes(file.sizeBytes), progressText ?? status.timeLeftText].filter(Boolean).join(' · ');
 
-    function handlePress() {
-        if (!status.isLocal(file)) {
-            download();
-        } else if (hasInAppViewer(file)) {
+    function openFile() {
+        if (hasInAppViewer(file)) {
             navigation.navigate('ChatMedia', { messageId: message.id, fileIndex: 0 });
         } else if (canSaveFiles(message)) {
             fileActions.openFile(file);
         } else {
             showSnackbar({ message: t('media:timer.cannotOpenFile') });
+        }
+    }
+
+    async function handlePress() {
+        // A second press during the download must not open the file twice.
+        const isLocal = status.isLocal(file) || (!status.isDownloading && (await download()));
+        if (isLocal && navigation.isFocused()) {
+            openFile();
         }
     }
 

@@ -1,5 +1,6 @@
 import { concat } from 'hpke';
 
+import { FILE_CHUNK_BYTES } from '~/global/crypto/files';
 import { AppError } from '~/global/errors';
 
 import { downloadFile } from './download';
@@ -24,10 +25,11 @@ import { removeTemporaryFile, writeTemporaryFile } from './temporaryFiles';
 /**
  * Encrypts `temporaryFile` under a new key into a kept file, then removes the plaintext.
  * `transformBytes(bytes, offset)` returns what to encrypt instead of each slice of the file, with the same length.
+ * `onProgress(fraction)` is called once for each chunk.
  *
  * @returns {Promise<FileReference>}
  */
-export async function encryptFile(session, temporaryFile, { transformBytes = bytes => bytes } = {}) {
+export async function encryptFile(session, temporaryFile, { signal, onProgress, transformBytes = bytes => bytes } = {}) {
     const { fileSystem } = session.services;
     const { path, fileName, contentType, sizeBytes } = temporaryFile;
     checkFileSize(temporaryFile, MAX_FILE_BYTES);
@@ -35,7 +37,14 @@ export async function encryptFile(session, temporaryFile, { transformBytes = byt
 
     function writeCiphertext({ writeBytes }) {
         return runWithHandle(fileSystem.openReader(path), reader => {
-            const readBytes = async (offset, length) => transformBytes(await reader.readBytes(offset, length), offset);
+            async function readBytes(offset, length) {
+                throwIfCancelled(signal);
+                if (offset % FILE_CHUNK_BYTES === 0) {
+                    onProgress?.(offset / sizeBytes);
+                }
+                return transformBytes(await reader.readBytes(offset, length), offset);
+            }
+
             return session.cipher.encryptFile({ sizeBytes, readBytes, writeBytes });
         });
     }

@@ -13,11 +13,14 @@ const MP4_CONTENT_TYPE = /^video\/(mp4|x-m4v|quicktime|3gpp2?)$/i;
 const CAMERA_CONTENT_TYPE = /^(video\/|image\/(?!gif|svg))/i;
 
 /**
- * Returns what happens to the location tag of `file` when it is sent: `removed`, `kept` in a format that the app cannot
- * edit, or null for a file that is neither a photo nor a video.
+ * Returns what happens to the location tag of `file` when it is sent: `reencoded` or `removed` if it is dropped, `kept` in a
+ * format that the app cannot edit, or null for a file that is neither a photo nor a video.
  */
 export function getLocationTagHandling(file) {
-    if (isPhoto(file) || MP4_CONTENT_TYPE.test(file.contentType)) {
+    if (isPhoto(file)) {
+        return 'reencoded';
+    }
+    if (MP4_CONTENT_TYPE.test(file.contentType)) {
         return 'removed';
     }
     return CAMERA_CONTENT_TYPE.test(file.contentType) ? 'kept' : null;
@@ -33,12 +36,15 @@ export async function pickChatFile(session, source) {
 }
 
 /** Like `createAttachment`. A video loses its metadata, which holds its GPS position. */
-export async function createFileAttachment(session, temporaryFile) {
+export async function createFileAttachment(session, temporaryFile, encryptionOptions) {
     if (getFileKind(temporaryFile) !== 'video') {
-        return createAttachment(session, temporaryFile);
+        return createAttachment(session, temporaryFile, encryptionOptions);
     }
     const boxes = await runWithHandle(session.services.fileSystem.openReader(temporaryFile.path), reader =>
         findMetadataBoxes(reader.readBytes, { endOffset: reader.sizeBytes }),
     );
-    return createAttachment(session, temporaryFile, { transformBytes: (bytes, offset) => eraseBoxes(boxes, bytes, offset) });
+    return createAttachment(session, temporaryFile, {
+        ...encryptionOptions,
+        transformBytes: (bytes, offset) => eraseBoxes(boxes, bytes, offset),
+    });
 }

@@ -104,6 +104,17 @@ test.each([
     await waitFor(() => expect(listExportedFiles(sender.services)).toEqual([file]));
 });
 
+test('one press downloads and opens a received document', async () => {
+    const file = { fileName: 'permit.pdf', contentType: 'application/pdf', bytes: Buffer.from('Permit') };
+    await sendMedia(sender, conversationId, { kind: 'file', files: [await createSampleFile(sender.session, file)] });
+    const user = await renderApp(recipient);
+    await openChat(user, 'Robin');
+
+    await pressButton(user, /^permit\.pdf.*left$/);
+
+    await waitFor(() => expect(recipient.services.sharing.openedFiles).toEqual([file]));
+});
+
 test('a timed document is not passed to another app', async () => {
     const file = { fileName: 'timed.pdf', contentType: 'application/pdf', bytes: Buffer.from('Ridge loop') };
     const files = [await createSampleFile(sender.session, file)];
@@ -113,7 +124,7 @@ test('a timed document is not passed to another app', async () => {
     await openChat(user, 'Mara');
     await waitFor(() => expect(screen.getByText('timed.pdf')).toBeVisible());
 
-    await user.press(await screen.findByRole('button', { name: /^timed\.pdf/ }));
+    await pressButton(user, /^timed\.pdf/);
 
     expect(await screen.findByText(/can’t be opened in another app/)).toBeOnTheScreen();
     expect(openFile).not.toHaveBeenCalled();

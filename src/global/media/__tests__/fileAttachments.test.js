@@ -2,6 +2,7 @@ import { FILE_CHUNK_BYTES } from '~/global/crypto/files';
 
 import { drawSamplePhoto } from '../../../../dev/fakes/sampleMedia';
 import { countTemporaryFiles, readPlaintext } from '../../../../tests/support/files';
+import { getStoredByteCount } from '../../../../tests/support/media';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { createFileAttachment, getLocationTagHandling, pickChatFile } from '../fileAttachments';
 
@@ -49,6 +50,22 @@ test('a photo whose metadata cannot be removed is refused and leaves no plaintex
     expect(countTemporaryFiles(session)).toBe(0);
 });
 
+test('cancelling the encryption leaves neither plaintext nor ciphertext', async () => {
+    session.services.filePickers.queueSelection([{ fileName: 'survey.bin', bytes: Buffer.alloc(FILE_CHUNK_BYTES) }]);
+    const file = await pickChatFile(session, 'documents');
+    const initialByteCount = await getStoredByteCount(session);
+    const controller = new AbortController();
+
+    const creation = createFileAttachment(session, file, {
+        signal: controller.signal,
+        onProgress: () => controller.abort(),
+    });
+
+    await expect(creation).rejects.toMatchObject({ code: 'transfer_cancelled' });
+    expect(countTemporaryFiles(session)).toBe(0);
+    expect(await getStoredByteCount(session)).toBe(initialByteCount);
+});
+
 test('a document that resembles a video is unchanged', async () => {
     const bytes = buildBox('udta', LOCATION);
 
@@ -56,7 +73,7 @@ test('a document that resembles a video is unchanged', async () => {
 });
 
 test.each([
-    ['image/heic', 'removed'],
+    ['image/heic', 'reencoded'],
     ['video/quicktime', 'removed'],
     ['image/x-adobe-dng', 'kept'],
     ['video/x-matroska', 'kept'],
