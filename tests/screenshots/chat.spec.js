@@ -7,8 +7,9 @@ import { captureScreen, expect, openSignedInApp, test } from '../support/browser
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../support/chat';
 import { signUpDevice } from '../support/devices';
 import { createTestGroup, replaceServerKeys, republishGroup, signUpDevices } from '../support/groups';
-import { getMessageText, longPress, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
-import { captureText, clickButton } from '../support/playwright/forms';
+import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
+import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { longPress } from '../support/playwright/gestures';
 
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
 const RIGHT_TO_LEFT_TEXT = 'نلتقي عند البوابة الشمالية في الساعة السابعة صباحًا، لا تتأخروا!';
@@ -25,7 +26,7 @@ test('seeded chats', async ({ page }) => {
     await captureText(page, 'Delete for everyone', 'message-menu');
     await clickButton(page, 'Details');
     await captureText(page, 'Sent to', 'message-details');
-    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 8, y: 8 } });
+    await dismissSheet(page);
     await clickButton(page, 'Back');
 
     await clickButton(page, '1 message request');
@@ -95,7 +96,7 @@ test('states of a chat', async ({ page }) => {
 
     await removeMember(mara.session, groupId, robin.accountId);
     await openChat(page, 'Ridge walkers');
-    await captureText(page, 'You were removed from this group. You can still read its history.', 'removed');
+    await captureText(page, /^You’re no longer a member/, 'removed');
 
     await clickButton(page, 'More options');
     await clickButton(page, 'Delete chat');

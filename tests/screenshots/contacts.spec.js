@@ -4,17 +4,13 @@ import { addContact } from '~/global/contacts/contacts';
 import { openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { replaceServerKeys, signUpDevices } from '../support/groups';
-import { captureText, clickButton } from '../support/playwright/forms';
+import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
 
 async function openFromDrawer(page, name) {
     await clickButton(page, 'Open menu');
     await clickButton(page, name);
-}
-
-function dismissSheet(page) {
-    return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
 }
 
 function denyCamera(page) {
@@ -50,7 +46,7 @@ test('own code and scanner', async ({ page }) => {
     await clickButton(page, 'Continue');
     await captureText(page, /That isn’t a Letterlock invite/, 'scan-link-error');
     await dismissSheet(page);
-    await clickButton(page, 'Back');
+    await clickButton(page, 'Show my code');
     await denyCamera(page);
     await clickButton(page, 'Scan a code');
     await captureText(page, 'Camera access is off', 'scan-denied');

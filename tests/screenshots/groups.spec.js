@@ -54,6 +54,8 @@ test('new chat without contacts', async ({ page }) => {
     await expect(searchField).toBeFocused();
     await searchField.fill('ines@example.org');
     await captureText(page, 'Not a Letterlock address', 'new-chat-external');
+    await searchField.fill(owner.username);
+    await captureText(page, 'That’s you', 'new-chat-self');
     await searchField.fill(stranger.username);
     await captureText(page, 'Not in your contacts', 'new-chat-username');
     await clickButton(page, stranger.username);

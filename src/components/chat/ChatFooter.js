@@ -17,7 +17,7 @@ export default function ChatFooter({ conversation, children }) {
     const { state, peer } = conversation;
 
     if (!conversation.canSend) {
-        const reason = state === 'active' ? 'peerDeleted' : state;
+        const reason = state === 'active' ? 'peerDeleted' : 'formerMember';
         return <Banner icon="account-off-outline" message={t(`footer.${reason}`)} style={styles.notice} />;
     }
     if (peer?.isBlocked) {

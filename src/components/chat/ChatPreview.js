@@ -50,5 +50,5 @@ export default function ChatPreview({ chat }) {
 const styles = StyleSheet.create({
     preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     prefix: { flexShrink: 0, maxWidth: '50%' },
-    text: { flex: 1 },
+    text: { flex: 1, textAlign: 'left' },
 });

@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: spacing.lg, paddingVertical: 11 },
     lines: { flex: 1 },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 22 },
-    title: { flex: 1 },
+    // A right-to-left title would otherwise align to the right edge.
+    title: { flex: 1, textAlign: 'left' },
 });

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     container: { maxWidth: '100%' },
     bubble: { borderRadius: radii.bubble, overflow: 'hidden' },
     pressed: { opacity: 0.85 },
-    sender: { paddingHorizontal: spacing.md, paddingTop: 6 },
+    sender: { paddingHorizontal: spacing.md, paddingTop: 6, textAlign: 'left' },
     senderAboveText: { marginBottom: -spacing.sm },
     quote: {
         marginHorizontal: spacing.sm,

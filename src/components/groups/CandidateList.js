@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
@@ -9,17 +10,21 @@ import SkeletonRows from '~/components/SkeletonRows';
 
 import { useChatCandidates } from './useChatCandidates';
 
-function getEmptyStateName(searchText, isExternalAddress) {
+function getEmptyStateName(searchText, typedPerson) {
     if (!searchText.trim()) {
         return 'noContacts';
     }
-    return isExternalAddress ? 'external' : 'noMatches';
+    if (typedPerson?.isSelf) {
+        return 'self';
+    }
+    return typedPerson?.isInternal === false ? 'external' : 'noMatches';
 }
 
 /** Lists the people who can be chatted with for `searchText`, each drawn by `renderPerson(person)`. */
 export default function CandidateList({ searchText, renderPerson }) {
     const { t } = useTranslation('groups');
-    const { people, isExternalAddress, error, refetch } = useChatCandidates(searchText);
+    const navigation = useNavigation();
+    const { people, typedPerson, error, refetch } = useChatCandidates(searchText);
 
     if (error) {
         return <ErrorState error={error} onRetry={refetch} />;
@@ -28,12 +33,16 @@ export default function CandidateList({ searchText, renderPerson }) {
         return <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />;
     }
     if (people.length === 0) {
-        const stateName = getEmptyStateName(searchText, isExternalAddress);
+        const stateName = getEmptyStateName(searchText, typedPerson);
         return (
             <EmptyState
                 icon="account-search-outline"
                 title={t(`candidates.${stateName}.title`)}
                 message={t(`candidates.${stateName}.message`)}
+                actionLabel={stateName === 'external' ? t('contacts:details.mail') : null}
+                onAction={() =>
+                    navigation.navigate('Compose', { mailto: `mailto:${encodeURIComponent(typedPerson.address)}` })
+                }
             />
         );
     }

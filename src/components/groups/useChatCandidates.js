@@ -21,7 +21,7 @@ export function useChatCandidates(searchText) {
 
     return {
         people: candidates && (needsTypedPerson ? [...matches, typedPerson] : matches).filter(canChatWith),
-        isExternalAddress: typedPerson?.isInternal === false,
+        typedPerson,
         error,
         refetch,
     };

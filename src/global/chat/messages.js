@@ -43,12 +43,13 @@ const RECIPIENT_SOURCE = `
     WHERE member.conversationId = message.conversationId AND member.address != message.senderAddress
         AND (member.joinedAt <= message.latestJoinedAt OR receipt.state IS NOT NULL)`;
 
-// A former member has no member list, and a deleted peer is not in it. The stored receipts then decide alone.
+// A deleted peer is not in the member list. In a direct chat, the stored receipt then decides alone.
 const MESSAGE_QUERY = `
     SELECT message.*, conversation.type AS conversationType, conversation.peerAddress,
         CASE WHEN message.senderAddress = ? THEN COALESCE(
             (SELECT MIN(${RECEIPT_RANK}) FROM ${RECIPIENT_SOURCE}),
-            (SELECT MIN(${RECEIPT_RANK}) FROM chatReceipts AS receipt WHERE receipt.messageId = message.id)
+            (SELECT MIN(${RECEIPT_RANK}) FROM chatReceipts AS receipt
+                WHERE receipt.messageId = message.id AND conversation.type = 'direct')
         ) END AS deliveryRank,
         CASE WHEN message.viewOnce THEN (
             SELECT MIN(receipt.viewedAt) FROM chatReceipts AS receipt WHERE receipt.messageId = message.id

@@ -54,13 +54,14 @@ export function getConversations(session) {
     return queryConversations(session);
 }
 
-/** Returns the Conversation with its `members` (each also a Person) and `isAdmin`, or null. */
+/** Returns the Conversation with its `members` (each also a Person) and `isAdmin`, or null. A former member gets no members. */
 export async function getConversation(session, conversationId) {
     const [conversation] = await queryConversations(session, 'WHERE id = ?', [conversationId]);
     if (!conversation) {
         return null;
     }
-    const members = await describeMembers(session, await getMembers(session, conversationId));
+    const memberRows = conversation.state === 'active' ? await getMembers(session, conversationId) : [];
+    const members = await describeMembers(session, memberRows);
     return { ...conversation, members, isAdmin: members.some(member => member.isSelf && member.role === 'admin') };
 }
 

@@ -1,7 +1,7 @@
 import { getPeople } from '~/global/contacts/people';
 import { createKeyChangedError, getKeyPin } from '~/global/trust/keyPins';
 
-/** Returns the `{address, accountId, role, joinedAt}` of each current member, this account included. */
+/** Returns the `{address, accountId, role, joinedAt}` of each member in the latest list, this account included. */
 export function getMembers({ database }, conversationId) {
     return database.query('SELECT address, accountId, role, joinedAt FROM conversationMembers WHERE conversationId = ?', [
         conversationId,

@@ -136,7 +136,10 @@ export async function applyConversationChange(session, transaction, { entity, is
         ? await readGroupConversation(session, transaction, change, stored)
         : readDirectConversation(session, change, stored);
     await storeConversation(transaction, conversation);
-    await storeMembers(session, transaction, conversation);
+    // A former member receives no member list. The last one stays, because the delivery states are computed from it.
+    if (conversation.state === 'active') {
+        await storeMembers(session, transaction, conversation);
+    }
     if (isGroup) {
         await storeEvents(transaction, conversation.id, compareGroups(stored, conversation, session.address));
     }

@@ -1,8 +1,11 @@
+import { getMessage } from '~/global/chat/messages';
+import { markMessagesRead } from '~/global/chat/receipts';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { getConversationEvents, getConversations } from '~/global/conversations/conversations';
 import { addMembers, createGroup, leaveGroup, promoteMember, removeMember, renameGroup } from '~/global/groups/groups';
 import { loadGroup } from '~/global/groups/profile';
 
+import { sendText } from '../../support/chat';
 import { signInDevice, signUpDevice, synchronizeDevices } from '../../support/devices';
 import { createTestGroup, fetchConversation, GROUP_NAME, signUpDevices } from '../../support/groups';
 import { queryServerDatabase } from '../../support/server';
@@ -84,6 +87,21 @@ test('a removed member keeps the old name and cannot send', async () => {
     await renameGroup(admin.session, groupId, 'Summit club');
 
     expect(await fetchConversation(jonas, groupId)).toMatchObject({ state: 'removed', title: GROUP_NAME, canSend: false });
+});
+
+test('a removal does not turn a partly read message into a read one', async () => {
+    const offlineMember = await signUpDevice();
+    const groupId = await createTestGroup(admin, jonas, offlineMember);
+    offlineMember.goOffline();
+    const messageId = await sendText(jonas, groupId, 'Hi all');
+    await synchronizeDevices(admin);
+    await markMessagesRead(admin.session, { conversationId: groupId });
+    await synchronizeDevices(admin, jonas);
+
+    await removeMember(admin.session, groupId, jonas.accountId);
+    await synchronizeDevices(jonas);
+
+    expect((await getMessage(jonas.session, messageId)).deliveryState).toBe('sent');
 });
 
 test('a change based on an outdated profile is repeated on the current one', async () => {
