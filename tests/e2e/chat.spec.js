@@ -32,6 +32,21 @@ test('opening a chat sends a read receipt', async ({ page }) => {
     await expect.poll(listPeerMessages).toMatchObject([{ deliveryState: 'read' }]);
 });
 
+test('a history that fits the screen is drawn from its first message and read to its last', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createDirectChat(robin, mara, QUESTION);
+    for (let index = 1; index <= 10; index += 1) {
+        await sendText(robin, conversationId, `Message ${index}`);
+    }
+    const unreadMessageId = await sendText(mara, conversationId, 'Friday works');
+    await openChatsTab(page, robin);
+
+    await openChat(page, 'Friday works');
+
+    await expect(getMessageText(page, QUESTION)).toBeInViewport();
+    await waitUntilRead(mara, unreadMessageId);
+});
+
 test('a reaction from the long-press menu reaches the sender', async ({ page }) => {
     const { listPeerMessages } = await openChatWithQuestion(page);
 

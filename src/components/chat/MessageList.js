@@ -111,6 +111,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                 onViewableItemsChanged={handleViewableItemsChanged}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
             />
             {(isScrolledUp || hasNewer) && <JumpToLatestButton conversationId={conversation.id} onPress={jumpToLatest} />}
         </View>
@@ -131,7 +132,15 @@ function EncryptionNote() {
 }
 
 const styles = StyleSheet.create({
-    // FlashList aligns a short history to its bottom edge, so padding inside the list would make it scroll.
-    container: { flex: 1, paddingBottom: spacing.xs },
-    note: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+    container: { flex: 1 },
+    // The padding lets even a short history scroll. FlashList corrects its initial offset, from which it derives the
+    // rendered and the viewable rows, only on a scroll event.
+    content: { paddingBottom: spacing.sm },
+    note: {
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.xxl,
+        paddingTop: spacing.xl,
+        paddingBottom: spacing.lg,
+    },
 });

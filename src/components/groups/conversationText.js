@@ -1,7 +1,10 @@
 const MAX_LISTED_NAME_COUNT = 4;
 
-export function getConversationTitle(t, conversation) {
-    return conversation.title ?? t(conversation.type === 'group' ? 'groups:unnamedGroup' : 'groups:deletedAccount');
+export function getConversationTitle(t, { title, type, state }) {
+    if (type === 'direct') {
+        return title ?? t('groups:deletedAccount');
+    }
+    return title ?? t(state === 'active' ? 'groups:unnamedGroup' : 'groups:formerGroup');
 }
 
 /** Joins the names of `people` as "A, B and C". A long list ends in a count unless `isComplete`. */
