@@ -48,6 +48,7 @@ export default function RequestBar({ conversation }) {
                         variant="dangerText"
                         size="small"
                         label={t('requests.block')}
+                        isBusy={blocking.isBusy}
                         onPress={blocking.run}
                         style={styles.button}
                     />
@@ -56,6 +57,7 @@ export default function RequestBar({ conversation }) {
                     variant="secondary"
                     size="small"
                     label={t('actions.delete')}
+                    isBusy={deletion.isBusy}
                     onPress={deletion.run}
                     style={styles.button}
                 />
