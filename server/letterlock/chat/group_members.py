@@ -72,7 +72,7 @@ def list_absent_members(conversation_id: UUID, new_members: list[NewMember]) -> 
 
 
 def end_membership(member: Member, state: MemberState) -> None:
-    """If `member` was the last admin, the earliest-joined member becomes admin."""
+    """If `member` was the last admin, the earliest-joined member becomes admin, preferring those who have accepted."""
     member.state = state
     member.departed_at = get_current_time()
     member.enc_group_key = None
@@ -80,7 +80,7 @@ def end_membership(member: Member, state: MemberState) -> None:
     if not remaining_members:
         revoke_invites(member.conversation_id)
     elif member.role is MemberRole.ADMIN and all(other.role is not MemberRole.ADMIN for other in remaining_members):
-        remaining_members[0].role = MemberRole.ADMIN
+        min(remaining_members, key=lambda other: other.is_request).role = MemberRole.ADMIN
 
 
 def revoke_invites(conversation_id: UUID) -> None:

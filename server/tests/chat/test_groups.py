@@ -39,6 +39,16 @@ def test_group_request_names_who_added_the_member(alice, bob, create_participant
     assert dave.fetch_conversation(group_id)["addedByAddress"] == bob.address
 
 
+def test_admin_role_passes_over_a_member_who_has_not_accepted(alice, bob, carol):
+    carol.add_contact(alice)
+    group_id = alice.create_group(bob)
+    alice.add_members(group_id, carol)
+
+    alice.api.post(f"/groups/{group_id}/leave")
+
+    assert carol.fetch_roles(group_id) == {bob.id: "member", carol.id: "admin"}
+
+
 def test_removal_does_not_accept_a_request(alice, bob):
     group_id = alice.create_group(bob)
 
