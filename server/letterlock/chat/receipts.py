@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import load_only
 
 from letterlock.chat.membership import lock_membership
@@ -10,11 +10,24 @@ from letterlock.chat.message_schemas import DeliveryReceiptRequest, ReadReceiptR
 from letterlock.chat.models import ChatMessage, MemberState, Payload, Receipt, ReceiptState
 from letterlock.chat.payloads import compute_expiry, derive_child_id
 from letterlock.clock import get_current_time
-from letterlock.database import db, transaction
+from letterlock.database import db, match_any_parameter, transaction
 from letterlock.sync.change_log import Change, record_changes
 
 RECEIPT_ENTITY_TYPE = "receipt"
 RECEIPT_EVENTS = {ReceiptState.DELIVERED: "receipt:delivered", ReceiptState.READ: "receipt:read"}
+
+SELECT_RECEIVED_MESSAGES = (
+    select(ChatMessage, Payload, Receipt)
+    .join_from(Payload, ChatMessage)
+    .outerjoin(Receipt, (Receipt.message_id == ChatMessage.id) & (Receipt.account_id == Payload.account_id))
+    .where(
+        Payload.account_id == bindparam("account_id"),
+        match_any_parameter(Payload.message_id, "message_ids"),
+        ChatMessage.conversation_id == bindparam("conversation_id"),
+        ChatMessage.sender_id.is_distinct_from(Payload.account_id),
+    )
+    .options(load_only(ChatMessage.conversation_id, ChatMessage.sender_id, ChatMessage.expires_after_sec))
+)
 
 
 def record_deliveries(account_id: UUID, request: DeliveryReceiptRequest) -> None:
@@ -88,18 +101,8 @@ def _load_received_messages(
     account_id: UUID, request: DeliveryReceiptRequest
 ) -> list[tuple[ChatMessage, Payload, Receipt | None]]:
     """Ids of messages that the account sent, or of which it has no copy, are ignored."""
-    rows = db.session.execute(
-        select(ChatMessage, Payload, Receipt)
-        .join_from(Payload, ChatMessage)
-        .outerjoin(Receipt, (Receipt.message_id == ChatMessage.id) & (Receipt.account_id == account_id))
-        .where(
-            Payload.account_id == account_id,
-            Payload.message_id.in_(request.message_ids),
-            ChatMessage.conversation_id == request.conversation_id,
-            ChatMessage.sender_id.is_distinct_from(account_id),
-        )
-        .options(load_only(ChatMessage.conversation_id, ChatMessage.sender_id, ChatMessage.expires_after_sec))
-    )
+    parameters = {"account_id": account_id, "conversation_id": request.conversation_id, "message_ids": request.message_ids}
+    rows = db.session.execute(SELECT_RECEIVED_MESSAGES, parameters)
     return [(message, payload, receipt) for message, payload, receipt in rows]
 
 
