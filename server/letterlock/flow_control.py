@@ -6,6 +6,7 @@ import time
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
 from typing import cast
+from weakref import WeakSet
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from letterlock.units import MIB
@@ -41,7 +42,7 @@ class FlowControlledSocket:
         """Disconnect a peer that is `MAX_QUEUED_BYTES` behind. It catches up through `/sync` after reconnecting."""
         self._queued_bytes += size_bytes
         if self._queued_bytes > MAX_QUEUED_BYTES:
-            self._shut_down()
+            self.shut_down()
 
     def recv(self, max_bytes: int) -> bytes:
         # Yields to the handler of the previous input. A read of buffered data would not.
@@ -57,7 +58,7 @@ class FlowControlledSocket:
             with self.pause_input():
                 self._socket.sendall(data)
         except TimeoutError:
-            self._shut_down()
+            self.shut_down()
             raise
         # Acknowledgements, pings and frame headers are sent without having been counted.
         self._queued_bytes = max(0, self._queued_bytes - len(data))
@@ -65,9 +66,13 @@ class FlowControlledSocket:
     def close(self) -> None:
         self._socket.close()
 
-    def _shut_down(self) -> None:
+    def shut_down(self) -> None:
+        """End the connection without waiting for the peer. A blocked read or write fails at once."""
         with suppress(OSError):
             self._socket.shutdown(socket.SHUT_RDWR)
+
+
+_controlled_sockets: WeakSet[FlowControlledSocket] = WeakSet()
 
 
 class FlowControlMiddleware:
@@ -80,8 +85,14 @@ class FlowControlMiddleware:
             environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
             for key in environ.keys() & WSGI_SOCKET_KEYS:
                 environ[key] = environ[CONTROLLED_SOCKET_KEY] = FlowControlledSocket(environ[key])
+                _controlled_sockets.add(environ[key])
         return self._application(environ, start_response)
 
 
 def get_controlled_socket(environ: WSGIEnvironment) -> FlowControlledSocket:
     return cast(FlowControlledSocket, environ[CONTROLLED_SOCKET_KEY])
+
+
+def shut_down_sockets() -> None:
+    for controlled_socket in list(_controlled_sockets):
+        controlled_socket.shut_down()

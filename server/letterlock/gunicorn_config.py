@@ -5,6 +5,7 @@ from typing import Any
 
 import gevent
 
+from letterlock.flow_control import shut_down_sockets
 from letterlock.units import MIB
 
 SHUTDOWN_POLL_SECONDS = 0.25
@@ -36,7 +37,9 @@ def post_request(_worker: Any, request: Any, environ: dict[str, Any], _response:
 
 def _close_sockets_on_shutdown(worker: Any) -> None:
     """A WebSocket never finishes by itself, so it would hold a stopping worker for the whole `graceful_timeout`."""
-    while worker.alive:
+    # Runs until the process exits, because a stopping worker still accepts connections for up to a second.
+    while True:
         gevent.sleep(SHUTDOWN_POLL_SECONDS)
-    # Closing the transport, unlike a Socket.IO disconnect, makes clients reconnect automatically.
-    worker.wsgi.extensions["socketio"].server.eio.disconnect()
+        if not worker.alive:
+            # Engine.IO's `disconnect` would wait for each peer in turn, so a stalled one would keep the rest open.
+            shut_down_sockets()

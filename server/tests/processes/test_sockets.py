@@ -2,12 +2,14 @@
 
 import select
 import socket
+import time
 
 import pytest
 import websocket
 
 from letterlock.chat.message_schemas import MAX_MESSAGE_BYTES
 from letterlock.flow_control import MAX_QUEUED_BYTES
+from letterlock.gunicorn_config import graceful_timeout
 from letterlock.units import KIB, MIB
 from tests.chat.participant import build_message
 from tests.support.clients import SocketClient
@@ -43,6 +45,25 @@ def flood_socket(sender):
     return event_count
 
 
+def open_paused_receiver(account):
+    """Return a socket whose small receive buffer soon blocks the server's writes."""
+    return RawSocket(account.api_url, account.token, [(socket.SOL_SOCKET, socket.SO_RCVBUF, 64 * KIB)])
+
+
+def send_large_mails(sender, recipient):
+    """Send more than the kernel's buffers hold and less than `MAX_QUEUED_BYTES`, and return the bodies."""
+    bodies = [create_ciphertext(150_000) for _ in range(40)]
+    for body in bodies:
+        sender.send_request("POST", "/mail/send", json=build_mail(sender, [recipient.address], encBody=body))
+    return bodies
+
+
+def measure_stop_seconds(api):
+    start_time = time.monotonic()
+    api.stop()
+    return time.monotonic() - start_time
+
+
 def test_change_reaches_a_socket_on_the_other_process(api_urls):
     account, record_id = RemoteAccount(api_urls[0], "maya"), create_id()
     client = SocketClient(api_urls[1], account.token)
@@ -63,18 +84,16 @@ def test_revocation_disconnects_a_socket_on_the_other_process(api_urls):
 
 def test_paused_receiver_gets_every_frame_intact(api_urls):
     sender, recipient = RemoteAccount(api_urls[0], "sender"), RemoteAccount(api_urls[0], "recipient")
-    receiver = RawSocket(api_urls[0], recipient.token, [(socket.SOL_SOCKET, socket.SO_RCVBUF, 65536)])
-    bodies = [create_ciphertext(150_000) for _ in range(40)]
+    receiver = open_paused_receiver(recipient)
 
-    for body in bodies:
-        sender.send_request("POST", "/mail/send", json=build_mail(sender, [recipient.address], encBody=body))
+    bodies = send_large_mails(sender, recipient)
 
     assert [receiver.receive_entity("mail")["encBody"] for _ in bodies] == bodies
 
 
 def test_receiver_that_falls_too_far_behind_is_disconnected(api_urls):
     sender, recipient = RemoteAccount(api_urls[0], "writer"), RemoteAccount(api_urls[0], "reader")
-    receiver = RawSocket(api_urls[0], recipient.token, [(socket.SOL_SOCKET, socket.SO_RCVBUF, 65536)])
+    receiver = open_paused_receiver(recipient)
     sender_socket, conversation_id = RawSocket(api_urls[0], sender.token), sender.start_chat(recipient)
     body = create_ciphertext(MAX_MESSAGE_BYTES)
     message_count = 2 * MAX_QUEUED_BYTES // len(body)
@@ -110,3 +129,24 @@ def test_websocket_compression_is_declined(api_urls):
     connection = websocket.create_connection(build_socket_url(api_urls[0]), header=offer)
 
     assert "sec-websocket-extensions" not in connection.getheaders()
+
+
+def test_paused_receiver_does_not_delay_the_shutdown(deployment):
+    api = deployment.start_api()
+    sender, recipient = RemoteAccount(api.url, "kai"), RemoteAccount(api.url, "lea")
+    _receiver = open_paused_receiver(recipient)
+    send_large_mails(sender, recipient)
+
+    assert measure_stop_seconds(api) < graceful_timeout / 2
+
+
+def test_socket_that_opens_during_the_shutdown_does_not_delay_it(deployment):
+    api = deployment.start_api()
+    late_connection = socket.create_connection(("127.0.0.1", api.port))
+    early_client = SocketClient(api.url, RemoteAccount(api.url, "max").token)
+    api.process.terminate()
+    early_client.wait_for_disconnect()
+
+    _late_client = websocket.create_connection(build_socket_url(api.url), socket=late_connection)
+
+    assert measure_stop_seconds(api) < graceful_timeout / 2
