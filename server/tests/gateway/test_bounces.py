@@ -6,6 +6,7 @@ from sqlalchemy import update
 
 from letterlock.accounts.models import Account
 from letterlock.database import db, transaction
+from letterlock.gateway.models import OutboundMail
 from letterlock.gateway.tasks import BOUNCE_PERIOD, delete_finished_mail
 from tests.factories import AliasFactory
 from tests.gateway.messages import build_multipart, build_part
@@ -88,6 +89,15 @@ def test_bounce_matches_an_international_domain_in_any_letter_case(user, relay, 
 
 def test_bounce_for_an_address_that_was_no_recipient_is_ordinary_mail(return_path, smtp_client, user):
     smtp_client.sendmail("", return_path, build_status_notification(recipient="eve@example.org"))
+
+    assert list_subjects(user) == [REPORT_SUBJECT]
+
+
+def test_bounce_for_mail_without_recipient_hashes_is_ordinary_mail(return_path, smtp_client, user):
+    with transaction():
+        db.session.execute(update(OutboundMail).values(recipient_hashes=[]))
+
+    smtp_client.sendmail("", return_path, build_status_notification())
 
     assert list_subjects(user) == [REPORT_SUBJECT]
 
