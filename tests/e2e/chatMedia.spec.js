@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 
+import { MAX_FILE_BYTES } from '~/global/files/limits';
 import { listVaultItems } from '~/global/vault/items';
 import { createVault } from '~/global/vault/passwords';
 
@@ -9,7 +11,7 @@ import { readPlaintext } from '../support/files';
 import { createSampleFile, createSampleVoice, sendMedia } from '../support/media';
 import { clickButton } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
-import { attachPhotos, holdRecordButton, openNewChat } from '../support/playwright/media';
+import { attachFiles, attachPhotos, holdRecordButton, openNewChat } from '../support/playwright/media';
 import { KEY_DERIVATION_TIMEOUT_MS } from '../support/playwright/vault';
 import { VAULT_PASSWORD } from '../support/vault';
 import { waitUntil } from '../support/waitUntil';
@@ -24,6 +26,22 @@ function waitForMessage({ peer, conversationId }, kind) {
 /** Decryption authenticates the whole file, so a readable signature means that it arrived intact. */
 async function readSignature({ peer }, file) {
     return (await readPlaintext(peer.session, file)).toString('hex', 0, 3);
+}
+
+/** Runs in the page. Closes the connection of the next upload once half is sent, and then resolves. */
+function interruptNextUpload() {
+    const { fileTransfer } = window.services;
+    const { upload } = fileTransfer;
+    const controller = new AbortController();
+    fileTransfer.upload = request => {
+        fileTransfer.upload = upload;
+        return upload({
+            ...request,
+            signal: controller.signal,
+            onProgress: fraction => fraction >= 0.5 && controller.abort(),
+        });
+    };
+    return new Promise(resolve => controller.signal.addEventListener('abort', () => resolve()));
 }
 
 test('sliding cancels a voice message, and releasing sends one that plays', async ({ page }) => {
@@ -88,4 +106,17 @@ test('a received file that is saved to the vault opens on another device', async
     await expect(page.getByText('Saved to your vault')).toBeVisible({ timeout: KEY_DERIVATION_TIMEOUT_MS });
     const item = await waitUntil(async () => (await listVaultItems(owner.session))[0]);
     expect(file.bytes.equals(await readPlaintext(owner.session, item.file))).toBe(true);
+});
+
+test('a 100 MB file whose upload is interrupted halfway arrives intact', async ({ page }) => {
+    const chat = await openNewChat(page);
+    const bytes = randomBytes(MAX_FILE_BYTES);
+    const filePath = test.info().outputPath('backup.bin');
+    await writeFile(filePath, bytes);
+    await attachFiles(page, 'File', filePath);
+
+    await Promise.all([page.evaluate(interruptNextUpload), clickButton(page, 'Send')]);
+
+    const { files } = await waitForMessage(chat, 'file');
+    expect(bytes.equals(await readPlaintext(chat.peer.session, files[0]))).toBe(true);
 });
