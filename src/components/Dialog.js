@@ -8,7 +8,7 @@ import { makeStyles, radii, spacing } from '~/global/theme';
 import { useModalLayer } from './ModalStack';
 import Text from './Text';
 
-/** The frame of the confirmation and prompt dialogs. It is centred in the space above the keyboard. */
+/** The frame of the confirmation and prompt dialogs. It is centred above the keyboard, and its `buttons` never scroll. */
 export default function Dialog({ isVisible, onClose, title, message, buttons, children }) {
     const { t } = useTranslation();
     const styles = useStyles();
@@ -23,21 +23,20 @@ export default function Dialog({ isVisible, onClose, title, message, buttons, ch
             style={[styles.wrapper, { paddingBottom: keyboardHeight + spacing.xl }]}
             contentContainerStyle={styles.dialog}
         >
-            <ScrollView
-                {...layerProps}
-                role="dialog"
-                aria-hidden={!isVisible}
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-            >
-                <Text variant="title" role="heading">
-                    {title}
-                </Text>
-                {Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>}
-                {children}
+            <View {...layerProps} role="dialog" aria-hidden={!isVisible} style={styles.body}>
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
+                    <Text variant="title" role="heading">
+                        {title}
+                    </Text>
+                    {Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>}
+                    {children}
+                </ScrollView>
                 <View style={styles.buttons}>{buttons}</View>
-            </ScrollView>
+            </View>
         </Modal>
     );
 }
@@ -51,6 +50,13 @@ const useStyles = makeStyles(({ colors }) => ({
         borderRadius: radii.sheet,
         backgroundColor: colors.overlaySurface,
     },
+    body: { flexShrink: 1 },
     content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginRight: -spacing.md },
+    buttons: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        paddingHorizontal: spacing.md,
+        paddingBottom: spacing.md,
+    },
 }));

@@ -11,6 +11,15 @@ import { useCopyText } from '~/hooks/useCopyText';
 import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 const MIN_THREE_COLUMN_WIDTH = 380;
+const MIN_TWO_COLUMN_WIDTH = 260;
+
+/** `scaledWidth` is the window's width divided by the font scale. */
+function getColumnCount(scaledWidth) {
+    if (scaledWidth >= MIN_THREE_COLUMN_WIDTH) {
+        return 3;
+    }
+    return scaledWidth >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+}
 
 /** The step that shows a new recovery code. `screenProps` go to its `FormScreen`. */
 export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps }) {
@@ -21,7 +30,7 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
     const cellStyle = [
         styles.cell,
         isCompact && styles.compactCell,
-        width / fontScale < MIN_THREE_COLUMN_WIDTH && styles.wideCell,
+        { minWidth: `${Math.floor(100 / getColumnCount(width / fontScale))}%` },
     ];
 
     return (
@@ -60,9 +69,8 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
 const styles = StyleSheet.create({
     code: { gap: spacing.xs },
     grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
-    cell: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '33.3%', paddingVertical: 7 },
+    cell: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 7 },
     compactCell: { paddingVertical: 3 },
-    wideCell: { minWidth: '50%' },
     position: { minWidth: 16 },
     copyButton: { alignSelf: 'center' },
     continueButton: { marginTop: 'auto' },

@@ -13,7 +13,8 @@ import { formatPrice } from './billingText';
 export default function SizePicker({ products, selectedProduct, currency, currentGb, onSelect }) {
     const { t } = useTranslation('billing');
     const styles = useStyles();
-    const { isCompact } = useWindowLayout();
+    const { isCompact, hasLargeText } = useWindowLayout();
+    const priceAlignment = hasLargeText ? 'left' : 'right';
 
     return (
         <View role="radiogroup" aria-label={t('size.label')} style={[styles.cards, isCompact && styles.compactCards]}>
@@ -34,21 +35,23 @@ export default function SizePicker({ products, selectedProduct, currency, curren
                             name={isSelected ? 'check-circle' : 'circle-outline'}
                             color={isSelected ? 'primary' : 'onSurfaceVariant'}
                         />
-                        <View style={styles.size}>
-                            <Text variant="title">{size}</Text>
-                            {product.gb === currentGb && (
-                                <Text variant="caption" weight="semibold" color="primary">
-                                    {t('size.current')}
+                        <View style={[styles.texts, !hasLargeText && styles.textRow]}>
+                            <View>
+                                <Text variant="title">{size}</Text>
+                                {product.gb === currentGb && (
+                                    <Text variant="caption" weight="semibold" color="primary">
+                                        {t('size.current')}
+                                    </Text>
+                                )}
+                            </View>
+                            <View>
+                                <Text weight="semibold" align={priceAlignment}>
+                                    {price}
                                 </Text>
-                            )}
-                        </View>
-                        <View style={styles.prices}>
-                            <Text weight="semibold" align="right">
-                                {price}
-                            </Text>
-                            <Text variant="caption" color="onSurfaceVariant" align="right">
-                                {t('size.monthlyPrice', { price: formatPrice(product.monthlyPriceCents, currency) })}
-                            </Text>
+                                <Text variant="caption" color="onSurfaceVariant" align={priceAlignment}>
+                                    {t('size.monthlyPrice', { price: formatPrice(product.monthlyPriceCents, currency) })}
+                                </Text>
+                            </View>
                         </View>
                     </Touchable>
                 );
@@ -74,6 +77,6 @@ const useStyles = makeStyles(({ colors }) => ({
     },
     compactCard: { minHeight: sizes.field, paddingVertical: spacing.xs },
     selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-    size: { flexGrow: 1, flexShrink: 1 },
-    prices: { flexShrink: 1 },
+    texts: { flex: 1 },
+    textRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -5,8 +6,10 @@ import Button from '~/components/Button';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
 import { formatBytes } from '~/global/i18n/formatters';
+import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useSnackbar } from '~/hooks/useSnackbar';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 import { clearFileCache } from '~/store/actions/files';
 import { useGetLocalFileUsageQuery } from '~/store/queries/files';
 
@@ -14,6 +17,7 @@ export default function LocalMediaSection() {
     const { t } = useTranslation('files');
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
+    const { hasLargeText } = useWindowLayout();
     const { cachedBytes = 0, keptBytes = 0 } = useGetLocalFileUsageQuery().data ?? {};
     const clearing = useAsyncAction(
         async () => {
@@ -31,6 +35,7 @@ export default function LocalMediaSection() {
             disabled={cachedBytes === 0}
             isBusy={clearing.isBusy}
             onPress={clearing.run}
+            style={hasLargeText && styles.stackedButton}
         />
     );
     return (
@@ -39,9 +44,14 @@ export default function LocalMediaSection() {
                 icon="tray-arrow-down"
                 title={t('localMedia.cached')}
                 subtitle={formatBytes(cachedBytes)}
-                trailing={clearButton}
+                trailing={!hasLargeText && clearButton}
             />
+            {hasLargeText && clearButton}
             <ListRow icon="cellphone-lock" title={t('localMedia.kept')} subtitle={formatBytes(keptBytes)} />
         </ListSection>
     );
 }
+
+const styles = StyleSheet.create({
+    stackedButton: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});
