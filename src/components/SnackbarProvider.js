@@ -7,7 +7,7 @@ import { Snackbar } from 'react-native-paper';
 import { radii, spacing } from '~/global/theme';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSessionEnd } from '~/hooks/useSessionEnd';
-import { SnackbarContext, SnackbarVisibilityContext } from '~/hooks/useSnackbar';
+import { HideSnackbarContext, SnackbarContext, SnackbarVisibilityContext } from '~/hooks/useSnackbar';
 
 import { useHasLaterModal } from './ModalStack';
 
@@ -19,15 +19,18 @@ const BOTTOM_OFFSET = 72;
 export default function SnackbarProvider({ children }) {
     const [snackbar, setSnackbar] = useState({ id: 0, isVisible: false });
     const showSnackbar = useCallback(options => setSnackbar(({ id }) => ({ ...options, id: id + 1, isVisible: true })), []);
+    const hideSnackbar = useCallback(() => setSnackbar(current => ({ ...current, isVisible: false })), []);
     // An action may show the next snackbar before its own is dismissed, so only the dismissed `id` is hidden.
-    const hideSnackbar = id => setSnackbar(current => (current.id === id ? { ...current, isVisible: false } : current));
+    const handleDismiss = id => setSnackbar(current => (current.id === id ? { ...current, isVisible: false } : current));
 
-    useSessionEnd(() => hideSnackbar(snackbar.id));
+    useSessionEnd(hideSnackbar);
 
     return (
         <SnackbarContext value={showSnackbar}>
-            <SnackbarVisibilityContext value={snackbar.isVisible}>{children}</SnackbarVisibilityContext>
-            <TimedSnackbar key={snackbar.id} {...snackbar} onDismiss={() => hideSnackbar(snackbar.id)} />
+            <HideSnackbarContext value={hideSnackbar}>
+                <SnackbarVisibilityContext value={snackbar.isVisible}>{children}</SnackbarVisibilityContext>
+            </HideSnackbarContext>
+            <TimedSnackbar key={snackbar.id} {...snackbar} onDismiss={() => handleDismiss(snackbar.id)} />
         </SnackbarContext>
     );
 }
