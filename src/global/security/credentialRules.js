@@ -9,6 +9,12 @@ export function normalizeUsername(text) {
     return getLocalPart(text).trim().toLowerCase();
 }
 
+/** Removes only the domain `mailDomain`, so that an address at another provider breaks the rule `characters`. */
+export function normalizeNewUsername(text, mailDomain) {
+    const normalizedText = text.trim().toLowerCase();
+    return normalizedText.endsWith(`@${mailDomain}`) ? getLocalPart(normalizedText) : normalizedText;
+}
+
 /** Returns the rule that a normalized `username` breaks (`characters`, `length` or `dots`), or null. The server knows the reserved names. */
 export function findBrokenUsernameRule(username) {
     if (/[^a-z0-9.]/.test(username)) {

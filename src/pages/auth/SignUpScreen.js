@@ -14,14 +14,14 @@ import {
     findBrokenUsernameRule,
     MAX_USERNAME_LENGTH,
     MIN_USERNAME_LENGTH,
-    normalizeUsername,
+    normalizeNewUsername,
 } from '~/global/security/credentialRules';
 import { createRecoveryCode } from '~/global/security/recoveryCode';
 import { useDebouncedValue } from '~/hooks/useDebouncedValue';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { useServices } from '~/hooks/useServices';
 import { checkAvailability } from '~/store/actions/security';
-import { useGetAvailabilityQuery } from '~/store/queries/account';
+import { useGetAvailabilityQuery, useGetConfigQuery } from '~/store/queries/account';
 
 const AVAILABILITY_DELAY_MS = 500;
 
@@ -39,7 +39,8 @@ export default function SignUpScreen({ navigation }) {
     const dispatch = useDispatch();
     const { flow, updateFlow } = useAuthFlow();
     const form = useForm({ mode: 'onTouched', defaultValues: { username: '', password: '', confirmation: '' } });
-    const username = normalizeUsername(useWatch({ control: form.control, name: 'username' }));
+    const mailDomain = useGetConfigQuery().data?.mailDomain;
+    const username = normalizeNewUsername(useWatch({ control: form.control, name: 'username' }), mailDomain);
     const isAvailable = useAvailability(username);
 
     const continuation = useFormSubmission(form, async ({ password }) => {
@@ -54,7 +55,7 @@ export default function SignUpScreen({ navigation }) {
     });
 
     function validateUsername(text) {
-        const rule = findBrokenUsernameRule(normalizeUsername(text));
+        const rule = findBrokenUsernameRule(normalizeNewUsername(text, mailDomain));
         return rule === null || t(`signUp.usernameRules.${rule}`, { min: MIN_USERNAME_LENGTH, max: MAX_USERNAME_LENGTH });
     }
 

@@ -1,7 +1,15 @@
-import { findBrokenUsernameRule, isPasswordLongEnough, normalizeUsername } from '../credentialRules';
+import { findBrokenUsernameRule, isPasswordLongEnough, normalizeNewUsername, normalizeUsername } from '../credentialRules';
 
 test.each(['Robin.Vale', '  robin.vale ', ' ROBIN.VALE@letterlock.test '])('"%s" normalizes to the username', text => {
     expect(normalizeUsername(text)).toBe('robin.vale');
+});
+
+test.each([
+    [' Robin.Vale ', 'robin.vale'],
+    ['Robin.Vale@Letterlock.test', 'robin.vale'],
+    ['robin.vale@example.com', 'robin.vale@example.com'],
+])('the new username "%s" normalizes to "%s"', (text, expected) => {
+    expect(normalizeNewUsername(text, 'letterlock.test')).toBe(expected);
 });
 
 test.each([
