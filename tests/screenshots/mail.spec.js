@@ -2,14 +2,11 @@ import { captureScreen, expect, openSignedInApp, test } from '../support/browser
 import { signUpDevice } from '../support/devices';
 import { captureText, clickButton } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
+import { getMailRow } from '../support/playwright/mail';
 import { sendExternalMail } from '../support/server';
 
 // More than one page of the change log.
 const LARGE_MAILBOX_MAIL_COUNT = 220;
-
-function getRow(page, subject) {
-    return page.getByRole('button', { name: new RegExp(subject) });
-}
 
 /** Delays the requests whose URL matches `urlPattern`, and resolves to the function that releases them. */
 async function holdRequests(page, urlPattern) {
@@ -23,7 +20,7 @@ async function holdRequests(page, urlPattern) {
 
 test('folders', async ({ page }) => {
     await openSignedInApp(page);
-    await expect(getRow(page, 'Photos from the ridge')).toBeVisible();
+    await expect(getMailRow(page, 'Photos from the ridge')).toBeVisible();
     await captureScreen(page, 'inbox');
     for (const [folder, subject] of [
         ['Sent', 'Re: Lease'],
@@ -32,7 +29,7 @@ test('folders', async ({ page }) => {
         ['Trash', 'Holiday opening'],
     ]) {
         await page.getByRole('tab', { name: folder }).click();
-        await expect(getRow(page, subject)).toBeVisible();
+        await expect(getMailRow(page, subject)).toBeVisible();
         await captureScreen(page, folder.toLowerCase());
     }
 });
@@ -52,8 +49,8 @@ test('alias filter', async ({ page }) => {
 
 test('selection', async ({ page }) => {
     await openSignedInApp(page);
-    await longPress(getRow(page, 'Kit list'));
-    await getRow(page, 'Photos from the ridge').click();
+    await longPress(getMailRow(page, 'Kit list'));
+    await getMailRow(page, 'Photos from the ridge').click();
     await captureScreen(page, 'selection');
     await page.getByRole('button', { name: 'More options' }).click();
     await captureScreen(page, 'selection-sheet');
@@ -67,9 +64,9 @@ test('search', async ({ page }) => {
     await page.getByRole('button', { name: 'Search mail' }).click();
     await captureScreen(page, 'search-start');
     await page.getByPlaceholder('Search mail').fill('saturday');
-    await expect(getRow(page, 'Keys and meter readings')).toBeVisible();
+    await expect(getMailRow(page, 'Keys and meter readings')).toBeVisible();
     await captureScreen(page, 'search-with-draft');
-    await longPress(getRow(page, 'Kit list'));
+    await longPress(getMailRow(page, 'Kit list'));
     await captureScreen(page, 'search-selection');
     await clickButton(page, 'Close');
     await page.context().setOffline(true);
@@ -94,6 +91,8 @@ test('empty folders', async ({ page }) => {
         await expect(page.getByText(title)).toBeVisible();
         await captureScreen(page, `empty-${folder.toLowerCase()}`);
     }
+    await clickButton(page, 'All folders');
+    await captureText(page, 'All folders', 'folder-sheet');
 });
 
 test('long, right-to-left and missing text, with undo and confirmation', async ({ page }) => {
@@ -113,9 +112,9 @@ test('long, right-to-left and missing text, with undo and confirmation', async (
     });
     await sendExternalMail({ to, text: '' });
     await openSignedInApp(page, device);
-    await expect(getRow(page, 'No subject')).toBeVisible();
+    await expect(getMailRow(page, 'No subject')).toBeVisible();
     await captureScreen(page, 'unusual-text');
-    await longPress(getRow(page, 'No subject'));
+    await longPress(getMailRow(page, 'No subject'));
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
     await expect(page.getByText('Moved to Trash')).toBeVisible();
     await captureScreen(page, 'undo');
@@ -123,7 +122,7 @@ test('long, right-to-left and missing text, with undo and confirmation', async (
     await page.getByRole('button', { name: 'Empty Trash' }).click();
     await captureScreen(page, 'empty-trash-dialog');
     await clickButton(page, 'Cancel');
-    await longPress(getRow(page, 'No subject'));
+    await longPress(getMailRow(page, 'No subject'));
     await clickButton(page, 'Delete');
     await captureText(page, 'Delete this mail forever?', 'delete-forever-dialog');
 });
@@ -149,7 +148,7 @@ test('first sync of a large mailbox, then offline', async ({ page }) => {
 
     await page.context().setOffline(true);
     await captureText(page, /^You’re offline/, 'offline');
-    await longPress(getRow(page, 'Daily digest 220'));
+    await longPress(getMailRow(page, 'Daily digest 220'));
     await clickButton(page, 'More options');
     await clickButton(page, 'Select all');
     await captureText(page, String(LARGE_MAILBOX_MAIL_COUNT), 'all-selected');

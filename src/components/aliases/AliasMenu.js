@@ -31,7 +31,7 @@ export default function AliasMenu({ alias, isVisible, onClose }) {
         alias.state === 'active' && {
             icon: 'send-outline',
             label: t('menu.writeMail'),
-            onPress: () => navigation.navigate('Compose', { alias: { id: alias.id, address: alias.address } }),
+            onPress: () => navigation.navigate('Compose', { alias }),
         },
         { icon: 'pencil-outline', label: t('label.edit'), onPress: labelDialog.open },
         alias.state === 'active' && {

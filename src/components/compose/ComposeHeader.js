@@ -39,6 +39,11 @@ function ComposeHeader({ editor, title, saveStatus }) {
         }
     }
 
+    function showPlans() {
+        clearSendError();
+        navigation.navigate('Subscription');
+    }
+
     return (
         <>
             <Header
@@ -63,7 +68,7 @@ function ComposeHeader({ editor, title, saveStatus }) {
                     message={sending.errorText}
                     detail={needsPlan ? t('draftKept') : undefined}
                     actionLabel={needsPlan ? t('actions.seePlans') : undefined}
-                    onAction={() => navigation.navigate('Subscription')}
+                    onAction={showPlans}
                 />
             )}
             {attaching.error && (

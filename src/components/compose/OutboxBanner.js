@@ -5,12 +5,14 @@ import Banner from '~/components/Banner';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
 import { useGetOutboxQuery } from '~/store/queries/compose';
 
-import { getShownState, listFailureTexts, STATE_APPEARANCES } from './outboxState';
+import { getShownState, STATE_APPEARANCES } from './outboxState';
+import { useFailureReason } from './useFailureReason';
 
 /** Summarizes the mail in the outbox, failures first, and opens the Outbox screen. */
 export default function OutboxBanner() {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
+    const getFailureReason = useFailureReason();
     const { data: outbox } = useGetOutboxQuery();
     const { data: connectionStatus } = useGetConnectionStatusQuery();
     const items = outbox?.items.filter(item => item.mail) ?? [];
@@ -25,7 +27,7 @@ export default function OutboxBanner() {
         <Banner
             {...STATE_APPEARANCES[state]}
             message={t(`outbox.banner.${state}`, { count })}
-            detail={item.error ? listFailureTexts(t, item)[0] : t('outbox.banner.waiting', { count: items.length })}
+            detail={item.error ? getFailureReason(item).texts[0] : t('outbox.banner.waiting', { count: items.length })}
             onPress={() => navigation.navigate('Outbox')}
         />
     );

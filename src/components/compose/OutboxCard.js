@@ -11,12 +11,12 @@ import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import FileTransferProgress from '~/components/files/FileTransferProgress';
 import { useFileTransfer } from '~/components/files/useFileTransfer';
 import Text from '~/components/Text';
-import { isPlanError } from '~/global/compose/sendChecks';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
 
-import { getShownState, listFailureTexts, STATE_APPEARANCES } from './outboxState';
+import { getShownState, STATE_APPEARANCES } from './outboxState';
+import { useFailureReason } from './useFailureReason';
 import { useOutboxActions } from './useOutboxActions';
 import { useOutboxSummary } from './useOutboxSummary';
 
@@ -97,6 +97,8 @@ function UploadProgress({ storageKey }) {
 function FailureReason({ item, canShowRecipients, tone }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
+    const getFailureReason = useFailureReason();
+    const { texts, needsPlan } = getFailureReason(item);
 
     if (canShowRecipients && item.error.code === 'key_changed') {
         return <KeyChangeNotice addresses={item.error.details.addresses} />;
@@ -104,8 +106,8 @@ function FailureReason({ item, canShowRecipients, tone }) {
     return (
         <Banner
             tone={tone}
-            message={listFailureTexts(t, item).join('\n')}
-            actionLabel={isPlanError(item.error) ? t('actions.seePlans') : undefined}
+            message={texts.join('\n')}
+            actionLabel={needsPlan ? t('actions.seePlans') : undefined}
             onAction={() => navigation.navigate('Subscription')}
         />
     );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useSnackbar } from '~/hooks/useSnackbar';
+import { useHideSnackbar, useSnackbar } from '~/hooks/useSnackbar';
 
 import { getDeletionDialog } from './useDraftDeletion';
 
@@ -16,6 +16,7 @@ export function useSaveOnLeave(editor, saveStatus) {
     const navigation = useNavigation();
     const confirm = useConfirm();
     const showSnackbar = useSnackbar();
+    const hideSnackbar = useHideSnackbar();
     const hasSaveFailed = saveStatus === 'failed';
 
     async function discardAfterConfirmation() {
@@ -24,6 +25,13 @@ export function useSaveOnLeave(editor, saveStatus) {
         }
     }
     const { run: discardDraft } = useAsyncAction(discardAfterConfirmation, { area: 'compose', showsSnackbar: true });
+
+    // The Discard action from the previous closing of this draft must not stay above its editor.
+    useEffect(() => {
+        if (editor.getState().saveStatus === 'saved') {
+            hideSnackbar();
+        }
+    }, [editor, hideSnackbar]);
 
     useEffect(() => {
         async function saveDraft() {

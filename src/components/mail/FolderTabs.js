@@ -10,7 +10,7 @@ import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetDraftCountQuery } from '~/store/queries/compose';
 import { useCountUnreadMailQuery } from '~/store/queries/mail';
 
-/** The folder tabs and the alias filter. */
+/** The folder tabs, and the alias filter for an account that has `aliases`. */
 export default function FolderTabs({ folder, aliases, selectedAlias, onFolderChange, onAliasChange }) {
     const { t } = useTranslation('mail');
     const styles = useStyles();
@@ -27,18 +27,19 @@ export default function FolderTabs({ folder, aliases, selectedAlias, onFolderCha
     return (
         <View style={styles.bar}>
             <ChipRow options={folderOptions} value={folder} onChange={onFolderChange} style={styles.folders} />
-            <View style={styles.aliasFilter}>
-                <Chip
-                    label={selectedAlias ? selectedAlias.label || selectedAlias.address : t('aliasFilter.chip')}
-                    trailingIcon="menu-down"
-                    isSelected={Boolean(selectedAlias)}
-                    onPress={aliasSheet.open}
-                />
-            </View>
+            {aliases.length > 0 && (
+                <View style={styles.aliasFilter}>
+                    <Chip
+                        label={selectedAlias ? selectedAlias.label || selectedAlias.address : t('aliasFilter.chip')}
+                        trailingIcon="menu-down"
+                        isSelected={Boolean(selectedAlias)}
+                        onPress={aliasSheet.open}
+                    />
+                </View>
+            )}
             <OptionSheet
                 isVisible={aliasSheet.isVisible}
                 title={t('aliasFilter.title')}
-                description={aliases.length === 0 ? t('aliasFilter.noAliases') : undefined}
                 options={aliasOptions}
                 value={selectedAlias?.id ?? null}
                 onChange={onAliasChange}

@@ -40,7 +40,10 @@ export async function releaseAttachments(session, attachments) {
     }
 }
 
-/** Selects the attachments that a `media_not_found` error names. Forwarded and already saved files are never among them. */
+/**
+ * Selects the attachments that a `media_not_found` error names. A request precedes its uploads, so that a forwarded file,
+ * or one that an interrupted attempt has already uploaded, is not uploaded again.
+ */
 export function getMissingAttachments(attachments, error) {
     return attachments.filter(({ storageKey }) => error.details.storageKeys.includes(storageKey));
 }

@@ -29,13 +29,13 @@ async function loadOriginalMail(session, mailId) {
 
 async function createInitialDraft(session, { replyToMailId, replyAll, forwardMailId, mailto, alias = null }, translate) {
     if (replyToMailId) {
-        const ownAddresses = [session.address, ...(await getAliases(session)).map(alias => alias.address)];
+        const ownAddresses = [session.address, ...listAddresses(await getAliases(session))];
         return createReplyDraft(await loadOriginalMail(session, replyToMailId), { replyAll, ownAddresses, translate });
     }
     if (forwardMailId) {
         return createForwardDraft(await loadOriginalMail(session, forwardMailId), { translate });
     }
-    return createDraft({ ...(mailto && parseMailto(mailto)), alias });
+    return createDraft({ ...(mailto && parseMailto(mailto)), alias: alias && { id: alias.id, address: alias.address } });
 }
 
 function getRecipientKey(draft) {

@@ -17,6 +17,10 @@ export function isPlanError(error) {
     return Object.values(ERROR_CODES_BY_PLAN_WARNING).includes(error.code);
 }
 
+export function canPlanSend({ warning }) {
+    return !(warning in ERROR_CODES_BY_PLAN_WARNING);
+}
+
 export function getTotalBytes(files) {
     return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
 }
@@ -59,7 +63,7 @@ export function isAliasActive(aliases, { id }) {
 /** Throws if the plan or the alias, as this device knows them, cannot send `draft`. The server checks both again. */
 export async function validateSender(session, draft) {
     const { warning } = getPlanStatus(await session.cache.get('account'), Date.now());
-    if (warning in ERROR_CODES_BY_PLAN_WARNING) {
+    if (!canPlanSend({ warning })) {
         throw new AppError(ERROR_CODES_BY_PLAN_WARNING[warning], `Plan is ${warning}`);
     }
     if (draft.alias && !isAliasActive(await getAliases(session), draft.alias)) {

@@ -6,10 +6,10 @@ import DraftList from '~/components/compose/DraftList';
 import DraftSelectionHeader from '~/components/compose/DraftSelectionHeader';
 import ErrorState from '~/components/ErrorState';
 import Fab from '~/components/Fab';
-import Header from '~/components/Header';
 import EmptyFolder from '~/components/mail/EmptyFolder';
 import FolderBanners from '~/components/mail/FolderBanners';
 import FolderTabs from '~/components/mail/FolderTabs';
+import MailHeader from '~/components/mail/MailHeader';
 import MailList from '~/components/mail/MailList';
 import MailSelectionHeader from '~/components/mail/MailSelectionHeader';
 import { usePagedSelection } from '~/components/mail/usePagedSelection';
@@ -62,12 +62,7 @@ export default function MailScreen({ navigation, route }) {
         if (draftSelection.isActive) {
             return <DraftSelectionHeader selection={draftSelection} />;
         }
-        const searchAction = {
-            icon: 'magnify',
-            label: t('search.placeholder'),
-            onPress: () => navigation.navigate('MailSearch'),
-        };
-        return <Header leading="menu" title={t('title')} actions={[searchAction]} />;
+        return <MailHeader folder={folder} onFolderChange={selectFolder} />;
     }
 
     function renderContent() {
@@ -118,7 +113,7 @@ export default function MailScreen({ navigation, route }) {
             <FolderBanners folder={folder} hasRows={rows?.length > 0} isFiltered={Boolean(alias)} />
             {renderContent()}
             {!mailSelection.isActive && !draftSelection.isActive && (
-                <Fab icon="pencil-outline" label={t('compose')} onPress={() => navigation.navigate('Compose')} />
+                <Fab icon="pencil-outline" label={t('compose')} onPress={() => navigation.navigate('Compose', { alias })} />
             )}
         </Screen>
     );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import Touchable from '~/components/Touchable';
 import { createAlias, setAliasActive } from '~/global/aliases/aliases';
@@ -114,6 +114,19 @@ test('Discard after closing deletes the draft', async () => {
     expect(await screen.findByText('No drafts')).toBeOnTheScreen();
 });
 
+test('reopening a draft removes the offer to discard it', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { Subject: 'Spare keys' });
+    await pressButton(user, 'Close');
+    await user.press(await screen.findByText('Drafts 1'));
+
+    await pressButton(user, /Spare keys/);
+
+    await screen.findByText('Edit draft');
+    // The timeout is shorter than the snackbar's own duration.
+    await waitFor(() => expect(screen.queryByText('Discard')).not.toBeOnTheScreen(), { timeout: 3000 });
+});
+
 test('a reply is sent after its disabled alias is turned on in Compose', async () => {
     const alias = await createAlias(device.session);
     await receiveExternalMail(device, { to: alias.address, text: 'Your order' });
@@ -158,7 +171,7 @@ test('Retry in the Outbox sends a mail that full storage had refused', async () 
     await synchronizeDevices(device);
     await device.session.billing.purchase('5gb-1m');
     user = await renderApp(device);
-    await user.press(await screen.findByText('Storage full'));
+    await user.press(await screen.findByText(/^Your plan allows this now/));
 
     await pressButton(user, 'Retry');
 

@@ -38,3 +38,23 @@ test('the alias filter stays on in another folder', async () => {
     expect(await screen.findByText('Tickets')).toBeOnTheScreen();
     expect(screen.queryByText('Lease')).not.toBeOnTheScreen();
 });
+
+test('Compose starts from the alias of the filter', async () => {
+    const alias = await createAlias(device.session, { label: 'Travel' });
+    const user = await renderApp(device);
+    await pressButton(user, 'Alias');
+    await user.press(await screen.findByRole('radio', { name: /Travel/ }));
+
+    await pressButton(user, 'Compose');
+
+    expect(await screen.findByRole('button', { name: `From ${alias.address}` })).toBeOnTheScreen();
+});
+
+test('the folder sheet opens a folder', async () => {
+    const user = await renderApp(device);
+    await pressButton(user, 'All folders');
+
+    await user.press(await screen.findByRole('radio', { name: /Trash/ }));
+
+    expect(await screen.findByText('Trash is empty')).toBeOnTheScreen();
+});
