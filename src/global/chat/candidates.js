@@ -5,9 +5,12 @@ import { findCorrespondents } from '~/global/mail/correspondents';
 
 import { listChats } from './chatList';
 
-/** An alias is internal but accepts no chat, because a chat would reveal its owner. */
+const OPERATOR_LOCAL_PARTS = ['abuse', 'postmaster'];
+
+/** Aliases and the operator's addresses are internal, but are only for mail. */
 export function canChatWith(person) {
-    return person.isInternal && !person.isSelf && isUsername(getLocalPart(person.address));
+    const localPart = getLocalPart(person.address);
+    return person.isInternal && !person.isSelf && isUsername(localPart) && !OPERATOR_LOCAL_PARTS.includes(localPart);
 }
 
 /** Returns the people to offer for a new chat or group: contacts, then the peers of listed chats, then people in mail. */

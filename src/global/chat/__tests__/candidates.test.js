@@ -38,6 +38,7 @@ test('a contact with a chat is listed once', async () => {
 
 test.each([
     ['an alias', 'gc43h-zn5nw@letterlock.test'],
+    ['an operator address', 'abuse@letterlock.test'],
     ['an external address', 'ines@example.org'],
 ])('a contact with %s is omitted', async (description, address) => {
     await saveContact(session, { address });
