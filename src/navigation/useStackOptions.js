@@ -13,6 +13,8 @@ export function useStackOptions() {
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'slide_from_right',
         transitionSpec: { open: TRANSITION, close: TRANSITION },
+        // A detached screen can get `display: none`, which resets the scroll offset of its list.
+        detachPreviousScreen: false,
         cardStyle: styles.card,
     };
 }

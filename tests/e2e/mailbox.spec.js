@@ -75,6 +75,19 @@ test('a list longer than the loaded range scrolls to its end and back', async ({
     await expect(getMailRow(page, 'Mail 159')).toBeInViewport({ ratio: 1 });
 });
 
+test('returning from a mail keeps the scroll offset', async ({ page }) => {
+    await openInbox(page, createSubjects(25));
+    await getMailRow(page, 'Mail 24').hover();
+    await scrollToRow(page, 'Mail 0', 1000);
+    await getMailRow(page, 'Mail 2').click();
+    // A trial click waits for the end of the transition.
+    await page.getByRole('button', { name: 'Star', exact: true }).click({ trial: true });
+
+    await clickButton(page, 'Back');
+
+    await expect(getMailRow(page, 'Mail 2')).toBeInViewport();
+});
+
 test('a restart without a reachable server shows the saved mail under a banner', async ({ page }) => {
     await openInbox(page, ['Invoice']);
     await page.route(`${getApiBaseUrl()}/**`, route => route.abort());
