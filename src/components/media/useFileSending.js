@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import { hasInAppViewer } from '~/global/files/fileKinds';
 import { formatBytes } from '~/global/i18n/formatters';
-import { getLocationTagHandling } from '~/global/media/fileAttachments';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { removeTemporaryFile } from '~/store/actions/files';
@@ -17,10 +16,9 @@ const MIN_PROGRESS_BYTES = 5 * 2 ** 20;
 function getConfirmationTexts(t, file, omitsTimer) {
     const textKey = omitsTimer ? 'sendFileWithoutTimer' : 'sendFile';
     const summary = t(`${textKey}.message`, { fileName: file.fileName, size: formatBytes(file.sizeBytes) });
-    const locationTagHandling = getLocationTagHandling(file);
     return {
         title: t(`${textKey}.title`),
-        message: locationTagHandling ? `${summary} ${t(`locationTag.${locationTagHandling}`)}` : summary,
+        message: file.locationTag ? `${summary} ${t(`locationTag.${file.locationTag}`)}` : summary,
         confirmLabel: t(`${textKey}.confirm`),
     };
 }

@@ -1,36 +1,88 @@
 import { concat } from 'hpke';
 
+import { buildOrientationSegment, readOrientation } from './exif';
+
+const MARKER_PREFIX = 0xff;
 const MARKER_BYTES = 2;
+// A marker and a length.
+const SEGMENT_HEADER_BYTES = 4;
+const MAX_SEGMENT_COUNT = 2000;
+
 const START_OF_IMAGE = 0xffd8;
+const END_OF_IMAGE = 0xffd9;
 const START_OF_SCAN = 0xffda;
 const START_OF_FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
 // Markers from APP0 upward are application data and comments.
-const FIRST_METADATA_MARKER = 0xffe0;
-// JFIF, the ICC profile and Adobe's colour transform affect how pixels are decoded.
-const COLOR_MARKERS = [0xffe0, 0xffe2, 0xffee];
+const JFIF_MARKER = 0xffe0;
+const EXIF_MARKER = 0xffe1;
+const ICC_MARKER = 0xffe2;
+const ADOBE_MARKER = 0xffee;
+const ICC_IDENTIFIER = 'ICC_PROFILE';
 
-/** Splits `bytes` into the segments before the first scan, plus a final one that holds the rest. */
+/** Returns the offset of the marker after the entropy-coded data at `startOffset`, or `bytes.length` if there is none. */
+function findScanEnd(bytes, startOffset) {
+    // In a scan, 0x00 after MARKER_PREFIX is byte stuffing, and 0xd0 to 0xd7 are restart markers.
+    const continuesScan = code => code === 0 || (code >= 0xd0 && code <= 0xd7);
+    let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
+    while (offset !== -1 && continuesScan(bytes[offset + 1])) {
+        offset = bytes.indexOf(MARKER_PREFIX, offset + MARKER_BYTES);
+    }
+    return offset === -1 ? bytes.length : offset;
+}
+
+/** Splits `bytes` into its segments from SOI to EOI. Returns null if it is not a complete JPEG. */
 function splitSegments(bytes) {
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-    if (view.getUint16(0) !== START_OF_IMAGE) {
-        throw new TypeError('bytes does not start with the JPEG SOI marker');
+    const readUint16 = offset => bytes[offset] * 256 + bytes[offset + 1];
+    if (readUint16(0) !== START_OF_IMAGE) {
+        return null;
     }
     const segments = [{ marker: START_OF_IMAGE, bytes: bytes.subarray(0, MARKER_BYTES) }];
     let offset = MARKER_BYTES;
-    while (view.getUint16(offset) !== START_OF_SCAN) {
-        const endOffset = offset + MARKER_BYTES + view.getUint16(offset + MARKER_BYTES);
-        segments.push({ marker: view.getUint16(offset), bytes: bytes.subarray(offset, endOffset) });
+    while (bytes[offset] === MARKER_PREFIX && segments.length < MAX_SEGMENT_COUNT) {
+        // Fill bytes may precede a marker.
+        while (bytes[offset + 1] === MARKER_PREFIX) {
+            offset += 1;
+        }
+        const marker = readUint16(offset);
+        if (marker === END_OF_IMAGE) {
+            return [...segments, { marker, bytes: bytes.subarray(offset, offset + MARKER_BYTES) }];
+        }
+        if (offset + SEGMENT_HEADER_BYTES > bytes.length) {
+            return null;
+        }
+        const contentEndOffset = offset + MARKER_BYTES + readUint16(offset + MARKER_BYTES);
+        const endOffset = marker === START_OF_SCAN ? findScanEnd(bytes, contentEndOffset) : contentEndOffset;
+        segments.push({ marker, bytes: bytes.subarray(offset, endOffset) });
         offset = endOffset;
     }
-    return [...segments, { marker: START_OF_SCAN, bytes: bytes.subarray(offset) }];
+    return null;
 }
 
-/** Drops the EXIF, XMP, IPTC and comment segments, orientation included, without decoding the image. */
-export function removeJpegMetadata(bytes) {
-    const segments = splitSegments(bytes).filter(
-        ({ marker }) => marker < FIRST_METADATA_MARKER || COLOR_MARKERS.includes(marker),
-    );
-    return concat(...segments.map(segment => segment.bytes));
+/** JFIF, Adobe's colour transform and the ICC profile are the only application data that affects how pixels are decoded. */
+function isNeededForDecoding({ marker, bytes }) {
+    if (marker === ICC_MARKER) {
+        // The index of the images after EOI has the same marker.
+        const identifier = bytes.subarray(SEGMENT_HEADER_BYTES, SEGMENT_HEADER_BYTES + ICC_IDENTIFIER.length);
+        return String.fromCharCode(...identifier) === ICC_IDENTIFIER;
+    }
+    return marker <= JFIF_MARKER || marker === ADOBE_MARKER;
+}
+
+/**
+ * Drops the EXIF, XMP, IPTC and comment segments without decoding the image, and whatever follows EOI: a motion photo's
+ * video has a GPS position of its own. Returns null if `bytes` is not a complete JPEG.
+ */
+export function removeJpegMetadata(bytes, { keepsOrientation }) {
+    function listKeptParts(segment) {
+        if (isNeededForDecoding(segment)) {
+            return [segment.bytes];
+        }
+        const orientation = keepsOrientation && segment.marker === EXIF_MARKER && readOrientation(segment.bytes);
+        return orientation ? [buildOrientationSegment(orientation)] : [];
+    }
+
+    const segments = splitSegments(bytes);
+    return segments && concat(...segments.flatMap(listKeptParts));
 }
 
 export function getJpegDimensions(bytes) {

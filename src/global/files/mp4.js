@@ -1,3 +1,6 @@
+/** Bounds the reads for one file. A fragmented video has two top-level boxes for each fragment. */
+export const MAX_BOX_COUNT = 10_000;
+
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
 const TYPE_OFFSET = 4;
@@ -5,7 +8,7 @@ const TYPE_OFFSET = 4;
 const SIZE_TO_END = 0;
 const SIZE_IS_64_BIT = 1;
 
-const CONTAINER_TYPES = ['moov', 'trak'];
+const CONTAINER_TYPES = ['moov', 'trak', 'mdia'];
 // Android writes the GPS position to `udta`, iOS to `meta`, and editors to XMP in `uuid`. Playback needs none of them.
 const METADATA_TYPES = ['udta', 'meta', 'uuid'];
 const PADDING_TYPE = 'free';
@@ -33,21 +36,35 @@ async function readBox(readBytes, offset, parentEndOffset) {
 }
 
 /**
- * Lists the metadata boxes of an MP4, QuickTime or 3GP file, reading only box headers through `readBytes(offset, byteCount)`.
- * A file in another format has none.
+ * Lists the metadata boxes of an MP4, QuickTime or 3GP file, reading only box headers through `readBytes(offset, length)`.
+ * `isComplete` is false if part of the file was not searched: it is damaged, in another format, or exceeds MAX_BOX_COUNT.
  */
-export async function findMetadataBoxes(readBytes, { contentOffset = 0, endOffset }) {
-    const boxes = [];
-    let box = await readBox(readBytes, contentOffset, endOffset);
-    while (box) {
-        if (CONTAINER_TYPES.includes(box.type)) {
-            boxes.push(...(await findMetadataBoxes(readBytes, box)));
-        } else if (METADATA_TYPES.includes(box.type)) {
-            boxes.push(box);
+export async function findMetadataBoxes({ sizeBytes, readBytes }) {
+    const metadataBoxes = [];
+    let boxCount = 0;
+    let isComplete = true;
+
+    async function searchContainer({ contentOffset, endOffset }) {
+        let offset = contentOffset;
+        // QuickTime may end a container with four zero bytes.
+        while (offset + HEADER_BYTES <= endOffset) {
+            boxCount += 1;
+            const box = boxCount <= MAX_BOX_COUNT ? await readBox(readBytes, offset, endOffset) : null;
+            if (!box) {
+                isComplete = false;
+                return;
+            }
+            if (CONTAINER_TYPES.includes(box.type)) {
+                await searchContainer(box);
+            } else if (METADATA_TYPES.includes(box.type)) {
+                metadataBoxes.push(box);
+            }
+            offset = box.endOffset;
         }
-        box = await readBox(readBytes, box.endOffset, endOffset);
     }
-    return boxes;
+
+    await searchContainer({ contentOffset: 0, endOffset: sizeBytes });
+    return { metadataBoxes, isComplete };
 }
 
 /**
@@ -56,10 +73,11 @@ export async function findMetadataBoxes(readBytes, { contentOffset = 0, endOffse
  */
 export function eraseBoxes(boxes, chunk, chunkOffset) {
     function fillRange(value, startOffset, endOffset) {
-        chunk.fill(value, Math.max(startOffset - chunkOffset, 0), Math.max(endOffset - chunkOffset, 0));
+        chunk.subarray(Math.max(startOffset - chunkOffset, 0), Math.max(endOffset - chunkOffset, 0)).fill(value);
     }
 
-    for (const { offset, contentOffset, endOffset } of boxes) {
+    const overlappingBoxes = boxes.filter(box => box.endOffset > chunkOffset && box.offset < chunkOffset + chunk.length);
+    for (const { offset, contentOffset, endOffset } of overlappingBoxes) {
         for (let index = 0; index < PADDING_TYPE.length; index += 1) {
             const byteOffset = offset + TYPE_OFFSET + index;
             fillRange(PADDING_TYPE.charCodeAt(index), byteOffset, byteOffset + 1);

@@ -19,33 +19,48 @@ async function encodePhoto(session, { path, fileName }, options) {
     const encodedBytes = await session.services.imageProcessor.encodeJpeg({ path, ...options }).catch(error => {
         throw new AppError('photo_unreadable', error.message, { fileName });
     });
-    // The native encoder copies the source's EXIF, GPS position included, into its output.
-    const bytes = removeJpegMetadata(encodedBytes);
+    // The native encoder copies the source's EXIF, GPS position included, into its output, whose pixels are upright.
+    const bytes = removeJpegMetadata(encodedBytes, { keepsOrientation: false });
+    if (!bytes) {
+        throw new AppError('photo_unreadable', 'encodeJpeg returned an incomplete JPEG', { fileName });
+    }
     const description = { fileName: `${splitFileName(fileName).stem}.jpg`, contentType: 'image/jpeg' };
     return { ...(await createTemporaryFile(session, { ...description, bytes })), ...getJpegDimensions(bytes) };
 }
 
 /** Replaces the temporary `file` with an upright, compressed JPEG without metadata, and adds its `width` and `height`. */
-export async function preparePhoto(session, file, options) {
-    const photo = await encodePhoto(session, file, { ...PHOTO_OPTIONS, ...options });
+export async function preparePhoto(session, file) {
+    const photo = await encodePhoto(session, file, PHOTO_OPTIONS);
     await removeTemporaryFile(session, file);
     return photo;
+}
+
+/**
+ * Replaces the temporary `file` with one that has the same pixels and no metadata, reading all of it into memory.
+ * Resolves to null, and keeps `file`, unless it is a complete JPEG or PNG.
+ */
+export async function removeMetadataLosslessly(session, file) {
+    const opening = session.services.fileSystem.openReader(file.path);
+    const sourceBytes = await runWithHandle(opening, reader => reader.readBytes(0, reader.sizeBytes));
+    const bytes =
+        file.contentType === 'image/png'
+            ? removePngMetadata(sourceBytes)
+            : removeJpegMetadata(sourceBytes, { keepsOrientation: true });
+    if (!bytes) {
+        return null;
+    }
+    await removeTemporaryFile(session, file);
+    return createTemporaryFile(session, { ...file, bytes });
 }
 
 /**
  * Like `preparePhoto`, except that a PNG of at most `maxPngBytes` keeps its pixels: JPEG would blur a screenshot and fill
  * a logo's transparency.
  */
-export async function removePhotoMetadata(session, file, { maxPngBytes, ...jpegOptions }) {
-    if (file.contentType === 'image/png' && file.sizeBytes <= maxPngBytes) {
-        const opening = session.services.fileSystem.openReader(file.path);
-        const bytes = removePngMetadata(await runWithHandle(opening, reader => reader.readBytes(0, reader.sizeBytes)));
-        if (bytes) {
-            await removeTemporaryFile(session, file);
-            return createTemporaryFile(session, { ...file, bytes });
-        }
-    }
-    return preparePhoto(session, file, jpegOptions);
+export async function removePhotoMetadata(session, file, { maxPngBytes }) {
+    const keepsPixels = file.contentType === 'image/png' && file.sizeBytes <= maxPngBytes;
+    const png = keepsPixels ? await removeMetadataLosslessly(session, file) : null;
+    return png ?? preparePhoto(session, file);
 }
 
 export function createThumbnail(session, file) {

@@ -3,6 +3,8 @@ import { concat } from 'hpke';
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 // Length (4 bytes), type (4) and CRC (4) surround a chunk's data.
 const CHUNK_OVERHEAD_BYTES = 12;
+// Bounds the argument count of `concat`.
+const MAX_KEPT_CHUNK_COUNT = 20_000;
 // Pixels, transparency, colour, pixel density and animation.
 const KEPT_CHUNK_TYPES = /^(IHDR|PLTE|IDAT|IEND|tRNS|gAMA|cHRM|sRGB|iCCP|cICP|sBIT|pHYs|acTL|fcTL|fdAT)$/;
 
@@ -14,7 +16,7 @@ export function removePngMetadata(bytes) {
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
     const keptParts = [bytes.subarray(0, SIGNATURE.length)];
     let offset = SIGNATURE.length;
-    while (offset + CHUNK_OVERHEAD_BYTES <= bytes.length) {
+    while (offset + CHUNK_OVERHEAD_BYTES <= bytes.length && keptParts.length <= MAX_KEPT_CHUNK_COUNT) {
         const chunk = bytes.subarray(offset, offset + CHUNK_OVERHEAD_BYTES + view.getUint32(offset));
         const chunkType = String.fromCharCode(...chunk.subarray(4, 8));
         if (KEPT_CHUNK_TYPES.test(chunkType)) {
