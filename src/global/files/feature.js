@@ -19,5 +19,6 @@ export const filesFeature = {
         await removeTemporaryFiles(session);
         await session.services.fileSystem.remove(getFileDirectories(session).partial);
         session.onClose(() => removeTemporaryFiles(session));
+        session.onClose(() => session.files.thumbnailReads.clear());
     },
 };

@@ -30,3 +30,19 @@ test('deleting a thumbnail removes it from memory', async () => {
 
     expect(session.files.thumbnailReads.size).toBe(0);
 });
+
+test('closing the session removes thumbnails from memory', async () => {
+    await readThumbnail(session, await createEncryptedFile(session));
+
+    await session.close();
+
+    expect(session.files.thumbnailReads.size).toBe(0);
+});
+
+test('a cached thumbnail is not returned for another fileKey', async () => {
+    const reference = await createEncryptedFile(session);
+    const { fileKey } = await createEncryptedFile(session);
+    await readThumbnail(session, reference);
+
+    await expect(readThumbnail(session, { ...reference, fileKey })).rejects.toMatchObject({ code: 'file_damaged' });
+});
