@@ -109,6 +109,10 @@ test('pending deletion', async ({ page }) => {
 test('unreadable secure store', async ({ page }) => {
     await openApp(page);
     await page.evaluate(() => window.services.secureStore.setItem('credentials', 'unreadable'));
+    // The app is expected to log the read error.
+    await page.addInitScript(() => {
+        console.warn = () => {};
+    });
     await openApp(page);
     await captureText(page, 'Can’t open your data', 'storage-error');
 });
