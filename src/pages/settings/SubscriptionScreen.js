@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import StorageCard from '~/components/StorageCard';
 import { formatDate } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { usePlanStatus } from '~/hooks/usePlanStatus';
+import { useHideSnackbar } from '~/hooks/useSnackbar';
 import { useGetProductsQuery, useGetSubscriptionQuery } from '~/store/queries/billing';
 
 export default function SubscriptionScreen({ navigation }) {
@@ -20,6 +21,10 @@ export default function SubscriptionScreen({ navigation }) {
     const { data: catalogue, error, isFetching, refetch } = useGetProductsQuery();
     const { data: subscription, isLoading: isSubscriptionLoading } = useGetSubscriptionQuery();
     const [purchasedSubscription, setPurchasedSubscription] = useState(null);
+    const hideSnackbar = useHideSnackbar();
+
+    // The previous screen's snackbar would cover the purchase button.
+    useEffect(hideSnackbar, [hideSnackbar]);
 
     function renderContent() {
         if (purchasedSubscription) {
