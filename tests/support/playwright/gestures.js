@@ -1,22 +1,46 @@
+import { expect } from '@playwright/test';
+
 // Longer than every long-press delay in the app.
 const HOLD_DURATION_MS = 600;
+// Longer than a screen transition.
+const STABLE_DURATION_MS = 300;
+
+/** The page runs its timers in order, so this one follows every earlier, shorter timer however busy the page is. */
+function waitForPageTimer(page, delayMs) {
+    return page.evaluate(durationMs => new Promise(resolve => setTimeout(resolve, durationMs)), delayMs);
+}
+
+/** Playwright compares only two frames, which are also equal while a JavaScript-driven transition stalls. */
+async function getStableCenter(locator) {
+    await locator.hover();
+    let box;
+    await expect(async () => {
+        box = await locator.boundingBox();
+        await waitForPageTimer(locator.page(), STABLE_DURATION_MS);
+        expect(await locator.boundingBox()).toMatchObject(box);
+    }).toPass();
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
 
 export async function longPress(locator) {
     const page = locator.page();
-    await locator.hover();
+    const { x, y } = await getStableCenter(locator);
+    await page.mouse.move(x, y);
     await page.mouse.down();
-    // The page runs its timers in order, so this one follows the long-press timer however busy the page is.
-    await page.evaluate(delayMs => new Promise(resolve => setTimeout(resolve, delayMs)), HOLD_DURATION_MS);
+    await waitForPageTimer(page, HOLD_DURATION_MS);
     await page.mouse.up();
 }
 
 /** Drags from the center of `locator` by `distance` pixels: to the right if positive, to the left if negative. */
-export async function swipeHorizontally(locator, distance) {
+export async function startSwipe(locator, distance) {
     const { mouse } = locator.page();
-    // `hover` waits until the element has stopped moving.
-    await locator.hover();
+    const { x, y } = await getStableCenter(locator);
+    await mouse.move(x, y);
     await mouse.down();
-    const { x, y, width, height } = await locator.boundingBox();
-    await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
-    await mouse.up();
+    await mouse.move(x + distance, y, { steps: 10 });
+}
+
+export async function swipeHorizontally(locator, distance) {
+    await startSwipe(locator, distance);
+    await locator.page().mouse.up();
 }
