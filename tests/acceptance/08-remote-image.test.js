@@ -23,7 +23,7 @@ async function openMailWithImages() {
 test('a remote image is blocked when the mail opens', async () => {
     const { listProxiedUrls } = await openMailWithImages();
 
-    expect(screen.getByTestId('html-view').props.html).not.toContain('sender.example');
+    expect((await screen.findByTestId('html-view')).props.html).not.toContain('sender.example');
     expect(listProxiedUrls()).toEqual([]);
 });
 

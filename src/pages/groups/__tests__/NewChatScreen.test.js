@@ -16,5 +16,5 @@ test("offers a username that is part of a contact's address", async () => {
     await user.paste(await screen.findByLabelText('Name, username or address'), 'anna');
 
     expect(await screen.findByRole('button', { name: 'anna' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Joanna Berg' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Joanna Berg' })).toBeOnTheScreen();
 });

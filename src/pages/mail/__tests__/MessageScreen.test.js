@@ -85,7 +85,7 @@ test('an earlier message of a thread expands on request', async () => {
 
     await user.press(screen.getByText('First'));
 
-    expect(screen.getAllByTestId('html-view')[0]).toHaveTextContent('First');
+    await waitFor(() => expect(screen.getAllByTestId('html-view')[0]).toHaveTextContent('First'));
 });
 
 test('mail that fails to decrypt shows an explanation', async () => {
@@ -145,5 +145,5 @@ test('a long unread thread expands only its first ten messages and the latest', 
 
     await openMail();
 
-    expect(screen.getAllByTestId('html-view')).toHaveLength(11);
+    await waitFor(() => expect(screen.getAllByTestId('html-view')).toHaveLength(11));
 });
