@@ -2,6 +2,7 @@ import { createAlias, TRIAL_ALIAS_LIMIT } from '~/global/aliases/aliases';
 
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
+import { dismissSheet } from '../support/playwright/forms';
 
 async function openAliases(page, device) {
     await openSignedInApp(page, device);
@@ -52,7 +53,7 @@ test('limit reached, then offline', async ({ page }) => {
     await page.getByRole('button', { name: 'Create and copy' }).click();
     await expect(page.getByText('Your plan includes')).toBeVisible();
     await captureScreen(page, 'limit');
-    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+    await dismissSheet(page);
     await page.context().setOffline(true);
     await page.getByRole('switch').first().click();
     await expect(page.getByText('Queued', { exact: true })).toBeVisible();

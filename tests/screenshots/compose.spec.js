@@ -4,17 +4,11 @@ import { setPreference } from '~/global/records/preferences';
 
 import { expireTrial } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
+import { editDraft } from '../support/compose';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
-import { clickButton } from '../support/playwright/forms';
+import { captureText, clickButton, getField } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
-import { sendExternalMail } from '../support/server';
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-async function captureWhenShown(page, text, name) {
-    await expect(page.getByText(text).last()).toBeVisible();
-    await captureScreen(page, name);
-}
+import { queryServerDatabase, sendExternalMail } from '../support/server';
 
 async function attachFile(page, name, sizeBytes) {
     const fileChooser = page.waitForEvent('filechooser');
@@ -38,10 +32,10 @@ test('new mail', async ({ page }) => {
     await synchronizeDevices(device);
     await openSignedInApp(page, device);
     await clickButton(page, 'Compose');
-    await captureWhenShown(page, 'New mail', 'empty');
+    await captureText(page, 'New mail', 'empty');
 
     await getField(page, 'To').fill('mar');
-    await captureWhenShown(page, 'Mara Okafor', 'suggestions');
+    await captureText(page, /Mara Okafor/, 'suggestions');
 
     await clickButton(page, 'Mara Okafor');
     await getField(page, 'Cc').fill('office@lettings.example');
@@ -51,23 +45,23 @@ test('new mail', async ({ page }) => {
     await clickButton(page, 'Bold');
     await getField(page, 'Message').pressSequentially('both meters');
     await attachFile(page, 'inventory.pdf', 2_500_000);
-    await captureWhenShown(page, 'of 25 MB', 'mixed-recipients');
+    await captureText(page, /of 25 MB/, 'mixed-recipients');
 
     await clickButton(page, 'Link');
-    await captureWhenShown(page, 'Add a link', 'link-dialog');
+    await captureText(page, 'Add a link', 'link-dialog');
 
     await clickButton(page, 'Cancel');
     await clickButton(page, 'Add Bcc');
     await getField(page, 'Bcc').fill('no.such.user@letterlock.test, jonas@example;');
     await attachFile(page, 'floor-plans.pdf', 24 * 2 ** 20);
-    await captureWhenShown(page, 'wasn’t attached', 'errors');
+    await captureText(page, /wasn’t attached/, 'errors');
 
     await clickButton(page, /^Mara Okafor/);
-    await captureWhenShown(page, 'Copy address', 'recipient-sheet');
+    await captureText(page, 'Copy address', 'recipient-sheet');
 
     await clickButton(page, 'Remove');
     await clickButton(page, 'Close');
-    await captureWhenShown(page, 'Saved to Drafts', 'closed');
+    await captureText(page, 'Saved to Drafts', 'closed');
 });
 
 test('reply from an alias', async ({ page }) => {
@@ -83,42 +77,42 @@ test('reply from an alias', async ({ page }) => {
     await page.getByText('Your tickets for Friday').click();
     await clickButton(page, 'Reply');
     await getField(page, 'Message').fill(`Please send the invoice to ${device.address}`);
-    await captureWhenShown(page, 'Original mail', 'reply');
+    await captureText(page, 'Original mail', 'reply');
 
     await clickButton(page, `From ${alias.address}`);
-    await captureWhenShown(page, 'Main address', 'from-picker');
+    await captureText(page, 'Main address', 'from-picker');
 
     await page.getByRole('radio', { name: 'Travel' }).click();
     await clickButton(page, 'Send');
-    await captureWhenShown(page, 'This reveals your main address', 'main-address-warning');
+    await captureText(page, 'This reveals your main address', 'main-address-warning');
 
     await clickButton(page, 'Keep editing');
     await clickButton(page, 'Close');
     await expect(page.getByText('Saved to Drafts')).toBeVisible();
     await expect(page.getByText('Saved to Drafts')).toBeHidden();
-    await captureWhenShown(page, 'Continue your draft reply', 'draft-in-thread');
+    await captureText(page, 'Continue your draft reply', 'draft-in-thread');
 
     await setAliasActive(device.session, alias.id, false);
     await clickButton(page, 'Forward');
-    await captureWhenShown(page, 'This alias is disabled', 'forward-from-disabled-alias');
+    await captureText(page, 'This alias is disabled', 'forward-from-disabled-alias');
 });
 
 test('drafts', async ({ page }) => {
     await openSignedInApp(page);
     await page.getByText(/^Drafts/).click();
-    await captureWhenShown(page, 'Keys and meter readings', 'drafts');
+    await captureText(page, /Keys and meter readings/, 'drafts');
 
     await longPress(page.getByText('Keys and meter readings'));
     await captureScreen(page, 'draft-selection');
 
     await clickButton(page, 'Select all');
     await clickButton(page, 'Delete');
-    await captureWhenShown(page, 'Delete 2 drafts?', 'delete-drafts-dialog');
+    await captureText(page, /Delete 2 drafts\?/, 'delete-drafts-dialog');
 
     await clickButton(page, 'Cancel');
     await clickButton(page, 'Close');
     await page.getByText('Keys and meter readings').click();
-    await captureWhenShown(page, 'Draft saved', 'reopened-draft');
+    await captureText(page, 'Draft saved', 'reopened-draft');
 });
 
 test('expired plan', async ({ page }) => {
@@ -126,10 +120,10 @@ test('expired plan', async ({ page }) => {
     await expireTrial(device);
     await openSignedInApp(page, device);
     await page.getByText(/^Drafts/).click();
-    await captureWhenShown(page, 'No drafts', 'drafts-empty');
+    await captureText(page, 'No drafts', 'drafts-empty');
 
     await sendShortMail(page, 'mara.okafor@letterlock.test', 'Dinner on the 21st');
-    await captureWhenShown(page, 'Storage full / subscription needed', 'subscription-needed');
+    await captureText(page, 'Storage full / subscription needed', 'subscription-needed');
 });
 
 test('outbox', async ({ page }) => {
@@ -137,19 +131,19 @@ test('outbox', async ({ page }) => {
     await openSignedInApp(page, device);
     await clickButton(page, 'Open menu');
     await page.getByText('Outbox', { exact: true }).click();
-    await captureWhenShown(page, 'Nothing to send', 'outbox-empty');
+    await captureText(page, 'Nothing to send', 'outbox-empty');
 
     await clickButton(page, 'Back');
     await sendShortMail(page, `Priya Raman <no.such.user@letterlock.test>, Me <${device.address}>`, 'Dinner on the 21st');
-    await captureWhenShown(page, 'didn’t reach everyone', 'partly-delivered-banner');
+    await captureText(page, /didn’t reach everyone/, 'partly-delivered-banner');
 
     await page.context().setOffline(true);
     await sendShortMail(page, 'office@lettings.example', 'Meter readings');
     await clickButton(page, /didn’t reach everyone/);
-    await captureWhenShown(page, 'Meter readings', 'outbox');
+    await captureText(page, /Meter readings/, 'outbox');
 
     await clickButton(page, 'Discard');
-    await captureWhenShown(page, 'Discard for good?', 'outbox-discard-dialog');
+    await captureText(page, 'Discard for good?', 'outbox-discard-dialog');
 });
 
 test('empty mail, offline', async ({ page }) => {
@@ -157,12 +151,51 @@ test('empty mail, offline', async ({ page }) => {
     await clickButton(page, 'Compose');
     await page.context().setOffline(true);
     await clickButton(page, 'Send');
-    await captureWhenShown(page, 'Add at least one recipient', 'no-recipient-offline');
+    await captureText(page, /Add at least one recipient/, 'no-recipient-offline');
 
     await getField(page, 'To').fill('office@lettings.example');
     await clickButton(page, 'Send');
-    await captureWhenShown(page, 'Send an empty mail?', 'empty-mail-dialog');
+    await captureText(page, 'Send an empty mail?', 'empty-mail-dialog');
 
     await clickButton(page, 'Send anyway');
-    await captureWhenShown(page, '1 mail in the Outbox', 'queued-banner');
+    await captureText(page, /1 mail in the Outbox/, 'queued-banner');
+});
+
+test('unreadable draft', async ({ page }) => {
+    const device = await signUpDevice();
+    const draftId = await editDraft(device.session, { subject: 'Spare keys' });
+    await synchronizeDevices(device);
+    await queryServerDatabase('UPDATE drafts SET enc_body = $1 WHERE id = $2', [Buffer.from([1, 2, 3]), draftId]);
+    await openSignedInApp(page, device);
+    await page.getByText('Drafts 1').click();
+    await captureText(page, /No subject/, 'unreadable-draft');
+
+    await clickButton(page, /No subject/);
+    await captureText(page, 'Can’t open this mail', 'cannot-open');
+});
+
+test('failed save', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await expect(page.getByText('No mail yet')).toBeVisible();
+    await page.evaluate(() => {
+        window.services.keyValueStore.setItem = () => Promise.reject(new Error('Storage is full'));
+        // The app is expected to log the write error.
+        console.warn = () => {};
+    });
+    await sendShortMail(page, 'office@lettings.example', 'Meter readings');
+    await captureText(page, 'Draft not saved', 'save-failed');
+
+    await clickButton(page, 'Close');
+    await captureText(page, 'Leave without saving?', 'leave-unsaved-dialog');
+});
+
+test('send without a response', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await page.route('**/mail/send', route => route.abort());
+    const sendRequest = page.waitForRequest('**/mail/send');
+    await sendShortMail(page, 'office@lettings.example', 'Meter readings');
+    await sendRequest;
+    await page.getByText('1 mail in the Outbox').click();
+    await clickButton(page, 'Edit');
+    await captureText(page, 'It may already be sent', 'outbox-edit-dialog');
 });

@@ -6,6 +6,7 @@ import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { createSender } from '../support/mailEntities';
+import { dismissSheet } from '../support/playwright/forms';
 import { receiveExternalMail } from '../support/receivedMail';
 import { queryServerDatabase } from '../support/server';
 
@@ -16,7 +17,7 @@ async function openMail(page, subject) {
 
 async function captureSheet(page, name) {
     await captureScreen(page, name);
-    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+    await dismissSheet(page);
 }
 
 test('mail from outside', async ({ page }) => {
