@@ -50,6 +50,9 @@ class RawSocket:
         assert self._connection.recv() == PING
         self._connection.send(PONG)
 
+    def close(self):
+        self._connection.shutdown()
+
     def fileno(self):
         return self._connection.fileno()
 
