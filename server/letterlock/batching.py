@@ -3,9 +3,6 @@
 import threading
 import time
 from collections.abc import Callable, Sequence
-from concurrent.futures import Future
-from contextlib import suppress
-from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 
 MAX_BATCH_SIZE = 20
@@ -16,12 +13,19 @@ Item = TypeVar("Item")
 Result = TypeVar("Result")
 
 
-@dataclass
 class Batch(Generic[Item, Result]):
-    items: list[Item] = field(default_factory=list)
-    is_started: bool = False
-    # Resolves to None if the batch fails. Not an Event: gevent's can lose one waiter's wake-up when another times out.
-    results: Future[Sequence[Result] | None] = field(default_factory=Future)
+    def __init__(self) -> None:
+        self.items: list[Item] = []
+        self.is_started = False
+        # Stays None if the batch fails.
+        self.results: Sequence[Result] | None = None
+        # Held until the batch ends. An Event or a Future would allocate a lock for each waiter.
+        self.completion_lock = threading.Lock()
+        self.completion_lock.acquire()
+
+    def wait_for_completion(self, timeout_seconds: float = -1) -> None:
+        if self.completion_lock.acquire(timeout=timeout_seconds):
+            self.completion_lock.release()
 
 
 class Batcher(Generic[Item, Result]):
@@ -46,22 +50,20 @@ class Batcher(Generic[Item, Result]):
             batch.items.append(item)
         if index == 0:
             if previous_batch:
-                with suppress(TimeoutError):
-                    previous_batch.results.result(MAX_DELAY_SECONDS)
+                previous_batch.wait_for_completion(MAX_DELAY_SECONDS)
             # Yields, so that the callers that are ready to run join this batch.
             time.sleep(0)
             self._run_batch(batch)
-        results = batch.results.result()
-        return self._process_items([item])[0] if results is None else results[index]
+        batch.wait_for_completion()
+        return self._process_items([item])[0] if batch.results is None else batch.results[index]
 
     def _run_batch(self, batch: Batch[Item, Result]) -> None:
         with self._lock:
             batch.is_started = True
-        results = None
         try:
-            results = self._process_items(batch.items)
+            batch.results = self._process_items(batch.items)
         except Exception:
             if len(batch.items) == 1:
                 raise
         finally:
-            batch.results.set_result(results)
+            batch.completion_lock.release()

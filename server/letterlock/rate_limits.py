@@ -1,29 +1,20 @@
 """Rate limits in Redis. Keys are keyed hashes that expire with their window, so no IP address is stored."""
 
 import ipaddress
-import logging
 from collections.abc import Callable
-from functools import cache
 
-import limits
-import redis
 from flask import Flask, request
 from flask_limiter import Limiter, RouteLimit
 
 from letterlock.accounts.authentication import get_caller
 from letterlock.config import REDIS_CLIENT_OPTIONS, Settings
 from letterlock.context import get_settings
-from letterlock.errors import RateLimitedError
 from letterlock.server_keys import compute_keyed_hash
-
-logger = logging.getLogger(__name__)
 
 # One subscriber controls a whole IPv6 network of this size.
 IPV6_PREFIX_LENGTH = 64
 
 LimitSelector = Callable[[Settings], str]
-
-_parse_limit = cache(limits.parse_many)
 
 
 def build_rate_limit_key(identifier: str) -> str:
@@ -56,15 +47,3 @@ def limit_by_account(select_limit: LimitSelector) -> RouteLimit:
     return limiter.limit(
         lambda: select_limit(get_settings()), key_func=lambda: build_rate_limit_key(str(get_caller().account_id))
     )
-
-
-def enforce_socket_limit(limit: str, identifier: str) -> None:
-    """Count one use of `limit` by `identifier`. Nothing is refused during a Redis outage: storing chat needs no Redis."""
-    key = build_rate_limit_key(identifier)
-    try:
-        is_allowed = all(limiter.limiter.hit(window, key) for window in _parse_limit(limit))
-    except redis.RedisError:
-        logger.exception("rate limit counter is unreachable")
-        return
-    if not is_allowed:
-        raise RateLimitedError

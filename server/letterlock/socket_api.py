@@ -18,9 +18,9 @@ from letterlock.context import get_settings
 from letterlock.errors import UnauthenticatedError, ValidationFailedError, translate_exception
 from letterlock.feature import Feature, SocketEvent
 from letterlock.flow_control import FlowControlMiddleware, get_controlled_socket
-from letterlock.rate_limits import enforce_socket_limit
 from letterlock.realtime import ClientManager, build_account_room
 from letterlock.schemas import Schema
+from letterlock.socket_limits import enforce_socket_limit
 
 MAX_SOCKET_MESSAGE_BYTES = 1_000_000
 # A key of the handshake's WSGI environment, which lives as long as the connection.

@@ -35,7 +35,7 @@ class Inverter:
 
 @pytest.fixture
 def blocked_inverter(monkeypatch):
-    monkeypatch.setattr(batching, "MAX_DELAY_SECONDS", None)
+    monkeypatch.setattr(batching, "MAX_DELAY_SECONDS", threading.TIMEOUT_MAX)
     with ThreadPoolExecutor(max_workers=4) as executor:
         inverter = Inverter(executor)
         inverter.submit_number(BLOCKING_NUMBER)

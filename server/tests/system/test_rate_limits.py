@@ -3,9 +3,9 @@ from unittest.mock import Mock
 import pytest
 import redis
 
-from letterlock.rate_limits import limiter
 from tests.factories import AccountFactory
 from tests.support.clients import HandshakeRefusedError
+from tests.support.deployment import wait_until
 
 
 def check_username(client, remote_address, **options):
@@ -97,9 +97,17 @@ def test_event_limit_does_not_affect_other_event_names(connect_socket, account):
 
 
 def test_event_is_handled_while_the_counter_is_unreachable(connect_socket, account, monkeypatch):
-    monkeypatch.setattr(limiter.storage, "incr", Mock(side_effect=redis.ConnectionError))
+    monkeypatch.setattr(redis.Redis, "eval", Mock(side_effect=redis.ConnectionError))
 
     assert send_empty_event(connect_socket(account)) == "validation_failed"
+
+
+def test_event_limit_ends_with_its_window(connect_socket, account, override_settings):
+    override_settings(rate_limit_socket_event="1/second")
+    socket = connect_socket(account)
+    wait_until(lambda: send_empty_event(socket) == "rate_limited", "the limit is reached")
+
+    assert wait_until(lambda: send_empty_event(socket) == "validation_failed", "the window has ended")
 
 
 def test_handshake_is_rate_limited(connect_socket, api):
