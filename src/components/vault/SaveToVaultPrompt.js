@@ -15,8 +15,9 @@ export default function SaveToVaultPrompt() {
     const { data: status } = useGetVaultStatusQuery(undefined, { skip: !fileName });
 
     async function saveFile(password) {
-        await dispatch(completeSaveToVault(password));
-        showSnackbar({ message: t('saveToVault.saved') });
+        if (await dispatch(completeSaveToVault(password))) {
+            showSnackbar({ message: t('saveToVault.saved') });
+        }
     }
 
     return (

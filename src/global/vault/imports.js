@@ -49,10 +49,14 @@ export function cancelSaveToVault(session) {
     setFileAwaitingPassword(session, null);
 }
 
-/** Saves the waiting file. A locked vault needs `password`, and stays locked. */
+/** Saves the waiting file, or resolves to false if the save was cancelled. A locked vault needs `password`, and stays locked. */
 export async function completeSaveToVault(session, password) {
-    const reference = session.vault.fileAwaitingPassword;
     const openKey = session.vault.openKey ?? (await openVaultKey(session, password));
+    const reference = session.vault.fileAwaitingPassword;
+    if (!reference) {
+        return false;
+    }
     await enqueueImport(session, openKey, await copyFile(session, reference));
     setFileAwaitingPassword(session, null);
+    return true;
 }

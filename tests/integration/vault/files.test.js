@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { clearFileCache, deleteLocalFile, hasLocalFile } from '~/global/files/localFiles';
 import { removeVaultItem, renameVaultItem } from '~/global/vault/changes';
-import { completeSaveToVault, importPickedFiles, saveToVault } from '~/global/vault/imports';
+import { cancelSaveToVault, completeSaveToVault, importPickedFiles, saveToVault } from '~/global/vault/imports';
 import { listVaultItems } from '~/global/vault/items';
 import { lockVault } from '~/global/vault/locking';
 import { unlockVault } from '~/global/vault/passwords';
@@ -82,6 +82,18 @@ test('a saved attachment outlives its original', async () => {
 
     const [item] = await listVaultItems(session);
     expect(String(await readPlaintext(session, item.file))).toBe('tickets');
+});
+
+test('cancelling while the password is checked saves nothing', async () => {
+    await lockVault(session);
+    await saveToVault(session, await createEncryptedFile(session, { fileName: 'tickets.pdf' }));
+    const saving = completeSaveToVault(session, VAULT_PASSWORD);
+
+    cancelSaveToVault(session);
+
+    expect(await saving).toBe(false);
+    await unlockVault(session, VAULT_PASSWORD);
+    expect(await listVaultItems(session)).toEqual([]);
 });
 
 test('saving to a locked vault with its password leaves it locked', async () => {
