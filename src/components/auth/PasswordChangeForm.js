@@ -7,6 +7,7 @@ import { getNextFieldProps } from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { selectUsername } from '~/store/reducers/session';
@@ -29,7 +30,7 @@ export default function PasswordChangeForm({ area, fieldNamesByErrorCode, onSubm
     async function changePassword({ currentPassword, password }) {
         await onSubmit({ currentPassword, newPassword: password });
         showSnackbar({ message: t('done') });
-        navigation.goBack();
+        goBackIfFocused(navigation);
     }
 
     return (

@@ -9,6 +9,7 @@ import Header from '~/components/Header';
 import Icon from '~/components/Icon';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { radii, sizes, spacing } from '~/global/theme';
 import { useDisclosure } from '~/hooks/useDisclosure';
 
@@ -50,7 +51,7 @@ export default function ChatHeader({ conversation }) {
                 conversation={conversation}
                 isVisible={menu.isVisible}
                 onClose={menu.close}
-                onDeleted={navigation.goBack}
+                onDeleted={() => goBackIfFocused(navigation)}
             />
         </>
     );

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
 import Text from '~/components/Text';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { makeStyles, spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
@@ -29,13 +30,13 @@ export default function RequestBar({ conversation }) {
         });
         if (isConfirmed) {
             await dispatch(declineChatRequest(id, { blocksRequester: true }));
-            navigation.goBack();
+            goBackIfFocused(navigation);
         }
     }
 
     const acceptance = useAsyncAction(() => dispatch(acceptChatRequest(id)), { showsSnackbar: true });
     const blocking = useAsyncAction(confirmBlock, { showsSnackbar: true });
-    const deletion = useDeleteChat(conversation, navigation.goBack);
+    const deletion = useDeleteChat(conversation, () => goBackIfFocused(navigation));
 
     return (
         <View style={styles.bar}>

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { UNDO_SEND_DELAY_MS } from '~/global/compose/draftEditor';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
@@ -47,7 +48,7 @@ export function useSendAction(editor) {
             return;
         }
         const entryId = await editor.send();
-        navigation.goBack();
+        goBackIfFocused(navigation);
         showSnackbar({
             message: t(connectionStatus === 'connected' ? 'sendingSoon' : 'sendingLater'),
             durationMs: UNDO_SEND_DELAY_MS,

@@ -24,7 +24,9 @@ export default function GroupSettings({ group }) {
     const policyChange = useAsyncAction(joinPolicy => dispatch(setJoinPolicy(group.id, joinPolicy)), ACTION_OPTIONS);
     const departure = useAsyncAction(async () => {
         await dispatch(leaveGroup(group.id));
-        navigation.popToTop();
+        if (navigation.isFocused()) {
+            navigation.popToTop();
+        }
     }, ACTION_OPTIONS);
 
     async function confirmDeparture() {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useMailActions } from '~/components/mail/useMailActions';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 
 /** Actions on the messages in the folder of `openedMessage`, so archiving a thread leaves the user's replies in Sent. */
 export function useThreadActions(messages, openedMessage) {
@@ -11,9 +12,8 @@ export function useThreadActions(messages, openedMessage) {
     const isStarred = starredIds.length > 0;
 
     async function closeAfter(action) {
-        // A second press can finish after the screen has begun to close.
-        if ((await action) && navigation.isFocused()) {
-            navigation.goBack();
+        if (await action) {
+            goBackIfFocused(navigation);
         }
     }
 

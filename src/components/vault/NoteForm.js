@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '~/components/Banner';
 import Header from '~/components/Header';
 import TextInput from '~/components/TextInput';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { getErrorText } from '~/global/i18n/errorText';
 import { sizes, spacing, typography } from '~/global/theme';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '~/global/vault/noteEditor';
@@ -32,7 +33,7 @@ export default function NoteForm({ editor, lastSave }) {
         async () => {
             if (await confirmDeletion('note')) {
                 await editor.remove();
-                navigation.goBack();
+                goBackIfFocused(navigation);
             }
         },
         { area: 'vault', showsSnackbar: true },

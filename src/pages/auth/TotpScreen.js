@@ -9,6 +9,7 @@ import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
+import { replaceIfFocused } from '~/global/focusedNavigation';
 import { formatDuration } from '~/global/i18n/formatters';
 import { useCountdown } from '~/hooks/useCountdown';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
@@ -31,7 +32,7 @@ export default function TotpScreen({ navigation }) {
             await dispatchSignIn(signIn, factors);
         } else {
             updateFlow({ recovery: await dispatch(startRecovery(factors)) });
-            navigation.replace('ResetPassword');
+            replaceIfFocused(navigation, 'ResetPassword');
         }
     }
 

@@ -14,6 +14,7 @@ import Header from '~/components/Header';
 import Screen from '~/components/Screen';
 import { parseContactCode } from '~/global/contacts/codes';
 import { AppError } from '~/global/errors';
+import { replaceIfFocused } from '~/global/focusedNavigation';
 import { isInviteLink } from '~/global/groups/inviteLink';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -34,11 +35,11 @@ export default function ScanCodeScreen({ navigation }) {
 
     async function openCode(text, { isScanned }) {
         if (isInviteLink(text)) {
-            navigation.replace('JoinGroup', { link: text });
+            replaceIfFocused(navigation, 'JoinGroup', { link: text });
         } else if (parseContactCode(text)) {
             const address = await dispatch(addContactFromCode(text, { isScanned }));
             showSnackbar({ message: t(isScanned ? 'scan.addedAndVerified' : 'scan.added') });
-            navigation.replace('Contact', { address });
+            replaceIfFocused(navigation, 'Contact', { address });
         } else {
             throw new AppError('unrecognized_code', 'text is neither an invite link nor a contact code');
         }

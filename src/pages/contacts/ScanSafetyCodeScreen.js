@@ -10,6 +10,7 @@ import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import PermissionState from '~/components/PermissionState';
 import Screen from '~/components/Screen';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { verifyScannedSafetyCode } from '~/store/actions/contacts';
@@ -22,7 +23,7 @@ export default function ScanSafetyCodeScreen({ navigation, route }) {
     const verification = useAsyncAction(
         async scannedText => {
             await dispatch(verifyScannedSafetyCode(route.params.address, scannedText));
-            navigation.goBack();
+            goBackIfFocused(navigation);
         },
         { area: 'contacts' },
     );

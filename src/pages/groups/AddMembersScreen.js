@@ -10,6 +10,7 @@ import RefusalDialog from '~/components/groups/RefusalDialog';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
 import SubmitButton from '~/components/SubmitButton';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { addMembers } from '~/store/actions/groups';
@@ -29,7 +30,7 @@ export default function AddMembersScreen({ navigation, route }) {
             const newRefusals = await dispatch(addMembers(conversationId, addresses));
             setRefusals(newRefusals);
             if (newRefusals.length === 0) {
-                navigation.goBack();
+                goBackIfFocused(navigation);
             }
         },
         { area: 'groups' },

@@ -12,6 +12,7 @@ import IconTile from '~/components/IconTile';
 import ListRow from '~/components/ListRow';
 import Screen from '~/components/Screen';
 import SearchField from '~/components/SearchField';
+import { replaceIfFocused } from '~/global/focusedNavigation';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useBackHandler } from '~/hooks/useBackHandler';
@@ -28,7 +29,7 @@ export default function NewChatScreen({ navigation }) {
     const chatStart = useAsyncAction(
         async ({ address }) => {
             setSelectedAddress(address);
-            navigation.replace('Chat', { conversationId: await dispatch(startDirectChat(address)) });
+            replaceIfFocused(navigation, 'Chat', { conversationId: await dispatch(startDirectChat(address)) });
         },
         { area: 'contacts' },
     );

@@ -10,6 +10,7 @@ import Screen from '~/components/Screen';
 import PasswordStep from '~/components/settings/PasswordStep';
 import TotpSetupStep from '~/components/settings/TotpSetupStep';
 import TextPromptDialog from '~/components/TextPromptDialog';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { disableTotp, enableTotp, startTotpSetup } from '~/store/actions/security';
@@ -18,7 +19,7 @@ import { useGetAccountQuery } from '~/store/queries/account';
 export default function TwoFactorScreen({ navigation }) {
     const { data: account } = useGetAccountQuery();
 
-    return account?.totpEnabled ? <EnabledView onClose={navigation.goBack} /> : <SetupFlow />;
+    return account?.totpEnabled ? <EnabledView onClose={() => goBackIfFocused(navigation)} /> : <SetupFlow />;
 }
 
 function SetupFlow() {

@@ -7,6 +7,7 @@ import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import SubmitButton from '~/components/SubmitButton';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { useSnackbar } from '~/hooks/useSnackbar';
@@ -27,7 +28,7 @@ export default function EraseVaultScreen({ navigation }) {
         if (await confirm(t('erase.confirmation', { returnObjects: true }))) {
             await dispatch(eraseVault(accountPassword));
             showSnackbar({ message: t('erase.done') });
-            navigation.goBack();
+            goBackIfFocused(navigation);
         }
     }
 

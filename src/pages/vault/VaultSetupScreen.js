@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
 import Header from '~/components/Header';
 import VaultSetupForm from '~/components/vault/VaultSetupForm';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { cancelSaveToVault, completeSaveToVault } from '~/store/actions/vault';
 
@@ -18,10 +19,10 @@ export default function VaultSetupScreen({ navigation }) {
     useEffect(() => navigation.addListener('beforeRemove', () => dispatch(cancelSaveToVault())), [dispatch, navigation]);
 
     async function saveFile() {
-        await dispatch(completeSaveToVault()).then(() => showSnackbar({ message: t('saveToVault.saved') }), showError);
-        if (navigation.isFocused()) {
-            navigation.goBack();
+        if (await dispatch(completeSaveToVault()).catch(showError)) {
+            showSnackbar({ message: t('saveToVault.saved') });
         }
+        goBackIfFocused(navigation);
     }
 
     return <VaultSetupForm header={<Header title={t('saveToVault.title')} />} onCreated={saveFile} />;
