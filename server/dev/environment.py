@@ -31,6 +31,7 @@ DEFAULT_SETTINGS: dict[str, Any] = {
     "redis_namespace": "letterlock_dev",
     "storage_url": (DATA_DIRECTORY / "objects").as_uri(),
     "postmaster_username": "robin.vale",
+    "privacy_policy_url": "https://example.com/privacy",
     "log_level": "WARNING",
     "smtp_relay_url": f"smtp+plain://127.0.0.1:{os.environ.get('SINK_PORT') or 2526}",
     "dkim_key_path": ensure_dkim_key(DATA_DIRECTORY / "dkim.pem"),

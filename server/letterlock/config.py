@@ -38,6 +38,7 @@ class Settings(
     secret_key: SecretStr = Field(min_length=32)
     mail_domain: str = Field(pattern=r"^[a-z0-9.-]+$")
     public_url: str = Field(pattern=r"^https?://.*[^/]$")
+    privacy_policy_url: str | None = Field(default=None, pattern=r"^https://")
 
     database_url: str = Field(pattern=r"^postgres", repr=False)
     database_pool_size: int = Field(default=10, ge=1)

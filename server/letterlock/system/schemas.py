@@ -6,6 +6,7 @@ from letterlock.schemas import Schema
 class ServerConfig(Schema):
     mail_domain: str
     public_url: str
+    privacy_policy_url: str | None
 
 
 class HealthStatus(Schema):

@@ -19,6 +19,12 @@ def test_config_names_the_mail_domain(client):
     assert client.get("/config").json["mailDomain"] == "letterlock.test"
 
 
+def test_config_names_the_privacy_policy(client, override_settings):
+    override_settings(privacy_policy_url="https://example.org/privacy")
+
+    assert client.get("/config").json["privacyPolicyUrl"] == "https://example.org/privacy"
+
+
 def test_server_is_ready_with_its_backing_services(client):
     assert client.get("/health/ready").json == {"status": "ok"}
 
