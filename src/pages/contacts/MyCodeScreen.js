@@ -24,12 +24,16 @@ export default function MyCodeScreen({ navigation }) {
     const { displayName } = useSelector(selectPreferences);
     const { data: contactCode } = useGetOwnContactCodeQuery();
     const addressSharing = useAsyncAction(() => sharing.shareText(address), { showsSnackbar: true });
+    const copyAddress = () => copyText(address, t('drawer.addressCopied'));
 
     return (
         <Screen>
             <Header
                 title={t('myCode.title')}
-                actions={[{ icon: 'share-variant-outline', label: t('myCode.share'), onPress: addressSharing.run }]}
+                actions={[
+                    { icon: 'content-copy', label: t('details.copy'), onPress: copyAddress },
+                    { icon: 'share-variant-outline', label: t('myCode.share'), onPress: addressSharing.run },
+                ]}
             />
             <ScrollView contentContainerStyle={styles.content}>
                 <ProfileHeading
@@ -45,11 +49,6 @@ export default function MyCodeScreen({ navigation }) {
             </ScrollView>
             <View style={styles.footer}>
                 <Button icon="qrcode-scan" label={t('scan.action')} onPress={() => navigation.navigate('ScanCode')} />
-                <Button
-                    variant="text"
-                    label={t('details.copy')}
-                    onPress={() => copyText(address, t('drawer.addressCopied'))}
-                />
             </View>
         </Screen>
     );
@@ -58,5 +57,5 @@ export default function MyCodeScreen({ navigation }) {
 const styles = StyleSheet.create({
     content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingHorizontal: spacing.xl },
     code: { marginBottom: spacing.sm },
-    footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+    footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.lg },
 });
