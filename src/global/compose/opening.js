@@ -7,6 +7,7 @@ import { createDraftEditor } from './draftEditor';
 import { getSavedDraft, listSavedDrafts } from './drafts';
 import { parseMailto } from './mailto';
 import { discardRefusedSends } from './queuedMail';
+import { removeContactNames } from './recipientNames';
 import { listAddresses, listRecipients } from './recipients';
 import { createForwardDraft, createReplyDraft } from './replies';
 
@@ -24,7 +25,7 @@ async function loadOriginalMail(session, mailId) {
     if (!mail?.content) {
         throw new AppError('not_found', `Mail ${mailId} is deleted or unreadable`);
     }
-    return mail;
+    return mail.isOutgoing ? { ...mail, content: await removeContactNames(session, mail.content) } : mail;
 }
 
 async function createInitialDraft(session, { replyToMailId, replyAll, forwardMailId, mailto, alias = null }, translate) {

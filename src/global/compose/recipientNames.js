@@ -10,8 +10,19 @@ export async function applyContactNames(session, recipients) {
     return recipients.map(({ name, address }, index) => ({ name: people[index].name || name, address }));
 }
 
-/** Clears each `name` of `recipients` that equals its contact's name, as a stored draft or sent mail can hold one. */
-export async function removeContactNames(session, recipients) {
+async function clearNamesOfContacts(session, recipients) {
     const people = await getPeople(session, listAddresses(recipients));
-    return recipients.map(({ name, address }, index) => ({ name: name === people[index].name ? '' : name, address }));
+    return recipients.map(({ name, address }, index) => ({ name: people[index].name ? '' : name, address }));
+}
+
+/**
+ * Returns the user's own mail `content` without a `name` for any recipient that is a named contact. A stored draft, outbox
+ * entry or sent mail can hold the contact's current or former name.
+ */
+export async function removeContactNames(session, content) {
+    return {
+        ...content,
+        to: await clearNamesOfContacts(session, content.to),
+        cc: await clearNamesOfContacts(session, content.cc),
+    };
 }

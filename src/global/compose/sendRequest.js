@@ -6,6 +6,7 @@ import { getMissingAttachments, releaseAttachments, uploadAttachment } from './a
 import { pinDraftId } from './draftRequests';
 import { discardReplaceableSaves } from './drafts';
 import { lookUpRecipients } from './recipientLookup';
+import { removeContactNames } from './recipientNames';
 import { deduplicateRecipients, listAddresses, listRecipients } from './recipients';
 
 const ACCEPTED_STATUSES = ['delivered', 'queued'];
@@ -73,9 +74,10 @@ async function postMailWithAttachments(session, request, attachments, signal) {
 
 /** Sends a SEND_MAIL entry. If only some recipients accept it, the entry stays in the outbox as `recipients_refused`. */
 export async function sendMailEntry(session, entry, { signal, savePayload }) {
-    const { content, handle } = entry.payload;
+    const { handle } = entry.payload;
+    const content = await removeContactNames(session, entry.payload.content);
     const draftId = await pinDraftId(session, entry, savePayload);
-    const request = { id: entry.id, draftId, ...(await buildSendRequest(session, entry.payload)) };
+    const request = { id: entry.id, draftId, ...(await buildSendRequest(session, { ...entry.payload, content })) };
     const { results } = await postMailWithAttachments(session, request, content.attachments, signal);
 
     await releaseAttachments(session, content.attachments);

@@ -7,7 +7,6 @@ import { buildMailContent } from './content';
 import { createDraft } from './draft';
 import { getDraftQueue, SEND_MAIL } from './drafts';
 import { parseMailto } from './mailto';
-import { removeContactNames } from './recipientNames';
 import { listRecipients } from './recipients';
 import { validateDraft } from './sendChecks';
 
@@ -24,12 +23,7 @@ export async function sendMail(session, fields, { handle = null, delayMs = 0, se
     const draft = createDraft(fields);
     validateDraft(draft);
     const envelopeId = cipher.createId();
-    const sentDraft = {
-        ...draft,
-        to: await removeContactNames(session, draft.to),
-        cc: await removeContactNames(session, draft.cc),
-    };
-    const content = buildMailContent(sentDraft, {
+    const content = buildMailContent(draft, {
         mainAddress: session.address,
         preferences: await getPreferences(session),
         messageId: `${envelopeId}@${session.mailDomain}`,

@@ -196,9 +196,9 @@ describe('recipient lookup', () => {
         await saveContact(sender.session, contact);
         await synchronizeDevices(sender);
 
-        expect(await suggestRecipients(sender.session, { text: 'mar', excludedAddresses: [] })).toMatchObject([
-            { displayName: 'Marek' },
-            { displayName: 'Mara' },
+        expect(await suggestRecipients(sender.session, { text: 'mar', excludedAddresses: [] })).toEqual([
+            { recipient: { name: '', address: contact.address }, displayName: 'Marek' },
+            { recipient: to[0], displayName: 'Mara' },
         ]);
     });
 });
@@ -220,5 +220,28 @@ describe("a contact's name", () => {
 
         const [mail] = await listFolderMessages(recipient.session, 'inbox');
         expect(mail.content[field]).toEqual([{ name: '', address: recipient.address }]);
+    });
+
+    test('is removed from an outbox entry that holds it', async () => {
+        const cc = [{ name: 'Myself', address: sender.address }];
+        sender.goOffline();
+        await sendMail(sender.session, { to, cc });
+        await saveContact(sender.session, cc[0]);
+
+        await sender.goOnline();
+        await synchronizeDevices(sender, recipient);
+
+        const [mail] = await listFolderMessages(recipient.session, 'inbox');
+        expect(mail.content.cc).toEqual([{ name: '', address: sender.address }]);
+    });
+
+    test('is removed after the contact was renamed', async () => {
+        await saveContact(sender.session, { name: 'Mrs Okafor', address: recipient.address });
+
+        await sendMail(sender.session, { to: [{ name: contactName, address: recipient.address }] });
+        await synchronizeDevices(sender, recipient);
+
+        const [mail] = await listFolderMessages(recipient.session, 'inbox');
+        expect(mail.content.to).toEqual([{ name: '', address: recipient.address }]);
     });
 });

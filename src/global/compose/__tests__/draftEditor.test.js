@@ -1,3 +1,4 @@
+import { saveContact } from '~/global/contacts/contacts';
 import { createTemporaryFile } from '~/global/files/temporaryFiles';
 
 import { drawSamplePhoto } from '../../../../dev/fakes/sampleMedia';
@@ -146,6 +147,22 @@ describe('with a saved reply', () => {
 
         expect(editor.getState().draft).toMatchObject({ subject: 'Re: Subject', cc: to });
     });
+});
+
+test("the forward of a sent mail does not quote a contact's name", async () => {
+    const contact = { name: 'Landlady', address: 'office@example.com' };
+    const sender = { address: session.address, identity: session.keyring.identity };
+    const forwardMailId = await storeMail(session, {
+        sender,
+        folder: 'sent',
+        deliveredTo: null,
+        content: { to: [contact] },
+    });
+    await saveContact(session, contact);
+
+    editor = await openEditor(session, { forwardMailId });
+
+    expect(editor.getState().draft.quote.text).toContain('To: office@example.com');
 });
 
 describe('sending', () => {
