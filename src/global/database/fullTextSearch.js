@@ -27,12 +27,14 @@ export function splitSearchTerms(searchText) {
     return searchText.split(/\s+/).filter(term => WORD_CHARACTER.test(term));
 }
 
-/**
- * Builds an FTS5 MATCH expression that requires every term of `searchText` as a prefix, or returns null if it has no term.
- * Each term is quoted, so operators and quotes are text.
- */
+/** Builds the FTS5 phrase that matches `text`. It is quoted, so operators and quotes are text. */
+export function buildPhrase(text) {
+    return `"${buildIndexText(text).replace(/["\0]/g, ' ').trim()}"`;
+}
+
+/** Builds an FTS5 MATCH expression that requires every term of `searchText` as a prefix, or null if it has no term. */
 export function buildMatchExpression(searchText) {
-    const phrases = splitSearchTerms(searchText).map(term => `"${buildIndexText(term).replace(/["\0]/g, ' ').trim()}"*`);
+    const phrases = splitSearchTerms(searchText).map(term => `${buildPhrase(term)}*`);
     return phrases.length > 0 ? phrases.join(' ') : null;
 }
 

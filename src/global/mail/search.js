@@ -1,4 +1,5 @@
-import { buildMatchExpression } from '~/global/database/fullTextSearch';
+import { getContacts } from '~/global/contacts/people';
+import { buildMatchExpression, buildPhrase, matchesSearchText, splitSearchTerms } from '~/global/database/fullTextSearch';
 
 import { buildRowState, loadListPage, NO_LIMIT, ROW_STATE_COLUMNS } from './listPage';
 import { buildMatchExcerpts } from './preview';
@@ -13,8 +14,20 @@ const RESULT_COLUMNS = 'mail.*, bodyText, mailContents.fileNames';
 
 export const SEARCH_FILTERS = Object.keys(FILTER_CONDITIONS);
 
-function queryResults({ database }, { searchText, filter = 'all', columns, limit, offset = 0 }) {
-    const matchExpression = buildMatchExpression(searchText);
+/** The index holds no contact's name, so a `term` that matches one also matches the address of that contact. */
+function buildTermExpression(term, contacts) {
+    const addressPhrases = contacts
+        .filter(({ name }) => matchesSearchText(name, term))
+        .map(({ address }) => `people : ${buildPhrase(address)}`);
+    return `(${[buildMatchExpression(term), ...addressPhrases].join(' OR ')})`;
+}
+
+async function queryResults(session, { searchText, filter = 'all', columns, limit, offset = 0 }) {
+    const { database } = session;
+    const contacts = await getContacts(session);
+    const matchExpression = splitSearchTerms(searchText)
+        .map(term => buildTermExpression(term, contacts))
+        .join(' AND ');
     if (matchExpression) {
         return database.query(
             `SELECT ${columns} FROM mailSearch

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { saveContact } from '~/global/contacts/contacts';
+
 import { storeMail } from '../../../../tests/support/mailEntities';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { deleteMailPermanently } from '../actions';
@@ -50,6 +52,16 @@ test.each([
     await storeMail(session, { content });
 
     expect(await findMailIds(searchText)).toEqual([]);
+});
+
+test("a term that matches a contact's name requires that contact's address", async () => {
+    const cc = [{ name: '', address: 'office@lettings.example' }];
+    await saveContact(session, { ...cc[0], name: 'Landlady' });
+    await storeMail(session, { content: { text: 'deposit' } });
+    await storeMail(session, { content: { cc } });
+    const mailId = await storeMail(session, { content: { cc, text: 'deposit' } });
+
+    expect(await findMailIds('landl deposit')).toEqual([mailId]);
 });
 
 test('no search text is a query syntax error', async () => {
