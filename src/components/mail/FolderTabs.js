@@ -19,6 +19,7 @@ export default function FolderTabs({ folder, aliases, selectedAlias, onFolderCha
     const { data: draftCount } = useGetDraftCountQuery();
     const counts = { ...unreadCounts, drafts: draftCount };
     const folderOptions = FOLDERS.map(value => ({ value, label: t(`folders.${value}`), count: counts[value] }));
+    const selectedAliasName = selectedAlias?.label || selectedAlias?.address;
     const aliasOptions = [
         { value: null, label: t('aliasFilter.all') },
         ...aliases.map(({ id, label, address }) => ({ value: id, label: label || address, description: label && address })),
@@ -29,12 +30,17 @@ export default function FolderTabs({ folder, aliases, selectedAlias, onFolderCha
             <ChipRow options={folderOptions} value={folder} onChange={onFolderChange} style={styles.folders} />
             {aliases.length > 0 && (
                 <View style={styles.aliasFilter}>
-                    <Chip
-                        label={selectedAlias ? selectedAlias.label || selectedAlias.address : t('aliasFilter.chip')}
-                        trailingIcon="menu-down"
-                        isSelected={Boolean(selectedAlias)}
-                        onPress={aliasSheet.open}
-                    />
+                    {selectedAlias ? (
+                        <Chip
+                            label={selectedAliasName}
+                            aria-label={t('aliasFilter.clear', { name: selectedAliasName })}
+                            trailingIcon="close"
+                            isSelected
+                            onPress={() => onAliasChange(null)}
+                        />
+                    ) : (
+                        <Chip label={t('aliasFilter.chip')} trailingIcon="menu-down" onPress={aliasSheet.open} />
+                    )}
                 </View>
             )}
             <OptionSheet

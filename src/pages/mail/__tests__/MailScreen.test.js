@@ -2,7 +2,9 @@ import { RefreshControl } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
 import { createAlias } from '~/global/aliases/aliases';
+import { saveContact } from '~/global/contacts/contacts';
 
+import { editDraft } from '../../../../tests/support/compose';
 import { signUpDevice } from '../../../../tests/support/devices';
 import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { storeMail } from '../../../../tests/support/mailEntities';
@@ -39,6 +41,19 @@ test('the alias filter stays on in another folder', async () => {
     expect(screen.queryByText('Lease')).not.toBeOnTheScreen();
 });
 
+test('the chip of the alias filter clears it', async () => {
+    await createAlias(device.session, { label: 'Travel' });
+    await storeMail(device.session, { content: { subject: 'Lease' } });
+    const user = await renderApp(device);
+    await pressButton(user, 'Alias');
+    await user.press(await screen.findByRole('radio', { name: /Travel/ }));
+    await screen.findByText('No mail for this alias');
+
+    await pressButton(user, 'Clear filter: Travel');
+
+    expect(await screen.findByText('Lease')).toBeOnTheScreen();
+});
+
 test('Compose starts from the alias of the filter', async () => {
     const alias = await createAlias(device.session, { label: 'Travel' });
     const user = await renderApp(device);
@@ -57,4 +72,15 @@ test('the folder sheet opens a folder', async () => {
     await user.press(await screen.findByRole('radio', { name: /Trash/ }));
 
     expect(await screen.findByText('Trash is empty')).toBeOnTheScreen();
+});
+
+test("a listed draft shows its contact's new name", async () => {
+    await editDraft(device.session, { to: [{ name: '', address: 'office@example.com' }] });
+    const user = await renderApp(device);
+    await pressTab(user, /Drafts/);
+    await screen.findByText(/office@example\.com/);
+
+    await saveContact(device.session, { name: 'Landlady', address: 'office@example.com' });
+
+    expect(await screen.findByText(/Landlady/)).toBeOnTheScreen();
 });
