@@ -12,6 +12,7 @@ test('formatted text survives Undo and reaches the recipient', async ({ page }) 
     await openSignedInApp(page, sender);
     await page.getByRole('button', { name: 'Compose' }).click();
     await page.getByRole('textbox', { name: 'To' }).fill(recipient.address);
+    await page.getByRole('textbox', { name: 'Subject' }).fill('Packing list');
     await body.click();
     await page.getByRole('button', { name: 'Numbered list' }).click();
     await page.getByRole('button', { name: 'Bold' }).click();

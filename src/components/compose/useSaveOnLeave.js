@@ -54,7 +54,7 @@ export function useSaveOnLeave(editor, saveStatus) {
     usePreventRemove(hasSaveFailed, async ({ data }) => {
         const isConfirmed = await confirm({
             title: t('leaveUnsaved.title'),
-            message: t('errors.draft_not_saved'),
+            message: t('leaveUnsaved.message'),
             confirmLabel: t('leaveUnsaved.confirm'),
             cancelLabel: t('keepEditing'),
         });

@@ -23,16 +23,19 @@ export function useSendAction(editor) {
     const mainAddress = useSelector(selectAddress);
     const { data: connectionStatus } = useGetConnectionStatusQuery();
 
-    function confirmWarnings({ mainAddressLeak, isEmpty }) {
+    function confirmWarnings({ mainAddressLeak, isEmpty, hasSubject }) {
         const labels = { confirmLabel: t('sendAnyway'), cancelLabel: t('keepEditing') };
         if (mainAddressLeak) {
             const message = t(`mainAddressLeak.${mainAddressLeak}`, { address: formatWrappingAddress(mainAddress) });
             return confirm({ ...labels, title: t('mainAddressLeak.title'), message });
         }
-        return (
-            !isEmpty ||
-            confirm({ ...labels, title: t('emptyMail.title'), message: t('emptyMail.message'), isDestructive: false })
-        );
+        if (hasSubject) {
+            return true;
+        }
+        const texts = isEmpty
+            ? { title: t('emptyMail.title'), message: t('emptyMail.message') }
+            : { title: t('missingSubject.title'), message: t('missingSubject.message') };
+        return confirm({ ...labels, ...texts, isDestructive: false });
     }
 
     async function reopenDraft(entryId) {

@@ -97,7 +97,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         return state.saveStatus === 'saved';
     }
 
-    /** Throws if the draft cannot be sent. Otherwise resolves to `{mainAddressLeak, isEmpty}`, which the user must confirm. */
+    /** Throws if the draft cannot be sent. Otherwise resolves to `{mainAddressLeak, isEmpty, hasSubject}`. */
     async function checkDraft() {
         // The copy counts as an edit, so that a refused mail is saved even if it was only prefilled.
         updateDraft(currentDraft => ({ ...commitAllTypedText(currentDraft) }));
@@ -106,6 +106,7 @@ export function createDraftEditor(session, { draft, handle: initialHandle = crea
         return {
             mainAddressLeak: findMainAddressLeak(state.draft, session.address),
             isEmpty: isBlankDraft({ ...state.draft, to: [], cc: [], bcc: [] }),
+            hasSubject: state.draft.subject.trim() !== '',
         };
     }
 

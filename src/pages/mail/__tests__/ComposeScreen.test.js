@@ -65,6 +65,15 @@ test('sending from an alias warns when the text holds the main address', async (
     expect(await screen.findByText('This reveals your main address')).toBeOnTheScreen();
 });
 
+test('sending without a subject needs a confirmation', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { To: 'office@example.com', Message: 'Under the mat' });
+
+    await pressButton(user, 'Send');
+
+    expect(await screen.findByText('Send without a subject?')).toBeOnTheScreen();
+});
+
 test('typing the subject and the body renders no recipient again', async () => {
     const chipPattern = /^office@example\.com, /;
     const countChipRenders = () => Touchable.mock.calls.filter(([{ label }]) => chipPattern.test(label)).length;
