@@ -157,6 +157,12 @@ test('empty mail, offline', async ({ page }) => {
     await clickButton(page, 'Send');
     await captureText(page, 'Send an empty mail?', 'empty-mail-dialog');
 
+    await clickButton(page, 'Keep editing');
+    await expect(page.getByText('Send an empty mail?')).toBeHidden();
+    await getField(page, 'Message').fill('The meter reads 4,812.');
+    await clickButton(page, 'Send');
+    await captureText(page, 'Send without a subject?', 'no-subject-dialog');
+
     await clickButton(page, 'Send anyway');
     await captureText(page, /1 mail in the Outbox/, 'queued-banner');
 });
@@ -165,7 +171,7 @@ test('unreadable draft', async ({ page }) => {
     const device = await signUpDevice();
     const draftId = await editDraft(device.session, { subject: 'Spare keys' });
     await synchronizeDevices(device);
-    await queryServerDatabase('UPDATE drafts SET enc_body = $1 WHERE id = $2', [Buffer.from([1, 2, 3]), draftId]);
+    await queryServerDatabase('UPDATE mail_messages SET enc_body = $1 WHERE id = $2', [Buffer.from([1, 2, 3]), draftId]);
     await openSignedInApp(page, device);
     await page.getByText('Drafts 1').click();
     await captureText(page, /No subject/, 'unreadable-draft');

@@ -1,22 +1,14 @@
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
+import { holdRequests } from '../support/playwright/faults';
 import { captureText, clickButton } from '../support/playwright/forms';
-import { longPress } from '../support/playwright/gestures';
+import { longPress, startSwipe } from '../support/playwright/gestures';
 import { getMailRow } from '../support/playwright/mail';
 import { sendExternalMail } from '../support/server';
 
 // More than one page of the change log.
 const LARGE_MAILBOX_MAIL_COUNT = 220;
-
-/** Delays the requests whose URL matches `urlPattern`, and resolves to the function that releases them. */
-async function holdRequests(page, urlPattern) {
-    let releaseRequests;
-    const release = new Promise(resolve => {
-        releaseRequests = resolve;
-    });
-    await page.route(urlPattern, route => release.then(() => route.continue()));
-    return releaseRequests;
-}
+const SWIPE_DISTANCE = 140;
 
 test('folders', async ({ page }) => {
     await openSignedInApp(page);
@@ -56,6 +48,19 @@ test('selection', async ({ page }) => {
     await captureScreen(page, 'selection-sheet');
     await page.getByRole('button', { name: 'Move to…' }).click();
     await captureScreen(page, 'move-sheet');
+});
+
+test('swipe actions', async ({ page }) => {
+    const device = await signUpDevice();
+    for (const subject of ['Order confirmed', 'Order shipped']) {
+        await sendExternalMail({ to: device.address, from: 'Harbour Books <shop@example.org>', subject, text: 'Two items' });
+    }
+    await openSignedInApp(page, device);
+    await startSwipe(getMailRow(page, 'Order shipped'), SWIPE_DISTANCE);
+    await captureScreen(page, 'swipe-read');
+    await page.mouse.up();
+    await startSwipe(getMailRow(page, 'Order confirmed'), -SWIPE_DISTANCE);
+    await captureScreen(page, 'swipe-delete');
 });
 
 test('search', async ({ page }) => {

@@ -1,0 +1,54 @@
+/** Delays the requests whose URL matches `urlPattern`, and resolves to the function that releases them. */
+export async function holdRequests(page, urlPattern) {
+    let releaseRequests;
+    const release = new Promise(resolve => {
+        releaseRequests = resolve;
+    });
+    await page.route(urlPattern, route => release.then(() => route.continue()));
+    return releaseRequests;
+}
+
+/** Makes the next start of the camera fail, as it does while another app uses the camera. */
+export function failNextCameraStart(page) {
+    return page.evaluate(() => {
+        window.services.camera.requestPermission = async () => 'granted';
+        navigator.mediaDevices.getUserMedia = async () => {
+            delete navigator.mediaDevices.getUserMedia;
+            throw new DOMException('Could not start video source', 'NotReadableError');
+        };
+    });
+}
+
+/** Runs in the page before the app does, and wraps `openDatabase` when the preview assigns `window.services`. */
+function wrapDatabaseService() {
+    let services;
+    Object.defineProperty(window, 'services', {
+        get: () => services,
+        set(previewServices) {
+            services = previewServices;
+            const { openDatabase } = services;
+            services.openDatabase = async options => {
+                const connection = await openDatabase(options);
+                async function execute(sql, parameters) {
+                    if (window.failingStatementPattern?.test(sql)) {
+                        throw new Error('database disk image is malformed');
+                    }
+                    return connection.execute(sql, parameters);
+                }
+                return { ...connection, execute };
+            };
+        },
+    });
+}
+
+/**
+ * Call it before the app opens. Resolves to `failStatements(pattern)`, after which each SQL statement that matches
+ * `pattern` rejects. A null `pattern` ends the failures.
+ */
+export async function interceptDatabase(page) {
+    await page.addInitScript(wrapDatabaseService);
+    return pattern =>
+        page.evaluate(statementPattern => {
+            window.failingStatementPattern = statementPattern;
+        }, pattern);
+}
