@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDirectChatStart } from '~/components/groups/useDirectChatStart';
 import { canChatWith } from '~/global/chat/candidates';
+import { formatMailto } from '~/global/compose/mailto';
 import { useCopyText } from '~/hooks/useCopyText';
 
 import ActionTiles from './ActionTiles';
@@ -23,7 +24,7 @@ export default function ContactActions({ person }) {
         {
             icon: 'email-outline',
             label: t('details.mail'),
-            onPress: () => navigation.navigate('Compose', { mailto: `mailto:${encodeURIComponent(address)}` }),
+            onPress: () => navigation.navigate('Compose', { mailto: formatMailto(address) }),
         },
         { icon: 'content-copy', label: t('details.copy'), onPress: () => copyText(address, t('drawer.addressCopied')) },
     ];

@@ -4,6 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
+import { formatMailto } from '~/global/compose/mailto';
+import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useMailDomain } from '~/hooks/useMailDomain';
 import { useSnackbar } from '~/hooks/useSnackbar';
@@ -26,16 +28,15 @@ export default function ContactSettings({ person, onAdd }) {
                 message: t('details.removed', { name: person.displayName }),
                 onUndo: () => dispatch(saveContact({ address, name })),
             });
-            navigation.goBack();
+            goBackIfFocused(navigation);
         },
         { area: 'contacts', showsSnackbar: true },
     );
 
     // The operator cannot read messages, so a report is a mail in which the user describes them.
     function composeReport() {
-        const subject = encodeURIComponent(t('report.subject'));
-        const body = encodeURIComponent(t('report.body', { address }));
-        navigation.navigate('Compose', { mailto: `mailto:abuse@${mailDomain}?subject=${subject}&body=${body}` });
+        const fields = { subject: t('report.subject'), body: t('report.body', { address }) };
+        navigation.navigate('Compose', { mailto: formatMailto(`abuse@${mailDomain}`, fields) });
     }
 
     return (

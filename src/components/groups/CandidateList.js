@@ -7,6 +7,7 @@ import { PERSON_AVATAR_SIZE } from '~/components/contacts/PersonRow';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import SkeletonRows from '~/components/SkeletonRows';
+import { formatMailto } from '~/global/compose/mailto';
 
 import { useChatCandidates } from './useChatCandidates';
 
@@ -40,9 +41,7 @@ export default function CandidateList({ searchText, renderPerson }) {
                 title={t(`candidates.${stateName}.title`)}
                 message={t(`candidates.${stateName}.message`)}
                 actionLabel={stateName === 'external' ? t('contacts:details.mail') : null}
-                onAction={() =>
-                    navigation.navigate('Compose', { mailto: `mailto:${encodeURIComponent(typedPerson.address)}` })
-                }
+                onAction={() => navigation.navigate('Compose', { mailto: formatMailto(typedPerson.address) })}
             />
         );
     }

@@ -21,3 +21,11 @@ export function parseMailto(url) {
         text: (getValues('body')[0] ?? '').replace(/\r\n?/g, '\n'),
     };
 }
+
+/** Returns the RFC 6068 link for `address` with `fields`, such as `{subject, body}`. */
+export function formatMailto(address, fields = {}) {
+    const query = Object.entries(fields)
+        .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+        .join('&');
+    return `mailto:${encodeURIComponent(address)}${query && `?${query}`}`;
+}

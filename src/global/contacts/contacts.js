@@ -8,7 +8,6 @@ import { getKeyPin, lookUpKeys } from '~/global/trust/keyPins';
 import { defineAddressList } from './addressList';
 import { requireOtherAddress } from './typedAddress';
 
-export const CONTACT_TOPIC = 'contacts';
 export const MAX_CONTACT_NAME_LENGTH = 80;
 
 const PURPOSE = 'contact';

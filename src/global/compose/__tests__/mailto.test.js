@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseMailto } from '../mailto';
+import { formatMailto, parseMailto } from '../mailto';
 
 const PROPERTY_OPTIONS = { seed: 6068, numRuns: 200 };
 
@@ -50,4 +50,14 @@ test('returns fields for any malformed link', () => {
     });
 
     fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('formatMailto escapes the delimiters in its arguments', () => {
+    const link = formatMailto('a?b+c@example.com', { subject: 'Q&A #1', body: '100%\nsure' });
+
+    expect(parseMailto(link)).toMatchObject({
+        to: [{ address: 'a?b+c@example.com' }],
+        subject: 'Q&A #1',
+        text: '100%\nsure',
+    });
 });
