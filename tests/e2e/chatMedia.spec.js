@@ -9,6 +9,7 @@ import { expect, test } from '../support/browser';
 import { listSentMessages } from '../support/chat';
 import { readPlaintext } from '../support/files';
 import { createSampleFile, createSampleVoice, sendMedia } from '../support/media';
+import { failNextCameraStart } from '../support/playwright/faults';
 import { clickButton } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
 import { attachFiles, attachPhotos, holdRecordButton, openNewChat } from '../support/playwright/media';
@@ -119,4 +120,14 @@ test('a 100 MB file whose upload is interrupted halfway arrives intact', async (
 
     const { files } = await waitForMessage(chat, 'file');
     expect(bytes.equals(await readPlaintext(chat.peer.session, files[0]))).toBe(true);
+});
+
+test('Retry restarts a camera that failed', async ({ page }) => {
+    await openNewChat(page);
+    await failNextCameraStart(page);
+    await clickButton(page, 'Camera');
+
+    await clickButton(page, 'Retry');
+
+    await expect(page.locator('video')).toHaveJSProperty('paused', false);
 });

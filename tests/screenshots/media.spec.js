@@ -3,6 +3,7 @@ import { reportCapture } from '~/global/media/captureNotices';
 import { captureScreen, expect, test } from '../support/browser';
 import { sendText } from '../support/chat';
 import { backdateUploads, createSampleFile, createSampleVoice, sendMedia, sendPhotos } from '../support/media';
+import { failNextCameraStart } from '../support/playwright/faults';
 import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
 import { attachFiles, attachPhotos, holdRecordButton, openNewChat, waitForRecording } from '../support/playwright/media';
@@ -192,6 +193,13 @@ test('denied permissions and a running upload', async ({ page }) => {
     await clickButton(page, 'Camera');
     await expect(page.getByText(/needs camera access/)).toBeVisible();
     await captureScreen(page, 'camera-denied');
+});
+
+test('a photo camera that fails', async ({ page }) => {
+    await openNewChat(page);
+    await failNextCameraStart(page);
+    await clickButton(page, 'Camera');
+    await captureButton(page, 'Retry', 'camera-failed');
 });
 
 test('encrypting a large file', async ({ page }) => {

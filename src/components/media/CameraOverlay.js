@@ -28,28 +28,39 @@ export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {
     const permission = useCameraPermission();
     const cameraRef = useRef(null);
     const [facing, setFacing] = useState('back');
-    const showFailure = () => showSnackbar({ message: t('camera.failed') });
+    const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     async function takePhoto() {
         haptics.playImpact();
         onCapture(await dispatch(adoptTemporaryFile(await cameraRef.current.takePhoto())));
     }
 
-    const capture = useAsyncAction(() => takePhoto().catch(showFailure));
-    const isShutterDisabled = permission !== 'granted' || capture.isBusy;
+    function switchCamera() {
+        setFacing(facing === 'back' ? 'front' : 'back');
+        setHasCameraFailed(false);
+    }
+
+    const capture = useAsyncAction(() => takePhoto().catch(() => showSnackbar({ message: t('camera.failed') })));
+    const isSwitchDisabled = permission !== 'granted' || capture.isBusy;
+    const isShutterDisabled = isSwitchDisabled || hasCameraFailed;
 
     return (
         <MediaOverlay title={t('attach.camera')} onClose={onClose}>
             <View style={[styles.fill, padding]}>
                 <View style={styles.viewfinder}>
-                    {permission === 'granted' && (
+                    {permission === 'granted' && !hasCameraFailed && (
                         <CameraPreview
                             ref={cameraRef}
                             facing={facing}
                             isActive={isFocused}
-                            onError={showFailure}
+                            onError={() => setHasCameraFailed(true)}
                             style={styles.fill}
                         />
+                    )}
+                    {hasCameraFailed && (
+                        <OverlayMessage icon="camera-off-outline" message={t('camera.unavailable')}>
+                            <Button icon="refresh" label={t('actions.retry')} onPress={() => setHasCameraFailed(false)} />
+                        </OverlayMessage>
                     )}
                     {permission === 'denied' && (
                         <OverlayMessage icon="camera-off-outline" message={t('camera.denied')}>
@@ -76,8 +87,8 @@ export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {
                         icon="camera-flip-outline"
                         color="onMedia"
                         label={t('camera.switch')}
-                        disabled={isShutterDisabled}
-                        onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+                        disabled={isSwitchDisabled}
+                        onPress={switchCamera}
                     />
                 </View>
             </View>
