@@ -3,11 +3,15 @@ import { markMessagesRead } from '~/global/chat/receipts';
 import { sendMessage } from '~/global/chat/sending';
 import { TIMELINE_PAGE_SIZE } from '~/global/chat/timeline';
 
-import { expect, test } from '../support/browser';
+import { expect, openSignedInApp, test } from '../support/browser';
 import { createDirectChat, listSentMessages, sendText, signUpContacts, synchronizeChats } from '../support/chat';
+import { signUpDevice } from '../support/devices';
+import { sendPhotos } from '../support/media';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
+import { interceptDatabase } from '../support/playwright/faults';
 import { clickButton, getField } from '../support/playwright/forms';
 import { longPress, swipeHorizontally } from '../support/playwright/gestures';
+import { openNewChat } from '../support/playwright/media';
 
 const HISTORY_LENGTH = 170;
 const QUESTION = 'Dinner on Friday?';
@@ -143,4 +147,57 @@ test('keeps showing new messages after more than a page of them', async ({ page 
     await waitUntilRead(mara, await sendText(mara, conversationId, 'First of the next page'));
 
     await expect(getMessageText(page, 'First of the next page')).toBeInViewport();
+});
+
+test.describe('a resized list', () => {
+    const FULL_SIZE = { width: 390, height: 844 };
+    const SIZE_ABOVE_KEYBOARD = { width: 390, height: 520 };
+    const NARROW_SIZE = { width: 320, height: 640 };
+
+    /** Opens a chat of several albums, whose height follows the window's width, and resolves to its last message. */
+    async function openChatWithAlbums(page, viewportSize) {
+        await page.setViewportSize(viewportSize);
+        await openNewChat(page, async ({ owner, conversationId }) => {
+            await markMessagesRead(owner.session, { conversationId });
+            for (let index = 0; index < 5; index += 1) {
+                await sendPhotos(owner, conversationId);
+            }
+            await sendText(owner, conversationId, QUESTION);
+        });
+        await expect(getField(page, 'Message')).toBeInViewport({ ratio: 1 });
+        const lastMessage = getMessageText(page, QUESTION);
+        await expect(lastMessage).toBeInViewport();
+        return lastMessage;
+    }
+
+    for (const [description, initialSize, finalSize] of [
+        ['the keyboard opens', FULL_SIZE, SIZE_ABOVE_KEYBOARD],
+        ['the keyboard closes', SIZE_ABOVE_KEYBOARD, FULL_SIZE],
+        ['the window widens', NARROW_SIZE, FULL_SIZE],
+    ]) {
+        test(`stays at its end when ${description}`, async ({ page }) => {
+            const lastMessage = await openChatWithAlbums(page, initialSize);
+            const getBottomDistance = async () => page.viewportSize().height - (await lastMessage.boundingBox()).y;
+            const expectedDistance = await getBottomDistance();
+
+            await page.setViewportSize(finalSize);
+            await lastMessage.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+
+            await expect.poll(getBottomDistance).toBeCloseTo(expectedDistance, -1);
+        });
+    }
+});
+
+test('Retry shows the chats after a failed query of the lock state', async ({ page }) => {
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, await signUpDevice());
+    await expect(page.getByText('No mail yet')).toBeVisible();
+    await failStatements(/^SELECT .* FROM privacySettings/);
+    await page.getByRole('tab', { name: 'Chats' }).click();
+    await expect(page.getByText('That didn’t load')).toBeVisible();
+    await failStatements(null);
+
+    await clickButton(page, 'Retry');
+
+    await expect(page.getByText('No chats yet')).toBeVisible();
 });

@@ -15,9 +15,9 @@ import { getLastPosition } from '~/store/actions/chat';
 import JumpToLatestButton from './JumpToLatestButton';
 import TimelineRow from './TimelineRow';
 import { useMarkVisibleRead } from './useMarkVisibleRead';
+import { useScrollPosition } from './useScrollPosition';
 import { useTimelinePages } from './useTimelinePages';
 
-const JUMP_BUTTON_DISTANCE = 250;
 const HIGHLIGHT_DURATION_MS = 1500;
 const INITIAL_SCROLL_PARAMS = { viewOffset: -96 };
 const VIEWABILITY_CONFIG = { minimumViewTime: 100, viewAreaCoveragePercentThreshold: 5 };
@@ -34,7 +34,10 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
     const listRef = useRef(null);
     const { timeline, error, refetch, loadOlder, loadNewer } = useTimelinePages(conversation.id, start.anchorPosition);
     const handleViewableItemsChanged = useMarkVisibleRead(conversation.id);
-    const [isScrolledUp, setIsScrolledUp] = useState(false);
+    const { isScrolledUp, handleScroll, handleLayout } = useScrollPosition(listRef, {
+        startsAtEnd: !start.targetMessageId,
+        hasNewer: timeline?.hasNewer,
+    });
     const [highlightedId, setHighlightedId] = useState(start.highlightsTarget ? start.targetMessageId : null);
 
     useEffect(() => {
@@ -62,10 +65,6 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
         }
     });
     useImperativeHandle(ref, () => ({ jumpToLatest }), [jumpToLatest]);
-
-    function trackScrollDistance({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        setIsScrolledUp(contentSize.height - layoutMeasurement.height - contentOffset.y > JUMP_BUTTON_DISTANCE);
-    }
 
     if (error) {
         return <ErrorState error={error} onRetry={refetch} />;
@@ -106,7 +105,8 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                 onStartReachedThreshold={1}
                 onEndReached={loadNewer}
                 onEndReachedThreshold={1}
-                onScroll={trackScrollDistance}
+                onScroll={handleScroll}
+                onLayout={handleLayout}
                 viewabilityConfig={VIEWABILITY_CONFIG}
                 onViewableItemsChanged={handleViewableItemsChanged}
                 keyboardDismissMode="interactive"

@@ -1,0 +1,30 @@
+import { useRef, useState } from 'react';
+
+const END_TOLERANCE = 48;
+const JUMP_BUTTON_DISTANCE = 250;
+
+/**
+ * Tracks the distance of the list in `listRef` from its end, and keeps a list that is at its end there when it is resized.
+ * FlashList's autoscroll measures that distance after the resize, so it stops following when the rows grow with the width.
+ */
+export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
+    const [isScrolledUp, setIsScrolledUp] = useState(false);
+    const positionRef = useRef({ offset: 0, isAtEnd: startsAtEnd });
+
+    function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const offset = contentOffset.y;
+        const endDistance = contentSize.height - layoutMeasurement.height - offset;
+        // Only an upward scroll leaves the end, because a resize also increases `endDistance`.
+        const staysAtEnd = positionRef.current.isAtEnd && offset >= positionRef.current.offset;
+        positionRef.current = { offset, isAtEnd: !hasNewer && (staysAtEnd || endDistance <= END_TOLERANCE) };
+        setIsScrolledUp(endDistance > JUMP_BUTTON_DISTANCE);
+    }
+
+    function handleLayout() {
+        if (positionRef.current.isAtEnd) {
+            listRef.current?.scrollToEnd({ animated: false });
+        }
+    }
+
+    return { isScrolledUp, handleScroll, handleLayout };
+}
