@@ -8,6 +8,7 @@ import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '..
 import { signUpDevice } from '../support/devices';
 import { createTestGroup, replaceServerKeys, republishGroup, signUpDevices } from '../support/groups';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
+import { holdRequests, interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
 
@@ -184,4 +185,33 @@ test('empty and locked', async ({ page }) => {
 
     await expect(page.getByText('Chats are locked')).toBeVisible();
     await captureScreen(page, 'locked');
+});
+
+test('chats during the first sync', async ({ page }) => {
+    await holdRequests(page, /\/sync$/);
+    await openChatsTab(page, await signUpDevice());
+    await expect(page.getByRole('button', { name: 'Search chats' })).toBeVisible();
+    await captureScreen(page, 'loading');
+});
+
+test('failed chat queries', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    await createDirectChat(robin, mara);
+    const failStatements = await interceptDatabase(page);
+    await openChatsTab(page, robin);
+    await expect(page.getByRole('button', { name: 'Mara Okafor' })).toBeVisible();
+
+    await failStatements(/MIN\(position\)/);
+    await openChat(page, 'Mara Okafor');
+    await captureText(page, 'That didn’t load', 'chat-error');
+    await clickButton(page, 'Back');
+
+    await failStatements(/JOIN chatDrafts/);
+    await longPress(page.getByRole('button', { name: 'Mara Okafor' }));
+    await clickButton(page, 'Pin');
+    await captureText(page, 'That didn’t load', 'list-error');
+    await clickButton(page, 'Search chats');
+    await page.getByPlaceholder('Search chats').fill('dinner');
+    await expect(page.getByText('That didn’t load')).toHaveCount(2);
+    await captureScreen(page, 'search-error');
 });

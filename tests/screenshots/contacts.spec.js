@@ -1,9 +1,10 @@
 import { blockAddress } from '~/global/contacts/blocking';
 import { addContact } from '~/global/contacts/contacts';
 
-import { openSignedInApp, test } from '../support/browser';
+import { openApp, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { replaceServerKeys, signUpDevices } from '../support/groups';
+import { failNextCameraStart, interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
@@ -101,4 +102,32 @@ test('long names, a key change and blocks', async ({ page }) => {
     await openFromDrawer(page, 'Settings');
     await clickButton(page, 'Blocked addresses');
     await captureText(page, 'layla@example.org', 'blocked');
+});
+
+test('a scanner whose camera fails', async ({ page }) => {
+    const [owner, peer] = await signUpDevices(2);
+    await addContact(owner.session, { addressText: peer.address, name: 'Jonas Lind' });
+    await synchronizeDevices(owner);
+    await openSignedInApp(page, owner);
+    await openFromDrawer(page, 'Contacts');
+    await clickButton(page, 'Jonas Lind');
+    await clickButton(page, 'Safety number');
+    await failNextCameraStart(page);
+    await clickButton(page, 'Scan their code');
+    await captureText(page, 'The camera didn’t start', 'safety-scan-failed');
+
+    await openApp(page);
+    await openFromDrawer(page, 'My QR code');
+    await failNextCameraStart(page);
+    await clickButton(page, 'Scan a code');
+    await captureText(page, 'Try the camera again', 'scan-failed');
+});
+
+test('a failed contacts query', async ({ page }) => {
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, await signUpDevice());
+    await clickButton(page, 'Open menu');
+    await failStatements(/SELECT .*FROM contacts/);
+    await clickButton(page, 'Contacts');
+    await captureText(page, 'That didn’t load', 'list-error');
 });

@@ -2,10 +2,11 @@ import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { promoteMember, removeMember, renameGroup, setJoinPolicy } from '~/global/groups/groups';
 import { getOrCreateInviteLink, revokeInviteLink } from '~/global/groups/invites';
 
-import { expect, openSignedInApp, test } from '../support/browser';
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpContacts } from '../support/chat';
 import { synchronizeDevices } from '../support/devices';
 import { createTestGroup, fillGroup, GROUP_NAME, signUpDevices } from '../support/groups';
+import { holdRequests } from '../support/playwright/faults';
 import { captureText, clickButton } from '../support/playwright/forms';
 
 const NAMES = ['Robin Vale', 'Jonas Lind', 'Mara Okafor', 'Priya Raman'];
@@ -180,4 +181,18 @@ test('a full group', async ({ page }) => {
     await openSignedInApp(page, joiner);
     await page.goto(`/#${await getOrCreateInviteLink(owner.session, groupId)}`);
     await captureText(page, 'This group is full', 'join-full');
+});
+
+test('an invite whose preview fails', async ({ page }) => {
+    const [owner, joiner] = await signUpDevices(2);
+    const link = await getOrCreateInviteLink(owner.session, await createTestGroup(owner));
+
+    await openSignedInApp(page, joiner);
+    await page.route('**/invites/*', route => route.abort());
+    await page.goto(`/#${link}`);
+    await captureText(page, 'That didn’t load', 'join-error');
+    await holdRequests(page, '**/invites/*');
+    await clickButton(page, 'Retry');
+    await expect(page.getByText('That didn’t load')).toBeHidden();
+    await captureScreen(page, 'join-loading');
 });
