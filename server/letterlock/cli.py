@@ -28,6 +28,9 @@ def create_cli(app_factory_path: str) -> FlaskGroup:
         """Serve the REST API and Socket.IO."""
         # A new interpreter lets gevent patch the standard library before the application is imported.
         options = ["--config=python:letterlock.gunicorn_config", f"--bind={host}:{port}", f"--workers={worker_count}"]
+        if worker_count > 1:
+            # On a shared listening socket, one worker accepts most connections, and a WebSocket stays on its worker.
+            options.append("--reuse-port")
         os.execv(sys.executable, [sys.executable, "-m", "gunicorn", *options, f"{app_factory_path}()"])
 
     @cli.command("worker")
