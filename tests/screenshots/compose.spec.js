@@ -146,6 +146,15 @@ test('outbox', async ({ page }) => {
     await captureText(page, 'Discard for good?', 'outbox-discard-dialog');
 });
 
+test('refused mail', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await sendShortMail(page, 'no.such.user@letterlock.test', 'Dinner on the 21st');
+    await captureText(page, '1 mail wasn’t sent', 'not-sent-banner');
+
+    await clickButton(page, '1 mail wasn’t sent');
+    await captureText(page, 'Not sent', 'outbox-not-sent');
+});
+
 test('empty mail, offline', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
     await clickButton(page, 'Compose');

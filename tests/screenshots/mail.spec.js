@@ -1,6 +1,6 @@
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
-import { holdRequests } from '../support/playwright/faults';
+import { holdRequests, interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton } from '../support/playwright/forms';
 import { longPress, startSwipe } from '../support/playwright/gestures';
 import { getMailRow } from '../support/playwright/mail';
@@ -98,6 +98,15 @@ test('empty folders', async ({ page }) => {
     }
     await clickButton(page, 'All folders');
     await captureText(page, 'All folders', 'folder-sheet');
+});
+
+test('a failed list query', async ({ page }) => {
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, await signUpDevice());
+    await expect(page.getByText('No mail yet')).toBeVisible();
+    await failStatements(/AS threadFlags/);
+    await page.getByRole('tab', { name: 'Sent' }).click();
+    await captureText(page, 'That didn’t load', 'list-error');
 });
 
 test('long, right-to-left and missing text, with undo and confirmation', async ({ page }) => {

@@ -14,8 +14,11 @@ import { useDisclosure } from '~/hooks/useDisclosure';
 
 import { useSendAction } from './useSendAction';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function createRefusedFilesError([firstFile, ...otherFiles]) {
-    const details = { count: otherFiles.length + 1, fileName: firstFile.fileName, size: formatBytes(firstFile.sizeBytes) };
+    const size = formatBytes(firstFile.sizeBytes).replace(' ', NO_BREAK_SPACE);
+    const details = { count: otherFiles.length + 1, fileName: firstFile.fileName, size };
     return new AppError('files_refused', `${details.count} files exceed the attachment limit`, details);
 }
 

@@ -41,6 +41,7 @@ function SenderField({ editor, alias }) {
         },
         ...aliases
             .filter(({ state }) => state === 'active')
+            .reverse()
             .map(option => ({
                 value: option.address,
                 label: getAliasLabel(option),

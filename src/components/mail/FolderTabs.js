@@ -22,7 +22,9 @@ export default function FolderTabs({ folder, aliases, selectedAlias, onFolderCha
     const selectedAliasName = selectedAlias?.label || selectedAlias?.address;
     const aliasOptions = [
         { value: null, label: t('aliasFilter.all') },
-        ...aliases.map(({ id, label, address }) => ({ value: id, label: label || address, description: label && address })),
+        ...aliases
+            .map(({ id, label, address }) => ({ value: id, label: label || address, description: label && address }))
+            .reverse(),
     ];
 
     return (

@@ -56,7 +56,12 @@ export default function LinkSheet({ link, isVisible, onClose }) {
             {!link.isEncrypted && (
                 <Banner isInline tone="warning" icon="lock-open-variant-outline" message={t('link.unencrypted')} />
             )}
-            <Button icon="open-in-new" label={t('link.open')} onPress={() => openLink.run()} />
+            <Button
+                variant={link.hasLookalikeRisk ? 'secondary' : 'primary'}
+                icon="open-in-new"
+                label={t('link.open')}
+                onPress={() => openLink.run()}
+            />
             <Button variant="secondary" icon="content-copy" label={t('link.copy')} onPress={copyLink} />
         </BottomSheet>
     );

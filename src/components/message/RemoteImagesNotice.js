@@ -36,7 +36,11 @@ export default function RemoteImagesNotice({ blockedCount, trackerCount, isLoadi
     return (
         <Card isPadded={false} style={styles.card}>
             <View style={styles.summary}>
-                {error ? <Icon name="image-broken-variant" color="warning" /> : <Icon name="shield-check" color="primary" />}
+                <Icon
+                    name={error ? 'image-broken-variant' : 'shield-check'}
+                    color={error ? 'warning' : 'primary'}
+                    size={20}
+                />
                 <View style={styles.texts} aria-live="polite">
                     <Text variant="secondary" weight="semibold">
                         {title}
