@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
+import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useConfirm } from '~/hooks/useConfirm';
 
@@ -87,8 +89,13 @@ function PromptForm({
                 errorText={submission.errorText}
                 returnKeyType={fieldProps.multiline ? 'default' : 'done'}
                 onSubmitEditing={canSubmit && !fieldProps.multiline ? submission.run : undefined}
+                style={styles.field}
                 {...fieldProps}
             />
         </Dialog>
     );
 }
+
+const styles = StyleSheet.create({
+    field: { marginTop: spacing.sm },
+});

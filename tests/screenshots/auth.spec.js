@@ -84,7 +84,7 @@ test('revoked session', async ({ page }) => {
     await changePassword(device.session, { currentPassword: device.password, newPassword: 'a brand new password' });
     await captureText(page, 'Sign in again', 'sign-in-again');
     await clickButton(page, 'Use another account');
-    await captureText(page, 'Erase this phone’s data?', 'erase-device');
+    await captureText(page, 'Erase Letterlock’s data on this phone?', 'erase-device');
 });
 
 test('remote sign-out', async ({ page }) => {

@@ -6,11 +6,11 @@ import { queryServerDatabase } from '../support/server';
 
 const FAILURE_TEXTS = { cancel: /Purchase cancelled/, failure: /didn’t go through/, timeout: /wasn’t confirmed in time/ };
 const PLAN_WARNINGS = [
-    { name: 'trial-ending', assignments: "trial_ends_at = now() + interval '5 hours'", text: 'Your trial ends in 5 hours' },
+    { name: 'trial-ending', assignments: "trial_ends_at = now() + interval '5 hours'", text: 'Trial ends in 5 hours' },
     {
         name: 'plan-ending',
         assignments: "plan = 'paid', plan_expires_at = now() + interval '5 hours'",
-        text: 'Your plan ends in 5 hours',
+        text: 'Plan ends in 5 hours',
     },
     { name: 'grace', assignments: "plan = 'paid', plan_expires_at = now() - interval '1 day'", text: /Your plan has ended/ },
     { name: 'almost-full', assignments: 'used_bytes = quota_bytes * 0.935', text: 'Storage is 93% full' },

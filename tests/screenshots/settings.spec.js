@@ -39,6 +39,8 @@ test('preferences', async ({ page }) => {
     await captureText(page, 'Dark', 'theme');
     await page.getByRole('radio', { name: 'System' }).click();
     await page.getByRole('radio', { name: 'Purple' }).click();
+    await page.getByRole('button', { name: 'Signature' }).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'appearance');
     await clickButton(page, 'Signature');
     await fillFields(page, { 'Your signature': 'Robin Vale\nSent with Letterlock' });
     await captureScreen(page, 'signature');

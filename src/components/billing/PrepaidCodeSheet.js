@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -62,7 +63,11 @@ export default function PrepaidCodeSheet({ product, price, shopUrl }) {
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
+                // A code is longer than one line, and the user must be able to check all of it.
+                multiline
+                submitBehavior="blurAndSubmit"
                 returnKeyType="done"
+                inputStyle={styles.input}
                 onChangeText={handleChangeText}
                 onSubmitEditing={() => hasCode && redemption.run(request.productId)}
             />
@@ -87,3 +92,7 @@ export default function PrepaidCodeSheet({ product, price, shopUrl }) {
         </BottomSheet>
     );
 }
+
+const styles = StyleSheet.create({
+    input: { minHeight: 72, maxHeight: 120 },
+});

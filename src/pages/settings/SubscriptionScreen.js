@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import PlanChooser from '~/components/billing/PlanChooser';
+import PlanChooserSkeleton from '~/components/billing/PlanChooserSkeleton';
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
-import SkeletonRows from '~/components/SkeletonRows';
 import StorageCard from '~/components/StorageCard';
 import { formatDate } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
@@ -39,7 +39,7 @@ export default function SubscriptionScreen({ navigation }) {
             );
         }
         if (isFetching || isSubscriptionLoading || !status) {
-            return <SkeletonRows rowCount={3} avatarSize={24} />;
+            return <PlanChooserSkeleton />;
         }
         if (error) {
             return (
