@@ -142,7 +142,7 @@ test('sending photos and files', async ({ page }) => {
     await openNewChat(page);
     await clickButton(page, 'Attach');
     await captureText(page, 'Video', 'attach-sheet');
-    await clickButton(page, 'Camera');
+    await clickButton(page, /^Camera/);
     await captureButton(page, 'Take photo', 'camera');
     await clickButton(page, 'Take photo');
     await page.getByRole('switch', { name: 'View once' }).click();

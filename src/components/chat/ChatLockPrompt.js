@@ -1,11 +1,14 @@
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import Button from '~/components/Button';
 import EmptyState from '~/components/EmptyState';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
+import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { unlockChats } from '~/store/actions/chat';
 
@@ -25,14 +28,13 @@ export default function ChatLockPrompt({ isTab }) {
     return (
         <Screen isTab={isTab}>
             <Header leading={isTab ? 'menu' : 'back'} title={t('title')} />
-            <EmptyState
-                icon="message-lock-outline"
-                title={t('lock.title')}
-                message={errorText ?? t('lock.message')}
-                actionLabel={t('lock.unlock')}
-                actionIcon="fingerprint"
-                onAction={requestUnlock}
-            />
+            <EmptyState icon="message-lock-outline" title={t('lock.title')} message={errorText ?? t('lock.message')}>
+                <Button icon="fingerprint" label={t('lock.unlock')} onPress={requestUnlock} style={styles.button} />
+            </EmptyState>
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    button: { paddingHorizontal: spacing.xxl },
+});

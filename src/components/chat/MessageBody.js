@@ -35,12 +35,13 @@ function ExpiredMediaCaption({ message }) {
 
 /**
  * The content of a bubble, below the sender's name and the quote. `status` comes from `useMediaStatus`.
+ * `cornerStyle` holds the bubble's corner radii on the sender's side.
  * `pressableProps` give each control inside the bubble's long press and accessibility actions.
  */
-export default function MessageBody({ message, status, pressableProps }) {
+export default function MessageBody({ message, status, cornerStyle, pressableProps }) {
     const AvailableBody = message.viewOnce ? ViewOnceBody : BODIES_BY_KIND[message.kind];
     const Body = status.isUnavailable ? ExpiredMediaCaption : AvailableBody;
-    const body = <Body message={message} status={status} pressableProps={pressableProps} />;
+    const body = <Body message={message} status={status} cornerStyle={cornerStyle} pressableProps={pressableProps} />;
 
     return message.expiresAfterSec ? <ProtectedContent message={message}>{body}</ProtectedContent> : body;
 }

@@ -67,12 +67,8 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
             </Pressable>
         );
     }
-    const bubbleStyle = [
-        styles.container,
-        styles.bubble,
-        getCornerStyle(item),
-        { backgroundColor: colors[bubbleColors.background] },
-    ];
+    const cornerStyle = getCornerStyle(item);
+    const bubbleStyle = [styles.container, styles.bubble, cornerStyle, { backgroundColor: colors[bubbleColors.background] }];
     return (
         // A media bubble has controls of its own, which an accessible parent would hide from screen readers.
         <Pressable
@@ -106,7 +102,7 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
                     <MessageQuote message={message.quote} color={bubbleColors.text} />
                 </Touchable>
             )}
-            <MessageBody message={message} status={mediaStatus} pressableProps={pressableProps} />
+            <MessageBody message={message} status={mediaStatus} cornerStyle={cornerStyle} pressableProps={pressableProps} />
         </Pressable>
     );
 }

@@ -50,6 +50,7 @@ const useStyles = makeStyles(({ colors }) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.xl,
+        marginBottom: spacing.sm,
         padding: spacing.lg,
         overflow: 'hidden',
         borderRadius: radii.sheet,

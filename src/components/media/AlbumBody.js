@@ -19,7 +19,11 @@ import { useMediaWidth } from './useMediaWidth';
 const FRAME_WIDTH = 3;
 const TILE_GAP = 2;
 
-export default function AlbumBody({ message, status, pressableProps }) {
+function getInnerCornerStyle(cornerStyle) {
+    return Object.fromEntries(Object.entries(cornerStyle).map(([name, radius]) => [name, radius - FRAME_WIDTH]));
+}
+
+export default function AlbumBody({ message, status, cornerStyle, pressableProps }) {
     const { t } = useTranslation('media');
     const styles = useStyles();
     const navigation = useNavigation();
@@ -55,7 +59,7 @@ export default function AlbumBody({ message, status, pressableProps }) {
 
     return (
         <View style={{ width }}>
-            <View style={[styles.grid, hasCaption && styles.captionedGrid]}>
+            <View style={[styles.grid, getInnerCornerStyle(cornerStyle), hasCaption && styles.captionedGrid]}>
                 {getAlbumRows(photos).map(renderRow)}
                 <View style={[StyleSheet.absoluteFill, styles.controls]}>
                     {transfer && (

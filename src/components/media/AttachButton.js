@@ -51,7 +51,7 @@ export default function AttachButton({ camera, expiresAfterSec, initialCaption, 
             description: t('attach.photosHint', { count: MAX_ALBUM_PHOTO_COUNT }),
             onPress: photoPicking.run,
         },
-        { icon: 'camera-outline', label: t('attach.camera'), onPress: camera.open },
+        { icon: 'camera-outline', label: t('attach.camera'), description: t('attach.cameraHint'), onPress: camera.open },
         {
             icon: 'movie-open-outline',
             label: t('attach.video'),

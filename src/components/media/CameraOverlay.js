@@ -59,12 +59,12 @@ export default function CameraOverlay({ onCapture, onOpenLibrary, onClose }) {
                     )}
                     {hasCameraFailed && (
                         <OverlayMessage icon="camera-off-outline" message={t('camera.unavailable')}>
-                            <Button icon="refresh" label={t('actions.retry')} onPress={() => setHasCameraFailed(false)} />
+                            <Button size="small" label={t('actions.retry')} onPress={() => setHasCameraFailed(false)} />
                         </OverlayMessage>
                     )}
                     {permission === 'denied' && (
                         <OverlayMessage icon="camera-off-outline" message={t('camera.denied')}>
-                            <Button label={t('actions.openSettings')} onPress={() => linking.openSettings()} />
+                            <Button size="small" label={t('actions.openSettings')} onPress={() => linking.openSettings()} />
                         </OverlayMessage>
                     )}
                 </View>

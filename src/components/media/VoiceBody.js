@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     body: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 6, paddingRight: spacing.md },
     details: { flex: 1 },
     row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
-    footer: { flexWrap: 'wrap' },
+    footer: { flexWrap: 'wrap', paddingLeft: spacing.xs },
     rateButton: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: 28, borderRadius: radii.badge },
     rateBadge: { alignSelf: 'flex-end' },
 });

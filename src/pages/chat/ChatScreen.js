@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import ChatHeader from '~/components/chat/ChatHeader';
@@ -8,6 +9,7 @@ import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import VoicePlaybackProvider from '~/components/media/VoicePlaybackProvider';
 import Screen from '~/components/Screen';
+import { spacing } from '~/global/theme';
 import { useGetTimelineStartQuery } from '~/store/queries/chat';
 import { useGetConversationQuery } from '~/store/queries/groups';
 
@@ -39,7 +41,7 @@ export default function ChatScreen({ route }) {
     return (
         <Screen avoidsKeyboard>
             <ChatHeader conversation={conversation} />
-            <ConnectionBanner offlineMessage={t('offline')} />
+            <ConnectionBanner offlineMessage={t('offline')} style={styles.banner} />
             <VoicePlaybackProvider>
                 <ChatView
                     key={`${conversationId}/${messageId}`}
@@ -50,3 +52,7 @@ export default function ChatScreen({ route }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    banner: { marginTop: spacing.md },
+});

@@ -65,5 +65,5 @@ export default function ScanSafetyCodeScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    content: { flex: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+    content: { flex: 1, gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });
