@@ -63,13 +63,13 @@ function findFirstMatchIndex(text, pattern) {
 }
 
 /** Returns the part of `text` that starts just before the first match of `searchText`, or null if there is no match. */
-export function buildExcerpt(text, searchText) {
+export function buildExcerpt(text, searchText, { leadLength = EXCERPT_LEAD_LENGTH } = {}) {
     const pattern = buildTokenPattern(searchText);
     const matchIndex = pattern && findFirstMatchIndex(text, pattern);
     if (matchIndex === null) {
         return null;
     }
-    const lead = text.slice(Math.max(matchIndex - EXCERPT_LEAD_LENGTH, 0), matchIndex);
-    const trimmedLead = matchIndex > EXCERPT_LEAD_LENGTH ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
+    const lead = text.slice(Math.max(matchIndex - leadLength, 0), matchIndex);
+    const trimmedLead = matchIndex > leadLength ? `…${lead.replace(/^\S*\s*/, '')}` : lead;
     return trimmedLead + text.slice(matchIndex, matchIndex + EXCERPT_LENGTH);
 }

@@ -11,12 +11,14 @@ import ChatRowLayout from './ChatRowLayout';
 import { getMessageSummary, getSenderName } from './messageSummary';
 import SectionLabel from './SectionLabel';
 
+const EXCERPT_OPTIONS = { leadLength: 24 };
+
 function buildSection(label, items) {
     return items.length > 0 ? [{ label }, ...items] : [];
 }
 
 function getMatchText(t, { chat, message }, searchText) {
-    const excerpt = buildExcerpt(message.text, searchText) ?? getMessageSummary(t, message).text;
+    const excerpt = buildExcerpt(message.text, searchText, EXCERPT_OPTIONS) ?? getMessageSummary(t, message).text;
     const namesSender = chat.type === 'group' || message.isOutgoing;
     return namesSender ? `${t('row.sender', { name: getSenderName(t, message) })} ${excerpt}` : excerpt;
 }

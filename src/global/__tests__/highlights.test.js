@@ -44,6 +44,12 @@ test('buildExcerpt finds a match after letters that fold to two', () => {
     expect(buildExcerpt(`${'Größe '.repeat(30)}und die Kaution`, 'kaution')).toBe('…und die Kaution');
 });
 
+test('buildExcerpt keeps the whole words within leadLength before the match', () => {
+    expect(buildExcerpt('The route is here: https://trails.example/ridge-loop', 'ridge', { leadLength: 24 })).toBe(
+        '…https://trails.example/ridge-loop',
+    );
+});
+
 test('buildExcerpt returns null without a match', () => {
     expect(buildExcerpt('nothing here', 'deposit')).toBeNull();
 });
