@@ -6,12 +6,12 @@ import ProfileHeading, { PROFILE_AVATAR_SIZE } from '~/components/contacts/Profi
 import EmptyState from '~/components/EmptyState';
 import ErrorState from '~/components/ErrorState';
 import ConversationAvatar from '~/components/groups/ConversationAvatar';
+import InviteSkeleton from '~/components/groups/InviteSkeleton';
 import { showChat } from '~/components/groups/showChat';
 import Header from '~/components/Header';
 import ListRow from '~/components/ListRow';
 import ListSection from '~/components/ListSection';
 import Screen from '~/components/Screen';
-import SkeletonRows from '~/components/SkeletonRows';
 import SubmitButton from '~/components/SubmitButton';
 import { MAX_MEMBER_COUNT } from '~/global/groups/groups';
 import { spacing } from '~/global/theme';
@@ -47,7 +47,7 @@ function Invitation({ link, navigation }) {
     const errorCode = (join.error ?? error)?.code;
 
     if (isFetching) {
-        return <SkeletonRows rowCount={3} />;
+        return <InviteSkeleton />;
     }
     if (errorCode in REFUSAL_ICONS) {
         return (

@@ -3,7 +3,7 @@
     <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="color-scheme" content="dark" />
+        <meta name="color-scheme" content="dark light" />
         <title>Join a group on Letterlock</title>
         <style nonce="{{ nonce }}">
             body {
@@ -15,6 +15,7 @@
                 color: #a6aeb8;
                 font: 16px/1.4 system-ui, sans-serif;
                 text-align: center;
+                text-wrap: balance;
             }
             main {
                 max-width: 20rem;
@@ -34,6 +35,22 @@
                 font-weight: 600;
                 text-decoration: none;
             }
+            small {
+                display: block;
+            }
+            @media (prefers-color-scheme: light) {
+                body {
+                    background: #ffffff;
+                    color: #55606a;
+                }
+                h1 {
+                    color: #15191c;
+                }
+                a {
+                    background: #09705f;
+                    color: #ffffff;
+                }
+            }
         </style>
     </head>
     <body>
@@ -48,7 +65,7 @@
             <h1>You’re invited to a group</h1>
             <p>Its name and messages are end-to-end encrypted, so only the app can show them.</p>
             <a id="app-link" href="letterlock://join/{{ token }}">Open in Letterlock</a>
-            <small>Nothing happens? Copy this page’s address, then in Letterlock go to Chats, Scan QR code, and enter the link.</small>
+            <small>Nothing happens? Install Letterlock first. You can also copy this page’s address and enter it in the app under Chats, Scan QR code.</small>
         </main>
         <script nonce="{{ nonce }}">
             // The fragment holds the invite's secret. It never reaches the server, so only the browser can append it.
