@@ -26,6 +26,8 @@ test('purchase on a trial', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
     await clickButton(page, 'See plans');
     await captureText(page, 'Restore purchases', 'trial');
+    await clickButton(page, 'Restore purchases');
+    await captureText(page, 'This account has no purchases', 'nothing-to-restore');
 
     for (const [outcome, text] of Object.entries(FAILURE_TEXTS)) {
         await startPurchase(page, outcome);
