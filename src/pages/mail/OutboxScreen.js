@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +10,16 @@ import EmptyState from '~/components/EmptyState';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
 import { spacing } from '~/global/theme';
+import { useHideSnackbar } from '~/hooks/useSnackbar';
 import { useGetOutboxQuery } from '~/store/queries/compose';
 
 export default function OutboxScreen({ navigation }) {
     const { t } = useTranslation('compose');
     const { data: outbox } = useGetOutboxQuery();
+    const hideSnackbar = useHideSnackbar();
+
+    // The snackbar of a failed send only leads here.
+    useEffect(hideSnackbar, [hideSnackbar]);
 
     return (
         <Screen>
