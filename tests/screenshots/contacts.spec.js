@@ -2,6 +2,7 @@ import { blockAddress } from '~/global/contacts/blocking';
 import { addContact } from '~/global/contacts/contacts';
 
 import { openApp, openSignedInApp, test } from '../support/browser';
+import { signUpContacts } from '../support/chat';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { replaceServerKeys, signUpDevices } from '../support/groups';
 import { failNextCameraStart, interceptDatabase } from '../support/playwright/faults';
@@ -130,4 +131,26 @@ test('a failed contacts query', async ({ page }) => {
     await failStatements(/SELECT .*FROM contacts/);
     await clickButton(page, 'Contacts');
     await captureText(page, 'That didn’t load', 'list-error');
+});
+
+test('a failed safety number query', async ({ page }) => {
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page);
+    await openFromDrawer(page, 'Contacts');
+    await clickButton(page, 'Jonas Lind');
+    await page.getByRole('button', { name: 'Safety number' }).waitFor();
+    await failStatements(/SELECT .*FROM records/);
+    await clickButton(page, 'Safety number');
+    await captureText(page, 'That didn’t load', 'safety-number-error');
+});
+
+test('a failed query of one contact', async ({ page }) => {
+    const [robin] = await signUpContacts('Robin Vale', 'Jonas Lind');
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, robin);
+    await openFromDrawer(page, 'Contacts');
+    await page.getByRole('button', { name: 'Jonas Lind' }).waitFor();
+    await failStatements(/LEFT JOIN keyChanges/);
+    await clickButton(page, 'Jonas Lind');
+    await captureText(page, 'That didn’t load', 'contact-error');
 });

@@ -26,8 +26,10 @@ export default function SafetyNumberScreen({ route }) {
     const { t } = useTranslation('contacts');
     const copyText = useCopyText();
     const keyLookup = useRefreshKeysQuery(address);
-    const { data: person } = useGetPersonQuery(address);
-    const { data: safetyNumber } = useGetSafetyNumberQuery(address);
+    const personQuery = useGetPersonQuery(address);
+    const safetyNumberQuery = useGetSafetyNumberQuery(address);
+    const safetyNumber = safetyNumberQuery.data;
+    const failedQuery = [keyLookup, personQuery, safetyNumberQuery].find(query => query.isError);
     const copyAction = {
         icon: 'content-copy',
         label: t('safetyNumber.copy'),
@@ -35,11 +37,11 @@ export default function SafetyNumberScreen({ route }) {
     };
 
     function renderContent() {
-        if (person && safetyNumber) {
-            return <SafetyNumberDetails person={person} safetyNumber={safetyNumber} />;
+        if (personQuery.data && safetyNumber) {
+            return <SafetyNumberDetails person={personQuery.data} safetyNumber={safetyNumber} />;
         }
-        if (keyLookup.isError) {
-            return <ErrorState error={keyLookup.error} area="contacts" onRetry={keyLookup.refetch} />;
+        if (failedQuery) {
+            return <ErrorState error={failedQuery.error} area="contacts" onRetry={failedQuery.refetch} />;
         }
         return <SkeletonRows rowCount={3} avatarSize={0} />;
     }
