@@ -10,7 +10,7 @@ import { sendPhotos } from '../support/media';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
 import { interceptDatabase } from '../support/playwright/faults';
 import { clickButton, getField } from '../support/playwright/forms';
-import { longPress, swipeHorizontally } from '../support/playwright/gestures';
+import { getStableCenter, longPress, swipeHorizontally } from '../support/playwright/gestures';
 import { openNewChat } from '../support/playwright/media';
 
 const HISTORY_LENGTH = 170;
@@ -124,7 +124,9 @@ test('moves through a long history without losing its position', async ({ page }
     });
 
     await test.step('pages upward past every message', async () => {
-        await page.mouse.move(200, 400);
+        // FlashList restores its initial offset for 100 ms after its first layout.
+        const { x, y } = await getStableCenter(getMessageText(page, 'Any answer?'));
+        await page.mouse.move(x, y);
         for (let index = HISTORY_LENGTH - 20; index > 0; index -= 10) {
             await page.mouse.wheel(0, -400);
             await expect(getMessageText(page, `Message ${index}`)).toBeInViewport();

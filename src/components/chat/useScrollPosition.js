@@ -10,6 +10,7 @@ const JUMP_BUTTON_DISTANCE = 250;
 export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
     const [isScrolledUp, setIsScrolledUp] = useState(false);
     const positionRef = useRef({ offset: 0, isAtEnd: startsAtEnd });
+    const hasLayoutRef = useRef(false);
 
     function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const offset = contentOffset.y;
@@ -21,9 +22,11 @@ export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
     }
 
     function handleLayout() {
-        if (positionRef.current.isAtEnd) {
+        // The first layout is no resize. `scrollToEnd` is asynchronous, so it would undo a scroll right after opening.
+        if (hasLayoutRef.current && positionRef.current.isAtEnd) {
             listRef.current?.scrollToEnd({ animated: false });
         }
+        hasLayoutRef.current = true;
     }
 
     return { isScrolledUp, handleScroll, handleLayout };

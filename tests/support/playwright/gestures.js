@@ -11,7 +11,7 @@ function waitForPageTimer(page, delayMs) {
 }
 
 /** Playwright compares only two frames, which are also equal while a JavaScript-driven transition stalls. */
-async function getStableCenter(locator) {
+export async function getStableCenter(locator) {
     await locator.hover();
     let box;
     await expect(async () => {
