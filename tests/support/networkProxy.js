@@ -33,7 +33,8 @@ export async function startNetworkProxy({ host, port }) {
         }
 
         clients.add(client);
-        const upstream = net.connect({ host, port, noDelay: true });
+        // Without `allowHalfOpen`, the server's FIN closes `upstream`, and `pipeline` discards the undelivered response.
+        const upstream = net.connect({ host, port, noDelay: true, allowHalfOpen: true });
         const streams = [client, createFilter(shouldForwardRequest), upstream, createFilter(shouldForwardResponse), client];
         pipeline(streams, () => clients.delete(client));
     }
