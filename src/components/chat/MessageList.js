@@ -34,7 +34,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
     const listRef = useRef(null);
     const { timeline, error, refetch, loadOlder, loadNewer } = useTimelinePages(conversation.id, start.anchorPosition);
     const handleViewableItemsChanged = useMarkVisibleRead(conversation.id);
-    const { isScrolledUp, handleScroll, handleLayout } = useScrollPosition(listRef, {
+    const { isScrolledUp, handleScroll, handleLayout, handleContentSizeChange } = useScrollPosition(listRef, {
         startsAtEnd: !start.targetMessageId,
         hasNewer: timeline?.hasNewer,
     });
@@ -107,6 +107,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                 onEndReachedThreshold={1}
                 onScroll={handleScroll}
                 onLayout={handleLayout}
+                onContentSizeChange={handleContentSizeChange}
                 viewabilityConfig={VIEWABILITY_CONFIG}
                 onViewableItemsChanged={handleViewableItemsChanged}
                 keyboardDismissMode="interactive"

@@ -4,8 +4,9 @@ const END_TOLERANCE = 48;
 const JUMP_BUTTON_DISTANCE = 250;
 
 /**
- * Tracks the distance of the list in `listRef` from its end, and keeps a list that is at its end there when it is resized.
- * FlashList's autoscroll measures that distance after the resize, so it stops following when the rows grow with the width.
+ * Tracks the distance of the list in `listRef` from its end, and keeps a list that is at its end there.
+ * FlashList's autoscroll stops following once that distance grows: when rows grow with the width, or when messages arrive
+ * faster than it scrolls.
  */
 export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
     const [isScrolledUp, setIsScrolledUp] = useState(false);
@@ -29,5 +30,13 @@ export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
         hasLayoutRef.current = true;
     }
 
-    return { isScrolledUp, handleScroll, handleLayout };
+    function handleContentSizeChange() {
+        const { offset, isAtEnd } = positionRef.current;
+        // `offset` is 0 until FlashList has applied the initial position.
+        if (isAtEnd && offset > 0) {
+            listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: true });
+        }
+    }
+
+    return { isScrolledUp, handleScroll, handleLayout, handleContentSizeChange };
 }
