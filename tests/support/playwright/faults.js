@@ -30,6 +30,9 @@ function wrapDatabaseService() {
             services.openDatabase = async options => {
                 const connection = await openDatabase(options);
                 async function execute(sql, parameters) {
+                    if (window.statementHold?.pattern.test(sql)) {
+                        await window.statementHold.promise;
+                    }
                     if (window.failingStatementPattern?.test(sql)) {
                         throw new Error('database disk image is malformed');
                     }
@@ -51,4 +54,15 @@ export async function interceptDatabase(page) {
         page.evaluate(statementPattern => {
             window.failingStatementPattern = statementPattern;
         }, pattern);
+}
+
+/**
+ * Delays the SQL statements that match `pattern`, and resolves to the function that releases them.
+ * Call `interceptDatabase` before the app opens.
+ */
+export async function holdStatements(page, pattern) {
+    await page.evaluate(statementPattern => {
+        window.statementHold = { pattern: statementPattern, ...Promise.withResolvers() };
+    }, pattern);
+    return () => page.evaluate(() => window.statementHold.resolve());
 }
