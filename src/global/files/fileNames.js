@@ -6,8 +6,10 @@ const GENERIC_CONTENT_TYPE = 'application/octet-stream';
 const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 const EXTENSIONS_BY_CONTENT_TYPE = new Map([
     ['application/pdf', '.pdf'],
+    ['image/avif', '.avif'],
     ['image/gif', '.gif'],
     ['image/heic', '.heic'],
+    ['image/heif', '.heif'],
     ['image/jpeg', '.jpg'],
     ['image/png', '.png'],
     ['image/webp', '.webp'],

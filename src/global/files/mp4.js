@@ -9,8 +9,9 @@ const SIZE_TO_END = 0;
 const SIZE_IS_64_BIT = 1;
 
 const CONTAINER_TYPES = ['moov', 'trak', 'mdia'];
-// Android writes the GPS position to `udta`, iOS to `meta`, and editors to XMP in `uuid`. Playback needs none of them.
-const METADATA_TYPES = ['udta', 'meta', 'uuid'];
+// Android writes the GPS position to `udta`, iOS to `meta`, and editors to XMP in `uuid`. A motion photo's video, which
+// has a position of its own, is in `mpvd` or `sefd`. Playback needs none of them.
+const METADATA_TYPES = ['udta', 'meta', 'uuid', 'mpvd', 'sefd'];
 const PADDING_TYPE = 'free';
 
 /** Returns the box that starts at `offset`, or null if none fits before `parentEndOffset`. */
@@ -32,7 +33,20 @@ async function readBox(readBytes, offset, parentEndOffset) {
         return null;
     }
     const type = String.fromCharCode(...header.subarray(TYPE_OFFSET, HEADER_BYTES));
-    return { type, offset, contentOffset: offset + headerBytes, endOffset: offset + sizeBytes };
+    return { type, typeOffset: offset + TYPE_OFFSET, contentOffset: offset + headerBytes, endOffset: offset + sizeBytes };
+}
+
+/** Returns the boxes from `contentOffset` to `endOffset`, or null if one is damaged or they exceed MAX_BOX_COUNT. */
+export async function listChildBoxes(readBytes, { contentOffset, endOffset }) {
+    const boxes = [];
+    for (let offset = contentOffset; offset < endOffset; offset = boxes.at(-1).endOffset) {
+        const box = boxes.length < MAX_BOX_COUNT ? await readBox(readBytes, offset, endOffset) : null;
+        if (!box) {
+            return null;
+        }
+        boxes.push(box);
+    }
+    return boxes;
 }
 
 /**
@@ -73,14 +87,14 @@ export async function findMetadataBoxes({ sizeBytes, readBytes }) {
  */
 export function eraseBoxes(boxes, chunk, chunkOffset) {
     function fillRange(value, startOffset, endOffset) {
-        chunk.subarray(Math.max(startOffset - chunkOffset, 0), Math.max(endOffset - chunkOffset, 0)).fill(value);
+        if (endOffset > chunkOffset && startOffset < chunkOffset + chunk.length) {
+            chunk.fill(value, Math.max(startOffset - chunkOffset, 0), Math.min(endOffset - chunkOffset, chunk.length));
+        }
     }
 
-    const overlappingBoxes = boxes.filter(box => box.endOffset > chunkOffset && box.offset < chunkOffset + chunk.length);
-    for (const { offset, contentOffset, endOffset } of overlappingBoxes) {
+    for (const { typeOffset, contentOffset, endOffset } of boxes) {
         for (let index = 0; index < PADDING_TYPE.length; index += 1) {
-            const byteOffset = offset + TYPE_OFFSET + index;
-            fillRange(PADDING_TYPE.charCodeAt(index), byteOffset, byteOffset + 1);
+            fillRange(PADDING_TYPE.charCodeAt(index), typeOffset + index, typeOffset + index + 1);
         }
         fillRange(0, contentOffset, endOffset);
     }

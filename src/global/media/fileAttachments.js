@@ -1,5 +1,6 @@
 import { getFileKind } from '~/global/files/fileKinds';
 import { runWithHandle } from '~/global/files/handles';
+import { findHeifMetadata } from '~/global/files/heif';
 import { eraseBoxes, findMetadataBoxes } from '~/global/files/mp4';
 import { isPhoto, removeMetadataLosslessly } from '~/global/files/photos';
 import { pickFiles } from '~/global/files/picking';
@@ -16,20 +17,22 @@ const CAMERA_CONTENT_TYPE = /^(video\/|image\/(?!gif|svg))/i;
  *
  * @typedef {object} ChatFile
  * @property {'removed' | 'kept' | null} locationTag `kept` if it may hold one, and null unless it is a photo or a video.
- * @property {object[]} [metadataBoxes] The boxes of a video that `createFileAttachment` erases.
+ * @property {object[]} [metadataBoxes] The parts of a video or a HEIF photo that `createFileAttachment` erases.
  */
+
+async function addMetadataBoxes(session, file, findBoxes) {
+    const opening = session.services.fileSystem.openReader(file.path);
+    const { metadataBoxes, isComplete } = await runWithHandle(opening, findBoxes);
+    return { ...file, metadataBoxes, locationTag: isComplete ? 'removed' : 'kept' };
+}
 
 async function prepareChatFile(session, file) {
     if (getFileKind(file) === 'video') {
-        const opening = session.services.fileSystem.openReader(file.path);
-        const { metadataBoxes, isComplete } = await runWithHandle(opening, findMetadataBoxes);
-        return { ...file, metadataBoxes, locationTag: isComplete ? 'removed' : 'kept' };
+        return addMetadataBoxes(session, file, findMetadataBoxes);
     }
-    if (isPhoto(file) && file.sizeBytes <= MAX_REWRITTEN_PHOTO_BYTES) {
-        const photo = await removeMetadataLosslessly(session, file);
-        if (photo) {
-            return { ...photo, locationTag: 'removed' };
-        }
+    if (isPhoto(file)) {
+        const photo = file.sizeBytes <= MAX_REWRITTEN_PHOTO_BYTES ? await removeMetadataLosslessly(session, file) : null;
+        return photo ? { ...photo, locationTag: 'removed' } : addMetadataBoxes(session, file, findHeifMetadata);
     }
     return { ...file, locationTag: CAMERA_CONTENT_TYPE.test(file.contentType) ? 'kept' : null };
 }

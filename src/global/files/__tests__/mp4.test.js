@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildBox, LOCATION } from '../../../../tests/support/mediaFormats';
+import { buildBox, createReader, LOCATION } from '../../../../tests/support/mediaFormats';
 import { eraseBoxes, findMetadataBoxes, MAX_BOX_COUNT } from '../mp4';
 
 const PROPERTY_OPTIONS = { seed: 14496, numRuns: 300 };
@@ -21,10 +21,6 @@ const arbitraryVideo = fc.array(arbitraryBox, { minLength: 1, maxLength: 3 }).ma
 
 function joinBoxes(boxes) {
     return { input: Buffer.concat(boxes.map(box => box.input)), expected: Buffer.concat(boxes.map(box => box.expected)) };
-}
-
-function createReader(bytes) {
-    return { sizeBytes: bytes.length, readBytes: jest.fn((offset, length) => bytes.subarray(offset, offset + length)) };
 }
 
 test('erasing in slices of any size changes the metadata boxes and nothing else', () =>

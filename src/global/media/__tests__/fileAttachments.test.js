@@ -4,7 +4,7 @@ import { removeTemporaryFiles } from '~/global/files/temporaryFiles';
 import { drawSamplePhoto } from '../../../../dev/fakes/sampleMedia';
 import { countTemporaryFiles, readPlaintext } from '../../../../tests/support/files';
 import { getStoredByteCount } from '../../../../tests/support/media';
-import { buildBox, buildExifSegment, insertSegment, LOCATION } from '../../../../tests/support/mediaFormats';
+import { buildBox, buildExifSegment, buildHeif, insertSegment, LOCATION } from '../../../../tests/support/mediaFormats';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { createFileAttachment, pickChatFile } from '../fileAttachments';
 
@@ -49,7 +49,15 @@ test('sending a JPEG leaves no plaintext', async () => {
     expect(countTemporaryFiles(session)).toBe(0);
 });
 
-test.each(['summit.heic', 'damaged.jpg', 'damaged.png'])('the photo %s is sent unchanged', async fileName => {
+test.each(['summit.heic', 'summit.heif', 'summit.avif'])('the photo %s loses its EXIF item', async fileName => {
+    const image = { type: 'hvc1', extents: [Buffer.from('pixels')] };
+
+    const sentBytes = await getSentBytes(buildHeif([image, { type: 'Exif', extents: [LOCATION] }]), fileName);
+
+    expect(sentBytes).toEqual(buildHeif([image, { type: 'free', extents: [Buffer.alloc(LOCATION.length)] }]));
+});
+
+test.each(['damaged.heic', 'damaged.jpg', 'damaged.png'])('the photo %s is sent unchanged', async fileName => {
     expect(await getSentBytes(LOCATION, fileName)).toEqual(LOCATION);
 });
 
@@ -86,7 +94,9 @@ test.each([
     ['a JPEG', 'removed', 'image/jpeg', EMPTY_JPEG],
     ['a JPEG of 16 MB', 'kept', 'image/jpeg', Buffer.concat([EMPTY_JPEG], 16 * 2 ** 20)],
     ['a damaged JPEG', 'kept', 'image/jpeg', LOCATION],
-    ['a HEIC photo', 'kept', 'image/heic', LOCATION],
+    ['a HEIC photo', 'removed', 'image/heic', buildHeif([{ type: 'Exif', extents: [LOCATION] }])],
+    ['a damaged HEIC photo', 'kept', 'image/heic', LOCATION],
+    ['a WebP photo', 'kept', 'image/webp', Buffer.from('RIFF\0\0\0\0WEBP')],
     ['a raw photo', 'kept', 'image/x-adobe-dng', LOCATION],
     ['a QuickTime video', 'removed', 'video/quicktime', buildBox('moov', buildBox('udta', LOCATION))],
     ['a truncated MP4 video', 'kept', 'video/mp4', buildBox('moov', buildBox('udta', LOCATION)).subarray(0, -1)],

@@ -1,0 +1,106 @@
+import { readFile } from 'node:fs/promises';
+import fc from 'fast-check';
+
+import { buildBox, buildHeif, createReader, LOCATION } from '../../../../tests/support/mediaFormats';
+import { findHeifMetadata } from '../heif';
+import { eraseBoxes } from '../mp4';
+
+const PROPERTY_OPTIONS = { seed: 23008, numRuns: 500 };
+const IMAGE_ITEM = { type: 'hvc1', extents: [Buffer.from('pixels')] };
+const EXIF_ITEM = { type: 'Exif', extents: [LOCATION] };
+
+const arbitraryItems = fc.array(
+    fc.record({
+        type: fc.constantFrom('hvc1', 'av01', 'grid', 'Exif', 'mime'),
+        extents: fc.array(fc.uint8Array({ minLength: 1 }), { minLength: 1, maxLength: 3 }),
+    }),
+    { maxLength: 5 },
+);
+const arbitraryLayout = fc
+    .record({
+        locationVersion: fc.constantFrom(0, 1, 2),
+        constructionMethod: fc.constantFrom(0, 1),
+        fieldBytes: fc.constantFrom(4, 8),
+        hasBaseOffset: fc.boolean(),
+        hasLargeIds: fc.boolean(),
+    })
+    .filter(layout => layout.locationVersion > 0 || layout.constructionMethod === 0);
+
+function buildErasedItem(item) {
+    const isMetadata = ['Exif', 'mime'].includes(item.type);
+    return isMetadata ? { type: 'free', extents: item.extents.map(extent => Buffer.alloc(extent.length)) } : item;
+}
+
+async function eraseMetadata(bytes, sliceBytes = bytes.length) {
+    const { metadataBoxes, isComplete } = await findHeifMetadata(createReader(bytes));
+    for (let offset = 0; offset < bytes.length; offset += sliceBytes) {
+        eraseBoxes(metadataBoxes, bytes.subarray(offset, offset + sliceBytes), offset);
+    }
+    return { bytes, isComplete };
+}
+
+test('erasing in slices of any size changes the EXIF and XMP items and nothing else', () =>
+    fc.assert(
+        fc.asyncProperty(
+            arbitraryItems,
+            arbitraryLayout,
+            fc.integer({ min: 1, max: 64 }),
+            async (items, layout, sliceBytes) => {
+                const expectedBytes = buildHeif(items.map(buildErasedItem), layout);
+
+                expect(await eraseMetadata(buildHeif(items, layout), sliceBytes)).toEqual({
+                    bytes: expectedBytes,
+                    isComplete: true,
+                });
+            },
+        ),
+        PROPERTY_OPTIONS,
+    ));
+
+test('a corrupt byte never causes a rejection or a range outside the file', () =>
+    fc.assert(
+        fc.asyncProperty(arbitraryItems, arbitraryLayout, fc.nat(), fc.nat(255), async (items, layout, index, value) => {
+            const bytes = buildHeif(items, layout);
+            bytes[index % bytes.length] = value;
+
+            const { metadataBoxes } = await findHeifMetadata(createReader(bytes));
+
+            expect(metadataBoxes.filter(box => box.endOffset > bytes.length)).toEqual([]);
+        }),
+        PROPERTY_OPTIONS,
+    ));
+
+// pillow-heif and Pillow wrote these files, with LOCATION in both EXIF and XMP.
+test.each(['geotagged.heic', 'geotagged.avif'])('%s loses its location', async fileName => {
+    const photo = await readFile(`tests/fixtures/${fileName}`);
+
+    const { bytes, isComplete } = await eraseMetadata(Buffer.from(photo));
+
+    expect([photo.includes(LOCATION), bytes.includes(LOCATION)]).toEqual([true, false]);
+    expect(isComplete).toBe(true);
+});
+
+test('a photo that is truncated at any offset is incomplete', async () => {
+    const photo = buildHeif([IMAGE_ITEM, EXIF_ITEM]);
+
+    const results = await Promise.all(
+        Array.from(photo.keys(), length => findHeifMetadata(createReader(photo.subarray(0, length)))),
+    );
+
+    expect(results.filter(result => result.isComplete)).toEqual([]);
+});
+
+test.each([
+    ['refers to another item', buildHeif([IMAGE_ITEM, EXIF_ITEM], { constructionMethod: 2 })],
+    ['spans the whole file', buildHeif([IMAGE_ITEM, { type: 'Exif', extents: [Buffer.alloc(0)] }])],
+])('a photo whose EXIF item %s is unchanged and incomplete', async (_, photo) => {
+    expect(await eraseMetadata(Buffer.from(photo))).toEqual({ bytes: photo, isComplete: false });
+});
+
+test.each(['mpvd', 'sefd'])("a motion photo's video in %s becomes padding", async type => {
+    const photo = buildHeif([IMAGE_ITEM]);
+
+    const { bytes } = await eraseMetadata(Buffer.concat([photo, buildBox(type, LOCATION)]));
+
+    expect(bytes).toEqual(Buffer.concat([photo, buildBox('free', Buffer.alloc(LOCATION.length))]));
+});
