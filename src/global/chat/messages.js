@@ -1,4 +1,4 @@
-import { getPeople } from '~/global/contacts/people';
+import { compareDisplayNames, getPeople } from '~/global/contacts/people';
 import { describeMembers } from '~/global/conversations/members';
 import { getKeyPins, isPinnedSigningKey } from '~/global/trust/keyPins';
 
@@ -43,13 +43,14 @@ const RECIPIENT_SOURCE = `
     WHERE member.conversationId = message.conversationId AND member.address != message.senderAddress
         AND (member.joinedAt <= message.latestJoinedAt OR receipt.state IS NOT NULL)`;
 
-// A deleted peer is not in the member list. In a direct chat, the stored receipt then decides alone.
+// Once every recipient has left or is deleted, the highest stored receipt decides, so a departure never lowers the rank.
+// A former member's device may have no member list at all, which does not mean that the recipients have left.
 const MESSAGE_QUERY = `
     SELECT message.*, conversation.type AS conversationType, conversation.peerAddress,
         CASE WHEN message.senderAddress = ? THEN COALESCE(
             (SELECT MIN(${RECEIPT_RANK}) FROM ${RECIPIENT_SOURCE}),
-            (SELECT MIN(${RECEIPT_RANK}) FROM chatReceipts AS receipt
-                WHERE receipt.messageId = message.id AND conversation.type = 'direct')
+            (SELECT MAX(${RECEIPT_RANK}) FROM chatReceipts AS receipt
+                WHERE receipt.messageId = message.id AND conversation.state = 'active')
         ) END AS deliveryRank,
         CASE WHEN message.viewOnce THEN (
             SELECT MIN(receipt.viewedAt) FROM chatReceipts AS receipt WHERE receipt.messageId = message.id
@@ -179,12 +180,12 @@ export async function* iterateMessages(session, conversationId) {
     } while (rows.length === ITERATION_PAGE_SIZE);
 }
 
-/** Returns each recipient of an outgoing message as a Person with `deliveryState` and its time, `at`. */
+/** Returns the recipients of an outgoing message by name, each a Person with `deliveryState` and its time, `at`. */
 export async function getMessageRecipients(session, messageId) {
     const recipients = await session.database.query(
         `SELECT member.address, COALESCE(receipt.state, 'sent') AS deliveryState, receipt.at
         FROM chatMessages AS message JOIN ${RECIPIENT_SOURCE} AND message.id = ? AND message.senderAddress = ? AND position < ?`,
         [messageId, session.address, UNSENT_POSITION],
     );
-    return describeMembers(session, recipients);
+    return (await describeMembers(session, recipients)).sort(compareDisplayNames);
 }
