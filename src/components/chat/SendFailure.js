@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -7,21 +8,56 @@ import Text from '~/components/Text';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { retryOutboxItem } from '~/store/actions/compose';
+import { useGetConversationQuery } from '~/store/queries/groups';
 
 import DeliveryMark from './DeliveryMark';
 
+/** Shows why `message` was not sent, with the action that resolves it. */
 export default function SendFailure({ message }) {
+    return message.sendError.code === 'key_changed' ? (
+        <KeyChangeFailure message={message} />
+    ) : (
+        <RetryableFailure messageId={message.id} reason={getErrorText(message.sendError, 'chat')} />
+    );
+}
+
+/** A retry succeeds only once another device has accepted the change, or the member has left. */
+function KeyChangeFailure({ message: { id, conversationId, sendError } }) {
+    const { t } = useTranslation('chat');
+    const navigation = useNavigation();
+    const { currentData: conversation } = useGetConversationQuery(conversationId);
+    const changedMember = conversation?.members.find(
+        member => member.hasKeyChanged && sendError.details.addresses.includes(member.address),
+    );
+
+    if (!changedMember) {
+        return <RetryableFailure messageId={id} reason={t('heldMessage.released')} />;
+    }
+    return (
+        <FailureRow
+            reason={getErrorText(sendError, 'chat')}
+            label={t('heldMessage.review')}
+            onPress={() => navigation.navigate('SafetyNumber', { address: changedMember.address })}
+        />
+    );
+}
+
+function RetryableFailure({ messageId, reason }) {
     const { t } = useTranslation('chat');
     const dispatch = useDispatch();
-    const retry = useAsyncAction(() => dispatch(retryOutboxItem(message.id)), { showsSnackbar: true });
+    const retry = useAsyncAction(() => dispatch(retryOutboxItem(messageId)), { showsSnackbar: true });
 
+    return <FailureRow reason={reason} label={t('actions.retry')} isBusy={retry.isBusy} onPress={retry.run} />;
+}
+
+function FailureRow({ reason, ...buttonProps }) {
     return (
         <View style={styles.failure}>
             <DeliveryMark deliveryState="failed" size={18} />
             <Text variant="caption" color="error" role="alert" style={styles.reason}>
-                {getErrorText(message.sendError, 'chat')}
+                {reason}
             </Text>
-            <Button variant="text" size="small" label={t('actions.retry')} isBusy={retry.isBusy} onPress={retry.run} />
+            <Button variant="text" size="small" {...buttonProps} />
         </View>
     );
 }

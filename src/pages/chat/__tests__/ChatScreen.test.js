@@ -5,9 +5,11 @@ import { markMessagesRead } from '~/global/chat/receipts';
 import { reportTyping } from '~/global/chat/typing';
 import { getPerson } from '~/global/contacts/people';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
+import { acceptKeyChange, lookUpKeys } from '~/global/trust/keyPins';
 
-import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
-import { signUpDevices } from '../../../../tests/support/groups';
+import { createDirectChat, listSentTexts, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
+import { signInDevice } from '../../../../tests/support/devices';
+import { replaceServerKeys, signUpDevices } from '../../../../tests/support/groups';
 import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
@@ -72,6 +74,35 @@ describe('between contacts', () => {
         await user.press(await screen.findByRole('link', { name: /meet\.example/ }));
 
         expect(await screen.findByRole('button', { name: 'Open link' })).toBeOnTheScreen();
+    });
+
+    describe('a message that a key change holds', () => {
+        let user;
+
+        beforeEach(async () => {
+            await replaceServerKeys(mara);
+            await lookUpKeys(robin.session, [mara.address]);
+            await sendText(robin, conversationId, 'Is that you?');
+            user = await openOnlyChat(robin, /Is that you/);
+        });
+
+        test('Review opens the safety number, and confirming it sends the message', async () => {
+            await pressButton(user, 'Review');
+            await pressButton(user, 'Mark as verified');
+
+            await waitFor(async () => expect(await listSentTexts(robin, conversationId)).toContain('Is that you?'));
+        });
+
+        test('Retry sends it after another device has accepted the change', async () => {
+            const tablet = await signInDevice(robin);
+            await lookUpKeys(tablet.session, [mara.address]);
+            await acceptKeyChange(tablet.session, mara.address);
+            await synchronizeChats(tablet, robin);
+
+            await pressButton(user, 'Retry');
+
+            await waitFor(async () => expect(await listSentTexts(robin, conversationId)).toContain('Is that you?'));
+        });
     });
 
     async function openLockedChatsTab() {
