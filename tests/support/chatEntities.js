@@ -1,7 +1,7 @@
 import { MESSAGE_PURPOSE } from '~/global/chat/content';
 import { sealRevision } from '~/global/chat/revisions';
 
-import { openOfflineSession, storeEntities } from './offlineSession';
+import { closeOfflineSessions, openOfflineSession, storeEntities } from './offlineSession';
 
 const CREATED_AT = '2026-01-01T00:00:00Z';
 
@@ -49,6 +49,16 @@ export async function openOfflineChat(serviceOptions) {
     const conversation = buildDirectConversationEntity(session, peer);
     await storeEntities(session, 'conversation', [conversation]);
     return { session, peer, conversationId: conversation.id };
+}
+
+/** Registers the Jest hooks that open an offline chat for each test, and returns the object that holds the current one. */
+export function setUpOfflineChat() {
+    const chat = {};
+    beforeEach(async () => {
+        Object.assign(chat, await openOfflineChat());
+    });
+    afterEach(closeOfflineSessions);
+    return chat;
 }
 
 /** Builds the `chatMessage` entity for a message from `sender`, plus its `sessionKey`. `content` overrides signed fields. */

@@ -1,21 +1,13 @@
 import { deleteMessage } from '~/global/chat/deletion';
 import { searchChats } from '~/global/chat/search';
 
-import { buildEditedEntity, openOfflineChat, receiveMessage } from '../../../../tests/support/chatEntities';
-import { closeOfflineSessions, storeEntities } from '../../../../tests/support/offlineSession';
+import { buildEditedEntity, receiveMessage, setUpOfflineChat } from '../../../../tests/support/chatEntities';
+import { storeEntities } from '../../../../tests/support/offlineSession';
 
-let chat;
-let session;
-
-beforeEach(async () => {
-    chat = await openOfflineChat();
-    session = chat.session;
-});
-
-afterEach(closeOfflineSessions);
+const chat = setUpOfflineChat();
 
 async function searchTexts(searchText) {
-    return (await searchChats(session, { searchText, limit: 10 })).matches.map(match => match.message.text);
+    return (await searchChats(chat.session, { searchText, limit: 10 })).matches.map(match => match.message.text);
 }
 
 test('a prefix finds a message whatever its case and accents', async () => {
@@ -27,7 +19,7 @@ test('a prefix finds a message whatever its case and accents', async () => {
 test('a name finds its chat', async () => {
     await receiveMessage(chat);
 
-    expect((await searchChats(session, { searchText: 'MAR', limit: 10 })).chats).toMatchObject([
+    expect((await searchChats(chat.session, { searchText: 'MAR', limit: 10 })).chats).toMatchObject([
         { id: chat.conversationId },
     ]);
 });
@@ -35,7 +27,7 @@ test('a name finds its chat', async () => {
 test('an edited message is found only by its new text', async () => {
     const entity = await receiveMessage(chat, { text: 'Monday' });
 
-    await storeEntities(session, 'chatMessage', [
+    await storeEntities(chat.session, 'chatMessage', [
         buildEditedEntity(chat.peer, entity, { text: 'Tuesday', revisionNumber: 1 }),
     ]);
 
@@ -45,9 +37,9 @@ test('an edited message is found only by its new text', async () => {
 test('a deleted message is removed from the index', async () => {
     const { id } = await receiveMessage(chat, { text: 'Secret' });
 
-    await deleteMessage(session, id, 'me');
+    await deleteMessage(chat.session, id, 'me');
 
-    expect(await session.database.query('SELECT text FROM chatSearch')).toEqual([]);
+    expect(await chat.session.database.query('SELECT text FROM chatSearch')).toEqual([]);
 });
 
 test('a timed message is not indexed', async () => {

@@ -11,27 +11,19 @@ import {
     buildMessageEntity,
     buildReactionEntity,
     createPeer,
-    openOfflineChat,
     receiveMessage,
+    setUpOfflineChat,
 } from '../../../../tests/support/chatEntities';
-import { closeOfflineSessions, storeEntities } from '../../../../tests/support/offlineSession';
+import { storeEntities } from '../../../../tests/support/offlineSession';
 
 const UNREADABLE = { contentState: 'unreadable', text: '' };
 const UNTRUSTED = { contentState: 'untrusted', text: '' };
 
-let chat;
-let session;
-
-beforeEach(async () => {
-    chat = await openOfflineChat();
-    session = chat.session;
-});
-
-afterEach(closeOfflineSessions);
+const chat = setUpOfflineChat();
 
 async function storeMessages(...entities) {
-    await storeEntities(session, 'chatMessage', entities);
-    return getMessage(session, entities.at(-1).id);
+    await storeEntities(chat.session, 'chatMessage', entities);
+    return getMessage(chat.session, entities.at(-1).id);
 }
 
 describe('messages', () => {
@@ -57,47 +49,50 @@ describe('messages', () => {
     test.each(['mara@letterlock.test', 'robin@letterlock.test'])(
         'a message from %s under another key is hidden',
         async address => {
-            const entity = await buildMessageEntity(chat, { sender: createPeer(session, address) });
+            const entity = await buildMessageEntity(chat, { sender: createPeer(chat.session, address) });
 
             expect(await storeMessages(entity)).toMatchObject(UNTRUSTED);
         },
     );
 
     test('another spelling of a pinned address does not bypass its pin', async () => {
-        const sender = createPeer(session, 'Mara@letterlock.test');
+        const sender = createPeer(chat.session, 'Mara@letterlock.test');
         const entity = await buildMessageEntity(chat, { sender, content: { senderAddress: chat.peer.address } });
 
         expect(await storeMessages(entity)).toMatchObject(UNTRUSTED);
     });
 
     test('search does not reveal a hidden message', async () => {
-        await receiveMessage(chat, { sender: createPeer(session, chat.peer.address), text: 'Forged' });
+        await receiveMessage(chat, { sender: createPeer(chat.session, chat.peer.address), text: 'Forged' });
 
-        expect((await searchChats(session, { searchText: 'forged', limit: 10 })).matches).toEqual([]);
+        expect((await searchChats(chat.session, { searchText: 'forged', limit: 10 })).matches).toEqual([]);
     });
 
     test('accepting the changed key shows the hidden message', async () => {
-        const { id } = await receiveMessage(chat, { sender: createPeer(session, chat.peer.address), text: 'New key' });
+        const { id } = await receiveMessage(chat, { sender: createPeer(chat.session, chat.peer.address), text: 'New key' });
 
-        await acceptKeyChange(session, chat.peer.address);
+        await acceptKeyChange(chat.session, chat.peer.address);
 
-        expect(await getMessage(session, id)).toMatchObject({ contentState: 'readable', text: 'New key' });
+        expect(await getMessage(chat.session, id)).toMatchObject({ contentState: 'readable', text: 'New key' });
     });
 
     test('a message from a third address is unreadable in a direct chat', async () => {
-        const entity = await buildMessageEntity(chat, { sender: createPeer(session, 'outsider@letterlock.test') });
+        const entity = await buildMessageEntity(chat, { sender: createPeer(chat.session, 'outsider@letterlock.test') });
 
         expect(await storeMessages(entity)).toMatchObject(UNREADABLE);
     });
 
     test('a message that arrives before its conversation is kept', async () => {
-        const peer = createPeer(session, 'jonas@letterlock.test');
-        const conversation = buildDirectConversationEntity(session, peer);
-        const { id } = await receiveMessage({ session, peer, conversationId: conversation.id }, { text: 'Early' });
+        const peer = createPeer(chat.session, 'jonas@letterlock.test');
+        const conversation = buildDirectConversationEntity(chat.session, peer);
+        const { id } = await receiveMessage(
+            { session: chat.session, peer, conversationId: conversation.id },
+            { text: 'Early' },
+        );
 
-        await storeEntities(session, 'conversation', [conversation]);
+        await storeEntities(chat.session, 'conversation', [conversation]);
 
-        expect((await getMessage(session, id)).text).toBe('Early');
+        expect((await getMessage(chat.session, id)).text).toBe('Early');
     });
 
     test('a replay does not restore a message that was deleted for everyone', async () => {
@@ -121,24 +116,24 @@ describe('files', () => {
         [1, false],
         [2, true],
     ])('after deleting one of %i messages that reference a file, hasLocalFile is %s', async (messageCount, isKept) => {
-        const temporaryFile = await createTemporaryFile(session, {
+        const temporaryFile = await createTemporaryFile(chat.session, {
             fileName: 'map.txt',
             contentType: 'text/plain',
             bytes: new Uint8Array(8),
         });
-        const reference = await encryptFile(session, temporaryFile);
+        const reference = await encryptFile(chat.session, temporaryFile);
         const [entity] = await Promise.all(Array.from({ length: messageCount }, () => receiveFile(reference)));
 
         await storeMessages({ ...entity, deleted: true });
 
-        expect(await hasLocalFile(session, reference.storageKey)).toBe(isKept);
+        expect(await hasLocalFile(chat.session, reference.storageKey)).toBe(isKept);
     });
 });
 
 describe('edits', () => {
     test('an edit that the sender did not sign is ignored', async () => {
         const entity = await receiveMessage(chat, { text: 'Original' });
-        const forgedEdit = buildEditedEntity(createPeer(session, chat.peer.address), entity, {
+        const forgedEdit = buildEditedEntity(createPeer(chat.session, chat.peer.address), entity, {
             text: 'Forged',
             revisionNumber: 1,
         });
@@ -158,7 +153,7 @@ describe('edits', () => {
 describe('reactions', () => {
     test('a reaction that arrives before its message is applied with the message', async () => {
         const entity = await buildMessageEntity(chat);
-        await storeEntities(session, 'reaction', [
+        await storeEntities(chat.session, 'reaction', [
             buildReactionEntity(chat.peer, entity, { emoji: '👍', revisionNumber: 1 }),
         ]);
 
@@ -167,11 +162,13 @@ describe('reactions', () => {
 
     test('a reaction under another key is hidden', async () => {
         const entity = await receiveMessage(chat);
-        const forger = createPeer(session, chat.peer.address);
+        const forger = createPeer(chat.session, chat.peer.address);
 
-        await storeEntities(session, 'reaction', [buildReactionEntity(forger, entity, { emoji: '👍', revisionNumber: 1 })]);
+        await storeEntities(chat.session, 'reaction', [
+            buildReactionEntity(forger, entity, { emoji: '👍', revisionNumber: 1 }),
+        ]);
 
-        expect((await getMessage(session, entity.id)).reactions).toEqual([]);
+        expect((await getMessage(chat.session, entity.id)).reactions).toEqual([]);
     });
 
     test('a replay does not restore a removed reaction', async () => {
@@ -179,8 +176,8 @@ describe('reactions', () => {
         const addition = buildReactionEntity(chat.peer, entity, { emoji: '👍', revisionNumber: 1 });
         const removal = buildReactionEntity(chat.peer, entity, { emoji: '', revisionNumber: 2 });
 
-        await storeEntities(session, 'reaction', [addition, removal, addition]);
+        await storeEntities(chat.session, 'reaction', [addition, removal, addition]);
 
-        expect((await getMessage(session, entity.id)).reactions).toEqual([]);
+        expect((await getMessage(chat.session, entity.id)).reactions).toEqual([]);
     });
 });
