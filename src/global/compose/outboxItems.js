@@ -1,5 +1,6 @@
 import { SEND_MAIL } from './drafts';
 import { discardMail, isPartlyDelivered } from './queuedMail';
+import { applyContactNames } from './recipientNames';
 import { listRecipients } from './recipients';
 import { listRefusedResults } from './sendRequest';
 
@@ -64,6 +65,21 @@ export function getOutboxItems(session) {
         items: entries.filter(isListedEntry).map(describeEntry).reverse(),
         pendingChangeCount: otherEntries.filter(entry => !AUTOMATIC_ENTRY_TYPES.includes(entry.type)).length,
     };
+}
+
+async function applyContactNamesToItem(session, item) {
+    if (!item.mail) {
+        return item;
+    }
+    const recipients = await applyContactNames(session, item.mail.recipients);
+    const refusedRecipients = await applyContactNames(session, item.mail.refusedRecipients);
+    return { ...item, mail: { ...item.mail, recipients, refusedRecipients } };
+}
+
+/** Returns the result of `getOutboxItems` for display, with each recipient under its contact's name if it has one. */
+export async function getDisplayedOutbox(session) {
+    const { items, pendingChangeCount } = getOutboxItems(session);
+    return { items: await Promise.all(items.map(item => applyContactNamesToItem(session, item))), pendingChangeCount };
 }
 
 export async function retryOutboxItem(session, itemId) {

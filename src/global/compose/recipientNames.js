@@ -7,7 +7,7 @@ import { listAddresses } from './recipients';
 /** Returns `recipients` for display only, each under its contact's name if it has one. */
 export async function applyContactNames(session, recipients) {
     const people = await getPeople(session, listAddresses(recipients));
-    return recipients.map(({ name, address }, index) => ({ name: people[index].name || name, address }));
+    return recipients.map((recipient, index) => ({ ...recipient, name: people[index].name || recipient.name }));
 }
 
 async function clearNamesOfContacts(session, recipients) {

@@ -1,6 +1,6 @@
 import { findReplyDraftId, listDraftRows, searchDraftRows } from '~/global/compose/draftRows';
 import { countDrafts, DRAFT_TOPIC } from '~/global/compose/drafts';
-import { getOutboxItems } from '~/global/compose/outboxItems';
+import { getDisplayedOutbox } from '~/global/compose/outboxItems';
 import { findUnknownAddresses, suggestRecipients } from '~/global/compose/recipientLookup';
 import { CONTACT_TOPIC } from '~/global/contacts/addressList';
 
@@ -22,7 +22,7 @@ export const {
         searchDrafts: build.query(defineSessionQuery(searchDraftRows, DRAFT_ROW_TOPICS)),
         findReplyDraftId: build.query(defineSessionQuery(findReplyDraftId, DRAFT_TOPICS)),
         getDraftCount: build.query(defineSessionQuery(countDrafts, DRAFT_TOPICS)),
-        getOutbox: build.query(defineSessionQuery(getOutboxItems, ['outbox'])),
+        getOutbox: build.query(defineSessionQuery(getDisplayedOutbox, ['outbox', CONTACT_TOPIC])),
         suggestRecipients: build.query(defineSessionQuery(suggestRecipients)),
     }),
 });

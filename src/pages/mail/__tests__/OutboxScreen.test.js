@@ -1,12 +1,36 @@
 import { screen } from '@testing-library/react-native';
 
+import { sendMail } from '~/global/compose/sending';
+import { saveContact } from '~/global/contacts/contacts';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
 import { createDirectChat, listSentTexts, sendText, signUpContacts } from '../../../../tests/support/chat';
+import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
 import { replaceServerKeys } from '../../../../tests/support/groups';
 import { pressButton, pressDrawerEntry } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
+
+describe('a refused mail to a contact', () => {
+    let address;
+
+    beforeEach(async () => {
+        const device = await signUpDevice();
+        address = `no.such.user@${device.session.mailDomain}`;
+        await saveContact(device.session, { address, name: 'Priya Raman' });
+        await sendMail(device.session, { to: [{ name: '', address }], subject: 'Dinner' });
+        await synchronizeDevices(device);
+        await pressDrawerEntry(await renderApp(device), 'Outbox');
+    });
+
+    test("is listed under the contact's name", async () => {
+        expect(await screen.findByText('To Priya Raman')).toBeOnTheScreen();
+    });
+
+    test("has the contact's name and address in its failure reason", async () => {
+        expect(await screen.findByText(`Priya Raman (${address}) didn’t get it`, { exact: false })).toBeOnTheScreen();
+    });
+});
 
 describe('a chat message that a key change holds', () => {
     let robin;
