@@ -1,6 +1,7 @@
 import { AppError } from '~/global/errors';
+import { getFileDirectories } from '~/global/files/directories';
 import { encryptFile } from '~/global/files/encryption';
-import { hasLocalFile, releaseFile } from '~/global/files/localFiles';
+import { findLocalPath, hasLocalFile, releaseFile } from '~/global/files/localFiles';
 import { isPhoto, removePhotoMetadata } from '~/global/files/photos';
 import { removeTemporaryFile } from '~/global/files/temporaryFiles';
 import { uploadFile } from '~/global/files/upload';
@@ -40,10 +41,14 @@ export async function releaseAttachments(session, attachments) {
     }
 }
 
-/**
- * Selects the attachments that a `media_not_found` error names. A request precedes its uploads, so that a forwarded file,
- * or one that an interrupted attempt has already uploaded, is not uploaded again.
- */
+/** Selects the attachments that were encrypted on this device and are not sent yet. A forwarded file is only ever cached. */
+export async function getKeptAttachments(session, attachments) {
+    const { kept } = getFileDirectories(session);
+    const paths = await Promise.all(attachments.map(({ storageKey }) => findLocalPath(session, storageKey)));
+    return attachments.filter((attachment, index) => paths[index]?.startsWith(`${kept}/`));
+}
+
+/** Selects the attachments that a `media_not_found` error names. */
 export function getMissingAttachments(attachments, error) {
     return attachments.filter(({ storageKey }) => error.details.storageKeys.includes(storageKey));
 }

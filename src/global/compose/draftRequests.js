@@ -1,9 +1,9 @@
 import { deleteDraft, putDraft } from '~/global/api/compose';
 import { isRevisionConflict, isTransientError } from '~/global/errors';
 
-import { getMissingAttachments, uploadAttachment } from './attachments';
+import { getKeptAttachments, getMissingAttachments, uploadAttachment } from './attachments';
 import { listAttachments } from './draft';
-import { deriveConflictCopyId, DRAFT_PURPOSE, resolveDraftId } from './drafts';
+import { deriveConflictCopyId, DRAFT_PURPOSE, listSyncedStorageKeys, resolveDraftId } from './drafts';
 
 /** Uploads each of `attachments`, and returns those that were refused. The text is saved without them, on a full plan too. */
 async function uploadDraftAttachments(session, attachments, signal) {
@@ -21,19 +21,25 @@ async function uploadDraftAttachments(session, attachments, signal) {
     return refusedAttachments;
 }
 
-async function putRevision(session, { draftId, baseRevisionId, draft, handle }, signal) {
+/** Uploads the files that were attached since the synced revision, and returns those that were refused. */
+async function uploadAddedAttachments(session, { draftId, draft }, signal) {
+    const syncedStorageKeys = await listSyncedStorageKeys(session, draftId);
+    const addedAttachments = listAttachments(draft).filter(({ storageKey }) => !syncedStorageKeys.includes(storageKey));
+    return uploadDraftAttachments(session, await getKeptAttachments(session, addedAttachments), signal);
+}
+
+async function putRevision(session, { draftId, baseRevisionId, draft, handle, attachments }, signal) {
     const { cipher, keyring } = session;
     const encBody = cipher.sealJson({ key: keyring.metadataKey, purpose: DRAFT_PURPOSE, id: draftId, content: draft });
     const sendRequest = files => {
-        const attachments = files.map(({ storageKey }) => ({ storageKey }));
-        return putDraft(
-            session.api,
-            draftId,
-            { revisionId: handle.revisionId, baseRevisionId, encBody, attachments },
-            signal,
-        );
+        const request = {
+            revisionId: handle.revisionId,
+            baseRevisionId,
+            encBody,
+            attachments: files.map(({ storageKey }) => ({ storageKey })),
+        };
+        return putDraft(session.api, draftId, request, signal);
     };
-    const attachments = listAttachments(draft);
     try {
         await sendRequest(attachments);
     } catch (error) {
@@ -58,8 +64,12 @@ async function putRevisionOrCopy(session, revision, signal) {
     }
 }
 
-export async function sendDraftRevision(session, { payload }, { signal }) {
-    await putRevisionOrCopy(session, { ...payload, draftId: await resolveDraftId(session, payload.handle) }, signal);
+export async function sendDraftRevision(session, { payload, wasAttempted }, { signal }) {
+    const revision = { ...payload, draftId: await resolveDraftId(session, payload.handle) };
+    // An earlier attempt may have finished some uploads, so a retry uploads only what the server reports as missing.
+    const refusedAttachments = wasAttempted ? [] : await uploadAddedAttachments(session, revision, signal);
+    const attachments = listAttachments(revision.draft).filter(attachment => !refusedAttachments.includes(attachment));
+    await putRevisionOrCopy(session, { ...revision, attachments }, signal);
     await session.sync.fetchChanges();
 }
 

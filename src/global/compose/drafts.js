@@ -69,6 +69,12 @@ async function readDraft(session, id, unsentEntry) {
     return { id, draft: JSON.parse(row.content), handle, updatedAt: row.updatedAt };
 }
 
+/** Lists the `storageKey` of each attachment in the revision that the server has. */
+export async function listSyncedStorageKeys(session, draftId) {
+    const syncedDraft = (await readDraft(session, draftId, null))?.draft;
+    return syncedDraft ? listAttachments(syncedDraft).map(attachment => attachment.storageKey) : [];
+}
+
 /** Returns `{id, draft, handle, updatedAt}`, or null. `draft` is null if it could not be decrypted. */
 export async function getSavedDraft(session, draftId) {
     const entriesByDraftId = await indexDrafts(session);

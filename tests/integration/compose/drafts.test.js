@@ -38,6 +38,44 @@ test('an attachment of a draft opens on the other device', async () => {
     expect(String(await readPlaintext(tablet.session, draft.attachments[0]))).toBe('lease');
 });
 
+describe('an added attachment', () => {
+    let attachments;
+    let upload;
+
+    beforeEach(async () => {
+        attachments = [await createEncryptedFile(phone.session)];
+        upload = jest.spyOn(phone.session.services.fileTransfer, 'upload');
+    });
+
+    test('is saved with a single PUT request', async () => {
+        const put = jest.spyOn(phone.session.api, 'put');
+
+        await editDraft(phone.session, { attachments });
+        await waitForEmptyOutbox(phone);
+
+        expect(put).toHaveBeenCalledTimes(1);
+    });
+
+    test('is not uploaded again by the next save', async () => {
+        await editDraft(phone.session, { attachments }, { draftId });
+        await waitForEmptyOutbox(phone);
+
+        await editDraft(phone.session, { subject: 'Edited' }, { draftId });
+        await waitForEmptyOutbox(phone);
+
+        expect(upload).toHaveBeenCalledTimes(1);
+    });
+
+    test('is not uploaded again by a retry', async () => {
+        phone.network.loseNextResponse('PUT /drafts');
+
+        await editDraft(phone.session, { attachments }, { draftId });
+        await waitForEmptyOutbox(phone);
+
+        expect(upload).toHaveBeenCalledTimes(1);
+    });
+});
+
 test('the text is synced when an expired plan refuses the attachment', async () => {
     await expireTrial(phone);
 
