@@ -75,6 +75,7 @@ export default function NewAliasSheet({ isVisible, onClose }) {
                 autoCapitalize="sentences"
                 autoComplete="off"
                 returnKeyType="done"
+                onSubmitEditing={() => creation.run()}
             />
             <Text variant="secondary" weight="medium" color="onSurfaceVariant" style={styles.optionsLabel}>
                 {t('autoDisable.field')}

@@ -30,6 +30,16 @@ test('a new alias is copied to the clipboard', async () => {
     expect(await getAliases(device.session)).toMatchObject([{ label: 'Travel', address }]);
 });
 
+test('Return in the label field creates the alias', async () => {
+    await openAliases([]);
+    await pressButton(user, 'New alias');
+
+    await user.type(await screen.findByLabelText('Label'), 'Gym', { submitEditing: true });
+
+    await screen.findByText('Alias created and copied');
+    expect(await getAliases(device.session)).toMatchObject([{ label: 'Gym' }]);
+});
+
 test('an abandoned creation does not return its alias to the next one', async () => {
     await openAliases([]);
     device.network.loseNextResponse('POST /aliases');
