@@ -14,11 +14,19 @@ import Text from '~/components/Text';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
+import { useGetPeopleQuery } from '~/store/queries/contacts';
 
 import { getShownState, STATE_APPEARANCES } from './outboxState';
 import { useFailureReason } from './useFailureReason';
 import { useOutboxActions } from './useOutboxActions';
 import { useOutboxSummary } from './useOutboxSummary';
+
+/** Returns whether `error` names a key change that no device has accepted yet, so that a retry would fail again. */
+function useIsHeldByKeyChange(error) {
+    const isKeyChange = error?.code === 'key_changed';
+    const { currentData: people } = useGetPeopleQuery(error?.details.addresses, { skip: !isKeyChange });
+    return isKeyChange && (!people || people.some(person => person.hasKeyChanged));
+}
 
 function OutboxCard({ item }) {
     const { t } = useTranslation('compose');
@@ -29,7 +37,8 @@ function OutboxCard({ item }) {
     const { mail, conversationId, error } = item;
     const state = getShownState(item, connectionStatus);
     const isPartlyDelivered = state === 'partlyDelivered';
-    const canRetry = state === 'failed' || (state === 'queued' && connectionStatus !== 'offline');
+    const isHeld = useIsHeldByKeyChange(error);
+    const canRetry = (state === 'failed' && !isHeld) || (state === 'queued' && connectionStatus !== 'offline');
 
     return (
         <Card isPadded={false} style={styles.card}>
@@ -55,6 +64,7 @@ function OutboxCard({ item }) {
             {error && (
                 <FailureReason
                     item={item}
+                    isHeld={isHeld}
                     canShowRecipients={recipientNames !== null}
                     tone={STATE_APPEARANCES[state].tone}
                 />
@@ -94,13 +104,16 @@ function UploadProgress({ storageKey }) {
     return transfer && <FileTransferProgress transfer={transfer} />;
 }
 
-function FailureReason({ item, canShowRecipients, tone }) {
+function FailureReason({ item, isHeld, canShowRecipients, tone }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const getFailureReason = useFailureReason();
     const { texts, needsPlan } = getFailureReason(item);
 
-    if (canShowRecipients && item.error.code === 'key_changed') {
+    if (item.error.code === 'key_changed' && !isHeld) {
+        return <Banner message={t('outbox.keyChangeResolved')} />;
+    }
+    if (isHeld && canShowRecipients) {
         return <KeyChangeNotice addresses={item.error.details.addresses} />;
     }
     return (

@@ -33,7 +33,7 @@ function RecipientChip({ recipient, status, onEdit, onRemove }) {
             <Touchable
                 label={`${title}, ${t(`recipientStatus.${status}`)}`}
                 hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
-                onPress={sheet.open}
+                onPress={status === 'invalid' ? () => onEdit(recipient) : sheet.open}
                 style={[styles.chip, hasError && styles.errorChip]}
             >
                 <Icon size={16} {...STATUS_ICONS[status]} />

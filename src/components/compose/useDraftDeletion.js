@@ -14,7 +14,7 @@ export function getDeletionDialog(t, draftCount) {
 }
 
 /** Returns the `useAsyncAction` that deletes the drafts `draftIds` after a confirmation. */
-export function useDraftDeletion(draftIds) {
+export function useDraftDeletion(draftIds, { onDeleted } = {}) {
     const { t } = useTranslation('compose');
     const dispatch = useDispatch();
     const confirm = useConfirm();
@@ -22,6 +22,7 @@ export function useDraftDeletion(draftIds) {
     async function deleteDrafts() {
         if (await confirm(getDeletionDialog(t, draftIds.length))) {
             await Promise.all(draftIds.map(draftId => dispatch(deleteSavedDraft(draftId))));
+            onDeleted?.();
         }
     }
 

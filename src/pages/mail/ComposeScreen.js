@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import ComposeForm from '~/components/compose/ComposeForm';
+import DamagedDraft from '~/components/compose/DamagedDraft';
 import EmptyState from '~/components/EmptyState';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
@@ -20,15 +21,30 @@ export default function ComposeScreen({ navigation, route }) {
     const { editor, error } = opened?.source === source ? opened : {};
 
     useEffect(() => {
-        const opening = dispatch(openDraftEditor(source, t));
-        opening.then(
-            openedEditor => setOpened({ source, editor: openedEditor }),
-            openError => setOpened({ source, error: openError }),
+        const opening = dispatch(openDraftEditor(source, t)).then(
+            openedEditor => ({ source, editor: openedEditor }),
+            openError => ({ source, error: openError }),
         );
+        opening.then(setOpened);
         return () => {
-            opening.then(openedEditor => openedEditor.close()).catch(reportBackgroundError);
+            opening.then(result => result.editor?.close()).catch(reportBackgroundError);
         };
     }, [dispatch, source, t]);
+
+    function renderError() {
+        if (error.code === 'draft_unreadable') {
+            return <DamagedDraft draftId={source.draftId} />;
+        }
+        return (
+            <EmptyState
+                icon="email-remove-outline"
+                title={t('cannotOpen')}
+                message={getErrorText(error, 'compose')}
+                actionLabel={t('titles.new')}
+                onAction={() => navigation.replace('Compose')}
+            />
+        );
+    }
 
     if (editor) {
         return <ComposeForm editor={editor} />;
@@ -36,15 +52,7 @@ export default function ComposeScreen({ navigation, route }) {
     return (
         <Screen>
             <Header leading="close" />
-            {error && (
-                <EmptyState
-                    icon="email-remove-outline"
-                    title={t('cannotOpen')}
-                    message={getErrorText(error, 'compose')}
-                    actionLabel={t('titles.new')}
-                    onAction={() => navigation.replace('Compose')}
-                />
-            )}
+            {error && renderError()}
         </Screen>
     );
 }

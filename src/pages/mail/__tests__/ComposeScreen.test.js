@@ -6,12 +6,13 @@ import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 import { saveContact } from '~/global/contacts/contacts';
 
 import { fillStorage } from '../../../../tests/support/billing';
-import { sendDraft } from '../../../../tests/support/compose';
+import { editDraft, sendDraft } from '../../../../tests/support/compose';
 import { writeMail } from '../../../../tests/support/composeScreen';
-import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
+import { signInDevice, signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
 import { pressButton } from '../../../../tests/support/interactions';
 import { receiveExternalMail } from '../../../../tests/support/receivedMail';
 import { renderApp } from '../../../../tests/support/renderApp';
+import { queryServerDatabase } from '../../../../tests/support/server';
 
 // The real component, wrapped to count its renders.
 jest.mock('~/components/Touchable', () => jest.fn(jest.requireActual('~/components/Touchable').default));
@@ -40,6 +41,15 @@ test('invalid and unknown addresses are marked on their chips', async () => {
 
     expect(await screen.findByLabelText('Nobody, No one on Letterlock has this address')).toBeOnTheScreen();
     expect(screen.getByLabelText('mara@example, Not a valid mail address')).toBeOnTheScreen();
+});
+
+test('pressing an invalid chip turns it back into text', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { To: 'nora.berg', Subject: 'Lunch' });
+
+    await pressButton(user, 'nora.berg, Not a valid mail address');
+
+    expect(screen.getByLabelText('To')).toHaveDisplayValue('nora.berg');
 });
 
 test('Return after part of a name takes the first suggestion', async () => {
@@ -134,6 +144,20 @@ test('reopening a draft removes the offer to discard it', async () => {
     await screen.findByText('Edit draft');
     // The timeout is shorter than the snackbar's own duration.
     await waitFor(() => expect(screen.queryByText('Discard')).not.toBeOnTheScreen(), { timeout: 3000 });
+});
+
+test('a draft that cannot be decrypted is deleted from its error state', async () => {
+    const draftId = await editDraft(device.session, { subject: 'Spare keys' });
+    await synchronizeDevices(device);
+    await queryServerDatabase('UPDATE mail_messages SET enc_body = $1 WHERE id = $2', [Buffer.from([1, 2, 3]), draftId]);
+    user = await renderApp(await signInDevice(device));
+    await user.press(await screen.findByText('Drafts 1'));
+    await pressButton(user, /No subject/);
+
+    await pressButton(user, 'Delete draft');
+    await pressButton(user, 'Delete');
+
+    expect(await screen.findByText('No drafts')).toBeOnTheScreen();
 });
 
 test('a reply is sent after its disabled alias is turned on in Compose', async () => {

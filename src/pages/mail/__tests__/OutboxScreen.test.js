@@ -56,6 +56,15 @@ describe('a chat message that a key change holds', () => {
         expect(await listSentTexts(robin, conversationId)).toEqual(['Hello', 'Is that you?']);
     });
 
+    test('has no Retry button', async () => {
+        const user = await renderApp(robin);
+
+        await pressDrawerEntry(user, 'Outbox');
+
+        await screen.findByRole('button', { name: 'Accept' });
+        expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    });
+
     test('is listed with its text', async () => {
         const user = await renderApp(robin);
 
