@@ -97,7 +97,7 @@ export default function MailRow({ row, tagLabel, searchText, isSelected = false,
                     </Text>
                     {row.isUnread && <View style={styles.unreadDot} />}
                 </View>
-                <HighlightedText text={subject} variant="secondary" weight={weight} {...lineProps} />
+                <HighlightedText text={subject} variant="secondary" weight={weight} align="left" {...lineProps} />
                 <View style={styles.line}>
                     <HighlightedText
                         text={preview}
@@ -131,6 +131,6 @@ const useStyles = makeStyles(({ colors }) => ({
     title: { flexShrink: 1 },
     time: { flexShrink: 0, marginLeft: 'auto' },
     unreadDot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.primary },
-    preview: { flex: 1 },
+    preview: { flex: 1, textAlign: 'left' },
     tag: { maxWidth: '40%', paddingVertical: 3 },
 }));

@@ -28,7 +28,7 @@ export default function CollapsedMessage({ message, onPress }) {
                     </Text>
                 </View>
                 <View style={styles.line}>
-                    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.texts}>
+                    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.preview}>
                         {message.preview}
                     </Text>
                     {message.hasAttachments && <Icon name="paperclip" size={16} />}
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
     texts: { flex: 1 },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    preview: { flex: 1, textAlign: 'left' },
     name: { flexShrink: 1 },
     time: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xs },
 });

@@ -6,6 +6,7 @@ import Card from '~/components/Card';
 import Icon from '~/components/Icon';
 import { SECURITY_APPEARANCES } from '~/components/mail/SecurityIcon';
 import Text from '~/components/Text';
+import { getDomain } from '~/global/addresses';
 import { formatDateTime } from '~/global/i18n/formatters';
 import { spacing, tones } from '~/global/theme';
 
@@ -54,6 +55,7 @@ export default function MessageDetails({ message }) {
     const { content, deliveredTo, security } = message;
     const isNamedRecipient = content && [...content.to, ...content.cc].some(({ address }) => address === deliveredTo);
     const isDomainConfirmed = content?.authentication?.dmarc === 'pass';
+    const domain = getDomain(message.from.address) || t('details.unknownDomain');
 
     return (
         <Card style={styles.card}>
@@ -74,10 +76,10 @@ export default function MessageDetails({ message }) {
                 <SecurityNote icon="check-decagram" tone="accent" text={t('details.senderVerified')} />
             )}
             {isDomainConfirmed && (
-                <SecurityNote icon="check-circle-outline" tone="accent" text={t('details.domainConfirmed')} />
+                <SecurityNote icon="check-circle-outline" tone="accent" text={t('details.domainConfirmed', { domain })} />
             )}
             {content?.authentication && !isDomainConfirmed && (
-                <SecurityNote icon="help-circle-outline" tone="neutral" text={t('details.domainUnconfirmed')} />
+                <SecurityNote icon="help-circle-outline" tone="neutral" text={t('details.domainUnconfirmed', { domain })} />
             )}
         </Card>
     );

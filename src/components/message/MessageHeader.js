@@ -39,7 +39,9 @@ export default function MessageHeader({ message, onMenuPress }) {
                     label={t('openContact', { sender: senderName })}
                     disabled={isOutgoing || !from.address}
                     hitSlop={spacing.xs}
-                    onPress={() => navigation.navigate('Contact', { address: from.address.toLowerCase() })}
+                    onPress={() =>
+                        navigation.navigate('Contact', { address: from.address.toLowerCase(), suggestedName: from.name })
+                    }
                     style={styles.avatarButton}
                 >
                     <Avatar {...getSenderAvatarProps(message)} />

@@ -74,6 +74,7 @@ export default function MailSearchScreen({ navigation }) {
             return null;
         }
         if (rows.length + draftRows.length === 0) {
+            const textKey = searchText ? 'search.noResults' : `search.emptyFilter.${filter}`;
             const action =
                 filter === 'all'
                     ? { actionLabel: t('actions.clearSearch'), onAction: () => setInputText('') }
@@ -83,8 +84,8 @@ export default function MailSearchScreen({ navigation }) {
                 currentDraftRows && (
                     <EmptyState
                         icon="email-search-outline"
-                        title={t('search.noResults.title')}
-                        message={t('search.noResults.message')}
+                        title={t(`${textKey}.title`)}
+                        message={t(`${textKey}.message`)}
                         {...action}
                     />
                 )

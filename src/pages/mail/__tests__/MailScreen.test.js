@@ -65,6 +65,15 @@ test('Compose starts from the alias of the filter', async () => {
     expect(await screen.findByRole('button', { name: `From ${alias.address}` })).toBeOnTheScreen();
 });
 
+test('a search filter without text or results has its own empty state', async () => {
+    const user = await renderApp(device);
+    await pressButton(user, 'Search mail');
+
+    await pressTab(user, 'Starred');
+
+    expect(await screen.findByText('No starred mail')).toBeOnTheScreen();
+});
+
 test('the folder sheet opens a folder', async () => {
     const user = await renderApp(device);
     await pressButton(user, 'All folders');

@@ -45,6 +45,16 @@ test('"Mark as unread" returns to the list with the mail unread', async () => {
     expect(await screen.findByRole('button', { name: /^Unread, .*Subject/ })).toBeOnTheScreen();
 });
 
+test("the sender's name prefills a new contact", async () => {
+    await receiveExternalMail(device, { from: 'Priya Raman <priya@example.com>', text: 'Hello' });
+    await openMail();
+
+    await pressButton(user, 'About Priya Raman');
+    await pressButton(user, 'Add to contacts');
+
+    expect(await screen.findByDisplayValue('Priya Raman')).toBeOnTheScreen();
+});
+
 test('archiving can be undone', async () => {
     const mail = await receiveExternalMail(device, { text: 'Hello' });
     await openMail();
