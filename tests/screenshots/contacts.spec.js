@@ -1,12 +1,12 @@
 import { blockAddress } from '~/global/contacts/blocking';
 import { addContact } from '~/global/contacts/contacts';
 
-import { openApp, openSignedInApp, test } from '../support/browser';
+import { captureScreen, expect, openApp, openSignedInApp, test } from '../support/browser';
 import { signUpContacts } from '../support/chat';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { replaceServerKeys, signUpDevices } from '../support/groups';
-import { failNextCameraStart, interceptDatabase } from '../support/playwright/faults';
-import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { failNextCameraStart, holdStatements, interceptDatabase } from '../support/playwright/faults';
+import { captureLoading, captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
 
@@ -44,6 +44,7 @@ test('own code and scanner', async ({ page }) => {
     await clickButton(page, 'Scan a code');
     await captureText(page, /Point at a group invite/, 'scan');
     await clickButton(page, 'Enter a link instead');
+    await expect(page.getByLabel('Invite link')).toBeFocused();
     await page.getByLabel('Invite link').fill('https://example.org');
     await clickButton(page, 'Continue');
     await captureText(page, /That isn’t a Letterlock invite/, 'scan-link-error');
@@ -59,6 +60,8 @@ test('empty lists', async ({ page }) => {
     await openFromDrawer(page, 'Contacts');
     await captureText(page, 'No contacts yet', 'list-empty');
     await clickButton(page, 'Add contact');
+    await expect(page.getByLabel('Address', { exact: true })).toBeFocused();
+    await captureScreen(page, 'add');
     await page.getByLabel('Address', { exact: true }).fill('no.such.user');
     await clickButton(page, 'Save contact');
     await captureText(page, 'No one on Letterlock has this address.', 'add-error');
@@ -153,4 +156,45 @@ test('a failed query of one contact', async ({ page }) => {
     await failStatements(/LEFT JOIN keyChanges/);
     await clickButton(page, 'Jonas Lind');
     await captureText(page, 'That didn’t load', 'contact-error');
+});
+
+test('pending queries', async ({ page }) => {
+    const [robin] = await signUpContacts('Robin Vale', 'Jonas Lind');
+    await interceptDatabase(page);
+    await openSignedInApp(page, robin);
+    await clickButton(page, 'Open menu');
+    const releaseListQuery = await holdStatements(page, /SELECT address FROM contacts/);
+    await clickButton(page, 'Contacts');
+    await captureLoading(page, 'list-loading');
+    await releaseListQuery();
+
+    await page.getByRole('button', { name: 'Jonas Lind' }).waitFor();
+    const releasePersonQuery = await holdStatements(page, /LEFT JOIN keyChanges/);
+    await clickButton(page, 'Jonas Lind');
+    await captureLoading(page, 'contact-loading');
+    await releasePersonQuery();
+
+    await page.getByRole('button', { name: 'Safety number' }).waitFor();
+    await holdStatements(page, /SELECT .*FROM records/);
+    await clickButton(page, 'Safety number');
+    await captureLoading(page, 'safety-number-loading');
+});
+
+test('offline', async ({ page }) => {
+    await openSignedInApp(page);
+    await openFromDrawer(page, 'Contacts');
+    await page.getByRole('button', { name: 'Jonas Lind' }).waitFor();
+    await page.context().setOffline(true);
+    await captureText(page, /^You’re offline/, 'list-offline');
+    await clickButton(page, 'Jonas Lind');
+    await captureText(page, 'Open chat', 'contact-offline');
+});
+
+test('a failed query of the own code', async ({ page }) => {
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, await signUpDevice());
+    await clickButton(page, 'Open menu');
+    await failStatements(/FROM keyChanges/);
+    await clickButton(page, 'My QR code');
+    await captureText(page, 'That didn’t load', 'my-code-error');
 });

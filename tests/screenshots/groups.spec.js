@@ -1,3 +1,4 @@
+import { CHAT_LOCK_TIMEOUT_MS } from '~/global/chat/lock';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { promoteMember, removeMember, renameGroup, setJoinPolicy } from '~/global/groups/groups';
 import { getOrCreateInviteLink, revokeInviteLink } from '~/global/groups/invites';
@@ -6,11 +7,18 @@ import { captureScreen, expect, openSignedInApp, test } from '../support/browser
 import { signUpContacts } from '../support/chat';
 import { synchronizeDevices } from '../support/devices';
 import { createTestGroup, fillGroup, GROUP_NAME, signUpDevices } from '../support/groups';
-import { holdRequests } from '../support/playwright/faults';
-import { captureText, clickButton } from '../support/playwright/forms';
+import { holdRequests, holdStatements, interceptDatabase, simulateBackgroundPeriod } from '../support/playwright/faults';
+import { captureLoading, captureText, clickButton } from '../support/playwright/forms';
 
 const NAMES = ['Robin Vale', 'Jonas Lind', 'Mara Okafor', 'Priya Raman'];
 const LONG_GROUP_NAME = 'Saturday sunrise ridge walkers and their very good dogs 🐕';
+const GROUP_QUERY_PATTERN = /AS memberCount\s+FROM conversations WHERE id/;
+
+function setBiometricResult(page, isAuthenticated) {
+    return page.evaluate(result => {
+        window.services.biometrics.authenticate = async () => result;
+    }, isAuthenticated);
+}
 
 async function openNewChatScreen(page) {
     await page.getByRole('tab', { name: 'Chats' }).click();
@@ -35,6 +43,9 @@ test('new chat and new group', async ({ page }) => {
     await clickButton(page, 'Priya Raman');
     await captureText(page, 'This user does not accept messages from you', 'new-chat-refused');
     await clickButton(page, 'New group');
+    await expect(page.getByLabel('Group name')).toBeFocused();
+    await clickButton(page, 'Create group');
+    await captureText(page, 'Give the group a name.', 'new-group-error');
     await page.getByLabel('Group name').fill(GROUP_NAME);
     await page.getByRole('checkbox', { name: 'Jonas Lind' }).click();
     await page.getByRole('checkbox', { name: 'Priya Raman' }).click();
@@ -124,6 +135,52 @@ test('group info for a member', async ({ page }) => {
     await captureText(page, 'Leave group', 'info-member');
     await removeMember(owner.session, groupId, member.accountId);
     await captureText(page, /You can still read earlier messages/, 'info-removed');
+});
+
+// The chat screen keeps the group cached, so Group info loads it only after the chat lock has unmounted both screens.
+test('group info after unlocking', async ({ page }) => {
+    const [owner, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    await createTestGroup(owner, mara);
+    await updatePrivacySettings(owner.session, { biometricLock: true });
+    await synchronizeDevices(owner);
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, owner);
+    await setBiometricResult(page, true);
+    await openGroupInfo(page, GROUP_NAME);
+    await page.getByText('Leave group').waitFor();
+    await setBiometricResult(page, false);
+    await simulateBackgroundPeriod(page, CHAT_LOCK_TIMEOUT_MS);
+    await expect(page.getByText('Leave group')).toBeHidden();
+
+    const releaseQuery = await holdStatements(page, GROUP_QUERY_PATTERN);
+    await setBiometricResult(page, true);
+    await clickButton(page, 'Unlock');
+    await captureLoading(page, 'info-loading');
+    await failStatements(GROUP_QUERY_PATTERN);
+    await releaseQuery();
+    await captureText(page, 'That didn’t load', 'info-error');
+    await failStatements(null);
+    await clickButton(page, 'Retry');
+    await page.context().setOffline(true);
+    await captureText(page, /Group changes need a connection/, 'info-offline');
+});
+
+test('a pending, failed and offline new chat', async ({ page }) => {
+    const [owner] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, owner);
+    await page.getByRole('tab', { name: 'Chats' }).click();
+    await page.getByText('No chats yet').waitFor();
+    const releaseQuery = await holdStatements(page, /SELECT address FROM contacts/);
+    await clickButton(page, 'New chat');
+    await captureLoading(page, 'new-chat-loading');
+    await failStatements(/SELECT address FROM contacts/);
+    await releaseQuery();
+    await captureText(page, 'That didn’t load', 'new-chat-error');
+    await failStatements(null);
+    await clickButton(page, 'Retry');
+    await page.context().setOffline(true);
+    await captureText(page, /Only existing chats/, 'new-chat-offline');
 });
 
 test('invites', async ({ page }) => {

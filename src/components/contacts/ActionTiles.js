@@ -5,6 +5,7 @@ import Spinner from '~/components/Spinner';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
 import { makeStyles, radii, spacing } from '~/global/theme';
+import { useHasSpinner } from '~/hooks/useHasSpinner';
 
 /** A row of equal buttons. `actions` holds `{icon, label, onPress, isBusy}`; falsy entries are skipped. */
 export default function ActionTiles({ actions }) {
@@ -12,22 +13,24 @@ export default function ActionTiles({ actions }) {
 
     return (
         <View style={styles.row}>
-            {actions.filter(Boolean).map(({ icon, label, isBusy = false, onPress }) => (
-                <Touchable
-                    key={label}
-                    label={label}
-                    aria-busy={isBusy}
-                    disabled={isBusy}
-                    onPress={() => onPress()}
-                    style={styles.tile}
-                >
-                    <View style={styles.icon}>{isBusy ? <Spinner /> : <Icon name={icon} color="primary" />}</View>
-                    <Text variant="caption" weight="semibold" align="center">
-                        {label}
-                    </Text>
-                </Touchable>
+            {actions.filter(Boolean).map(action => (
+                <ActionTile key={action.label} {...action} />
             ))}
         </View>
+    );
+}
+
+function ActionTile({ icon, label, isBusy = false, onPress }) {
+    const styles = useStyles();
+    const hasSpinner = useHasSpinner(isBusy);
+
+    return (
+        <Touchable label={label} aria-busy={isBusy} disabled={isBusy} onPress={() => onPress()} style={styles.tile}>
+            <View style={styles.icon}>{hasSpinner ? <Spinner /> : <Icon name={icon} color="primary" />}</View>
+            <Text variant="caption" weight="semibold" align="center">
+                {label}
+            </Text>
+        </Touchable>
     );
 }
 

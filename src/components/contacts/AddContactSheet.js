@@ -12,6 +12,7 @@ import { addContact } from '~/store/actions/contacts';
 export default function AddContactSheet({ isVisible, onClose }) {
     const { t } = useTranslation('contacts');
     const dispatch = useDispatch();
+    const addressFieldRef = useRef(null);
     const nameFieldRef = useRef(null);
     const [addressText, setAddressText] = useState('');
     const [name, setName] = useState('');
@@ -31,8 +32,9 @@ export default function AddContactSheet({ isVisible, onClose }) {
     }
 
     return (
-        <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')}>
+        <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')} initialFocusRef={addressFieldRef}>
             <SheetTextField
+                ref={addressFieldRef}
                 label={t('addressField.label')}
                 placeholder={t('addressField.placeholder')}
                 value={addressText}

@@ -10,7 +10,7 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 
 /** Manual entry of what a QR code would contain. A rejection of `onSubmit(text)` shows beside the field. */
-export default function LinkForm({ onSubmit }) {
+export default function LinkForm({ fieldRef, onSubmit }) {
     const { t } = useTranslation('contacts');
     const { clipboard } = useServices();
     const [text, setText] = useState('');
@@ -26,6 +26,7 @@ export default function LinkForm({ onSubmit }) {
     return (
         <View style={styles.form}>
             <TextField
+                ref={fieldRef}
                 label={t('scan.linkLabel')}
                 value={text}
                 onChangeText={handleChangeText}

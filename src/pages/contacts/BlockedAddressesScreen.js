@@ -25,7 +25,7 @@ export default function BlockedAddressesScreen() {
     const dispatch = useDispatch();
     const blockDialog = useDisclosure();
     const toggleBlock = useBlockToggle();
-    const { data: people, isLoading, error, refetch } = useGetBlockedPeopleQuery();
+    const { data: people, error, refetch } = useGetBlockedPeopleQuery();
 
     function renderPerson({ item: person }) {
         const unblockButton = (
@@ -40,29 +40,39 @@ export default function BlockedAddressesScreen() {
         return <PersonRow person={person} hasBlockedMark={false} trailing={unblockButton} />;
     }
 
+    function renderContent() {
+        if (error) {
+            return <ErrorState error={error} onRetry={refetch} />;
+        }
+        if (!people) {
+            return <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />;
+        }
+        if (people.length === 0) {
+            return (
+                <EmptyState icon="account-cancel-outline" title={t('blocked.emptyTitle')} message={t('blocked.effect')} />
+            );
+        }
+        return (
+            <FlashList
+                data={people}
+                keyExtractor={person => person.address}
+                renderItem={renderPerson}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={
+                    <Text variant="secondary" color="onSurfaceVariant" style={styles.explanation}>
+                        {t('blocked.effect')}
+                    </Text>
+                }
+            />
+        );
+    }
+
     return (
         <Screen>
             <Header title={t('blocked.title')} />
             <ConnectionBanner offlineMessage={t('blocked.offline')} />
-            {isLoading && <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />}
-            {error && <ErrorState error={error} onRetry={refetch} />}
-            {people?.length === 0 && (
-                <EmptyState icon="account-cancel-outline" title={t('blocked.emptyTitle')} message={t('blocked.effect')} />
-            )}
-            {people?.length > 0 && (
-                <FlashList
-                    data={people}
-                    keyExtractor={person => person.address}
-                    renderItem={renderPerson}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    contentContainerStyle={styles.list}
-                    ListHeaderComponent={
-                        <Text variant="secondary" color="onSurfaceVariant" style={styles.explanation}>
-                            {t('blocked.effect')}
-                        </Text>
-                    }
-                />
-            )}
+            {renderContent()}
             <Fab icon="cancel" label={t('blocked.add')} onPress={blockDialog.open} />
             <TextPromptDialog
                 isVisible={blockDialog.isVisible}

@@ -22,19 +22,18 @@ import { useGetContactsQuery } from '~/store/queries/contacts';
 export default function ContactsScreen({ navigation }) {
     const { t } = useTranslation('contacts');
     const addSheet = useDisclosure();
-    const { data: contacts, isLoading, error, refetch } = useGetContactsQuery();
+    const { data: contacts, error, refetch } = useGetContactsQuery();
     const openScanner = () => navigation.navigate('ScanCode');
 
-    return (
-        <Screen avoidsKeyboard>
-            <Header
-                title={t('list.title')}
-                actions={[{ icon: 'qrcode-scan', label: t('scan.title'), onPress: openScanner }]}
-            />
-            <ConnectionBanner />
-            {isLoading && <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />}
-            {error && <ErrorState error={error} onRetry={refetch} />}
-            {contacts?.length === 0 && (
+    function renderContent() {
+        if (error) {
+            return <ErrorState error={error} onRetry={refetch} />;
+        }
+        if (!contacts) {
+            return <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />;
+        }
+        if (contacts.length === 0) {
+            return (
                 <EmptyState
                     icon="account-multiple-outline"
                     title={t('list.emptyTitle')}
@@ -43,10 +42,19 @@ export default function ContactsScreen({ navigation }) {
                     actionLabel={t('scan.action')}
                     onAction={openScanner}
                 />
-            )}
-            {contacts?.length > 0 && (
-                <ContactList contacts={contacts} onSelect={({ address }) => navigation.navigate('Contact', { address })} />
-            )}
+            );
+        }
+        return <ContactList contacts={contacts} onSelect={({ address }) => navigation.navigate('Contact', { address })} />;
+    }
+
+    return (
+        <Screen avoidsKeyboard>
+            <Header
+                title={t('list.title')}
+                actions={[{ icon: 'qrcode-scan', label: t('scan.title'), onPress: openScanner }]}
+            />
+            <ConnectionBanner />
+            {renderContent()}
             <Fab icon="account-plus-outline" label={t('list.add')} onPress={addSheet.open} />
             <AddContactSheet isVisible={addSheet.isVisible} onClose={addSheet.close} />
         </Screen>

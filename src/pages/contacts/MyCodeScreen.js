@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import ProfileHeading from '~/components/contacts/ProfileHeading';
+import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import QrCodeCard from '~/components/QrCodeCard';
 import Screen from '~/components/Screen';
@@ -22,7 +23,7 @@ export default function MyCodeScreen({ navigation }) {
     const address = useSelector(selectAddress);
     const username = useSelector(selectUsername);
     const { displayName } = useSelector(selectPreferences);
-    const { data: contactCode } = useGetOwnContactCodeQuery();
+    const { data: contactCode, error, refetch } = useGetOwnContactCodeQuery();
     const addressSharing = useAsyncAction(() => sharing.shareText(address), { showsSnackbar: true });
     const copyAddress = () => copyText(address, t('drawer.addressCopied'));
 
@@ -35,18 +36,24 @@ export default function MyCodeScreen({ navigation }) {
                     { icon: 'share-variant-outline', label: t('myCode.share'), onPress: addressSharing.run },
                 ]}
             />
-            <ScrollView contentContainerStyle={styles.content}>
-                <ProfileHeading
-                    avatar={
-                        contactCode && <QrCodeCard value={contactCode} label={t('myCode.codeLabel')} style={styles.code} />
-                    }
-                    title={displayName || username}
-                    subtitle={address}
-                />
-                <Text variant="secondary" color="onSurfaceVariant" align="center">
-                    {t('myCode.explanation')}
-                </Text>
-            </ScrollView>
+            {error ? (
+                <ErrorState error={error} onRetry={refetch} />
+            ) : (
+                <ScrollView contentContainerStyle={styles.content}>
+                    <ProfileHeading
+                        avatar={
+                            contactCode && (
+                                <QrCodeCard value={contactCode} label={t('myCode.codeLabel')} style={styles.code} />
+                            )
+                        }
+                        title={displayName || username}
+                        subtitle={address}
+                    />
+                    <Text variant="secondary" color="onSurfaceVariant" align="center">
+                        {t('myCode.explanation')}
+                    </Text>
+                </ScrollView>
+            )}
             <View style={styles.footer}>
                 <Button icon="qrcode-scan" label={t('scan.action')} onPress={() => navigation.navigate('ScanCode')} />
             </View>

@@ -6,11 +6,11 @@ import { useDispatch } from 'react-redux';
 import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import Card from '~/components/Card';
+import SafetyNumberSkeleton from '~/components/contacts/SafetyNumberSkeleton';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import QrCodeCard from '~/components/QrCodeCard';
 import Screen from '~/components/Screen';
-import SkeletonRows from '~/components/SkeletonRows';
 import Text from '~/components/Text';
 import { formatSafetyCode } from '~/global/contacts/codes';
 import { splitDigitGroups } from '~/global/contacts/safetyNumber';
@@ -43,7 +43,7 @@ export default function SafetyNumberScreen({ route }) {
         if (failedQuery) {
             return <ErrorState error={failedQuery.error} area="contacts" onRetry={failedQuery.refetch} />;
         }
-        return <SkeletonRows rowCount={3} avatarSize={0} />;
+        return <SafetyNumberSkeleton />;
     }
 
     return (

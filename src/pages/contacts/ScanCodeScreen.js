@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -31,6 +31,7 @@ export default function ScanCodeScreen({ navigation }) {
     const { linking } = useServices();
     const permission = useCameraPermission();
     const linkSheet = useDisclosure();
+    const linkFieldRef = useRef(null);
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     async function openCode(text, { isScanned }) {
@@ -47,7 +48,7 @@ export default function ScanCodeScreen({ navigation }) {
 
     const scan = useAsyncAction(text => openCode(text, { isScanned: true }), { area: 'contacts' });
     const header = <Header title={t('scan.title')} />;
-    const linkForm = <LinkForm onSubmit={text => openCode(text, { isScanned: false })} />;
+    const linkForm = <LinkForm fieldRef={linkFieldRef} onSubmit={text => openCode(text, { isScanned: false })} />;
 
     if (permission === 'denied') {
         return (
@@ -81,7 +82,12 @@ export default function ScanCodeScreen({ navigation }) {
                 <Button variant="secondary" icon="link-variant" label={t('scan.enterLink')} onPress={linkSheet.open} />
                 <Button variant="text" label={t('scan.showMyCode')} onPress={() => navigation.popTo('MyCode')} />
             </View>
-            <BottomSheet isVisible={linkSheet.isVisible} onClose={linkSheet.close} title={t('scan.linkTitle')}>
+            <BottomSheet
+                isVisible={linkSheet.isVisible}
+                onClose={linkSheet.close}
+                title={t('scan.linkTitle')}
+                initialFocusRef={linkFieldRef}
+            >
                 {linkForm}
             </BottomSheet>
         </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import Button from '~/components/Button';
 import CodeScanner from '~/components/contacts/CodeScanner';
 import { useCameraPermission } from '~/components/contacts/useCameraPermission';
 import ErrorState from '~/components/ErrorState';
@@ -45,7 +46,9 @@ export default function ScanSafetyCodeScreen({ navigation, route }) {
                     title={t('scan.failedTitle')}
                     message={t('safetyNumber.cameraFailed')}
                     onRetry={() => setHasCameraFailed(false)}
-                />
+                >
+                    <Button variant="text" label={t('safetyNumber.compareInstead')} onPress={() => navigation.goBack()} />
+                </ErrorState>
             )}
             {permission === 'granted' && !hasCameraFailed && (
                 <View style={styles.content}>

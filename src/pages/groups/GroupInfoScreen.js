@@ -6,6 +6,7 @@ import Banner from '~/components/Banner';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import ProfileHeading, { PROFILE_AVATAR_SIZE } from '~/components/contacts/ProfileHeading';
+import ProfileSkeleton from '~/components/contacts/ProfileSkeleton';
 import ErrorState from '~/components/ErrorState';
 import ConversationAvatar from '~/components/groups/ConversationAvatar';
 import { getConversationTitle } from '~/components/groups/conversationText';
@@ -14,7 +15,6 @@ import GroupSettings from '~/components/groups/GroupSettings';
 import MemberSection from '~/components/groups/MemberSection';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
-import SkeletonRows from '~/components/SkeletonRows';
 import TextPromptDialog from '~/components/TextPromptDialog';
 import { MAX_GROUP_NAME_LENGTH } from '~/global/groups/groups';
 import { spacing } from '~/global/theme';
@@ -27,7 +27,14 @@ export default function GroupInfoScreen({ route }) {
     const { t } = useTranslation('groups');
     const dispatch = useDispatch();
     const renameDialog = useDisclosure();
-    const { data: group, isLoading, error, refetch } = useGetConversationQuery(conversationId);
+    const { data: group, error, refetch } = useGetConversationQuery(conversationId);
+
+    function renderContent() {
+        if (error || group === null) {
+            return <ErrorState error={error ?? { code: 'not_found' }} onRetry={refetch} />;
+        }
+        return group ? <GroupDetails group={group} /> : <ProfileSkeleton />;
+    }
 
     return (
         <Screen>
@@ -36,10 +43,8 @@ export default function GroupInfoScreen({ route }) {
                     group?.isAdmin && { icon: 'pencil-outline', label: t('rename.title'), onPress: renameDialog.open },
                 ]}
             />
-            <ConnectionBanner offlineMessage={t('offline')} />
-            {isLoading && <SkeletonRows />}
-            {!isLoading && !group && <ErrorState error={error ?? { code: 'not_found' }} onRetry={refetch} />}
-            {group && <GroupDetails group={group} />}
+            <ConnectionBanner offlineMessage={t('offline')} style={styles.banner} />
+            {renderContent()}
             <TextPromptDialog
                 isVisible={renameDialog.isVisible}
                 onClose={renameDialog.close}
@@ -80,5 +85,6 @@ function GroupDetails({ group }) {
 }
 
 const styles = StyleSheet.create({
+    banner: { marginBottom: spacing.md },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
 });

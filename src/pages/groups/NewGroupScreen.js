@@ -25,6 +25,7 @@ export default function NewGroupScreen({ navigation }) {
     const dispatch = useDispatch();
     const confirm = useConfirm();
     const ownAddress = useSelector(selectAddress);
+    const nameFieldRef = useRef(null);
     const [name, setName] = useState('');
     const [isNameMissing, setIsNameMissing] = useState(false);
     const [selectedPeople, setSelectedPeople] = useState([]);
@@ -66,11 +67,22 @@ export default function NewGroupScreen({ navigation }) {
         setIsNameMissing(false);
     }
 
+    function submitForm() {
+        if (name.trim()) {
+            creation.run();
+        } else {
+            setIsNameMissing(true);
+            nameFieldRef.current.focus();
+        }
+    }
+
     return (
         <Screen avoidsKeyboard>
             <Header title={t('newGroup.title')} subtitle={t('picker.selectedCount', { count: selectedPeople.length })} />
             <ConnectionBanner offlineMessage={t('offline')} />
             <TextField
+                ref={nameFieldRef}
+                autoFocus
                 label={t('nameField.label')}
                 placeholder={t('nameField.placeholder')}
                 value={name}
@@ -89,11 +101,7 @@ export default function NewGroupScreen({ navigation }) {
                 onSearchFocusChange={setIsSearchFocused}
             />
             <View style={[styles.footer, isSearching && styles.hidden]}>
-                <SubmitButton
-                    label={t('newGroup.submit')}
-                    action={creation}
-                    onPress={() => (name.trim() ? creation.run() : setIsNameMissing(true))}
-                />
+                <SubmitButton label={t('newGroup.submit')} action={creation} onPress={submitForm} />
             </View>
             {refusals.length > 0 && (
                 <RefusalDialog refusals={refusals} selectedPeople={selectedPeople} onClose={showGroupChat} />

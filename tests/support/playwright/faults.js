@@ -66,3 +66,18 @@ export async function holdStatements(page, pattern) {
     }, pattern);
     return () => page.evaluate(() => window.statementHold.resolve());
 }
+
+/** Moves the app to the background and back. On its return, the clock reads `elapsedMs` later. */
+export function simulateBackgroundPeriod(page, elapsedMs) {
+    return page.evaluate(offsetMs => {
+        function setVisibilityState(value) {
+            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }
+        const { now } = Date;
+        setVisibilityState('hidden');
+        Date.now = () => now() + offsetMs;
+        setVisibilityState('visible');
+        Date.now = now;
+    }, elapsedMs);
+}

@@ -27,6 +27,12 @@ export async function captureText(page, text, name) {
     await captureScreen(page, name);
 }
 
+/** Captures the screen as `name` once a skeleton is visible. */
+export async function captureLoading(page, name) {
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+    await captureScreen(page, name);
+}
+
 /** Reads the displayed recovery code, moves on to its check, and fills in the three words. */
 export async function passRecoveryCheck(page) {
     const cellTexts = await page.getByLabel(/^\d+\. [a-z]+$/).allTextContents();
