@@ -5,7 +5,8 @@ import { listVaultItems } from '~/global/vault/items';
 
 import { expect, openSignedInApp, test } from '../support/browser';
 import { readPlaintext } from '../support/files';
-import { addVaultFile, openUnlockedVault } from '../support/playwright/vault';
+import { clickButton, getField } from '../support/playwright/forms';
+import { addVaultFile, openUnlockedVault, submitVaultPassword } from '../support/playwright/vault';
 import { signUpVaultDevice, VAULT_PASSWORD } from '../support/vault';
 import { waitUntil } from '../support/waitUntil';
 
@@ -23,4 +24,32 @@ test('an imported file reaches another device and is saved back unchanged', asyn
 
     expect(buffer.equals(await readPlaintext(device.session, item.file))).toBe(true);
     expect(buffer.equals(await readFile(await (await download).path()))).toBe(true);
+});
+
+test('opening the locked vault focuses the password field', async ({ page }) => {
+    await openSignedInApp(page, await signUpVaultDevice());
+
+    await page.getByRole('tab', { name: 'Vault' }).click();
+
+    await expect(getField(page, 'Vault password')).toBeFocused();
+});
+
+test('a wrong password returns the focus to its field', async ({ page }) => {
+    await openSignedInApp(page, await signUpVaultDevice());
+    await page.getByRole('tab', { name: 'Vault' }).click();
+
+    await submitVaultPassword(page, 'not-the-password');
+    await page.getByText('Wrong vault password').waitFor();
+
+    await expect(getField(page, 'Vault password')).toBeFocused();
+});
+
+test('pressing Lock leaves the password field unfocused', async ({ page }) => {
+    await openSignedInApp(page, await signUpVaultDevice());
+    await openUnlockedVault(page, VAULT_PASSWORD);
+
+    await clickButton(page, 'Lock vault');
+    await page.getByRole('button', { name: 'Unlock' }).click({ trial: true });
+
+    await expect(getField(page, 'Vault password')).not.toBeFocused();
 });

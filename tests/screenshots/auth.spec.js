@@ -4,7 +4,8 @@ import { changePassword, getDevices, signOutDevice } from '~/global/security/acc
 import { generateExpiredCode, setUpAuthenticator } from '../support/authenticator';
 import { captureScreen, expect, openApp, openSignedInApp, test } from '../support/browser';
 import { createUsername, signUpDevice, TEST_PASSWORD } from '../support/devices';
-import { captureText, clickButton, fillFields, passRecoveryCheck } from '../support/playwright/forms';
+import { holdRequests } from '../support/playwright/faults';
+import { captureText, clickButton, fillFields, getField, passRecoveryCheck } from '../support/playwright/forms';
 
 test('sign-up', async ({ page }) => {
     await openApp(page);
@@ -42,9 +43,17 @@ test('sign-in and recovery', async ({ page }) => {
     await clickButton(page, 'Sign in');
     await captureText(page, 'Welcome back', 'sign-in');
     await fillFields(page, { Username: username, Password: 'not the password' });
+    const releaseSignIn = await holdRequests(page, '**/auth/login');
     await clickButton(page, 'Sign in');
+    await captureScreen(page, 'sign-in-busy');
+    releaseSignIn();
     await captureText(page, 'Wrong username or password', 'sign-in-error');
+    await page.context().setOffline(true);
+    await clickButton(page, 'Sign in');
+    await captureText(page, /^Can’t reach Letterlock/, 'sign-in-offline');
+    await page.context().setOffline(false);
     await clickButton(page, 'Use recovery code');
+    await expect(getField(page, 'Recovery code')).toBeFocused();
     await fillFields(page, { 'Recovery code': '1. Orbit 2. Canvass 3. Meadow' });
     await clickButton(page, 'Continue');
     await captureText(page, /looks misspelt/, 'recover-misspelt');
@@ -108,6 +117,7 @@ test('pending deletion', async ({ page }) => {
 
 test('unreadable secure store', async ({ page }) => {
     await openApp(page);
+    await page.getByRole('button', { name: 'Sign in' }).waitFor();
     await page.evaluate(() => window.services.secureStore.setItem('credentials', 'unreadable'));
     // The app is expected to log the read error.
     await page.addInitScript(() => {

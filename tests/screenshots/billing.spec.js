@@ -61,6 +61,9 @@ test('expired plan, offline at first', async ({ page }) => {
     await page.context().setOffline(false);
     await clickButton(page, 'Retry');
     await captureText(page, 'Restore purchases', 'expired');
+
+    await page.context().setOffline(true);
+    await captureText(page, /This needs a connection/, 'plans-offline');
 });
 
 test('loading plans', async ({ page }) => {

@@ -22,4 +22,8 @@ test('export', async ({ page }) => {
     await (await heldDownload).abort();
     await expect(page.getByRole('button', { name: 'Retry Vault' })).toBeVisible();
     await captureScreen(page, 'error');
+
+    await page.context().setOffline(true);
+    await expect(page.getByText(/Attachments and vault files need a connection/)).toBeVisible();
+    await captureScreen(page, 'offline');
 });

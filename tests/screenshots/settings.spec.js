@@ -2,7 +2,8 @@ import { TOTP } from 'otpauth';
 
 import { captureScreen, openSignedInApp, test } from '../support/browser';
 import { signInDevice, signUpDevice } from '../support/devices';
-import { captureText, clickButton, fillFields, passRecoveryCheck } from '../support/playwright/forms';
+import { holdRequests } from '../support/playwright/faults';
+import { captureLoading, captureText, clickButton, fillFields, passRecoveryCheck } from '../support/playwright/forms';
 import { queryServerDatabase } from '../support/server';
 
 const MIB = 2 ** 20;
@@ -89,6 +90,9 @@ test('two-factor sign-in', async ({ page }) => {
 test('new recovery code', async ({ page }) => {
     const { password } = await openSettings(page);
     await clickButton(page, 'New recovery code');
+    await fillFields(page, { Password: 'not the password' });
+    await clickButton(page, 'Continue');
+    await captureText(page, 'That isn’t your password', 'new-recovery-code-error');
     await fillFields(page, { Password: password });
     await captureScreen(page, 'new-recovery-code');
     await clickButton(page, 'Continue');
@@ -113,4 +117,19 @@ test('devices', async ({ page }) => {
     await captureText(page, 'Sign out Pixel 9?', 'devices-confirm');
     await clickButton(page, 'Sign out');
     await captureText(page, 'Pixel 9 is signed out', 'devices-signed-out');
+});
+
+test('pending device list', async ({ page }) => {
+    await holdRequests(page, '**/sessions');
+    await openSettings(page);
+    await clickButton(page, 'Signed-in devices');
+    await captureLoading(page, 'devices-loading');
+});
+
+test('offline', async ({ page }) => {
+    await openSettings(page);
+    await page.context().setOffline(true);
+    await captureText(page, /Changes sync later/, 'settings-offline');
+    await clickButton(page, 'Change password');
+    await captureText(page, /This needs a connection/, 'change-password-offline');
 });

@@ -1,10 +1,13 @@
 import { SEED_VAULT_PASSWORD } from '../../dev/seed/vault';
 import { expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
-import { captureText, clickButton, fillFields } from '../support/playwright/forms';
+import { holdStatements, interceptDatabase } from '../support/playwright/faults';
+import { captureLoading, captureText, clickButton, fillFields } from '../support/playwright/forms';
 import { addVaultFile, openUnlockedVault, submitVaultPassword } from '../support/playwright/vault';
 import { queryServerDatabase } from '../support/server';
 import { importFile, signUpVaultDevice, VAULT_PASSWORD, writeNote } from '../support/vault';
+
+const ITEM_QUERY_PATTERN = /SELECT .*FROM vaultItems/;
 
 test('first use', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
@@ -109,4 +112,27 @@ test('uploading, failed, unreadable and queued items', async ({ page }) => {
     await page.context().setOffline(true);
     await addVaultFile(page, { name: 'inventory.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(184_000) });
     await captureText(page, /Queued/, 'offline');
+});
+
+test('pending and failed queries', async ({ page }) => {
+    const device = await signUpVaultDevice();
+    await writeNote(device.session, { title: 'Door codes' });
+    await synchronizeDevices(device);
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, device);
+    await page.getByRole('tab', { name: 'Vault' }).click();
+    await page.getByText('Your vault is locked').waitFor();
+    const releaseQuery = await holdStatements(page, ITEM_QUERY_PATTERN);
+    await submitVaultPassword(page, VAULT_PASSWORD);
+    await captureLoading(page, 'list-loading');
+    await failStatements(ITEM_QUERY_PATTERN);
+    await releaseQuery();
+    await captureText(page, 'That didn’t load', 'list-error');
+
+    await failStatements(null);
+    await clickButton(page, 'Retry');
+    await page.getByText('Door codes').waitFor();
+    await failStatements(ITEM_QUERY_PATTERN);
+    await clickButton(page, 'Door codes');
+    await captureText(page, 'That didn’t load', 'note-error');
 });

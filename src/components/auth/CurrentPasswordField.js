@@ -13,6 +13,7 @@ export default function CurrentPasswordField({ requiredText, ...fieldProps }) {
             rules={{ required: requiredText ?? t('fields.passwordRequired') }}
             label={t('fields.password')}
             returnKeyType="go"
+            selectTextOnFocus
             {...fieldProps}
         />
     );

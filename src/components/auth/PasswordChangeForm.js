@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { getNextFieldProps } from '~/components/FormField';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
+import ConnectionRequiredBanner from '~/components/settings/ConnectionRequiredBanner';
 import SubmitButton from '~/components/SubmitButton';
 import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
@@ -35,7 +36,12 @@ export default function PasswordChangeForm({ area, fieldNamesByErrorCode, onSubm
 
     return (
         <FormScreen
-            header={<Header title={t('title')} />}
+            header={
+                <>
+                    <Header title={t('title')} />
+                    <ConnectionRequiredBanner />
+                </>
+            }
             description={t('description')}
             footer={<SubmitButton label={t('submit')} action={submission} onPress={submission.submit} />}
         >

@@ -5,6 +5,7 @@ import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import Card from '~/components/Card';
 import FormScreen from '~/components/FormScreen';
+import Header from '~/components/Header';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
 import { useCopyText } from '~/hooks/useCopyText';
@@ -21,12 +22,13 @@ function getColumnCount(scaledWidth) {
     return scaledWidth >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
 }
 
-/** The step that shows a new recovery code. `screenProps` go to its `FormScreen`. */
-export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps }) {
+/** The step that shows a new recovery code. On a compact screen, Copy moves to the header so that every word fits. */
+export default function RecoveryCodeDisplay({ overline, words, onContinue }) {
     const { t } = useTranslation('auth');
     const copyText = useCopyText();
     const { width, fontScale } = useWindowDimensions();
     const { isCompact } = useWindowLayout();
+    const copyWords = () => copyText(words.join(' '), t('recoveryCode.copied'));
     const cellStyle = [
         styles.cell,
         isCompact && styles.compactCell,
@@ -34,9 +36,17 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
     ];
 
     return (
-        <FormScreen title={t('recoveryCode.title')} description={t('recoveryCode.description')} {...screenProps}>
+        <FormScreen
+            header={
+                <Header actions={[isCompact && { icon: 'content-copy', label: t('actions.copy'), onPress: copyWords }]} />
+            }
+            overline={overline}
+            title={t('recoveryCode.title')}
+            description={t('recoveryCode.description')}
+            footer={<Button label={t('recoveryCode.continue')} onPress={onContinue} />}
+        >
             <View style={styles.code}>
-                <Card style={styles.grid}>
+                <Card style={[styles.grid, isCompact && styles.compactGrid]}>
                     {words.map((word, index) => (
                         <View
                             key={index}
@@ -51,17 +61,17 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
                         </View>
                     ))}
                 </Card>
-                <Button
-                    variant="text"
-                    icon="content-copy"
-                    label={t('actions.copy')}
-                    onPress={() => copyText(words.join(' '), t('recoveryCode.copied'))}
-                    style={styles.copyButton}
-                />
+                {!isCompact && (
+                    <Button
+                        variant="text"
+                        icon="content-copy"
+                        label={t('actions.copy')}
+                        onPress={copyWords}
+                        style={styles.copyButton}
+                    />
+                )}
                 <Banner isInline tone="warning" icon="alert-outline" message={t('recoveryCode.warning')} />
             </View>
-            {/* Not in the footer: on a small screen the user must scroll past every word to reach it. */}
-            <Button label={t('recoveryCode.continue')} onPress={onContinue} style={styles.continueButton} />
         </FormScreen>
     );
 }
@@ -69,9 +79,9 @@ export default function RecoveryCodeDisplay({ words, onContinue, ...screenProps 
 const styles = StyleSheet.create({
     code: { gap: spacing.xs },
     grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
+    compactGrid: { marginBottom: spacing.xs, paddingVertical: spacing.sm },
     cell: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 7 },
-    compactCell: { paddingVertical: 3 },
+    compactCell: { paddingVertical: 0 },
     position: { minWidth: 16 },
     copyButton: { alignSelf: 'center' },
-    continueButton: { marginTop: 'auto' },
 });

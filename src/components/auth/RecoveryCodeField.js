@@ -16,7 +16,7 @@ function validateRecoveryCode(text) {
 }
 
 /** The form field `recoveryText`, which holds the 24 words as the user typed or pasted them. */
-export default function RecoveryCodeField({ control, onChange }) {
+export default function RecoveryCodeField({ control, ...fieldProps }) {
     const { t } = useTranslation('security');
     const wordCount = splitRecoveryWords(useWatch({ control, name: 'recoveryText' })).length;
 
@@ -28,12 +28,12 @@ export default function RecoveryCodeField({ control, onChange }) {
             label={t('recoveryField.label')}
             placeholder={t('recoveryField.placeholder')}
             helperText={t('recoveryField.progress', { wordCount, expectedCount: RECOVERY_WORD_COUNT })}
-            onChange={onChange}
             multiline
             autoCapitalize="none"
             autoCorrect={false}
             autoComplete="off"
             inputStyle={styles.input}
+            {...fieldProps}
         />
     );
 }

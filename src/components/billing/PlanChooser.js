@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '~/components/Banner';
 import PlanBadge from '~/components/PlanBadge';
 import ScreenIntroduction from '~/components/ScreenIntroduction';
+import ConnectionRequiredBanner from '~/components/settings/ConnectionRequiredBanner';
 import Text from '~/components/Text';
 import { formatBytes, formatDate } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
@@ -42,6 +43,7 @@ export default function PlanChooser({ catalogue, status, subscription, onPurchas
 
     return (
         <>
+            <ConnectionRequiredBanner />
             <ScrollView contentContainerStyle={styles.content}>
                 <View style={styles.introduction}>
                     <PlanBadge status={status} style={styles.badge} />

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import Card from '~/components/Card';
+import { RevealFieldContext } from '~/components/FormScrollView';
 import Icon from '~/components/Icon';
 import IconTile from '~/components/IconTile';
 import Text from '~/components/Text';
@@ -26,6 +27,8 @@ const ICONS_BY_CATEGORY = {
 export default function ExportCard({ category, startsOnMount = false, actionLabel, onAction }) {
     const { t } = useTranslation('export');
     const { start, cancel, isRunning, percent, result, errorText } = useExport(category);
+    const cardRef = useRef(null);
+    const revealCard = useContext(RevealFieldContext);
     const title = t(`categories.${category}.title`);
     const hasFiles = result?.files.length > 0;
     const resultText = hasFiles ? t('saveReminder') : t('empty');
@@ -37,8 +40,15 @@ export default function ExportCard({ category, startsOnMount = false, actionLabe
         }
     }, [startsOnMount, start]);
 
+    // The progress, the error and the files extend the card, possibly past the end of the screen.
+    useEffect(() => {
+        if (isRunning || errorText || result) {
+            revealCard(cardRef.current);
+        }
+    }, [isRunning, errorText, result, revealCard]);
+
     return (
-        <Card style={styles.card}>
+        <Card ref={cardRef} style={styles.card}>
             <View style={styles.summary}>
                 <IconTile icon={ICONS_BY_CATEGORY[category]} />
                 <View style={styles.texts}>

@@ -7,15 +7,24 @@ import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
 
+import ConnectionRequiredBanner from './ConnectionRequiredBanner';
+
 /** The first step of a security change: asks for the account password and awaits `onSubmit(password)`. */
 export default function PasswordStep({ onSubmit, children, ...screenProps }) {
     const { t } = useTranslation();
     const form = useForm({ defaultValues: { password: '' } });
-    const submission = useFormSubmission(form, ({ password }) => onSubmit(password));
+    const submission = useFormSubmission(form, ({ password }) => onSubmit(password), {
+        fieldNamesByErrorCode: { wrong_password: 'password' },
+    });
 
     return (
         <FormScreen
-            header={<Header />}
+            header={
+                <>
+                    <Header />
+                    <ConnectionRequiredBanner />
+                </>
+            }
             footer={<Button label={t('actions.continue')} isBusy={submission.isBusy} onPress={submission.submit} />}
             {...screenProps}
         >

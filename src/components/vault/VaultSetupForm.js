@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import NewPasswordFields from '~/components/auth/NewPasswordFields';
 import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
+import ConnectionRequiredBanner from '~/components/settings/ConnectionRequiredBanner';
 import SubmitButton from '~/components/SubmitButton';
 import { useFormSubmission } from '~/hooks/useFormSubmission';
 import { createVault } from '~/store/actions/vault';
@@ -12,8 +13,8 @@ import { selectUsername } from '~/store/reducers/session';
 
 import VaultIntroduction from './VaultIntroduction';
 
-/** Creates the vault, then awaits `onCreated`. `screenProps` go to its `FormScreen`. */
-export default function VaultSetupForm({ onCreated, ...screenProps }) {
+/** Creates the vault, then awaits `onCreated`. */
+export default function VaultSetupForm({ header, isTab, onCreated }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const username = useSelector(selectUsername);
@@ -30,7 +31,13 @@ export default function VaultSetupForm({ onCreated, ...screenProps }) {
 
     return (
         <FormScreen
-            {...screenProps}
+            isTab={isTab}
+            header={
+                <>
+                    {header}
+                    <ConnectionRequiredBanner />
+                </>
+            }
             footer={<SubmitButton label={t('setup.submit')} action={creation} onPress={creation.submit} />}
         >
             <VaultIntroduction title={t('setup.title')} message={t('setup.message')} />

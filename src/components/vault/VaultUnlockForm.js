@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
@@ -13,12 +14,18 @@ import { unlockVault } from '~/store/actions/vault';
 
 import VaultIntroduction from './VaultIntroduction';
 
-export default function VaultUnlockForm({ header }) {
+/** `ref` receives `{focus}`, which focuses the password field. */
+export default function VaultUnlockForm({ ref, header }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const form = useForm({ defaultValues: { password: '' } });
-    const unlocking = useFormSubmission(form, ({ password }) => dispatch(unlockVault(password)), { area: 'vault' });
+    const unlocking = useFormSubmission(form, ({ password }) => dispatch(unlockVault(password)), {
+        area: 'vault',
+        fieldNamesByErrorCode: { wrong_vault_password: 'password' },
+    });
+
+    useImperativeHandle(ref, () => ({ focus: () => form.setFocus('password') }));
 
     return (
         <FormScreen isTab header={header}>

@@ -28,7 +28,7 @@ export default function LostAuthenticatorScreen({ navigation }) {
             description={t('lostAuthenticator.description')}
             footer={<SubmitButton label={t('lostAuthenticator.submit')} action={reset} onPress={reset.submit} />}
         >
-            <RecoveryCodeField control={form.control} onChange={reset.clearError} />
+            <RecoveryCodeField autoFocus control={form.control} onChange={reset.clearError} />
             <Button variant="text" label={t('lostAccess.link')} onPress={() => navigation.navigate('LostAccess')} />
         </FormScreen>
     );

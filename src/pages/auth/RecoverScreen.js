@@ -20,6 +20,7 @@ export default function RecoverScreen({ navigation }) {
     const dispatch = useDispatch();
     const { flow, updateFlow } = useAuthFlow();
     const redirectIfTotpRequired = useTotpRedirect();
+    const hasUsername = Boolean(flow.typedUsername);
     const form = useForm({ defaultValues: { username: flow.typedUsername, recoveryText: '' } });
 
     const recovery = useFormSubmission(form, async ({ username, recoveryText }) => {
@@ -40,11 +41,12 @@ export default function RecoverScreen({ navigation }) {
             footer={<SubmitButton label={t('actions.continue')} action={recovery} onPress={recovery.submit} />}
         >
             <ExistingUsernameField
+                autoFocus={!hasUsername}
                 control={form.control}
                 onChange={recovery.clearError}
                 {...getNextFieldProps(form, 'recoveryText')}
             />
-            <RecoveryCodeField control={form.control} onChange={recovery.clearError} />
+            <RecoveryCodeField autoFocus={hasUsername} control={form.control} onChange={recovery.clearError} />
             <Button variant="text" label={t('lostAccess.link')} onPress={() => navigation.navigate('LostAccess')} />
         </FormScreen>
     );

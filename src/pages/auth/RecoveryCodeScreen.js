@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuthFlow } from '~/components/auth/authFlow';
 import RecoveryCodeDisplay from '~/components/auth/RecoveryCodeDisplay';
-import Header from '~/components/Header';
 
 export default function RecoveryCodeScreen({ navigation }) {
     const { t } = useTranslation('auth');
@@ -10,7 +9,6 @@ export default function RecoveryCodeScreen({ navigation }) {
 
     return (
         <RecoveryCodeDisplay
-            header={<Header />}
             overline={t('step', { step: 2, stepCount: 3 })}
             words={flow.recoveryCode.words}
             onContinue={() => navigation.navigate('RecoveryCheck')}

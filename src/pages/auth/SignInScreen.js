@@ -31,9 +31,16 @@ export default function SignInScreen({ navigation }) {
     const isExpired = expiredUsername !== null;
     const form = useForm({ defaultValues: { username: expiredUsername ?? '', password: '' } });
 
-    const signInAction = useFormSubmission(form, ({ username, password }) => {
+    const signInAction = useFormSubmission(form, async ({ username, password }) => {
         const factors = { username: normalizeUsername(username), password };
-        return dispatchSignIn(signIn, factors).catch(error => redirectIfTotpRequired(error, factors));
+        try {
+            await dispatchSignIn(signIn, factors);
+        } catch (error) {
+            if (error.code === 'wrong_credentials') {
+                form.setFocus('password');
+            }
+            redirectIfTotpRequired(error, factors);
+        }
     });
 
     useRevokedSessionCheck(isExpired);

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '~/components/Banner';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import ExportCard from '~/components/export/ExportCard';
 import LockedVaultCard from '~/components/export/LockedVaultCard';
+import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
-import Screen from '~/components/Screen';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
 import { useGetVaultStatusQuery } from '~/store/queries/vault';
@@ -18,10 +18,15 @@ export default function ExportScreen() {
     const [wasUnlockedForExport, setWasUnlockedForExport] = useState(false);
 
     return (
-        <Screen>
-            <Header title={t('title')} />
-            <ConnectionBanner offlineMessage={t('offline')} />
-            <ScrollView contentContainerStyle={styles.content}>
+        <FormScreen
+            header={
+                <>
+                    <Header title={t('title')} />
+                    <ConnectionBanner offlineMessage={t('offline')} />
+                </>
+            }
+        >
+            <View style={styles.content}>
                 <Banner
                     isInline
                     tone="warning"
@@ -38,12 +43,12 @@ export default function ExportScreen() {
                 <Text variant="secondary" color="onSurfaceVariant" style={styles.footer}>
                     {t('footer')}
                 </Text>
-            </ScrollView>
-        </Screen>
+            </View>
+        </FormScreen>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+    content: { gap: spacing.md, marginHorizontal: spacing.lg - spacing.xl },
     footer: { paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,7 @@ import Banner from '~/components/Banner';
 import FeatureRow from '~/components/FeatureRow';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
+import ConnectionRequiredBanner from '~/components/settings/ConnectionRequiredBanner';
 import SubmitButton from '~/components/SubmitButton';
 import TextField from '~/components/TextField';
 import { normalizeUsername } from '~/global/security/credentialRules';
@@ -31,7 +32,14 @@ export default function DeleteAccountScreen({ navigation }) {
     });
 
     return (
-        <FormScreen header={<Header title={t('deleteAccount.title')} />}>
+        <FormScreen
+            header={
+                <>
+                    <Header title={t('deleteAccount.title')} />
+                    <ConnectionRequiredBanner />
+                </>
+            }
+        >
             {CONSEQUENCES.map(({ name, ...appearance }) => (
                 <FeatureRow
                     key={name}

@@ -59,12 +59,7 @@ export default function NewRecoveryCodeScreen({ navigation }) {
     }
     if (step === 'display') {
         return (
-            <RecoveryCodeDisplay
-                header={<Header />}
-                overline={formatStep(2)}
-                words={recoveryCode.words}
-                onContinue={() => setStep('check')}
-            />
+            <RecoveryCodeDisplay overline={formatStep(2)} words={recoveryCode.words} onContinue={() => setStep('check')} />
         );
     }
     if (step === 'check') {

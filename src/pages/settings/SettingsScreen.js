@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import ConnectionBanner from '~/components/ConnectionBanner';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
 import AccountSection from '~/components/settings/AccountSection';
@@ -22,6 +23,7 @@ export default function SettingsScreen({ navigation }) {
     return (
         <Screen>
             <Header title={t('title')} />
+            <ConnectionBanner offlineMessage={t('offline')} style={styles.banner} />
             <ScrollView contentContainerStyle={styles.content}>
                 <StorageCard onPress={() => navigation.navigate('Subscription')} />
                 <SecuritySection />
@@ -40,5 +42,6 @@ export default function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+    banner: { marginBottom: spacing.md },
     content: { gap: 20, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 });

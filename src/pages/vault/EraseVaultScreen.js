@@ -6,6 +6,7 @@ import CurrentPasswordField from '~/components/auth/CurrentPasswordField';
 import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
+import ConnectionRequiredBanner from '~/components/settings/ConnectionRequiredBanner';
 import SubmitButton from '~/components/SubmitButton';
 import { goBackIfFocused } from '~/global/focusedNavigation';
 import { useConfirm } from '~/hooks/useConfirm';
@@ -34,7 +35,12 @@ export default function EraseVaultScreen({ navigation }) {
 
     return (
         <FormScreen
-            header={<Header />}
+            header={
+                <>
+                    <Header />
+                    <ConnectionRequiredBanner />
+                </>
+            }
             title={t('locked.forgot')}
             description={t('erase.description')}
             footer={<SubmitButton variant="danger" label={t('erase.submit')} action={erasure} onPress={erasure.submit} />}

@@ -6,12 +6,13 @@ import { useDispatch } from 'react-redux';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
+import SkeletonRows from '~/components/SkeletonRows';
 import NoteForm from '~/components/vault/NoteForm';
 import VaultPrivacyCover from '~/components/vault/VaultPrivacyCover';
 import { openNoteEditor } from '~/store/actions/vault';
 import { useGetVaultStatusQuery } from '~/store/queries/vault';
 
-function NoteLoader({ itemId }) {
+function NoteLoader({ itemId, onRetry }) {
     const { t } = useTranslation('vault');
     const dispatch = useDispatch();
     const [editor, setEditor] = useState(null);
@@ -32,7 +33,11 @@ function NoteLoader({ itemId }) {
     return (
         <>
             <Header title={t('item.note')} />
-            {loadError && <ErrorState error={loadError} area="vault" />}
+            {loadError ? (
+                <ErrorState error={loadError} area="vault" onRetry={onRetry} />
+            ) : (
+                <SkeletonRows rowCount={2} lineCount={3} avatarSize={0} />
+            )}
         </>
     );
 }
@@ -40,6 +45,7 @@ function NoteLoader({ itemId }) {
 export default function VaultNoteScreen({ navigation, route }) {
     const { data: status } = useGetVaultStatusQuery();
     const isFocused = useIsFocused();
+    const [retryCount, setRetryCount] = useState(0);
 
     useEffect(() => {
         if (isFocused && status && status !== 'unlocked') {
@@ -49,7 +55,9 @@ export default function VaultNoteScreen({ navigation, route }) {
 
     return (
         <Screen avoidsKeyboard>
-            {status === 'unlocked' && <NoteLoader itemId={route.params.itemId} />}
+            {status === 'unlocked' && (
+                <NoteLoader key={retryCount} itemId={route.params.itemId} onRetry={() => setRetryCount(retryCount + 1)} />
+            )}
             <VaultPrivacyCover />
         </Screen>
     );

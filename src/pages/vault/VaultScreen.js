@@ -1,3 +1,5 @@
+import { useCallback, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import ConnectionBanner from '~/components/ConnectionBanner';
@@ -14,12 +16,23 @@ export default function VaultScreen() {
     const { t } = useTranslation('vault');
     const { data: status, error, refetch } = useGetVaultStatusQuery();
     const header = <Header leading="menu" title={t('title')} />;
+    const unlockFormRef = useRef(null);
+    const hasStatus = status !== undefined && status !== 'syncing';
+
+    // It does not depend on `status`, so that pressing Lock does not open the keyboard over the tab bar.
+    useFocusEffect(
+        useCallback(() => {
+            if (hasStatus) {
+                unlockFormRef.current?.focus();
+            }
+        }, [hasStatus]),
+    );
 
     switch (status) {
         case 'unlocked':
             return <VaultContents />;
         case 'locked':
-            return <VaultUnlockForm header={header} />;
+            return <VaultUnlockForm ref={unlockFormRef} header={header} />;
         case 'uninitialized':
             return <VaultSetupForm isTab header={header} />;
         default:

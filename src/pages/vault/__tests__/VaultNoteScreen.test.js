@@ -31,3 +31,17 @@ test('leaving asks for confirmation when the note cannot be saved', async () => 
 
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });
+
+test('Retry opens a note that failed to load', async () => {
+    await fillFields(user, { Title: 'Door code' });
+    await pressButton(user, 'Back');
+    await screen.findByRole('button', { name: 'Door code' });
+    const querySpy = jest.spyOn(device.session.database, 'query').mockRejectedValue(new Error('SQLITE_BUSY'));
+    await pressButton(user, 'Door code');
+    await screen.findByText('That didn’t load');
+    querySpy.mockRestore();
+
+    await pressButton(user, 'Retry');
+
+    expect(await screen.findByDisplayValue('Door code')).toBeOnTheScreen();
+});
