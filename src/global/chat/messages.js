@@ -78,9 +78,14 @@ async function loadAuthors(session, addresses) {
     return new Map(people.map(person => [person.address, { person, pin: pins.get(person.address) }]));
 }
 
-/** A direct chat shows no sender names, so content from a third address would pass as the peer's. */
+/**
+ * A direct chat shows no sender names, so content from a third address would pass as the peer's. `peerAddress` is null if
+ * the peer was deleted before this device first synced. Such a chat is titled as a deleted account, and names nobody.
+ */
 function isParticipant(row, person) {
-    return row.conversationType !== 'direct' || person.isSelf || person.address === row.peerAddress;
+    return (
+        row.conversationType !== 'direct' || row.peerAddress === null || person.isSelf || person.address === row.peerAddress
+    );
 }
 
 /** Trust is decided on each read, because the pin and the conversation can arrive or change after the message. */

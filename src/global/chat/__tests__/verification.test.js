@@ -82,6 +82,17 @@ describe('messages', () => {
         expect(await storeMessages(entity)).toMatchObject(UNREADABLE);
     });
 
+    test('the message of a peer who was deleted before the first sync is readable', async () => {
+        const peer = createPeer(chat.session, 'jonas@letterlock.test');
+        const conversation = buildDirectConversationEntity(chat.session, peer);
+        const members = conversation.members.filter(member => member.address !== peer.address);
+        await storeEntities(chat.session, 'conversation', [{ ...conversation, members }]);
+
+        const { id } = await receiveMessage({ ...chat, peer, conversationId: conversation.id }, { text: 'Goodbye' });
+
+        expect(await getMessage(chat.session, id)).toMatchObject({ contentState: 'readable', text: 'Goodbye' });
+    });
+
     test('a message that arrives before its conversation is kept', async () => {
         const peer = createPeer(chat.session, 'jonas@letterlock.test');
         const conversation = buildDirectConversationEntity(chat.session, peer);
