@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import LinkSheet from '~/components/message/LinkSheet';
+import { canRespondIn } from '~/global/chat/permissions';
 
 import ChatFooter from './ChatFooter';
 import Composer from './Composer';
@@ -20,7 +21,7 @@ export default function ChatView({ conversation, initialStart }) {
     const [unread, setUnread] = useState(initialStart.unread);
     const [editedMessage, setEditedMessage] = useState(null);
     const restartList = useCallback(nextStart => setStart(({ listKey }) => ({ ...nextStart, listKey: listKey + 1 })), []);
-    const canRespond = conversation.canSend && !conversation.isRequest && !conversation.peer?.isBlocked;
+    const canRespond = canRespondIn(conversation);
     const isNewDirectChat = conversation.type === 'direct' && initialStart.anchorPosition === 0;
 
     function handleSent() {
@@ -40,7 +41,9 @@ export default function ChatView({ conversation, initialStart }) {
                 unread={unread}
                 onRestart={restartList}
             />
-            <KeyChangeNotice addresses={conversation.members.map(member => member.address)} />
+            {!conversation.peer?.isBlocked && (
+                <KeyChangeNotice addresses={conversation.members.map(member => member.address)} />
+            )}
             <ChatFooter conversation={conversation}>
                 {editedMessage ? (
                     <EditComposer key={editedMessage.id} message={editedMessage} onClose={() => setEditedMessage(null)} />

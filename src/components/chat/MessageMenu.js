@@ -1,11 +1,12 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import ActionSheet from '~/components/ActionSheet';
 import { useSaveActions } from '~/components/media/useSaveActions';
-import { canCopy, canDeleteForEveryone, canEdit, canReact, canReply } from '~/global/chat/permissions';
+import { canCopy, canDeleteForEveryone, canEdit, canForward, canReact, canReply } from '~/global/chat/permissions';
 import { isUnsent } from '~/global/chat/storage';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -20,6 +21,7 @@ import ReactionPicker from './ReactionPicker';
 export default function MessageMenu({ message, canRespond, isVisible, onClose, onEdit }) {
     const { t } = useTranslation('chat');
     const dispatch = useDispatch();
+    const navigation = useNavigation();
     const confirm = useConfirm();
     const copyText = useCopyText();
     const { startReply, openDetails } = useContext(MessageActionsContext);
@@ -44,11 +46,20 @@ export default function MessageMenu({ message, canRespond, isVisible, onClose, o
     const actions = [
         canRespond &&
             canReply(message) && { icon: 'reply-outline', label: t('message.reply'), onPress: () => startReply(message) },
+        canForward(message) && {
+            icon: 'share-outline',
+            label: t('message.forward'),
+            onPress: () => navigation.navigate('ForwardMessage', { messageId: message.id }),
+        },
         canCopy(message) && { icon: 'content-copy', label: t('actions.copy'), onPress: () => copyText(message.text) },
         canRespond &&
             canEdit(message) && { icon: 'pencil-outline', label: t('actions.edit'), onPress: () => onEdit(message) },
         ...saveActions,
-        { icon: 'information-outline', label: t('message.details'), onPress: () => openDetails(message) },
+        !isUnsent(message) && {
+            icon: 'information-outline',
+            label: t('message.details'),
+            onPress: () => openDetails(message),
+        },
         createDeleteAction({ icon: 'delete-outline', scope: 'me', textKey: isUnsent(message) ? 'unsent' : 'me' }),
         canRespond &&
             canDeleteForEveryone(message) &&

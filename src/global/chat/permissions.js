@@ -1,6 +1,10 @@
 import { isUnsent } from './storage';
 
-// Each function takes a Message, and assumes that the user can send to its conversation.
+export function canRespondIn({ canSend, isRequest, peer }) {
+    return canSend && !isRequest && !peer?.isBlocked;
+}
+
+// Each function below takes a Message, and assumes that the user can send to its conversation.
 
 export function canReply(message) {
     return !isUnsent(message) && ['readable', 'consumed'].includes(message.contentState);
@@ -19,6 +23,10 @@ export function canEdit(message) {
 /** The clipboard would keep the text after the timer expires. */
 export function canCopy(message) {
     return message.text !== '' && !message.expiresAfterSec && !message.viewOnce;
+}
+
+export function canForward(message) {
+    return message.kind === 'text' && canCopy(message);
 }
 
 export function canDeleteForEveryone(message) {

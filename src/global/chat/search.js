@@ -5,12 +5,12 @@ import { getChats } from './chatList';
 import { isChatLocked } from './lock';
 import { getMessages } from './messages';
 
-function matchesName({ title, peer }, searchText) {
+export function matchesName({ title, peer }, searchText) {
     return foldText([title, peer && getLocalPart(peer.address)].join(' ')).includes(foldText(searchText));
 }
 
 /** A group that the user still belongs to stays findable after its history is deleted. */
-function isSearchable({ activeAt, type, canSend }) {
+export function isSearchable({ activeAt, type, canSend }) {
     return activeAt !== null || (type === 'group' && canSend);
 }
 

@@ -2,6 +2,7 @@ import * as chatList from '~/global/chat/chatList';
 import * as deletion from '~/global/chat/deletion';
 import * as draftEditor from '~/global/chat/draftEditor';
 import * as edits from '~/global/chat/edits';
+import * as forwarding from '~/global/chat/forwarding';
 import * as lock from '~/global/chat/lock';
 import * as reactions from '~/global/chat/reactions';
 import * as receipts from '~/global/chat/receipts';
@@ -12,6 +13,7 @@ import * as typing from '~/global/chat/typing';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
 export const sendMessage = createSessionThunk(sending.sendMessage);
+export const forwardMessage = createSessionThunk(forwarding.forwardMessage);
 export const editMessage = createSessionThunk(edits.editMessage);
 export const deleteMessage = createSessionThunk(deletion.deleteMessage);
 export const setReaction = createSessionThunk(reactions.setReaction);

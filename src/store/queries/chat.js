@@ -1,6 +1,7 @@
 import { listChatCandidates } from '~/global/chat/candidates';
 import { countUnreadChats, countUnreadMessages, isChatPinned, listChats } from '~/global/chat/chatList';
 import { getChatDraft } from '~/global/chat/drafts';
+import { listForwardTargets } from '~/global/chat/forwarding';
 import { getChatLockState } from '~/global/chat/lock';
 import { getMessage, getMessageRecipients } from '~/global/chat/messages';
 import { searchChats } from '~/global/chat/search';
@@ -43,6 +44,7 @@ const chatQueries = localQueries.injectEndpoints({
         countUnreadChats: build.query(defineSessionQuery(countUnreadChats, MESSAGE_TOPICS)),
         countUnreadMessages: build.query(defineSessionQuery(countUnreadMessages, [CHAT_TOPIC])),
         listChatCandidates: build.query(defineSessionQuery(listChatCandidates, CONVERSATION_TOPICS)),
+        listForwardTargets: build.query(defineSessionQuery(listForwardTargets, LIST_TOPICS)),
         isChatPinned: build.query(defineSessionQuery(isChatPinned, [CHAT_PIN_TOPIC])),
         getTypingMembers: build.query(
             defineSessionQuery(getTypingMembers, conversationId => [getTypingTopic(conversationId)]),
@@ -63,6 +65,7 @@ export const {
     useCountUnreadChatsQuery,
     useCountUnreadMessagesQuery,
     useListChatCandidatesQuery,
+    useListForwardTargetsQuery,
     useIsChatPinnedQuery,
     useGetTypingMembersQuery,
     useGetChatLockStateQuery,

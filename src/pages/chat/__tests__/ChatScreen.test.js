@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import MessageBubble from '~/components/chat/MessageBubble';
 import { markMessagesRead } from '~/global/chat/receipts';
@@ -9,7 +9,7 @@ import { acceptKeyChange, lookUpKeys } from '~/global/trust/keyPins';
 
 import { createDirectChat, listSentTexts, sendText, signUpContacts, synchronizeChats } from '../../../../tests/support/chat';
 import { signInDevice } from '../../../../tests/support/devices';
-import { replaceServerKeys, signUpDevices } from '../../../../tests/support/groups';
+import { createTestGroup, GROUP_NAME, replaceServerKeys, signUpDevices } from '../../../../tests/support/groups';
 import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
@@ -74,6 +74,36 @@ describe('between contacts', () => {
         await user.press(await screen.findByRole('link', { name: /meet\.example/ }));
 
         expect(await screen.findByRole('button', { name: 'Open link' })).toBeOnTheScreen();
+    });
+
+    async function openMessageMenu(text) {
+        await screen.findByText('Today');
+        await fireEvent((await screen.findAllByText(text)).at(-1), 'longPress');
+        await screen.findByRole('button', { name: 'Details' });
+    }
+
+    test('Forward sends the text to the selected chat', async () => {
+        const groupId = await createTestGroup(robin, mara);
+        const user = await openOnlyChat(robin, /Dinner/);
+        await openMessageMenu('Dinner on Friday?');
+
+        await pressButton(user, 'Forward');
+        await user.press(await screen.findByRole('radio', { name: GROUP_NAME }));
+        await pressButton(user, 'Send');
+
+        await screen.findByText('2 members · Encrypted');
+        await synchronizeChats(robin, mara);
+        expect(await listSentTexts(mara, groupId)).toEqual(['Dinner on Friday?']);
+    });
+
+    test('the menu of a timed message has no Forward', async () => {
+        await sendText(mara, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+        await synchronizeChats(robin);
+        await openOnlyChat(robin, 'Disappearing message');
+
+        await openMessageMenu('Gate code 4821');
+
+        expect(screen.queryByRole('button', { name: 'Forward' })).toBeNull();
     });
 
     describe('a message that a key change holds', () => {
