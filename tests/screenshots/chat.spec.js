@@ -1,16 +1,20 @@
 import { deleteMessage } from '~/global/chat/deletion';
+import { reportTyping } from '~/global/chat/typing';
 import { blockAddress } from '~/global/contacts/blocking';
+import { saveContact } from '~/global/contacts/contacts';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
 import { removeMember } from '~/global/groups/groups';
 
+import { fillStorage } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../support/chat';
 import { signUpDevice } from '../support/devices';
 import { createTestGroup, replaceServerKeys, republishGroup, signUpDevices } from '../support/groups';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
 import { holdRequests, interceptDatabase } from '../support/playwright/faults';
-import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { captureText, clickButton, dismissSheet, getField } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
+import { queryServerDatabase } from '../support/server';
 
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
 const RIGHT_TO_LEFT_TEXT = 'نلتقي عند البوابة الشمالية في الساعة السابعة صباحًا، لا تتأخروا!';
@@ -89,7 +93,7 @@ test('states of a chat', async ({ page }) => {
     await republishGroup(mara, groupId);
     await expect(page.getByText(/safety number.*changed/i)).toBeVisible();
     await sendFromComposer(page, 'Is that really you?');
-    await captureText(page, 'Retry', 'key-changed');
+    await captureText(page, 'Review', 'key-changed');
 
     await blockAddress(robin.session, mara.address);
     await captureText(page, 'Unblock', 'blocked');
@@ -104,6 +108,78 @@ test('states of a chat', async ({ page }) => {
     await captureText(page, 'Delete this chat?', 'delete-chat');
     await clickButton(page, 'Delete');
     await expect(page.getByText('Ridge walkers')).toHaveCount(0);
+});
+
+test('forwarding a message', async ({ page }) => {
+    const [robin, mara, maximiliane] = await signUpContacts('Robin Vale', 'Mara Okafor', LONG_NAME);
+    await createTestGroup(mara, robin, maximiliane);
+    await createDirectChat(maximiliane, robin);
+    await createDirectChat(mara, robin, 'The north gate opens at seven');
+    await openChatsTab(page, robin);
+    await openChat(page, 'Mara Okafor');
+    await longPress(getMessageText(page, 'The north gate opens at seven'));
+    await clickButton(page, 'Forward');
+    await page.getByPlaceholder('Search chats').fill('zeppelin');
+    await captureText(page, 'No chat found', 'forward-empty');
+    await clickButton(page, 'Clear search');
+    await page.getByRole('radio', { name: 'Ridge walkers' }).click();
+    await captureText(page, 'To Ridge walkers', 'forward');
+    await clickButton(page, 'Send');
+    await expect(page.getByText('3 members · Encrypted')).toBeVisible();
+});
+
+test('a draft, typing and no connection in the list', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor', 'Jonas Lind');
+    const conversationId = await createDirectChat(mara, robin, 'Are we still on for tomorrow?');
+    await openChatsTab(page, robin);
+    await clickButton(page, 'New chat');
+    await clickButton(page, 'Jonas Lind');
+    await captureText(page, 'No messages yet', 'no-messages');
+    await getField(page, 'Message').fill('Do you still have my tent?');
+    await clickButton(page, 'Back');
+    await expect(page.getByText('Draft:')).toBeVisible();
+
+    await reportTyping(mara.session, conversationId, true);
+    await captureText(page, 'typing…', 'list-typing');
+
+    await page.context().setOffline(true);
+    await captureText(page, /^Offline/, 'list-offline');
+});
+
+test('a refused message', async ({ page }) => {
+    const [robin, mara] = await signUpDevices(2);
+    await saveContact(robin.session, { address: mara.address, name: 'Mara Okafor' });
+    await synchronizeChats(robin);
+    await openChatsTab(page, robin);
+    await clickButton(page, 'New chat');
+    await clickButton(page, 'Mara Okafor');
+    await expect(page.getByText('No messages yet')).toBeVisible();
+    await updatePrivacySettings(mara.session, { whoCanMessage: 'nobody' });
+    await synchronizeChats(mara);
+    await sendFromComposer(page, 'Is the bike still for sale?');
+    await captureText(page, 'Retry', 'refused');
+    await longPress(getMessageText(page, 'Is the bike still for sale?'));
+    await captureText(page, 'Discard', 'refused-menu');
+});
+
+test('a chat with a deleted account', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    await createDirectChat(mara, robin, 'Are we still on for tomorrow?');
+    // The purge does this 20 hours after the request.
+    await queryServerDatabase('DELETE FROM members WHERE account_id = $1', [mara.accountId]);
+    await openChatsTab(page, robin);
+    await openChat(page, 'Are we still on');
+    await captureText(page, /^This account was deleted/, 'peer-deleted');
+});
+
+test('a chat with full storage', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    await createDirectChat(mara, robin, 'Are we still on for tomorrow?');
+    await fillStorage(robin);
+    await openChatsTab(page, robin);
+    await captureText(page, /^Storage full/, 'list-storage-full');
+    await openChat(page, 'Mara Okafor');
+    await captureText(page, 'Today', 'storage-full');
 });
 
 test('message requests', async ({ page }) => {

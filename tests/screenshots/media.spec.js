@@ -114,7 +114,7 @@ test('media that cannot be downloaded or shown', async ({ page }) => {
         sendMedia(peer, conversationId, { kind: 'file', files: [await createSampleFile(peer.session, file)] });
     await sendFile({ fileName: 'Summit.mkv', contentType: 'video/x-matroska', bytes: Buffer.alloc(2000) });
     await clickButton(page, /^Summit.*left$/);
-    await captureText(page, 'This phone can’t play this file.', 'video-error');
+    await captureText(page, 'Open in another app', 'video-error');
     await clickButton(page, 'Close');
 
     await page.route('**/media/*', route => route.abort());
@@ -233,6 +233,6 @@ test('notifications', async ({ page }) => {
     await clickButton(page, 'Settings');
     await page.getByText('New chat messages').evaluate(element => element.scrollIntoView({ block: 'center' }));
     await captureScreen(page, 'notification-settings');
-    await clickButton(page, /^Show/);
-    await captureText(page, 'Sender and preview', 'notification-content');
+    await clickButton(page, /^Preview/);
+    await captureText(page, 'Sender and text', 'notification-content');
 });

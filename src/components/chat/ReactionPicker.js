@@ -33,10 +33,12 @@ export default function ReactionPicker({ reactions, onChange }) {
 const useStyles = makeStyles(({ colors }) => ({
     picker: {
         flexDirection: 'row',
-        justifyContent: 'space-evenly',
-        paddingHorizontal: spacing.xs,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.md,
+        justifyContent: 'space-between',
+        marginHorizontal: spacing.lg,
+        marginTop: spacing.xs,
+        marginBottom: spacing.md,
+        borderRadius: radii.full,
+        backgroundColor: colors.surfaceVariant,
     },
     option: {
         alignItems: 'center',
@@ -44,7 +46,6 @@ const useStyles = makeStyles(({ colors }) => ({
         width: sizes.touchTarget,
         height: sizes.touchTarget,
         borderRadius: radii.full,
-        backgroundColor: colors.surfaceVariant,
     },
     selectedOption: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
     emoji: { fontSize: 24, lineHeight: 32 },

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import Button from '~/components/Button';
 import Text from '~/components/Text';
 import { getErrorText } from '~/global/i18n/errorText';
+import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { retryOutboxItem } from '~/store/actions/compose';
 import { useGetConversationQuery } from '~/store/queries/groups';
@@ -63,6 +64,13 @@ function FailureRow({ reason, ...buttonProps }) {
 }
 
 const styles = StyleSheet.create({
-    failure: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+    failure: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        alignSelf: 'flex-end',
+        maxWidth: 290,
+        gap: 6,
+        paddingRight: spacing.xs,
+    },
     reason: { flexShrink: 1 },
 });

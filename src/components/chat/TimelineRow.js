@@ -70,9 +70,9 @@ function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, on
                     {message.reactions.length > 0 && (
                         <ReactionChips reactions={message.reactions} onPress={() => openDetails(message)} />
                     )}
-                    {message.sendError && <SendFailure message={message} />}
                 </View>
             </SwipeToReply>
+            {message.sendError && <SendFailure message={message} />}
         </View>
     );
 }

@@ -14,9 +14,9 @@ import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
 import { canSaveFiles } from '~/global/chat/permissions';
 import { hasInAppViewer } from '~/global/files/fileKinds';
-import { getSafeFileName } from '~/global/files/fileNames';
+import { getSafeFileName, splitFileName } from '~/global/files/fileNames';
 import { formatBytes } from '~/global/i18n/formatters';
-import { radii, sizes, spacing, useTheme } from '~/global/theme';
+import { maxFontScales, radii, sizes, spacing, useTheme } from '~/global/theme';
 import { useSnackbar } from '~/hooks/useSnackbar';
 
 import TransferButton from './TransferButton';
@@ -34,6 +34,7 @@ export default function FileBody({ message, status, pressableProps }) {
     const { accent, inset, text, secondaryText } = getBubbleColors(message.isOutgoing);
     const [file] = message.files;
     const fileName = getSafeFileName(file);
+    const { extension } = splitFileName(fileName);
     const progressText = transfer && getTransferText(t, transfer);
     const detail = [formatBytes(file.sizeBytes), progressText ?? status.timeLeftText].filter(Boolean).join(' · ');
 
@@ -58,7 +59,20 @@ export default function FileBody({ message, status, pressableProps }) {
     const icon = fileActions.isFileBusy(file) ? (
         <Spinner color={accent} />
     ) : (
-        <Icon name={status.needsDownload ? 'tray-arrow-down' : getFileIcon(file)} color={accent} />
+        <>
+            <Icon name={status.needsDownload ? 'tray-arrow-down' : getFileIcon(file)} size={22} color={accent} />
+            {extension !== '' && (
+                <Text
+                    variant="caption"
+                    weight="semibold"
+                    color={accent}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={maxFontScales.bar}
+                >
+                    {extension.slice(1).toUpperCase()}
+                </Text>
+            )}
+        </>
     );
 
     return (
@@ -66,7 +80,14 @@ export default function FileBody({ message, status, pressableProps }) {
             <Touchable {...pressableProps} label={`${fileName}, ${detail}`} onPress={handlePress} style={styles.row}>
                 <View style={[styles.iconTile, !transfer && { backgroundColor: colors[inset] }]}>{!transfer && icon}</View>
                 <View style={styles.texts}>
-                    <Text variant="secondary" weight="semibold" color={text} numberOfLines={1} ellipsizeMode="middle">
+                    <Text
+                        variant="secondary"
+                        weight="semibold"
+                        color={text}
+                        numberOfLines={1}
+                        ellipsizeMode="middle"
+                        style={styles.fileName}
+                    >
                         {fileName}
                     </Text>
                     <Text variant="caption" color={secondaryText}>
@@ -89,9 +110,12 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         width: sizes.touchTarget,
-        height: 52,
+        minHeight: 52,
+        alignSelf: 'flex-start',
         borderRadius: radii.tile,
     },
     texts: { flex: 1 },
+    // A right-to-left name would otherwise align to the right edge.
+    fileName: { textAlign: 'left' },
     transferButton: { position: 'absolute', top: 10, left: spacing.sm },
 });

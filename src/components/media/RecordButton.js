@@ -8,7 +8,7 @@ import { makeStyles, motion, radii, sizes } from '~/global/theme';
 import { useServices } from '~/hooks/useServices';
 
 const CANCEL_DISTANCE = 96;
-const PRESSED_SCALE = 1.3;
+const PRESSED_SCALE = 1.15;
 
 /** Each touch calls `onPress`, then one of `onRelease`, `onCancel` (a slide to the left) and `onInterrupt` (by the system). */
 export default function RecordButton({ isDenied, onPress, onRelease, onCancel, onInterrupt }) {

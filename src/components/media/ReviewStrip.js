@@ -8,36 +8,38 @@ import { makeStyles, radii, spacing } from '~/global/theme';
 
 import DecryptedImage from './DecryptedImage';
 
-/** The thumbnails of the photos under review, followed by the buttons that add more if `canAdd`. */
+/** The scrolling thumbnails of the photos under review, beside the buttons that add more if `canAdd`. */
 export default function ReviewStrip({ album, selectedPhoto, canAdd, onSelect, onOpenLibrary, onOpenCamera }) {
     const { t } = useTranslation('media');
     const styles = useStyles();
 
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.strip}
-            contentContainerStyle={styles.tiles}
-        >
-            {album.photos.map((photo, index) => (
-                <Touchable
-                    key={photo.storageKey}
-                    label={t('review.select', { position: index + 1 })}
-                    aria-selected={photo === selectedPhoto}
-                    onPress={() => onSelect(index)}
-                    style={styles.tile}
-                >
-                    <DecryptedImage thumbnail={photo.thumbnail} contentFit="cover" />
-                    {photo === selectedPhoto && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
-                </Touchable>
-            ))}
-            {Array.from({ length: album.pendingCount }, (_, index) => (
-                <View key={index} style={[styles.tile, styles.emptyTile]}>
-                    <Spinner color="onMedia" />
-                </View>
-            ))}
+        <View style={styles.strip}>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.thumbnails}
+                contentContainerStyle={styles.tiles}
+            >
+                {album.photos.map((photo, index) => (
+                    <Touchable
+                        key={photo.storageKey}
+                        label={t('review.select', { position: index + 1 })}
+                        aria-selected={photo === selectedPhoto}
+                        onPress={() => onSelect(index)}
+                        style={styles.tile}
+                    >
+                        <DecryptedImage thumbnail={photo.thumbnail} contentFit="cover" />
+                        {photo === selectedPhoto && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
+                    </Touchable>
+                ))}
+                {Array.from({ length: album.pendingCount }, (_, index) => (
+                    <View key={index} style={[styles.tile, styles.emptyTile]}>
+                        <Spinner color="onMedia" />
+                    </View>
+                ))}
+            </ScrollView>
             {canAdd && (
                 <>
                     <IconButton
@@ -56,13 +58,20 @@ export default function ReviewStrip({ album, selectedPhoto, canAdd, onSelect, on
                     />
                 </>
             )}
-        </ScrollView>
+        </View>
     );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    strip: { flexGrow: 0, flexShrink: 0 },
-    tiles: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+    strip: {
+        flexDirection: 'row',
+        gap: spacing.sm,
+        paddingRight: spacing.md,
+        paddingTop: spacing.md,
+        paddingBottom: spacing.xs,
+    },
+    thumbnails: { flexGrow: 0, flexShrink: 1 },
+    tiles: { gap: spacing.sm, paddingLeft: spacing.md },
     tile: { justifyContent: 'center', width: 56, height: 56, borderRadius: radii.tile, overflow: 'hidden' },
     emptyTile: { borderWidth: 1, borderColor: colors.outline },
     selection: { borderWidth: 3, borderColor: colors.onMedia, borderRadius: radii.tile },

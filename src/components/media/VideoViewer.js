@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import Button from '~/components/Button';
 import { useDecryptedUri } from '~/components/files/useDecryptedUri';
+import { useFileActions } from '~/components/files/useFileActions';
 import ViewerActions from '~/components/files/ViewerActions';
 import MediaOverlay, { useOverlayPadding } from '~/components/MediaOverlay';
 import OverlayMessage from '~/components/OverlayMessage';
@@ -18,16 +20,30 @@ export default function VideoViewer({ file, title, hasActions, onClose }) {
     const { MediaPlayer } = useServices();
     const padding = useOverlayPadding();
     const isFocused = useIsFocused();
-    const { uri, error } = useDecryptedUri(file);
+    const { openFile, isFileBusy } = useFileActions();
+    const { uri, error, retry } = useDecryptedUri(file);
     const [isUndecodable, setIsUndecodable] = useState(false);
 
     function renderContent() {
-        if (error || isUndecodable) {
+        if (error) {
             return (
-                <OverlayMessage
-                    icon="movie-open-off-outline"
-                    message={error ? getErrorText(error, 'files') : t('playbackFailed')}
-                />
+                <OverlayMessage icon="movie-open-off-outline" message={getErrorText(error, 'files')}>
+                    <Button size="small" label={t('actions.retry')} onPress={retry} />
+                </OverlayMessage>
+            );
+        }
+        if (isUndecodable) {
+            return (
+                <OverlayMessage icon="movie-open-off-outline" message={t('playbackFailed')}>
+                    {hasActions && (
+                        <Button
+                            size="small"
+                            label={t('openElsewhere')}
+                            isBusy={isFileBusy(file)}
+                            onPress={() => openFile(file)}
+                        />
+                    )}
+                </OverlayMessage>
             );
         }
         if (!uri) {

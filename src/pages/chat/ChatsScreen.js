@@ -58,7 +58,7 @@ export default function ChatsScreen({ navigation }) {
                 ]}
             />
             <ConnectionBanner offlineMessage={t('offline')} />
-            <PlanBanner />
+            <PlanBanner area="chat" />
             {list?.requests.length > 0 && <RequestsBanner requests={list.requests} />}
             {list?.chats.length > 0 && <NotificationPrompt />}
             {renderContent()}
