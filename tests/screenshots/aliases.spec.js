@@ -1,8 +1,11 @@
 import { createAlias, TRIAL_ALIAS_LIMIT } from '~/global/aliases/aliases';
 
+import { expireTrial } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
-import { dismissSheet } from '../support/playwright/forms';
+import { holdRequests } from '../support/playwright/faults';
+import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { queryServerDatabase } from '../support/server';
 
 async function openAliases(page, device) {
     await openSignedInApp(page, device);
@@ -40,6 +43,41 @@ test('empty list and new alias', async ({ page }) => {
     await expect(page.getByText('Keep your address private')).toBeVisible();
     await captureScreen(page, 'empty');
     await captureAfterPress(page, 'New alias', 'new');
+
+    const releaseCreation = await holdRequests(page, /\/aliases$/);
+    await captureAfterPress(page, 'Create and copy', 'creating');
+    releaseCreation();
+    await captureText(page, 'Alias created and copied', 'created');
+});
+
+test('first sync, then a failed query', async ({ page }) => {
+    const releaseSync = await holdRequests(page, /\/sync$/);
+    await openAliases(page, await signUpDevice());
+    await expect(page.getByLabel('Loading').last()).toBeVisible();
+    await captureScreen(page, 'loading');
+
+    releaseSync();
+    await expect(page.getByText('Keep your address private')).toBeVisible();
+    await page.evaluate(() => {
+        const { keyValueStore } = window.services;
+        const { getItem } = keyValueStore;
+        keyValueStore.getItem = key => (key === 'cache/aliases' ? Promise.reject(new Error('Read failed')) : getItem(key));
+    });
+    await page.context().setOffline(true);
+    await captureText(page, 'That didn’t load', 'error');
+});
+
+test('expired plan and a large count', async ({ page }) => {
+    const device = await signUpDevice();
+    const alias = await createAlias(device.session, { label: 'Newsletters', autoDisable: 'month' });
+    await queryServerDatabase('UPDATE aliases SET received_count = 128450 WHERE id = $1', [alias.id]);
+    await expireTrial(device);
+    await openAliases(page, device);
+    await captureText(page, '128,450 received', 'expired');
+
+    await clickButton(page, 'New alias');
+    await clickButton(page, 'Create and copy');
+    await captureText(page, 'New aliases need a subscription.', 'new-expired');
 });
 
 test('limit reached, then offline', async ({ page }) => {

@@ -1,11 +1,14 @@
-import { createAlias, setAliasActive } from '~/global/aliases/aliases';
+import { createAlias, deleteAlias, setAliasActive } from '~/global/aliases/aliases';
 import { saveContact } from '~/global/contacts/contacts';
 import { setPreference } from '~/global/records/preferences';
+import { lookUpKeys } from '~/global/trust/keyPins';
 
 import { expireTrial } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { editDraft } from '../support/compose';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { replaceServerKeys } from '../support/groups';
+import { interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton, getField } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
 import { queryServerDatabase, sendExternalMail } from '../support/server';
@@ -95,6 +98,9 @@ test('reply from an alias', async ({ page }) => {
     await setAliasActive(device.session, alias.id, false);
     await clickButton(page, 'Forward');
     await captureText(page, 'This alias is disabled', 'forward-from-disabled-alias');
+
+    await deleteAlias(device.session, alias.id);
+    await captureText(page, 'This alias was deleted', 'forward-from-deleted-alias');
 });
 
 test('drafts', async ({ page }) => {
@@ -155,6 +161,51 @@ test('refused mail', async ({ page }) => {
     await captureText(page, 'Not sent', 'outbox-not-sent');
 });
 
+test('denied camera and running uploads', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice());
+    await clickButton(page, 'Compose');
+    await page.evaluate(() => {
+        const { camera, fileTransfer } = window.services;
+        Object.assign(camera, { getPermission: async () => 'denied', requestPermission: async () => 'denied' });
+        fileTransfer.upload = ({ onProgress }) => new Promise(() => onProgress(0.6));
+    });
+    await clickButton(page, 'Attach');
+    await captureText(page, 'Photos', 'attach-sheet');
+
+    await clickButton(page, 'Camera');
+    await captureText(page, /needs camera access/, 'camera-denied');
+
+    await getField(page, 'To').fill('office@lettings.example');
+    await getField(page, 'Subject').fill('Inventory');
+    await attachFile(page, 'Inventory and schedule of condition, signed by both parties.pdf', 2_500_000);
+    await expect(page.getByText(/of 25 MB/)).toBeVisible();
+    await attachFile(page, 'meters.pdf', 180_000);
+    await captureText(page, 'Uploading 60%', 'uploading');
+
+    await clickButton(page, 'Send');
+    await captureText(page, 'Sending…', 'sending');
+
+    await page.getByText('1 mail in the Outbox').click();
+    await captureText(page, 'Uploading 60%', 'outbox-uploading');
+});
+
+test('mail that a key change holds, then a failed query', async ({ page }) => {
+    const [device, recipient] = [await signUpDevice(), await signUpDevice()];
+    await saveContact(device.session, { address: recipient.address, name: 'Mara Okafor' });
+    await lookUpKeys(device.session, [recipient.address]);
+    await synchronizeDevices(device);
+    await replaceServerKeys(recipient);
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, device);
+    await sendShortMail(page, recipient.address, 'Lease');
+    await clickButton(page, '1 mail wasn’t sent');
+    await captureText(page, 'To Mara Okafor', 'outbox-key-changed');
+
+    await failStatements(/AS requested/);
+    await saveContact(device.session, { address: recipient.address, name: 'Mara' });
+    await captureText(page, 'That didn’t load', 'outbox-error');
+});
+
 test('empty mail, offline', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
     await clickButton(page, 'Compose');
@@ -186,7 +237,7 @@ test('unreadable draft', async ({ page }) => {
     await captureText(page, /No subject/, 'unreadable-draft');
 
     await clickButton(page, /No subject/);
-    await captureText(page, 'Can’t open this mail', 'cannot-open');
+    await captureText(page, 'Can’t open this draft', 'cannot-open');
 });
 
 test('failed save', async ({ page }) => {

@@ -98,6 +98,11 @@ test('empty folders', async ({ page }) => {
     }
     await clickButton(page, 'All folders');
     await captureText(page, 'All folders', 'folder-sheet');
+
+    await page.getByRole('radio', { name: 'Inbox' }).click();
+    await clickButton(page, 'Search mail');
+    await page.getByRole('tab', { name: 'Starred' }).click();
+    await captureText(page, 'No starred mail', 'search-empty-filter');
 });
 
 test('a failed list query', async ({ page }) => {
@@ -107,6 +112,12 @@ test('a failed list query', async ({ page }) => {
     await failStatements(/AS threadFlags/);
     await page.getByRole('tab', { name: 'Sent' }).click();
     await captureText(page, 'That didn’t load', 'list-error');
+
+    await failStatements(/FROM mailSearch/);
+    await clickButton(page, 'Search mail');
+    await page.getByPlaceholder('Search mail').fill('deposit');
+    await expect(page.getByText('Search your mail')).toBeHidden();
+    await captureText(page, 'That didn’t load', 'search-error');
 });
 
 test('long, right-to-left and missing text, with undo and confirmation', async ({ page }) => {

@@ -6,7 +6,8 @@ import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { createSender } from '../support/mailEntities';
-import { dismissSheet } from '../support/playwright/forms';
+import { holdRequests, holdStatements, interceptDatabase } from '../support/playwright/faults';
+import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { receiveExternalMail } from '../support/receivedMail';
 import { queryServerDatabase } from '../support/server';
 
@@ -40,7 +41,10 @@ test('newsletter', async ({ page }) => {
     await openSignedInApp(page);
     await openMail(page, 'Twelve winter walks');
     await captureScreen(page, 'newsletter');
+    const releaseImages = await holdRequests(page, /\/proxy/);
     await page.getByRole('button', { name: 'Load via proxy' }).click();
+    await captureScreen(page, 'images-loading');
+    releaseImages();
     await expect(page.getByText('1 tracking pixel blocked')).toBeVisible();
     await captureScreen(page, 'images-loaded');
     await page.getByRole('button', { name: 'Unsubscribe' }).click();
@@ -93,6 +97,38 @@ test('long thread with quoted history', async ({ page }) => {
     await captureScreen(page, 'quoted-history');
     await page.getByRole('button', { name: 'Options for this message' }).click();
     await captureScreen(page, 'message-menu');
+});
+
+test('slow and failed thread query', async ({ page }) => {
+    const threadStatement = /SELECT mail\.\*, bcc/;
+    const device = await signUpDevice();
+    await receiveExternalMail(device, { subject: 'Invoice', text: 'Attached.' });
+    const failStatements = await interceptDatabase(page);
+    await openSignedInApp(page, device);
+    await expect(page.getByText('Attached.')).toBeVisible();
+    const releaseStatements = await holdStatements(page, threadStatement);
+    await page.getByText('Invoice').click();
+    await expect(page.getByLabel('Loading')).toBeVisible();
+    await captureScreen(page, 'loading');
+
+    await failStatements(threadStatement);
+    await releaseStatements();
+    await captureText(page, 'That didn’t load', 'error');
+});
+
+test('sent mail without text', async ({ page }) => {
+    const device = await signUpDevice();
+    await sendMail(device.session, {
+        to: [{ name: 'Lettings Office', address: 'office@lettings.example' }],
+        bcc: [{ name: 'Maximiliane Featherstonehaugh-Cholmondeley', address: 'maximiliane@allotments.example' }],
+        subject: 'Running ten minutes late',
+    });
+    await synchronizeDevices(device);
+    await openSignedInApp(page, device);
+    await page.getByRole('tab', { name: 'Sent' }).click();
+    await openMail(page, 'Running ten minutes late');
+    await clickButton(page, /^Me .*To Lettings Office/);
+    await captureText(page, 'Bcc', 'sent-details');
 });
 
 test('unreadable mail', async ({ page }) => {
