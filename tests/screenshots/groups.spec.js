@@ -75,6 +75,16 @@ test('new chat without contacts', async ({ page }) => {
     await expect(page.getByRole('textbox', { name: 'Message', exact: true })).toBeFocused();
 });
 
+test('a group without other members', async ({ page }) => {
+    const [owner] = await signUpDevices(1);
+    await openSignedInApp(page, owner);
+    await openNewChatScreen(page);
+    await clickButton(page, 'New group');
+    await page.getByLabel('Group name').fill(GROUP_NAME);
+    await clickButton(page, 'Create group');
+    await captureText(page, 'Add or invite people', 'created-alone');
+});
+
 test('group info for an admin', async ({ page }) => {
     const [owner, jonas, mara] = await signUpContacts(...NAMES);
     const groupId = await createTestGroup(owner, jonas, mara);

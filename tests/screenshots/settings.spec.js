@@ -1,9 +1,16 @@
 import { TOTP } from 'otpauth';
 
-import { captureScreen, openSignedInApp, test } from '../support/browser';
+import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signInDevice, signUpDevice } from '../support/devices';
 import { holdRequests } from '../support/playwright/faults';
-import { captureLoading, captureText, clickButton, fillFields, passRecoveryCheck } from '../support/playwright/forms';
+import {
+    captureLoading,
+    captureText,
+    clickButton,
+    fillFields,
+    getField,
+    passRecoveryCheck,
+} from '../support/playwright/forms';
 import { queryServerDatabase } from '../support/server';
 
 const MIB = 2 ** 20;
@@ -73,6 +80,7 @@ test('change password', async ({ page }) => {
 test('two-factor sign-in', async ({ page }) => {
     const { password } = await openSettings(page);
     await clickButton(page, 'Two-factor sign-in');
+    await expect(getField(page, 'Password')).toBeFocused();
     await fillFields(page, { Password: password });
     await captureScreen(page, 'two-factor-off');
     await clickButton(page, 'Continue');

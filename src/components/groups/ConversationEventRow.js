@@ -6,6 +6,7 @@ import Button from '~/components/Button';
 import Text from '~/components/Text';
 import { spacing } from '~/global/theme';
 
+import AddPeopleButton from './AddPeopleButton';
 import { getEventText, hasTruncatedNames } from './conversationText';
 
 /** A membership or name change in a chat's timeline. */
@@ -28,10 +29,12 @@ export default function ConversationEventRow({ event }) {
                     onPress={() => setExpandedEventId(event.id)}
                 />
             )}
+            {event.type === 'entered' && <AddPeopleButton conversationId={event.conversationId} style={styles.addButton} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     row: { alignItems: 'center', paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+    addButton: { marginTop: spacing.md },
 });

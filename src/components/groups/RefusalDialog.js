@@ -29,6 +29,11 @@ export default function RefusalDialog({ refusals, selectedPeople, onClose }) {
                         </Text>
                     </View>
                 ))}
+                {refusals.some(({ code }) => code === 'messages_not_accepted') && (
+                    <Text variant="secondary" color="onSurfaceVariant">
+                        {t('refusals.inviteHint')}
+                    </Text>
+                )}
             </Dialog>
         </Portal>
     );

@@ -18,7 +18,11 @@ export default function ChatPrivacySection() {
     const [sendsReadReceipts, setSendsReadReceipts] = usePreference('sendReadReceipts');
     const [sendsTypingIndicator, setSendsTypingIndicator] = usePreference('sendTypingIndicator');
     const update = useAsyncAction(changes => dispatch(updatePrivacySettings(changes)), { showsSnackbar: true });
-    const options = AUDIENCES.map(value => ({ value, label: t(`privacy.audiences.${value}`) }));
+    const options = AUDIENCES.map(value => ({
+        value,
+        label: t(`privacy.audiences.${value}`),
+        description: value === 'contacts' ? t('privacy.contactsAudience') : undefined,
+    }));
 
     return (
         <ListSection title={t('privacy.title')}>

@@ -1,10 +1,16 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import ConnectionBanner from '~/components/ConnectionBanner';
+import { spacing } from '~/global/theme';
 
 /** The connection banner of a form whose request cannot be queued. */
 export default function ConnectionRequiredBanner() {
     const { t } = useTranslation('settings');
 
-    return <ConnectionBanner offlineMessage={t('connectionRequired')} />;
+    return <ConnectionBanner offlineMessage={t('connectionRequired')} style={styles.banner} />;
 }
+
+const styles = StyleSheet.create({
+    banner: { marginBottom: spacing.md },
+});

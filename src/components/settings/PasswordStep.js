@@ -28,16 +28,15 @@ export default function PasswordStep({ onSubmit, children, ...screenProps }) {
             footer={<Button label={t('actions.continue')} isBusy={submission.isBusy} onPress={submission.submit} />}
             {...screenProps}
         >
-            {children}
             <CurrentPasswordField
                 control={form.control}
                 name="password"
-                // The keyboard would cover an explanation in `children`.
-                autoFocus={!children}
+                autoFocus
                 errorText={submission.errorText}
                 onChange={submission.clearError}
                 onSubmitEditing={submission.submit}
             />
+            {children}
         </FormScreen>
     );
 }

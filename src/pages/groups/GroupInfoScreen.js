@@ -52,6 +52,7 @@ export default function GroupInfoScreen({ route }) {
                 label={t('nameField.label')}
                 initialValue={group?.title}
                 maxLength={MAX_GROUP_NAME_LENGTH}
+                selectTextOnFocus
                 area="groups"
                 onSubmit={name => dispatch(renameGroup(conversationId, name))}
             />

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -37,7 +37,16 @@ function DeviceList() {
         return <ErrorState error={error} onRetry={refetch} />;
     }
     if (!devices) {
-        return <SkeletonRows rowCount={2} />;
+        return (
+            <View style={styles.content}>
+                <ListSection title={t('devices.current')}>
+                    <SkeletonRows rowCount={1} />
+                </ListSection>
+                <ListSection title={t('devices.others')}>
+                    <SkeletonRows rowCount={2} />
+                </ListSection>
+            </View>
+        );
     }
     const otherDevices = devices.filter(device => !device.isCurrent);
     const renderDevice = device => <DeviceRow key={device.id} device={device} onSignedOut={refetch} />;
