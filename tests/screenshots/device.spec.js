@@ -3,8 +3,7 @@ import { KEY_DERIVATION_TIMEOUT_MS } from '../support/playwright/vault';
 
 test('self-test', async ({ page }) => {
     await openApp(page);
-    // Without an earlier click, Chromium draws a focus ring on the button that the modal focuses.
-    await page.getByText('Mail only you can open').click();
+    await page.getByRole('button', { name: 'Sign in' }).waitFor();
     await page.evaluate(() => window.openSelfTest());
     await expect(page.getByText('Device self-test')).toBeVisible();
     await captureScreen(page, 'self-test-start');
