@@ -7,6 +7,7 @@ import { FOLDER_ICONS } from './folderIcons';
 import MoveSheet from './MoveSheet';
 import { getPrimaryMove } from './primaryMove';
 import SelectionHeader from './SelectionHeader';
+import { useBlockSenderAction } from './useBlockSenderAction';
 import { useMailActions } from './useMailActions';
 
 /** `getMailIds(rowIds)` resolves to the ids of the messages that the rows represent. */
@@ -21,6 +22,8 @@ export default function MailSelectionHeader({ selection, getMailIds }) {
     const folders = [...new Set(selectedRows.map(row => row.folder))];
     const sharedFolder = folders.length === 1 ? folders[0] : null;
     const canReportSpam = !isOutgoing && sharedFolder !== 'spam';
+    const senderAddresses = [...new Set(selectedRows.map(row => row.fromAddress))];
+    const blockAction = useBlockSenderAction(!isOutgoing && senderAddresses.length === 1 ? senderAddresses[0] : null);
     const primaryMove = getPrimaryMove(t, { folders, isOutgoing });
 
     async function clearSelectionAfter(action) {
@@ -51,6 +54,7 @@ export default function MailSelectionHeader({ selection, getMailIds }) {
             : { icon: 'star-outline', label: t('mailActions.star'), onPress: addStars },
         { icon: 'folder-move-outline', label: t('mailActions.move'), onPress: moveSheet.open },
         canReportSpam && { icon: FOLDER_ICONS.spam, label: t('mailActions.reportSpam'), onPress: () => moveTo('spam') },
+        blockAction,
         { icon: 'checkbox-multiple-marked-outline', label: t('mailActions.selectAll'), onPress: selection.selectAll },
     ];
 

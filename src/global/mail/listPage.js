@@ -3,13 +3,14 @@ import { addSecurity } from './security';
 
 /** SQLite's value of LIMIT for all rows. */
 export const NO_LIMIT = -1;
-export const ROW_STATE_COLUMNS = 'id, folder, deliveredTo, isRead, isStarred';
+export const ROW_STATE_COLUMNS = 'id, folder, fromAddress, deliveredTo, isRead, isStarred';
 
 /** Converts the `ROW_STATE_COLUMNS` of a mail row to the fields that decide which actions a list row offers. */
 export function buildRowState(row) {
     return {
         id: row.id,
         folder: row.folder,
+        fromAddress: row.fromAddress,
         isOutgoing: row.deliveredTo === null,
         isUnread: row.isRead === 0,
         isStarred: row.isStarred === 1,

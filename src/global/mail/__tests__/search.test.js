@@ -96,7 +96,7 @@ test.each(['body', ''])('the states of a search for %j cover exactly its results
     const id = await storeMail(session, { folder: 'archive' });
 
     expect(await listSearchResultStates(session, { searchText, filter: 'unread' })).toEqual([
-        { id, folder: 'archive', isOutgoing: false, isUnread: true, isStarred: false },
+        { id, folder: 'archive', fromAddress: 'sender@example.com', isOutgoing: false, isUnread: true, isStarred: false },
     ]);
 });
 

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { getPerson } from '~/global/contacts/people';
 import { countUnreadMail } from '~/global/mail/mailList';
 
 import { editDraft, listDraftSubjects } from '../../../../tests/support/compose';
 import { signUpDevice } from '../../../../tests/support/devices';
 import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { storeMail } from '../../../../tests/support/mailEntities';
+import { receiveExternalMail } from '../../../../tests/support/receivedMail';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 let device;
@@ -62,6 +64,33 @@ describe('Select all in a list of more than one page', () => {
         await selectRow(/Lease/);
 
         expect(await screen.findByRole('heading', { name: '1 selected' })).toBeOnTheScreen();
+    });
+});
+
+describe('Block sender', () => {
+    async function openOptionsForMailFrom(firstAddress, secondAddress) {
+        await receiveExternalMail(device, { from: firstAddress, subject: 'First', text: 'Prize' });
+        await receiveExternalMail(device, { from: secondAddress, subject: 'Second', text: 'Prize' });
+        user = await renderApp(device);
+        await selectRow(/First/);
+        await pressButton(user, /Second/);
+        await pressButton(user, 'More options');
+    }
+
+    test('blocks the sender that the selected rows share', async () => {
+        await openOptionsForMailFrom('win@example.com', 'win@example.com');
+
+        await pressButton(user, 'Block sender');
+
+        await screen.findByRole('button', { name: 'Undo' });
+        expect(await getPerson(device.session, 'win@example.com')).toMatchObject({ isBlocked: true });
+    });
+
+    test('is not offered for rows of different senders', async () => {
+        await openOptionsForMailFrom('win@example.com', 'office@example.com');
+
+        await screen.findByText('Report spam');
+        expect(screen.queryByText('Block sender')).toBeNull();
     });
 });
 
