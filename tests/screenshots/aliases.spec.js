@@ -4,7 +4,7 @@ import { expireTrial } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
 import { holdRequests } from '../support/playwright/faults';
-import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { captureLoading, captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { queryServerDatabase } from '../support/server';
 
 async function openAliases(page, device) {
@@ -53,8 +53,7 @@ test('empty list and new alias', async ({ page }) => {
 test('first sync, then a failed query', async ({ page }) => {
     const releaseSync = await holdRequests(page, /\/sync$/);
     await openAliases(page, await signUpDevice());
-    await expect(page.getByLabel('Loading').last()).toBeVisible();
-    await captureScreen(page, 'loading');
+    await captureLoading(page, 'loading');
 
     releaseSync();
     await expect(page.getByText('Keep your address private')).toBeVisible();

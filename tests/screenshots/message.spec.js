@@ -7,7 +7,7 @@ import { captureScreen, expect, openSignedInApp, test } from '../support/browser
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { createSender } from '../support/mailEntities';
 import { holdRequests, holdStatements, interceptDatabase } from '../support/playwright/faults';
-import { captureText, clickButton, dismissSheet } from '../support/playwright/forms';
+import { captureLoading, captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { receiveExternalMail } from '../support/receivedMail';
 import { queryServerDatabase } from '../support/server';
 
@@ -108,8 +108,7 @@ test('slow and failed thread query', async ({ page }) => {
     await expect(page.getByText('Attached.')).toBeVisible();
     const releaseStatements = await holdStatements(page, threadStatement);
     await page.getByText('Invoice').click();
-    await expect(page.getByLabel('Loading')).toBeVisible();
-    await captureScreen(page, 'loading');
+    await captureLoading(page, 'loading');
 
     await failStatements(threadStatement);
     await releaseStatements();

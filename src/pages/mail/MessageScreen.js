@@ -8,12 +8,12 @@ import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
 import { getPrimaryMove } from '~/components/mail/primaryMove';
 import MessageMenu from '~/components/message/MessageMenu';
+import MessageSkeleton from '~/components/message/MessageSkeleton';
 import ReplyBar from '~/components/message/ReplyBar';
 import Thread from '~/components/message/Thread';
 import { useMarkAsRead } from '~/components/message/useMarkAsRead';
 import { useThreadActions } from '~/components/message/useThreadActions';
 import Screen from '~/components/Screen';
-import SkeletonRows from '~/components/SkeletonRows';
 import { findReplyTarget } from '~/global/message/replyOptions';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetThreadQuery } from '~/store/queries/mail';
@@ -78,7 +78,7 @@ export default function MessageScreen({ route, navigation }) {
         <Screen>
             <Header />
             {error && <ErrorState error={error} onRetry={refetch} />}
-            {!error && !currentData && <SkeletonRows rowCount={1} />}
+            {!error && !currentData && <MessageSkeleton />}
             {!error && currentData && (
                 <EmptyState
                     icon="email-remove-outline"
