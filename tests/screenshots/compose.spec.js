@@ -3,7 +3,7 @@ import { saveContact } from '~/global/contacts/contacts';
 import { setPreference } from '~/global/records/preferences';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
-import { expireTrial } from '../support/billing';
+import { expireTrial, fillStorage } from '../support/billing';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { editDraft } from '../support/compose';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
@@ -133,14 +133,15 @@ test('expired plan', async ({ page }) => {
 });
 
 test('outbox', async ({ page }) => {
-    const device = await signUpDevice();
+    const [device, recipient] = [await signUpDevice(), await signUpDevice()];
+    await fillStorage(recipient);
     await openSignedInApp(page, device);
     await clickButton(page, 'Open menu');
     await page.getByText('Outbox', { exact: true }).click();
     await captureText(page, 'Nothing to send', 'outbox-empty');
 
     await clickButton(page, 'Back');
-    await sendShortMail(page, `Priya Raman <no.such.user@letterlock.test>, Me <${device.address}>`, 'Dinner on the 21st');
+    await sendShortMail(page, `Priya Raman <${recipient.address}>, Me <${device.address}>`, 'Dinner on the 21st');
     await captureText(page, /didn’t reach everyone/, 'partly-delivered-banner');
 
     await page.context().setOffline(true);
@@ -154,7 +155,11 @@ test('outbox', async ({ page }) => {
 
 test('refused mail', async ({ page }) => {
     await openSignedInApp(page, await signUpDevice());
+    await expect(page.getByText('No mail yet')).toBeVisible();
+    await page.context().setOffline(true);
     await sendShortMail(page, 'no.such.user@letterlock.test', 'Dinner on the 21st');
+    await expect(page.getByText('1 mail in the Outbox')).toBeVisible();
+    await page.context().setOffline(false);
     await captureText(page, '1 mail wasn’t sent', 'not-sent-banner');
 
     await clickButton(page, '1 mail wasn’t sent');
@@ -184,6 +189,8 @@ test('denied camera and running uploads', async ({ page }) => {
 
     await clickButton(page, 'Send');
     await captureText(page, 'Sending…', 'sending');
+
+    await captureText(page, '1 mail in the Outbox', 'slow-send-banner');
 
     await page.getByText('1 mail in the Outbox').click();
     await captureText(page, 'Uploading 60%', 'outbox-uploading');

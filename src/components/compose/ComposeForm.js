@@ -93,7 +93,7 @@ export default function ComposeForm({ editor }) {
 
     return (
         <Screen>
-            <ComposeHeader editor={editor} title={title} saveStatus={saveStatus} />
+            <ComposeHeader editor={editor} title={title} saveStatus={saveStatus} getRecipientStatus={getRecipientStatus} />
             <ConnectionBanner offlineMessage={t('offline')} />
             <KeyboardAwareScrollView
                 bottomOffset={CARET_CLEARANCE}

@@ -23,11 +23,11 @@ function createRefusedFilesError([firstFile, ...otherFiles]) {
 }
 
 /** The actions of the Compose screen, and the banner that explains why the last one was refused. */
-function ComposeHeader({ editor, title, saveStatus }) {
+function ComposeHeader({ editor, title, saveStatus, getRecipientStatus }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const fileSheet = useDisclosure();
-    const sending = useSendAction(editor);
+    const sending = useSendAction(editor, getRecipientStatus);
     const attaching = useAsyncAction(attachFiles, { area: 'compose' });
     const needsPlan = Boolean(sending.error) && isPlanError(sending.error);
     const clearSendError = sending.clearError;

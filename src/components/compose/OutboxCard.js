@@ -101,7 +101,13 @@ export default memo(OutboxCard);
 
 function UploadProgress({ storageKey }) {
     const transfer = useFileTransfer(storageKey);
-    return transfer && <FileTransferProgress transfer={transfer} />;
+    return (
+        transfer && (
+            <View style={styles.progress}>
+                <FileTransferProgress transfer={transfer} />
+            </View>
+        )
+    );
 }
 
 function FailureReason({ item, isHeld, canShowRecipients, tone }) {
@@ -130,5 +136,6 @@ const styles = StyleSheet.create({
     card: { marginBottom: spacing.md },
     summary: { gap: 2, padding: spacing.lg, paddingBottom: spacing.sm },
     status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: spacing.sm },
+    progress: { marginTop: spacing.sm },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.xs },
 });

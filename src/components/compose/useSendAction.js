@@ -4,6 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { UNDO_SEND_DELAY_MS } from '~/global/compose/draftEditor';
+import { listRecipients } from '~/global/compose/recipients';
+import { AppError } from '~/global/errors';
 import { goBackIfFocused } from '~/global/focusedNavigation';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
@@ -14,7 +16,7 @@ import { useGetConnectionStatusQuery } from '~/store/queries/account';
 import { selectAddress } from '~/store/reducers/session';
 
 /** Returns the `useAsyncAction` that checks the draft, queues it, closes the screen and offers Undo. */
-export function useSendAction(editor) {
+export function useSendAction(editor, getRecipientStatus) {
     const { t } = useTranslation('compose');
     const dispatch = useDispatch();
     const navigation = useNavigation();
@@ -46,8 +48,19 @@ export function useSendAction(editor) {
         }
     }
 
+    /** Uses only the lookups that have finished, so that Send never waits for the server. */
+    function validateRecipientsExist() {
+        const recipients = listRecipients(editor.getState().draft);
+        const unknownRecipient = recipients.find(({ address }) => getRecipientStatus(address) === 'unknown');
+        if (unknownRecipient) {
+            throw new AppError('invalid_recipient', 'A recipient has no account', { address: unknownRecipient.address });
+        }
+    }
+
     async function sendDraft() {
-        if (!(await confirmWarnings(await editor.checkDraft()))) {
+        const warnings = await editor.checkDraft();
+        validateRecipientsExist();
+        if (!(await confirmWarnings(warnings))) {
             return;
         }
         const entryId = await editor.send();

@@ -43,6 +43,27 @@ test('invalid and unknown addresses are marked on their chips', async () => {
     expect(screen.getByLabelText('mara@example, Not a valid mail address')).toBeOnTheScreen();
 });
 
+test('Send is refused while a chip is marked as unknown', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { To: `${device.address}, no.such.user@letterlock.test`, Subject: 'Lunch' });
+    await screen.findByLabelText(/No one on Letterlock has this address/);
+
+    await pressButton(user, 'Send');
+
+    expect(await screen.findByText('Correct or remove “no.such.user@letterlock.test” before sending.')).toBeOnTheScreen();
+});
+
+test('the Outbox banner is not shown during the Undo delay', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { To: 'office@example.com', Subject: 'Lunch' });
+
+    await pressButton(user, 'Send');
+
+    await screen.findByText('Sending…');
+    await screen.findByText('No mail yet');
+    expect(screen.queryByText('1 mail in the Outbox')).toBeNull();
+});
+
 test('pressing an invalid chip turns it back into text', async () => {
     user = await renderApp(device);
     await writeMail(user, { To: 'nora.berg', Subject: 'Lunch' });
