@@ -45,6 +45,26 @@ function interruptNextUpload() {
     return new Promise(resolve => controller.signal.addEventListener('abort', () => resolve()));
 }
 
+test('a double tap on Send starts no recording', async ({ page }) => {
+    await openNewChat(page);
+    await page.getByRole('textbox', { name: 'Message', exact: true }).fill('On my way');
+
+    await page.getByRole('button', { name: 'Send', exact: true }).dblclick({ delay: 40 });
+
+    await expect(page.getByRole('button', { name: 'Record voice message' })).toBeEnabled();
+    await expect(page.getByLabel('Recording', { exact: true })).toBeHidden();
+});
+
+test("a double tap on the photo review's Send starts no recording", async ({ page }) => {
+    await openNewChat(page);
+    await attachPhotos(page, 1);
+
+    await page.getByRole('button', { name: 'Send photo' }).dblclick({ delay: 100 });
+
+    await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Record voice message' })).toBeEnabled();
+});
+
 test('sliding cancels a voice message, and releasing sends one that plays', async ({ page }) => {
     const chat = await openNewChat(page);
     await holdRecordButton(page);

@@ -67,6 +67,8 @@ test('states of a chat', async ({ page }) => {
     await page.getByRole('link', { name: 'ridge-loop' }).click();
     await captureText(page, 'trails.example', 'link');
     await clickButton(page, 'Copy link');
+    await expect(page.getByText('Link copied')).toBeVisible();
+    await expect(page.getByText('Link copied')).toBeHidden();
 
     await longPress(getMessageText(page, 'Yes, at six'));
     await clickButton(page, 'Edit');

@@ -11,7 +11,7 @@ export async function openChat(user, title) {
 
 /** The record button is a plain touch responder, so it has no `press` event. */
 export async function tapRecordButton() {
-    const button = await screen.findByRole('button', { name: 'Record voice message' });
+    const button = await screen.findByRole('button', { name: 'Record voice message', disabled: false });
     await fireEvent(button, 'responderGrant', { nativeEvent: { pageX: 0, pageY: 0 } });
     await fireEvent(button, 'responderRelease');
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -26,6 +26,7 @@ export default function Composer({ conversationId, autoFocus, replyToId, onCance
     const inputRef = useRef(null);
     const [text, changeText] = useDraftText(conversationId);
     const { data: expiresAfterSec = null } = useGetChatTimerQuery(conversationId);
+    const [sentAlbumCount, setSentAlbumCount] = useState(0);
     const camera = useDisclosure();
     const hasText = text.trim() !== '';
     const showsCameraButton = useWindowDimensions().width >= CAMERA_BUTTON_MIN_WIDTH && !hasText;
@@ -39,9 +40,10 @@ export default function Composer({ conversationId, autoFocus, replyToId, onCance
     async function sendFields(fields) {
         const send = fields.files ? sendAttachments : sendMessage;
         await dispatch(send({ conversationId, replyToId, expiresAfterSec, ...fields }));
-        // The photo review took the typed text as its caption.
+        // The photo review took the typed text as its caption, and its Send button covered the microphone.
         if (fields.kind === 'album') {
             changeText('');
+            setSentAlbumCount(count => count + 1);
         }
         onSent();
     }
@@ -72,7 +74,7 @@ export default function Composer({ conversationId, autoFocus, replyToId, onCance
                     onCancel={onCancelReply}
                 />
             )}
-            <VoiceInputRow sendButton={hasText && sendButton} onSend={sendFields}>
+            <VoiceInputRow sendButton={hasText && sendButton} recordButtonKey={sentAlbumCount} onSend={sendFields}>
                 <AttachButton camera={camera} expiresAfterSec={expiresAfterSec} initialCaption={text} onSend={sendFields} />
                 <ComposerField ref={inputRef} autoFocus={autoFocus} value={text} onChangeText={changeText}>
                     <TimerButton conversationId={conversationId} expiresAfterSec={expiresAfterSec} />

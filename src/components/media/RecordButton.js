@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,17 +9,25 @@ import { useServices } from '~/hooks/useServices';
 
 const CANCEL_DISTANCE = 96;
 const PRESSED_SCALE = 1.15;
+// The button appears where Send was, so the second tap of a double tap on Send would start a recording.
+const ENABLE_DELAY_MS = 500;
 
 /** Each touch calls `onPress`, then one of `onRelease`, `onCancel` (a slide to the left) and `onInterrupt` (by the system). */
 export default function RecordButton({ isDenied, onPress, onRelease, onCancel, onInterrupt }) {
     const { t } = useTranslation('media');
     const styles = useStyles();
     const { haptics } = useServices();
+    const [isEnabled, setIsEnabled] = useState(false);
     // Null between touches and after a cancellation.
     const startXRef = useRef(null);
     const offset = useSharedValue(0);
     const scale = useSharedValue(1);
     const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }, { scale: scale.get() }] }));
+
+    useEffect(() => {
+        const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, []);
 
     function startTouch(event) {
         startXRef.current = event.nativeEvent.pageX;
@@ -56,10 +64,11 @@ export default function RecordButton({ isDenied, onPress, onRelease, onCancel, o
             accessible
             role="button"
             aria-label={t('voice.record')}
+            aria-disabled={!isEnabled}
             accessibilityHint={t(isDenied ? 'voice.denied.title' : 'voice.recordHint')}
             accessibilityActions={[{ name: 'activate' }]}
-            onAccessibilityAction={simulateTap}
-            onStartShouldSetResponder={() => true}
+            onAccessibilityAction={isEnabled ? simulateTap : undefined}
+            onStartShouldSetResponder={() => isEnabled}
             onResponderTerminationRequest={() => false}
             onResponderGrant={startTouch}
             onResponderMove={trackTouch}

@@ -17,8 +17,11 @@ import { useMicrophoneDenial } from './useMicrophoneDenial';
 import { useStateMachine } from './useStateMachine';
 import { VoicePlaybackContext } from './VoicePlaybackProvider';
 
-/** The composer's row: `children`, which a recording covers, then `sendButton` or, without one, the microphone. */
-export default function VoiceInputRow({ sendButton, onSend, children }) {
+/**
+ * The composer's row: `children`, which a recording covers, then `sendButton` or, without one, the microphone.
+ * A new `recordButtonKey` restarts the delay before the microphone accepts a press.
+ */
+export default function VoiceInputRow({ sendButton, recordButtonKey, onSend, children }) {
     const { t } = useTranslation('media');
     const navigation = useNavigation();
     const confirm = useConfirm();
@@ -68,6 +71,7 @@ export default function VoiceInputRow({ sendButton, onSend, children }) {
         }
         return (
             <RecordButton
+                key={recordButtonKey}
                 isDenied={isDenied}
                 onPress={startRecording}
                 onRelease={() => getRecorder().release()}

@@ -32,7 +32,7 @@ export async function attachPhotos(page, photoCount) {
 
 /** Presses the microphone button and keeps it pressed for a second of recording. */
 export async function holdRecordButton(page) {
-    await page.getByRole('button', { name: 'Record voice message' }).hover();
+    await page.getByRole('button', { name: 'Record voice message', disabled: false }).hover();
     await page.mouse.down();
     await waitForRecording(page);
 }
