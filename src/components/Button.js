@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing, useTheme } from '~/global/theme';
+import { useHasSpinner } from '~/hooks/useHasSpinner';
 
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -30,6 +31,7 @@ export default function Button({
     ...touchableProps
 }) {
     const { colors } = useTheme();
+    const hasSpinner = useHasSpinner(isBusy);
     const isFilled = VARIANTS[variant].background !== 'transparent';
     const isSmall = size === 'small';
     const foreground = disabled ? 'onSurfaceDisabled' : VARIANTS[variant].foreground;
@@ -51,7 +53,7 @@ export default function Button({
             ]}
             {...touchableProps}
         >
-            {isBusy ? <Spinner color={foreground} /> : icon && <Icon name={icon} size={iconSize} color={foreground} />}
+            {hasSpinner ? <Spinner color={foreground} /> : icon && <Icon name={icon} size={iconSize} color={foreground} />}
             <Text
                 variant={isFilled && !isSmall ? 'body' : 'secondary'}
                 weight="semibold"
@@ -61,7 +63,7 @@ export default function Button({
             >
                 {label}
             </Text>
-            {trailingIcon && !isBusy && <Icon name={trailingIcon} size={iconSize} color={foreground} />}
+            {trailingIcon && !hasSpinner && <Icon name={trailingIcon} size={iconSize} color={foreground} />}
         </Touchable>
     );
 }

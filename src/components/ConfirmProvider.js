@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { ConfirmContext } from '~/hooks/useConfirm';
+import { ConfirmationVisibilityContext, ConfirmContext } from '~/hooks/useConfirm';
 import { useSessionEnd } from '~/hooks/useSessionEnd';
 
 import Button from './Button';
@@ -33,7 +33,7 @@ export default function ConfirmProvider({ children }) {
 
     return (
         <ConfirmContext value={confirm}>
-            {children}
+            <ConfirmationVisibilityContext value={isVisible}>{children}</ConfirmationVisibilityContext>
             <Dialog
                 isVisible={isVisible}
                 onClose={() => resolveRequest(false)}

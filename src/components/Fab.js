@@ -2,7 +2,8 @@ import { useContext } from 'react';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { makeStyles, motion, radii, spacing } from '~/global/theme';
+import { makeStyles, motion, radii, sizes, spacing } from '~/global/theme';
+import { useHasSpinner } from '~/hooks/useHasSpinner';
 import { SnackbarVisibilityContext } from '~/hooks/useSnackbar';
 
 import Icon from './Icon';
@@ -10,14 +11,13 @@ import Spinner from './Spinner';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const SNACKBAR_CLEARANCE = 68;
-
 /** The screen's main action, at the bottom right. A list under it needs `sizes.fabClearance` of bottom padding. */
 export default function Fab({ icon, label, onPress, isBusy = false, style }) {
     const styles = useStyles();
+    const hasSpinner = useHasSpinner(isBusy);
     // Without a tab bar the button already sits below the snackbar.
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-    const offsetY = useContext(SnackbarVisibilityContext) && isAboveTabBar ? -SNACKBAR_CLEARANCE : 0;
+    const offsetY = useContext(SnackbarVisibilityContext) && isAboveTabBar ? -sizes.snackbarClearance : 0;
     const position = useAnimatedStyle(() => ({
         transform: [{ translateY: withTiming(offsetY, { duration: motion.fast }) }],
     }));
@@ -25,7 +25,7 @@ export default function Fab({ icon, label, onPress, isBusy = false, style }) {
     return (
         <Animated.View style={[styles.container, position, style]}>
             <Touchable label={label} aria-busy={isBusy} disabled={isBusy} onPress={onPress} style={styles.button}>
-                {isBusy ? <Spinner color="onPrimary" /> : <Icon name={icon} color="onPrimary" />}
+                {hasSpinner ? <Spinner color="onPrimary" /> : <Icon name={icon} color="onPrimary" />}
                 <Text weight="semibold" color="onPrimary">
                     {label}
                 </Text>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { radii, sizes, useTheme } from '~/global/theme';
+import { useHasSpinner } from '~/hooks/useHasSpinner';
 
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -24,6 +25,7 @@ export default function IconButton({
     ...touchableProps
 }) {
     const { colors } = useTheme();
+    const hasSpinner = useHasSpinner(isBusy);
     const foreground = color ?? VARIANTS[variant].foreground;
 
     return (
@@ -38,7 +40,7 @@ export default function IconButton({
             ]}
             {...touchableProps}
         >
-            {isBusy ? <Spinner color={foreground} /> : <Icon name={icon} size={size} color={foreground} />}
+            {hasSpinner ? <Spinner color={foreground} /> : <Icon name={icon} size={size} color={foreground} />}
         </Touchable>
     );
 }

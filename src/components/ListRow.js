@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '~/global/theme';
+import { useHasSpinner } from '~/hooks/useHasSpinner';
 import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 import Icon from './Icon';
@@ -26,6 +27,7 @@ export default function ListRow({
     ...touchableProps
 }) {
     const { hasLargeText } = useWindowLayout();
+    const hasSpinner = useHasSpinner(isBusy);
     const rowStyle = [styles.row, disabled && styles.disabled, style];
     const hasValue = Boolean(value) || value === 0;
     const valueText = hasValue && (
@@ -48,8 +50,8 @@ export default function ListRow({
                 )}
             </View>
             {!hasLargeText && valueText}
-            {isBusy ? <Spinner /> : trailing}
-            {hasChevron && !isBusy && <Icon name="chevron-right" size={20} style={styles.chevron} />}
+            {hasSpinner ? <Spinner /> : trailing}
+            {hasChevron && !hasSpinner && <Icon name="chevron-right" size={20} style={styles.chevron} />}
         </>
     );
 

@@ -66,6 +66,32 @@ function EraseButton({ onAnswer }) {
     return <Button label="Erase" onPress={() => void confirm({ title: 'Erase?', confirmLabel: 'Yes' }).then(onAnswer)} />;
 }
 
+function ConfirmedSaveButton() {
+    const confirm = useConfirm();
+    async function saveAfterConfirmation() {
+        await confirm({ title: 'Overwrite?', confirmLabel: 'Yes' });
+        await new Promise(() => {});
+    }
+    return <SaveButton onSave={saveAfterConfirmation} />;
+}
+
+test('a button shows no spinner while its action awaits a confirmation', async () => {
+    await renderComponent(<ConfirmedSaveButton />);
+
+    await pressButton(user, 'Save');
+
+    expect(screen.queryByLabelText('Loading', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a button shows its spinner once its action is confirmed', async () => {
+    await renderComponent(<ConfirmedSaveButton />);
+    await pressButton(user, 'Save');
+
+    await pressButton(user, 'Yes');
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+});
+
 test('a busy button ignores further presses', async () => {
     const onSave = jest.fn(() => new Promise(() => {}));
     await renderComponent(<SaveButton onSave={onSave} />);

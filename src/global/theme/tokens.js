@@ -11,6 +11,8 @@ export const sizes = {
     chatAvatar: 52,
     // Bottom padding that lets a list's last row scroll clear of the floating action button.
     fabClearance: 88,
+    // Distance by which a snackbar raises that button above a tab bar.
+    snackbarClearance: 68,
 };
 
 /** Animation durations in milliseconds. */
