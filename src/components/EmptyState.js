@@ -1,6 +1,9 @@
+import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
 import { sizes, spacing } from '~/global/theme';
+import { useWindowLayout } from '~/hooks/useWindowLayout';
 
 import Button from './Button';
 import StateIcon from './StateIcon';
@@ -19,12 +22,15 @@ export default function EmptyState({
     style,
     children,
 }) {
+    const { isCompact } = useWindowLayout();
+    const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
     return (
         <ScrollView
             alwaysBounceVertical={Boolean(refreshControl)}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, style]}
+            contentContainerStyle={[styles.content, isCompact && isAboveTabBar && styles.aboveRaisedFab, style]}
         >
             <StateIcon icon={icon} tone={tone} />
             <View style={styles.texts}>
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
         paddingTop: spacing.lg,
         paddingBottom: sizes.fabClearance,
     },
+    aboveRaisedFab: { paddingBottom: sizes.fabClearance + sizes.snackbarClearance },
     texts: { gap: spacing.sm, width: '100%', maxWidth: 320, marginVertical: spacing.xs },
     action: { minWidth: 128, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

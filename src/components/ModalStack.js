@@ -31,12 +31,15 @@ export function ModalHost({ children }) {
     );
 }
 
-/** Returns whether a modal is open that was not open when the calling component mounted. */
-export function useHasLaterModal() {
+/** Returns whether a modal is open that was not open when `snapshotKey` last changed. */
+export function useHasLaterModal(snapshotKey) {
     const { modalIds } = useContext(ModalStackContext);
-    const [initialModalIds] = useState(modalIds);
+    const [snapshot, setSnapshot] = useState({ key: snapshotKey, modalIds });
 
-    return modalIds.some(modalId => !initialModalIds.includes(modalId));
+    if (snapshot.key !== snapshotKey) {
+        setSnapshot({ key: snapshotKey, modalIds });
+    }
+    return modalIds.some(modalId => !snapshot.modalIds.includes(modalId));
 }
 
 /** Keeps a modal on the stack while `isOpen`. Returns view props that hide it from TalkBack under a later modal. */

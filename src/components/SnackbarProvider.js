@@ -22,24 +22,40 @@ export default function SnackbarProvider({ children }) {
     const hideSnackbar = useCallback(() => setSnackbar(current => ({ ...current, isVisible: false })), []);
     // An action may show the next snackbar before its own is dismissed, so only the dismissed `id` is hidden.
     const handleDismiss = id => setSnackbar(current => (current.id === id ? { ...current, isVisible: false } : current));
+    // The snackbar is drawn above every modal, so it would cover the content of one that opens after it.
+    const hasLaterModal = useHasLaterModal(snackbar.id);
 
     useSessionEnd(hideSnackbar);
 
     return (
         <SnackbarContext value={showSnackbar}>
             <HideSnackbarContext value={hideSnackbar}>
-                <SnackbarVisibilityContext value={snackbar.isVisible}>{children}</SnackbarVisibilityContext>
+                <SnackbarVisibilityContext value={snackbar.isVisible && !hasLaterModal}>
+                    {children}
+                </SnackbarVisibilityContext>
             </HideSnackbarContext>
-            <TimedSnackbar key={snackbar.id} {...snackbar} onDismiss={() => handleDismiss(snackbar.id)} />
+            <TimedSnackbar
+                key={snackbar.id}
+                {...snackbar}
+                hasLaterModal={hasLaterModal}
+                onDismiss={() => handleDismiss(snackbar.id)}
+            />
         </SnackbarContext>
     );
 }
 
-function TimedSnackbar({ isVisible, message, onUndo, actionLabel, onAction, durationMs = DEFAULT_DURATION_MS, onDismiss }) {
+function TimedSnackbar({
+    isVisible,
+    hasLaterModal,
+    message,
+    onUndo,
+    actionLabel,
+    onAction,
+    durationMs = DEFAULT_DURATION_MS,
+    onDismiss,
+}) {
     const { t } = useTranslation();
     const keyboardHeight = useKeyboardState(state => state.height);
-    // The snackbar is drawn above every modal, so it would cover the content of one that opens after it.
-    const hasLaterModal = useHasLaterModal();
     const handleAction = onUndo ?? onAction;
     const label = onUndo ? t('actions.undo') : actionLabel;
 
