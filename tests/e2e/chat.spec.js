@@ -14,6 +14,7 @@ import { getStableCenter, longPress, swipeHorizontally } from '../support/playwr
 import { openNewChat } from '../support/playwright/media';
 
 const HISTORY_LENGTH = 170;
+const OVERFLOW_MESSAGE_COUNT = 30;
 const QUESTION = 'Dinner on Friday?';
 
 /** Opens the preview as Robin, in a chat that holds `QUESTION` from Mara. */
@@ -23,7 +24,10 @@ async function openChatWithQuestion(page) {
     await openChatsTab(page, robin);
     await openChat(page, 'Mara Okafor');
     await expect(page.getByText('Today')).toBeVisible();
-    return { listPeerMessages: () => listSentMessages(mara, conversationId) };
+    return {
+        listPeerMessages: () => listSentMessages(mara, conversationId),
+        sendPeerText: text => sendText(mara, conversationId, text),
+    };
 }
 
 function waitUntilRead(sender, messageId) {
@@ -149,6 +153,29 @@ test('keeps showing new messages after more than a page of them', async ({ page 
     await waitUntilRead(mara, await sendText(mara, conversationId, 'First of the next page'));
 
     await expect(getMessageText(page, 'First of the next page')).toBeInViewport();
+});
+
+test('a short history that opened at the unread divider follows messages past the screen height', async ({ page }) => {
+    const { sendPeerText } = await openChatWithQuestion(page);
+
+    for (let index = 1; index <= OVERFLOW_MESSAGE_COUNT; index += 1) {
+        await sendPeerText(`Message ${index}`);
+    }
+
+    await expect(getMessageText(page, `Message ${OVERFLOW_MESSAGE_COUNT}`)).toBeInViewport();
+});
+
+test('a long history that is unread from its first message offers the jump to its end', async ({ page }) => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createDirectChat(mara, robin);
+    for (let index = 1; index <= OVERFLOW_MESSAGE_COUNT; index += 1) {
+        await sendText(mara, conversationId, `Message ${index}`);
+    }
+    await openChatsTab(page, robin);
+
+    await openChat(page, 'Mara Okafor');
+
+    await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
 });
 
 test.describe('a resized list', () => {

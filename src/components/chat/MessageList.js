@@ -19,10 +19,10 @@ import { useScrollPosition } from './useScrollPosition';
 import { useTimelinePages } from './useTimelinePages';
 
 const HIGHLIGHT_DURATION_MS = 1500;
-const INITIAL_SCROLL_PARAMS = { viewOffset: -96 };
+// Less than the height of `EncryptionNote`, so that the list scrolls even to its first row. `useScrollPosition` needs that event.
+const INITIAL_SCROLL_PARAMS = { viewOffset: -72 };
 const VIEWABILITY_CONFIG = { minimumViewTime: 100, viewAreaCoveragePercentThreshold: 5 };
 const KEEP_POSITION = { startRenderingFromBottom: true };
-const FOLLOW_LATEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1 };
 
 /**
  * The scrolling history around `start`: `{anchorPosition, targetMessageId, highlightsTarget}`. To show a message that is
@@ -100,7 +100,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                     initialScrollIndex: targetIndex,
                     initialScrollIndexParams: INITIAL_SCROLL_PARAMS,
                 })}
-                maintainVisibleContentPosition={hasNewer ? KEEP_POSITION : FOLLOW_LATEST}
+                maintainVisibleContentPosition={KEEP_POSITION}
                 onStartReached={loadOlder}
                 onStartReachedThreshold={1}
                 onEndReached={loadNewer}

@@ -5,8 +5,8 @@ const JUMP_BUTTON_DISTANCE = 250;
 
 /**
  * Tracks the distance of the list in `listRef` from its end, and keeps a list that is at its end there.
- * FlashList's autoscroll stops following once that distance grows: when rows grow with the width, or when messages arrive
- * faster than it scrolls.
+ * It replaces FlashList's `autoscrollToBottomThreshold`, which stops following once that distance grows: when rows grow
+ * with the width, or when messages arrive faster than it scrolls.
  */
 export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
     const [isScrolledUp, setIsScrolledUp] = useState(false);
