@@ -19,6 +19,7 @@ const ANIMATION_CONFIG = { duration: motion.standard };
 /**
  * A modal sheet sized to its content. The content is mounted only while the sheet is open or closing.
  * Text whose state is outside `children` needs a `SheetTextField`.
+ * Opening dismisses the keyboard, which undoes `autoFocus`, so the field in `initialFocusRef` is focused afterwards.
  */
 export default function BottomSheet(props) {
     const wasVisible = useDebouncedValue(props.isVisible, motion.standard);
@@ -33,7 +34,7 @@ export default function BottomSheet(props) {
     );
 }
 
-function SheetOverlay({ isVisible, onClose, title, description, isPadded = true, children }) {
+function SheetOverlay({ isVisible, onClose, title, description, isPadded = true, initialFocusRef, children }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -81,6 +82,7 @@ function SheetOverlay({ isVisible, onClose, title, description, isPadded = true,
                         topInset={insets.top + spacing.xl}
                         backgroundComponent={SheetBackground}
                         handleComponent={SheetHandle}
+                        onChange={index => index === 0 && initialFocusRef?.current?.focus()}
                         onClose={isVisible ? onClose : undefined}
                     >
                         <BottomSheetScrollView
