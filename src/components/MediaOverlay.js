@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
@@ -7,18 +7,20 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, sizes, spacing } from '~/global/theme';
+import { createTheme, makeStyles, sizes, spacing, useTheme } from '~/global/theme';
 import { useBackHandler } from '~/hooks/useBackHandler';
 
 import IconButton from './IconButton';
 import { useModalLayer } from './ModalStack';
 import Text from './Text';
 
-/** Covers its screen with `children` on black, under a translucent toolbar that ends in the `actions` element. */
+/** Covers its screen with `children` on black and in the dark theme, under a translucent toolbar that ends in the `actions` element. */
 export default function MediaOverlay({ title, subtitle, actions, onClose, children }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { accentName } = useTheme();
+    const darkTheme = useMemo(() => createTheme('dark', accentName), [accentName]);
     // A notification or a link can open another screen, which a portal would cover.
     const isFocused = useIsFocused();
     const layerProps = useModalLayer(isFocused);
@@ -29,7 +31,7 @@ export default function MediaOverlay({ title, subtitle, actions, onClose, childr
     }, []);
 
     return (
-        <Portal>
+        <Portal theme={darkTheme}>
             <View
                 {...layerProps}
                 aria-modal={isFocused}

@@ -11,6 +11,7 @@ export function createTheme(colorScheme, accentName) {
     // `animation` is left out, so that Paper derives it from the system's reduce-motion setting.
     return {
         version: 3,
+        accentName,
         dark: colorScheme === 'dark',
         mode: 'exact',
         fonts: paperFonts,
