@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
@@ -8,6 +8,9 @@ import { useWindowLayout } from '~/hooks/useWindowLayout';
 import Button from './Button';
 import StateIcon from './StateIcon';
 import Text from './Text';
+
+// Below this height the icon would push the text under the floating action button or the keyboard.
+const MIN_HEIGHT_WITH_ICON = 360;
 
 /** Fills the space of the missing content, and scrolls when a small screen or large text needs it. */
 export default function EmptyState({
@@ -22,6 +25,7 @@ export default function EmptyState({
     style,
     children,
 }) {
+    const [hasIcon, setHasIcon] = useState(true);
     const { isCompact } = useWindowLayout();
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
@@ -29,10 +33,11 @@ export default function EmptyState({
         <ScrollView
             alwaysBounceVertical={Boolean(refreshControl)}
             refreshControl={refreshControl}
+            onLayout={({ nativeEvent }) => setHasIcon(nativeEvent.layout.height >= MIN_HEIGHT_WITH_ICON)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, isCompact && isAboveTabBar && styles.aboveRaisedFab, style]}
         >
-            <StateIcon icon={icon} tone={tone} />
+            {hasIcon && <StateIcon icon={icon} tone={tone} />}
             <View style={styles.texts}>
                 <Text variant="title" align="center" role="heading">
                     {title}

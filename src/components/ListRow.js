@@ -39,12 +39,17 @@ export default function ListRow({
         <>
             {leading ?? (icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'onSurfaceVariant'} />)}
             <View style={styles.titles}>
-                <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={hasLargeText ? 4 : 2}>
+                <Text
+                    weight="medium"
+                    color={isDestructive ? 'error' : 'onSurface'}
+                    align="left"
+                    numberOfLines={hasLargeText ? 4 : 2}
+                >
                     {title}
                 </Text>
                 {hasLargeText && valueText}
                 {Boolean(subtitle) && (
-                    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
+                    <Text variant="secondary" color="onSurfaceVariant" align="left" numberOfLines={subtitleLineCount}>
                         {subtitle}
                     </Text>
                 )}
