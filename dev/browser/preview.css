@@ -8,7 +8,17 @@ body * {
     font-variant-emoji: unicode !important;
 }
 
-/* After a resize, scroll anchoring would scroll a sheet's clipped container to follow the focused control. */
-[aria-modal] * {
-    overflow-anchor: none;
+/* A browser scrolls a sheet's `overflow: hidden` container to follow the focused control. A phone never does. */
+[aria-modal] [style*='overflow: hidden'] {
+    overflow: clip !important;
+}
+
+/* A phone's editor takes each paragraph's direction from its text. */
+[contenteditable] p {
+    unicode-bidi: plaintext;
+}
+
+/* On a phone, a closing sheet's `pointerEvents: 'none'` covers every descendant, also those inside a `box-none` view. */
+[aria-modal='false'] * {
+    pointer-events: none !important;
 }
