@@ -9,10 +9,12 @@ import { MAX_CONTACT_NAME_LENGTH } from '~/global/contacts/contacts';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { addContact } from '~/store/actions/contacts';
 
+import { useSheetAutoFocus } from './useSheetAutoFocus';
+
 export default function AddContactSheet({ isVisible, onClose }) {
     const { t } = useTranslation('contacts');
     const dispatch = useDispatch();
-    const addressFieldRef = useRef(null);
+    const addressFieldRef = useSheetAutoFocus(isVisible);
     const nameFieldRef = useRef(null);
     const [addressText, setAddressText] = useState('');
     const [name, setName] = useState('');
@@ -32,7 +34,7 @@ export default function AddContactSheet({ isVisible, onClose }) {
     }
 
     return (
-        <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')} initialFocusRef={addressFieldRef}>
+        <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')}>
             <SheetTextField
                 ref={addressFieldRef}
                 label={t('addressField.label')}

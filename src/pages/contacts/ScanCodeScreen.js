@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -9,6 +9,7 @@ import Button from '~/components/Button';
 import CodeScanner from '~/components/contacts/CodeScanner';
 import LinkForm from '~/components/contacts/LinkForm';
 import { useCameraPermission } from '~/components/contacts/useCameraPermission';
+import { useSheetAutoFocus } from '~/components/contacts/useSheetAutoFocus';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
@@ -31,7 +32,7 @@ export default function ScanCodeScreen({ navigation }) {
     const { linking } = useServices();
     const permission = useCameraPermission();
     const linkSheet = useDisclosure();
-    const linkFieldRef = useRef(null);
+    const linkFieldRef = useSheetAutoFocus(linkSheet.isVisible);
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     async function openCode(text, { isScanned }) {
@@ -82,12 +83,7 @@ export default function ScanCodeScreen({ navigation }) {
                 <Button variant="secondary" icon="link-variant" label={t('scan.enterLink')} onPress={linkSheet.open} />
                 <Button variant="text" label={t('scan.showMyCode')} onPress={() => navigation.popTo('MyCode')} />
             </View>
-            <BottomSheet
-                isVisible={linkSheet.isVisible}
-                onClose={linkSheet.close}
-                title={t('scan.linkTitle')}
-                initialFocusRef={linkFieldRef}
-            >
+            <BottomSheet isVisible={linkSheet.isVisible} onClose={linkSheet.close} title={t('scan.linkTitle')}>
                 {linkForm}
             </BottomSheet>
         </Screen>
