@@ -9,12 +9,10 @@ import { MAX_CONTACT_NAME_LENGTH } from '~/global/contacts/contacts';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { addContact } from '~/store/actions/contacts';
 
-import { useSheetAutoFocus } from './useSheetAutoFocus';
-
 export default function AddContactSheet({ isVisible, onClose }) {
     const { t } = useTranslation('contacts');
     const dispatch = useDispatch();
-    const addressFieldRef = useSheetAutoFocus(isVisible);
+    const addressFieldRef = useRef(null);
     const nameFieldRef = useRef(null);
     const [addressText, setAddressText] = useState('');
     const [name, setName] = useState('');
@@ -34,7 +32,7 @@ export default function AddContactSheet({ isVisible, onClose }) {
     }
 
     return (
-        <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')}>
+        <BottomSheet isVisible={isVisible} onClose={onClose} title={t('add.title')} initialFocusRef={addressFieldRef}>
             <SheetTextField
                 ref={addressFieldRef}
                 label={t('addressField.label')}

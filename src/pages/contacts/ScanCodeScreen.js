@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -9,7 +9,6 @@ import Button from '~/components/Button';
 import CodeScanner from '~/components/contacts/CodeScanner';
 import LinkForm from '~/components/contacts/LinkForm';
 import { useCameraPermission } from '~/components/contacts/useCameraPermission';
-import { useSheetAutoFocus } from '~/components/contacts/useSheetAutoFocus';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
@@ -32,7 +31,7 @@ export default function ScanCodeScreen({ navigation }) {
     const { linking } = useServices();
     const permission = useCameraPermission();
     const linkSheet = useDisclosure();
-    const linkFieldRef = useSheetAutoFocus(linkSheet.isVisible);
+    const linkFieldRef = useRef(null);
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     async function openCode(text, { isScanned }) {
@@ -83,7 +82,12 @@ export default function ScanCodeScreen({ navigation }) {
                 <Button variant="secondary" icon="link-variant" label={t('scan.enterLink')} onPress={linkSheet.open} />
                 <Button variant="text" label={t('scan.showMyCode')} onPress={() => navigation.popTo('MyCode')} />
             </View>
-            <BottomSheet isVisible={linkSheet.isVisible} onClose={linkSheet.close} title={t('scan.linkTitle')}>
+            <BottomSheet
+                isVisible={linkSheet.isVisible}
+                onClose={linkSheet.close}
+                title={t('scan.linkTitle')}
+                initialFocusRef={linkFieldRef}
+            >
                 {linkForm}
             </BottomSheet>
         </Screen>
