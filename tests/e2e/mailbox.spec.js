@@ -7,6 +7,7 @@ import { getMailRow } from '../support/playwright/mail';
 import { sendExternalMail } from '../support/server';
 
 const SWIPE_DISTANCE = 150;
+const BURST_MAIL_COUNT = 8;
 
 async function openInbox(page, subjects) {
     const device = await signUpDevice();
@@ -20,6 +21,12 @@ async function openInbox(page, subjects) {
 
 function createSubjects(count) {
     return Array.from({ length: count }, (_, index) => `Mail ${index}`);
+}
+
+async function sendBurst(device) {
+    for (const subject of [...Array(BURST_MAIL_COUNT - 1).fill('Alert'), 'End of the burst']) {
+        await sendExternalMail({ to: device.address, subject, text: 'Body' });
+    }
 }
 
 function scrollToRow(page, subject, stepDistance) {
@@ -63,6 +70,35 @@ test('arriving mail appears at the top of a full list', async ({ page }) => {
     await sendExternalMail({ to: device.address, subject: 'Just arrived', text: 'Body' });
 
     await expect(getMailRow(page, 'Just arrived')).toBeInViewport({ ratio: 1 });
+});
+
+test('a list at its top follows a burst of mail', async ({ page }) => {
+    const device = await openInbox(page, createSubjects(15));
+
+    await sendBurst(device);
+
+    await expect(getMailRow(page, 'End of the burst')).toBeInViewport({ ratio: 1 });
+});
+
+test('a list at its top follows a burst that arrives while a mail is open', async ({ page }) => {
+    const device = await openInbox(page, createSubjects(15));
+    await getMailRow(page, 'Mail 14').click();
+    await page.getByRole('button', { name: 'Star', exact: true }).click({ trial: true });
+    await sendBurst(device);
+
+    await clickButton(page, 'Back');
+
+    await expect(getMailRow(page, 'End of the burst')).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap on Delete only moves the open mail to Trash', async ({ page }) => {
+    await openInbox(page, ['Invoice']);
+    await getMailRow(page, 'Invoice').click();
+    await page.getByRole('button', { name: 'Delete', exact: true }).dblclick({ delay: 60 });
+
+    await clickButton(page, 'Undo');
+
+    await expect(getMailRow(page, 'Invoice')).toBeVisible();
 });
 
 test('a list longer than the loaded range scrolls to its end and back', async ({ page }) => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useMailActions } from '~/components/mail/useMailActions';
 import { goBackIfFocused } from '~/global/focusedNavigation';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
 
 /** Actions on the messages in the folder of `openedMessage`, so archiving a thread leaves the user's replies in Sent. */
 export function useThreadActions(messages, openedMessage) {
@@ -11,11 +12,12 @@ export function useThreadActions(messages, openedMessage) {
     const starredIds = messages.filter(message => message.isStarred).flatMap(message => message.copyIds);
     const isStarred = starredIds.length > 0;
 
-    async function closeAfter(action) {
-        if (await action) {
+    // The second press of a double tap arrives while the action is pending or the screen is closing.
+    const { run: closeAfter } = useAsyncAction(async action => {
+        if (navigation.isFocused() && (await action())) {
             goBackIfFocused(navigation);
         }
-    }
+    });
 
     function removeMessage({ id, copyIds }) {
         // The route's message decides which thread is shown, and the deleted one is about to leave it.
@@ -30,9 +32,9 @@ export function useThreadActions(messages, openedMessage) {
     return {
         isStarred,
         toggleStar: () => mailActions.setStarred(isStarred ? starredIds : mailIds.slice(-1), !isStarred),
-        moveTo: folder => closeAfter(mailActions.moveTo(mailIds, folder)),
-        removeThread: () => closeAfter(mailActions.remove(mailIds)),
-        markUnread: () => closeAfter(mailActions.setRead(mailIds.slice(-1), false)),
+        moveTo: folder => closeAfter(() => mailActions.moveTo(mailIds, folder)),
+        removeThread: () => closeAfter(() => mailActions.remove(mailIds)),
+        markUnread: () => closeAfter(() => mailActions.setRead(mailIds.slice(-1), false)),
         removeMessage,
     };
 }
