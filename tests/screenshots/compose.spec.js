@@ -128,6 +128,10 @@ test('expired plan', async ({ page }) => {
     await page.getByText(/^Drafts/).click();
     await captureText(page, 'No drafts', 'drafts-empty');
 
+    await clickButton(page, 'Compose');
+    await captureText(page, 'New mail', 'expired');
+
+    await clickButton(page, 'Close');
     await sendShortMail(page, 'mara.okafor@letterlock.test', 'Dinner on the 21st');
     await captureText(page, 'Storage full / subscription needed', 'subscription-needed');
 });

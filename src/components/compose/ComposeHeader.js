@@ -6,11 +6,13 @@ import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import FileSourceSheet from '~/components/files/FileSourceSheet';
 import Header from '~/components/Header';
-import { isPlanError } from '~/global/compose/sendChecks';
+import PlanBanner from '~/components/PlanBanner';
+import { canPlanSend, isPlanError } from '~/global/compose/sendChecks';
 import { AppError } from '~/global/errors';
 import { formatBytes } from '~/global/i18n/formatters';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useDisclosure } from '~/hooks/useDisclosure';
+import { usePlanStatus } from '~/hooks/usePlanStatus';
 
 import { useSendAction } from './useSendAction';
 
@@ -27,6 +29,7 @@ function ComposeHeader({ editor, title, saveStatus, getRecipientStatus }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const fileSheet = useDisclosure();
+    const planStatus = usePlanStatus();
     const sending = useSendAction(editor, getRecipientStatus);
     const attaching = useAsyncAction(attachFiles, { area: 'compose' });
     const needsPlan = Boolean(sending.error) && isPlanError(sending.error);
@@ -64,6 +67,7 @@ function ComposeHeader({ editor, title, saveStatus, getRecipientStatus }) {
                     />
                 }
             />
+            {planStatus && !canPlanSend(planStatus) && !needsPlan && <PlanBanner />}
             {sending.error && (
                 <Banner
                     tone="error"

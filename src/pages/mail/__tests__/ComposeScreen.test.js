@@ -5,7 +5,7 @@ import { createAlias, setAliasActive } from '~/global/aliases/aliases';
 import { MAX_ATTACHMENT_BYTES } from '~/global/compose/sendChecks';
 import { saveContact } from '~/global/contacts/contacts';
 
-import { fillStorage } from '../../../../tests/support/billing';
+import { expireTrial, fillStorage } from '../../../../tests/support/billing';
 import { editDraft, sendDraft } from '../../../../tests/support/compose';
 import { writeMail } from '../../../../tests/support/composeScreen';
 import { signInDevice, signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
@@ -117,6 +117,16 @@ test('typing the subject and the body renders no recipient again', async () => {
     await user.type(screen.getByLabelText('Message'), 'Noon?');
 
     expect(countChipRenders()).toBe(initialRenderCount);
+});
+
+test('an expired plan is announced before anything is written', async () => {
+    await expireTrial(device);
+    user = await renderApp(await signInDevice(device));
+
+    await pressButton(user, 'Compose');
+
+    await screen.findByText('New mail');
+    expect(await screen.findByText(/^Subscription needed/)).toBeOnTheScreen();
 });
 
 test('a file above 25 MB is refused by name', async () => {
