@@ -24,6 +24,8 @@ test('folders', async ({ page }) => {
         await expect(getMailRow(page, subject)).toBeVisible();
         await captureScreen(page, folder.toLowerCase());
     }
+    await clickButton(page, 'All folders');
+    await captureText(page, 'All folders', 'folder-sheet');
 });
 
 test('alias filter', async ({ page }) => {
@@ -45,7 +47,7 @@ test('selection', async ({ page }) => {
     await getMailRow(page, 'Photos from the ridge').click();
     await captureScreen(page, 'selection');
     await page.getByRole('button', { name: 'More options' }).click();
-    await captureScreen(page, 'selection-sheet');
+    await captureText(page, 'Block sender', 'selection-sheet');
     await page.getByRole('button', { name: 'Move to…' }).click();
     await captureScreen(page, 'move-sheet');
 });
@@ -97,11 +99,7 @@ test('empty folders', async ({ page }) => {
         await captureScreen(page, `empty-${folder.toLowerCase()}`);
     }
     await clickButton(page, 'All folders');
-    await captureText(page, 'All folders', 'folder-sheet');
-
-    await page.getByRole('radio', { name: 'Inbox' }).click();
-    await clickButton(page, 'Search mail');
-    await page.getByRole('tab', { name: 'Starred' }).click();
+    await page.getByRole('radio', { name: 'Starred' }).click();
     await captureText(page, 'No starred mail', 'search-empty-filter');
 });
 

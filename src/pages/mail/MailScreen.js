@@ -62,7 +62,7 @@ export default function MailScreen({ navigation, route }) {
         if (draftSelection.isActive) {
             return <DraftSelectionHeader selection={draftSelection} />;
         }
-        return <MailHeader folder={folder} onFolderChange={selectFolder} />;
+        return <MailHeader folder={folder} aliasId={aliasId} onFolderChange={selectFolder} />;
     }
 
     function renderContent() {

@@ -46,10 +46,10 @@ function DraftResults({ rows, searchText, isDisabled }) {
     );
 }
 
-export default function MailSearchScreen({ navigation }) {
+export default function MailSearchScreen({ navigation, route }) {
     const { t } = useTranslation('mail');
     const [inputText, setInputText] = useState('');
-    const [filter, setFilter] = useState('all');
+    const [filter, setFilter] = useState(route.params?.filter ?? 'all');
     const searchText = useDebouncedValue(inputText.trim(), SEARCH_DELAY_MS);
     const listKey = `${filter}/${searchText}`;
     const { offset, limit, loadRowsAround } = useRowRange(listKey);
@@ -125,6 +125,7 @@ export default function MailSearchScreen({ navigation }) {
                 <MailSelectionHeader selection={selection} getMailIds={getMailIds} />
             ) : (
                 <SearchHeader
+                    autoFocus={filter === 'all'}
                     value={inputText}
                     placeholder={t('search.placeholder')}
                     onChangeText={setInputText}

@@ -74,6 +74,15 @@ test('a search filter without text or results has its own empty state', async ()
     expect(await screen.findByText('No starred mail')).toBeOnTheScreen();
 });
 
+test('the folder sheet leads to the starred mail', async () => {
+    const user = await renderApp(device);
+    await pressButton(user, 'All folders');
+
+    await user.press(await screen.findByRole('radio', { name: 'Starred' }));
+
+    expect(await screen.findByRole('tab', { name: 'Starred' })).toBeSelected();
+});
+
 test('the folder sheet opens a folder', async () => {
     const user = await renderApp(device);
     await pressButton(user, 'All folders');
