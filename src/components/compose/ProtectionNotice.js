@@ -14,11 +14,16 @@ import { spacing } from '~/global/theme';
 /** Shows how the mail would be protected if it were sent now, so an address that is still being typed counts too. */
 function ProtectionNotice({ getRecipientStatus, ...recipientFields }) {
     const { t } = useTranslation('compose');
-    const addresses = listAddresses(listRecipients(commitAllTypedText(recipientFields))).filter(isValidAddress);
+    const fields = commitAllTypedText(recipientFields);
+    const addresses = listAddresses(listRecipients(fields)).filter(isValidAddress);
     if (addresses.length === 0) {
         return null;
     }
-    const externalCount = addresses.filter(address => getRecipientStatus(address) === 'external').length;
+    const isExternal = address => getRecipientStatus(address) === 'external';
+    const externalCount = addresses.filter(isExternal).length;
+    const hasVisibleExternal = listAddresses([...fields.to, ...fields.cc]).some(isExternal);
+    // The copies of internal recipients are marked "Standard", which implies a Bcc if they show no external address.
+    const revealsBcc = externalCount > 0 && externalCount < addresses.length && !hasVisibleExternal;
     const security = externalCount > 0 ? 'standard' : 'endToEnd';
     const { icon, tone } = SECURITY_APPEARANCES[security];
 
@@ -28,6 +33,7 @@ function ProtectionNotice({ getRecipientStatus, ...recipientFields }) {
                 <Badge icon={icon} tone={tone} label={t(`mail:security.${security}`)} />
                 <Text variant="caption" color="onSurfaceVariant" aria-live="polite" style={styles.explanation}>
                     {t(`protection.${security}`, { count: externalCount })}
+                    {revealsBcc && ` ${t('protection.externalBcc')}`}
                 </Text>
             </View>
             <KeyChangeNotice addresses={[...new Set(addresses.map(removeAddressTag))]} />

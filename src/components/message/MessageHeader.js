@@ -9,25 +9,19 @@ import Icon from '~/components/Icon';
 import IconButton from '~/components/IconButton';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
-import { formatRecipientNames } from '~/global/compose/recipients';
 import { formatListTime } from '~/global/i18n/formatters';
 import { radii, sizes, spacing } from '~/global/theme';
 
 import MessageDetails from './MessageDetails';
 import { getSenderAvatarProps, getSenderName } from './senderName';
-
-function getRecipientNames({ title, content, isOutgoing, deliveredTo }) {
-    if (isOutgoing) {
-        return title;
-    }
-    return (content && formatRecipientNames([...content.to, ...content.cc])) || deliveredTo;
-}
+import { useRecipientSummary } from './useRecipientSummary';
 
 /** `onMenuPress` adds a menu button, for a message that shares its screen with others. */
 export default function MessageHeader({ message, onMenuPress }) {
     const { t } = useTranslation('message');
     const navigation = useNavigation();
     const senderName = getSenderName(t, message);
+    const recipientSummary = useRecipientSummary(message);
     const [areDetailsShown, setAreDetailsShown] = useState(false);
     const { from, content, isOutgoing } = message;
     const showsRecipients = isOutgoing ? content !== null : senderName === from.address;
@@ -69,7 +63,7 @@ export default function MessageHeader({ message, onMenuPress }) {
                             ellipsizeMode={showsRecipients ? 'tail' : 'middle'}
                             style={styles.shrinkingText}
                         >
-                            {showsRecipients ? t('toRecipients', { recipients: getRecipientNames(message) }) : from.address}
+                            {showsRecipients ? recipientSummary : from.address}
                         </Text>
                         <Icon name={areDetailsShown ? 'chevron-up' : 'chevron-down'} size={18} />
                     </View>

@@ -34,6 +34,16 @@ test('the badge changes from End-to-end to Standard with an external recipient',
     expect(await screen.findByText('Standard')).toBeOnTheScreen();
 });
 
+test('an external Bcc beside only internal recipients adds a warning', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { To: device.address });
+    await pressButton(user, 'Add Bcc');
+
+    await user.paste(screen.getByLabelText('Bcc'), 'office@example.com');
+
+    expect(await screen.findByText(/The others will see that a copy left Letterlock/)).toBeOnTheScreen();
+});
+
 test('invalid and unknown addresses are marked on their chips', async () => {
     user = await renderApp(device);
 

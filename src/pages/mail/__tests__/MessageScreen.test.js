@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { sendMail } from '~/global/compose/sending';
+import { saveContact } from '~/global/contacts/contacts';
 import { getPerson } from '~/global/contacts/people';
 import { getMail } from '~/global/mail/messages';
 
 import { editDraft } from '../../../../tests/support/compose';
-import { signUpDevice } from '../../../../tests/support/devices';
-import { pressButton } from '../../../../tests/support/interactions';
+import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
+import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { createSender, storeMail } from '../../../../tests/support/mailEntities';
 import { receiveExternalMail } from '../../../../tests/support/receivedMail';
 import { renderApp } from '../../../../tests/support/renderApp';
@@ -53,6 +55,19 @@ test("the sender's name prefills a new contact", async () => {
     await pressButton(user, 'Add to contacts');
 
     expect(await screen.findByDisplayValue('Priya Raman')).toBeOnTheScreen();
+});
+
+test('the header of a sent mail sets Bcc recipients apart', async () => {
+    await saveContact(device.session, { name: 'Landlady', address: 'office@example.com' });
+    const [to, bcc] = [[{ address: 'office@example.com' }], [{ address: 'priya@example.com' }]];
+    await sendMail(device.session, { to, bcc, subject: 'Lease' });
+    await synchronizeDevices(device);
+    user = await renderApp(device);
+    await pressTab(user, 'Sent');
+
+    await pressButton(user, /Lease/);
+
+    expect(await screen.findByText('To Landlady · Bcc priya@example.com')).toBeOnTheScreen();
 });
 
 test('archiving can be undone', async () => {
