@@ -3,7 +3,7 @@ import { addContact } from '~/global/contacts/contacts';
 
 import { captureScreen, expect, openApp, openSignedInApp, test } from '../support/browser';
 import { signUpContacts } from '../support/chat';
-import { signUpDevice, synchronizeDevices } from '../support/devices';
+import { createUsername, signUpDevice, synchronizeDevices } from '../support/devices';
 import { replaceServerKeys, signUpDevices } from '../support/groups';
 import { failNextCameraStart, holdStatements, interceptDatabase } from '../support/playwright/faults';
 import { captureLoading, captureText, clickButton, dismissSheet } from '../support/playwright/forms';
@@ -106,6 +106,12 @@ test('long names, a key change and blocks', async ({ page }) => {
     await openFromDrawer(page, 'Settings');
     await clickButton(page, 'Blocked addresses');
     await captureText(page, 'layla@example.org', 'blocked');
+});
+
+test('a username of the maximum length', async ({ page }) => {
+    await openSignedInApp(page, await signUpDevice({ username: createUsername('maximiliane.hohenberg') }));
+    await openFromDrawer(page, 'My QR code');
+    await captureText(page, /Someone who scans this/, 'my-code-long-username');
 });
 
 test('a scanner whose camera fails', async ({ page }) => {

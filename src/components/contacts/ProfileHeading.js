@@ -28,6 +28,6 @@ export default function ProfileHeading({ avatar, title, subtitle, isVerified = f
 const styles = StyleSheet.create({
     heading: { alignItems: 'center', gap: spacing.xs },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%', marginTop: spacing.sm },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, minWidth: 0 },
     subtitle: { maxWidth: '100%' },
 });

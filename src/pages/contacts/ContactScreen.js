@@ -72,14 +72,12 @@ export default function ContactScreen({ route }) {
 
 function ContactHeading({ person: { address, name, displayName, isVerified } }) {
     const { t } = useTranslation('contacts');
-    const addressText = formatWrappingAddress(address);
-    const isTitleAddress = displayName === address;
 
     return (
         <ProfileHeading
             avatar={<Avatar address={address} name={name} size={PROFILE_AVATAR_SIZE} />}
-            title={isTitleAddress ? addressText : displayName}
-            subtitle={isTitleAddress ? t('details.external') : addressText}
+            title={name || formatWrappingAddress(displayName)}
+            subtitle={displayName === address ? t('details.external') : formatWrappingAddress(address)}
             isVerified={isVerified}
         />
     );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import ProfileHeading from '~/components/contacts/ProfileHeading';
 import ErrorState from '~/components/ErrorState';
 import Header from '~/components/Header';
@@ -46,8 +47,8 @@ export default function MyCodeScreen({ navigation }) {
                                 <QrCodeCard value={contactCode} label={t('myCode.codeLabel')} style={styles.code} />
                             )
                         }
-                        title={displayName || username}
-                        subtitle={address}
+                        title={displayName || formatWrappingAddress(username)}
+                        subtitle={formatWrappingAddress(address)}
                     />
                     <Text variant="secondary" color="onSurfaceVariant" align="center">
                         {t('myCode.explanation')}
