@@ -2,26 +2,18 @@ import { emitDeliveryReceipt, emitReadReceipt } from '~/global/api/chat';
 import { getPreferences } from '~/global/records/preferences';
 
 import { isChatLocked } from './lock';
-import { getConversationQueue } from './outboxQueue';
+import { getConcurrentQueue } from './outboxQueue';
 import { hasTombstone, markRowsRead } from './storage';
 import { CHAT_TOPIC } from './topics';
 
 const MAX_BATCH_SIZE = 500;
 
-/** Receipts have a queue of their own, so an upload does not delay them, unless they must follow a queued acceptance. */
-function getReceiptQueue({ outbox }, conversationId) {
-    const conversationQueue = getConversationQueue(conversationId);
-    const isAccepting = outbox
-        .getEntries()
-        .some(({ type, queue }) => type === 'conversation.accept' && queue === conversationQueue);
-    return isAccepting ? conversationQueue : `receipts/${conversationId}`;
-}
-
+/** Receipts have a queue of their own, so that an upload does not delay them. */
 async function enqueueReceipts(session, type, { messageIds, ...request }) {
     for (let start = 0; start < messageIds.length; start += MAX_BATCH_SIZE) {
         await session.outbox.enqueue({
             type,
-            queue: getReceiptQueue(session, request.conversationId),
+            queue: getConcurrentQueue(session, request.conversationId, 'receipts'),
             payload: { ...request, messageIds: messageIds.slice(start, start + MAX_BATCH_SIZE) },
         });
     }

@@ -3,7 +3,7 @@ import { getMembers, wrapKeyForMembers } from '~/global/conversations/members';
 import { uploadFile } from '~/global/files/upload';
 
 import { isValidContent, listFileReferences, MESSAGE_PURPOSE, requireValidText } from './content';
-import { getConversationQueue } from './outboxQueue';
+import { getConcurrentQueue, getConversationQueue } from './outboxQueue';
 import {
     deleteMessageFiles,
     deleteMessageRows,
@@ -15,6 +15,14 @@ import {
     UNSENT_POSITION,
 } from './storage';
 import { renewUploads } from './uploadRenewal';
+
+/** From this total size, a message's files upload in a queue of their own, and later messages can arrive before it. */
+export const LARGE_UPLOAD_BYTES = 2 * 2 ** 20;
+
+function getSendQueue(session, { conversationId, files }) {
+    const isLargeUpload = files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0) >= LARGE_UPLOAD_BYTES;
+    return isLargeUpload ? getConcurrentQueue(session, conversationId, 'uploads') : getConversationQueue(conversationId);
+}
 
 /** Queues a message for the members that the conversation has now, shows it at once, and resolves to its id. */
 export async function sendMessage(
@@ -41,7 +49,7 @@ export async function sendMessage(
     return session.outbox.enqueue({
         id: content.messageId,
         type: 'chat.send',
-        queue: getConversationQueue(conversationId),
+        queue: getSendQueue(session, content),
         payload: {
             conversationId,
             content,

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { deleteMessage } from '~/global/chat/deletion';
 import { getMessage } from '~/global/chat/messages';
 import { acceptChatRequest } from '~/global/chat/requests';
-import { sendMessage } from '~/global/chat/sending';
+import { LARGE_UPLOAD_BYTES, sendMessage } from '~/global/chat/sending';
 import { startDirectChat } from '~/global/conversations/conversations';
 import { readFileChunks } from '~/global/files/encryption';
 import { MAX_FILE_BYTES } from '~/global/files/limits';
@@ -45,6 +45,9 @@ beforeAll(async () => {
     conversationId = await createDirectChat(sender, recipient);
 });
 afterEach(() => jest.restoreAllMocks());
+
+// A stalled upload would block the conversation's queue in the next test.
+afterEach(() => Promise.all(sender.session.outbox.getEntries().map(({ id }) => sender.session.outbox.discard(id))));
 
 function createDocument(bytes = randomBytes(1000)) {
     return createSampleFile(sender.session, { fileName: 'survey.zip', contentType: 'application/zip', bytes });
@@ -88,8 +91,8 @@ async function stallUntilAborted({ signal }) {
 }
 
 /** Queues a file whose upload makes no progress until it is aborted. Returns the file and its message's id. */
-async function startStalledUpload() {
-    const file = await createDocument();
+async function startStalledUpload(bytes) {
+    const file = await createDocument(bytes);
     jest.spyOn(sender.services.fileTransfer, 'upload').mockImplementationOnce(stallUntilAborted);
     const messageId = await sendAttachments(sender.session, { conversationId, kind: 'file', files: [file] });
     await waitUntil(() => getTransfer(sender.session, file.storageKey));
@@ -271,4 +274,22 @@ test('an upload does not delay another chat', async () => {
 
     await waitUntil(() => getMessage(stranger.session, textId));
     expect(getTransfer(sender.session, file.storageKey)).toEqual({ direction: 'upload', progress: 0 });
+});
+
+test('a text is sent before a large upload in its chat ends', async () => {
+    await startStalledUpload(Buffer.alloc(LARGE_UPLOAD_BYTES));
+
+    const messageId = await sendMessage(sender.session, { conversationId, text: 'The survey is on its way' });
+
+    expect(await waitUntil(() => getMessage(recipient.session, messageId))).toMatchObject({
+        text: 'The survey is on its way',
+    });
+});
+
+test('a text stays behind a small upload in its chat', async () => {
+    await startStalledUpload();
+
+    const messageId = await sendMessage(sender.session, { conversationId, text: 'The permit is above' });
+
+    expect(sender.session.outbox.getEntry(messageId).state).toBe('queued');
 });
