@@ -75,7 +75,6 @@ test('expired plan and a large count', async ({ page }) => {
     await captureText(page, '128,450 received', 'expired');
 
     await clickButton(page, 'New alias');
-    await clickButton(page, 'Create and copy');
     await captureText(page, 'New aliases need a subscription.', 'new-expired');
 });
 
@@ -87,7 +86,6 @@ test('limit reached, then offline', async ({ page }) => {
     }
     await openAliases(page, device);
     await page.getByRole('button', { name: 'New alias' }).click();
-    await page.getByRole('button', { name: 'Create and copy' }).click();
     await expect(page.getByText('Your plan includes')).toBeVisible();
     await captureScreen(page, 'limit');
     await dismissSheet(page);

@@ -10,11 +10,13 @@ import Button from '~/components/Button';
 import Chip from '~/components/Chip';
 import SheetTextField from '~/components/SheetTextField';
 import Text from '~/components/Text';
-import { AUTO_DISABLE_OPTIONS, MAX_LABEL_LENGTH, PAID_ALIAS_LIMIT } from '~/global/aliases/aliases';
+import { AUTO_DISABLE_OPTIONS, MAX_LABEL_LENGTH, PAID_ALIAS_LIMIT, predictCreationError } from '~/global/aliases/aliases';
+import { getErrorText } from '~/global/i18n/errorText';
 import { makeStyles, spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useCopyText } from '~/hooks/useCopyText';
 import { createAlias, createAliasId } from '~/store/actions/aliases';
+import { useGetAccountQuery } from '~/store/queries/account';
 
 function isResolvedByPlan(error) {
     return (
@@ -23,12 +25,13 @@ function isResolvedByPlan(error) {
     );
 }
 
-export default function NewAliasSheet({ isVisible, onClose }) {
+export default function NewAliasSheet({ aliasCount, isVisible, onClose }) {
     const { t } = useTranslation('aliases');
     const styles = useStyles();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const copyText = useCopyText();
+    const { data: account } = useGetAccountQuery();
     const [label, setLabel] = useState('');
     const [autoDisable, setAutoDisable] = useState('never');
     // A retry after a lost response repeats the id, so it cannot create a second alias.
@@ -46,6 +49,10 @@ export default function NewAliasSheet({ isVisible, onClose }) {
         },
         { area: 'aliases' },
     );
+
+    // The alias that is being created can itself reach the limit.
+    const isIdle = isVisible && !creation.isBusy;
+    const error = creation.error ?? (isIdle && account ? predictCreationError(account.plan, aliasCount) : null);
 
     function closeSheet() {
         aliasIdRef.current = null;
@@ -93,13 +100,13 @@ export default function NewAliasSheet({ isVisible, onClose }) {
                     />
                 ))}
             </View>
-            {creation.error && (
+            {error && (
                 <Banner
                     isInline
                     tone="error"
                     icon="alert-circle-outline"
-                    message={creation.errorText}
-                    actionLabel={isResolvedByPlan(creation.error) && t('actions.seePlans')}
+                    message={getErrorText(error, 'aliases')}
+                    actionLabel={isResolvedByPlan(error) && t('actions.seePlans')}
                     onAction={showPlans}
                 />
             )}

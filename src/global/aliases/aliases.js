@@ -30,6 +30,15 @@ export function getAliasLimit(plan) {
     return plan === 'paid' ? PAID_ALIAS_LIMIT : TRIAL_ALIAS_LIMIT;
 }
 
+/** Returns the `{code, details}` with which the server would refuse another alias, or null. */
+export function predictCreationError(plan, aliasCount) {
+    if (plan === 'expired') {
+        return { code: 'subscription_needed', details: {} };
+    }
+    const limit = getAliasLimit(plan);
+    return aliasCount >= limit ? { code: 'alias_limit_reached', details: { limit } } : null;
+}
+
 function computeDisablesAt(autoDisable) {
     const duration = AUTO_DISABLE_DURATIONS[autoDisable];
     return duration && add(Date.now(), duration).toISOString();

@@ -99,7 +99,11 @@ export default function AliasesScreen() {
             <PlanBanner />
             {renderContent()}
             {!isSearching && <Fab icon="plus" label={t('create.title')} onPress={newAliasSheet.open} />}
-            <NewAliasSheet isVisible={newAliasSheet.isVisible} onClose={newAliasSheet.close} />
+            <NewAliasSheet
+                aliasCount={aliases?.length ?? 0}
+                isVisible={newAliasSheet.isVisible}
+                onClose={newAliasSheet.close}
+            />
             {menuAlias && <AliasMenu alias={menuAlias} isVisible={menu.isVisible} onClose={menu.close} />}
         </Screen>
     );

@@ -55,11 +55,10 @@ test('an abandoned creation does not return its alias to the next one', async ()
     expect((await device.session.api.get('/aliases')).items).toHaveLength(2);
 });
 
-test('the trial limit is explained with a link to the plans', async () => {
+test('the trial limit is explained, with a link to the plans, as soon as the sheet opens', async () => {
     await openAliases(Array(TRIAL_ALIAS_LIMIT).fill(''));
 
     await pressButton(user, 'New alias');
-    await pressButton(user, 'Create and copy');
 
     expect(await screen.findByText(/Your plan includes 10 aliases/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
