@@ -1,5 +1,5 @@
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
-import { signUpDevice } from '../support/devices';
+import { createUsername, signUpDevice } from '../support/devices';
 import { holdRequests, interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton } from '../support/playwright/forms';
 import { longPress, startSwipe } from '../support/playwright/gestures';
@@ -86,7 +86,7 @@ test('search', async ({ page }) => {
 });
 
 test('empty folders', async ({ page }) => {
-    await openSignedInApp(page, await signUpDevice());
+    await openSignedInApp(page, await signUpDevice({ username: createUsername('maximiliane.von.hohen') }));
     for (const [folder, title] of [
         ['Inbox', 'No mail yet'],
         ['Sent', 'Nothing sent yet'],

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import EmptyState from '~/components/EmptyState';
 import { useCopyText } from '~/hooks/useCopyText';
 import { selectAddress } from '~/store/reducers/session';
@@ -37,7 +38,8 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
                 <Button
                     variant="secondary"
                     size="small"
-                    label={address}
+                    label={formatWrappingAddress(address)}
+                    aria-label={address}
                     trailingIcon="content-copy"
                     onPress={() => copyText(address, t('drawer.addressCopied'))}
                     style={styles.address}
