@@ -6,7 +6,7 @@ import { listVaultItems } from '~/global/vault/items';
 import { expect, openSignedInApp, test } from '../support/browser';
 import { readPlaintext } from '../support/files';
 import { clickButton, getField } from '../support/playwright/forms';
-import { addVaultFile, openUnlockedVault, submitVaultPassword } from '../support/playwright/vault';
+import { addVaultFile, openUnlockedVault } from '../support/playwright/vault';
 import { signUpVaultDevice, VAULT_PASSWORD } from '../support/vault';
 import { waitUntil } from '../support/waitUntil';
 
@@ -38,8 +38,10 @@ test('a wrong password returns the focus to its field', async ({ page }) => {
     await openSignedInApp(page, await signUpVaultDevice());
     await page.getByRole('tab', { name: 'Vault' }).click();
 
-    await submitVaultPassword(page, 'not-the-password');
+    await getField(page, 'Vault password').fill('not-the-password');
+    await page.keyboard.press('Enter');
     await page.getByText('Wrong vault password').waitFor();
+    await page.getByRole('button', { name: 'Unlock' }).click({ trial: true });
 
     await expect(getField(page, 'Vault password')).toBeFocused();
 });

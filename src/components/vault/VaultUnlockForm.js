@@ -20,10 +20,16 @@ export default function VaultUnlockForm({ ref, header }) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const form = useForm({ defaultValues: { password: '' } });
-    const unlocking = useFormSubmission(form, ({ password }) => dispatch(unlockVault(password)), {
-        area: 'vault',
-        fieldNamesByErrorCode: { wrong_vault_password: 'password' },
-    });
+    const unlocking = useFormSubmission(form, submitPassword, { area: 'vault' });
+
+    async function submitPassword({ password }) {
+        try {
+            await dispatch(unlockVault(password));
+        } catch (error) {
+            form.setFocus('password');
+            throw error;
+        }
+    }
 
     useImperativeHandle(ref, () => ({ focus: () => form.setFocus('password') }));
 
