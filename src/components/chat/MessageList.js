@@ -34,7 +34,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
     const listRef = useRef(null);
     const { timeline, error, refetch, loadOlder, loadNewer } = useTimelinePages(conversation.id, start.anchorPosition);
     const handleViewableItemsChanged = useMarkVisibleRead(conversation.id);
-    const { isScrolledUp, handleScroll, handleLayout, handleContentSizeChange } = useScrollPosition(listRef, {
+    const { isScrolledUp, jumpToIndex, handleScroll, handleLayout, handleContentSizeChange } = useScrollPosition(listRef, {
         startsAtEnd: !start.targetMessageId,
         hasNewer: timeline?.hasNewer,
     });
@@ -52,10 +52,10 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                 onRestart({ anchorPosition: position, targetMessageId: id, highlightsTarget: true });
             } else {
                 setHighlightedId(id);
-                listRef.current.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+                jumpToIndex(index);
             }
         },
-        [onRestart],
+        [jumpToIndex, onRestart],
     );
     const { run: jumpToLatest } = useAsyncAction(async () => {
         if (timeline.hasNewer) {

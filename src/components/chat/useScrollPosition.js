@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 const END_TOLERANCE = 48;
 const JUMP_BUTTON_DISTANCE = 250;
@@ -12,6 +12,9 @@ export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
     const [isScrolledUp, setIsScrolledUp] = useState(false);
     const positionRef = useRef({ offset: 0, isAtEnd: startsAtEnd });
     const hasLayoutRef = useRef(false);
+    // The first scroll event shows that FlashList has applied the initial position.
+    const hasScrolledRef = useRef(false);
+    const isJumpingRef = useRef(false);
 
     function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const offset = contentOffset.y;
@@ -19,6 +22,7 @@ export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
         // Only an upward scroll leaves the end, because a resize also increases `endDistance`.
         const staysAtEnd = positionRef.current.isAtEnd && offset >= positionRef.current.offset;
         positionRef.current = { offset, isAtEnd: !hasNewer && (staysAtEnd || endDistance <= END_TOLERANCE) };
+        hasScrolledRef.current = true;
         setIsScrolledUp(endDistance > JUMP_BUTTON_DISTANCE);
     }
 
@@ -31,12 +35,20 @@ export function useScrollPosition(listRef, { startsAtEnd, hasNewer }) {
     }
 
     function handleContentSizeChange() {
-        const { offset, isAtEnd } = positionRef.current;
-        // `offset` is 0 until FlashList has applied the initial position.
-        if (isAtEnd && offset > 0) {
+        if (positionRef.current.isAtEnd && hasScrolledRef.current && !isJumpingRef.current) {
             listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: true });
         }
     }
 
-    return { isScrolledUp, handleScroll, handleLayout, handleContentSizeChange };
+    // FlashList measures the rows on the way before it scrolls, so the content size can change before the first scroll event.
+    const jumpToIndex = useCallback(
+        async index => {
+            isJumpingRef.current = true;
+            await listRef.current.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+            isJumpingRef.current = false;
+        },
+        [listRef],
+    );
+
+    return { isScrolledUp, jumpToIndex, handleScroll, handleLayout, handleContentSizeChange };
 }
