@@ -3,7 +3,7 @@ import { compareAsc } from 'date-fns/compareAsc';
 import { isFuture } from 'date-fns/isFuture';
 
 import { postAlias } from '~/global/api/aliases';
-import { foldText } from '~/global/database/fullTextSearch';
+import { foldForMatching } from '~/global/textMatching';
 
 import { decryptAlias, getCachedAliases, sealLabel, updateCachedAliases } from './aliasCache';
 
@@ -68,8 +68,8 @@ export async function getAliases(session) {
 }
 
 export function filterAliases(aliases, searchText) {
-    const foldedText = foldText(searchText.trim());
-    return aliases.filter(alias => foldText(`${alias.label} ${alias.address}`).includes(foldedText));
+    const foldedText = foldForMatching(searchText.trim());
+    return aliases.filter(alias => foldForMatching(`${alias.label} ${alias.address}`).includes(foldedText));
 }
 
 /** Needs a connection, because the server picks the address. Repeating a call with the same `id` returns the same alias. */

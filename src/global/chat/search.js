@@ -1,12 +1,13 @@
 import { getLocalPart } from '~/global/addresses';
-import { buildMatchExpression, foldText } from '~/global/database/fullTextSearch';
+import { buildMatchExpression } from '~/global/database/fullTextSearch';
+import { foldForMatching } from '~/global/textMatching';
 
 import { getChats } from './chatList';
 import { isChatLocked } from './lock';
 import { getMessages } from './messages';
 
 export function matchesName({ title, peer }, searchText) {
-    return foldText([title, peer && getLocalPart(peer.address)].join(' ')).includes(foldText(searchText));
+    return foldForMatching([title, peer && getLocalPart(peer.address)].join(' ')).includes(foldForMatching(searchText));
 }
 
 /** A group that the user still belongs to stays findable after its history is deleted. */

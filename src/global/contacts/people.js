@@ -1,5 +1,5 @@
 import { getLocalPart, isInternalAddress } from '~/global/addresses';
-import { foldText } from '~/global/database/fullTextSearch';
+import { foldForMatching } from '~/global/textMatching';
 import { getKeyChange, KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
 import { CONTACT_TOPIC } from './addressList';
@@ -78,8 +78,8 @@ export function getBlockedPeople(session) {
     return queryPeople(session, 'SELECT address FROM blockedAddresses');
 }
 
-/** Keeps the people whose name or address contains `searchText`, ignoring case and accents. */
+/** Keeps the people whose name or address contains `searchText`, compared by `foldForMatching`. */
 export function filterPeople(people, searchText) {
-    const foldedText = foldText(searchText.trim());
-    return people.filter(person => foldText(`${person.name} ${person.address}`).includes(foldedText));
+    const foldedText = foldForMatching(searchText.trim());
+    return people.filter(person => foldForMatching(`${person.name} ${person.address}`).includes(foldedText));
 }

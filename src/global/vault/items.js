@@ -1,5 +1,5 @@
 import { CryptoError } from '~/global/crypto/errors';
-import { foldText } from '~/global/database/fullTextSearch';
+import { foldForMatching } from '~/global/textMatching';
 
 /**
  * @typedef {object} VaultItem
@@ -81,11 +81,11 @@ export async function listVaultItems(session) {
 
 /** Returns the items of `type` (or of any type) whose title or text contains every word of `searchText`. */
 export async function searchVaultItems(session, { searchText = '', type = null }) {
-    const words = foldText(searchText).split(/\s+/).filter(Boolean);
+    const words = foldForMatching(searchText).split(/\s+/).filter(Boolean);
     const items = (await listVaultItems(session)).filter(item => type === null || item.type === type);
 
     function containsWords({ title, text = '' }) {
-        const searchableText = foldText(`${title}\n${text}`);
+        const searchableText = foldForMatching(`${title}\n${text}`);
         return words.every(word => searchableText.includes(word));
     }
 
