@@ -19,6 +19,7 @@ async function openThread(page, messages) {
     }
     await openSignedInApp(page, device);
     await page.getByText(SUBJECT).click();
+    return device;
 }
 
 // The preview's stand-ins export the file as a browser download.
@@ -63,6 +64,32 @@ test('deleting the latest message of a thread expands the one before it', async 
     await page.getByRole('button', { name: 'Delete this message' }).click();
 
     await expect(page.frameLocator('iframe[title="Message body"]').getByText('First')).toBeVisible();
+});
+
+test.describe('a reply that arrives in an open thread', () => {
+    test.beforeEach(async ({ page }) => {
+        const device = await openThread(page, [{ messageId: '<first@example.com>', text: 'A long mail\n'.repeat(100) }]);
+        await expect(page.getByRole('heading', { name: SUBJECT })).toBeVisible();
+        await sendExternalMail({
+            to: device.address,
+            subject: SUBJECT,
+            inReplyTo: '<first@example.com>',
+            text: 'The reply',
+        });
+        await expect(page.getByText('New message')).toBeVisible();
+    });
+
+    test('scrolls into view on Show', async ({ page }) => {
+        await clickButton(page, 'Show');
+
+        await expect(page.locator('iframe[title="Message body"]').nth(1)).toBeInViewport({ ratio: 0.9 });
+    });
+
+    test('stays unread without Show', async ({ page }) => {
+        await clickButton(page, 'Back');
+
+        await expect(page.getByRole('button', { name: /^Unread.*Lease/ })).toBeVisible();
+    });
 });
 
 test('mail from a verified contact is marked in the list and in the message', async ({ page }) => {

@@ -9,7 +9,7 @@ import { createSender } from '../support/mailEntities';
 import { holdRequests, holdStatements, interceptDatabase } from '../support/playwright/faults';
 import { captureLoading, captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { receiveExternalMail } from '../support/receivedMail';
-import { queryServerDatabase } from '../support/server';
+import { queryServerDatabase, sendExternalMail } from '../support/server';
 
 async function openMail(page, subject) {
     await page.getByRole('button', { name: subject }).click();
@@ -55,6 +55,16 @@ test('end-to-end thread', async ({ page }) => {
     await openSignedInApp(page);
     await openMail(page, 'Lease, final version');
     await captureScreen(page, 'thread');
+});
+
+test('a reply arrives in an open thread', async ({ page }) => {
+    const device = await signUpDevice();
+    const mail = { to: device.address, subject: 'Keys for the flat' };
+    await sendExternalMail({ ...mail, messageId: '<keys@example.com>', text: 'When can you collect them?' });
+    await openSignedInApp(page, device);
+    await openMail(page, mail.subject);
+    await sendExternalMail({ ...mail, inReplyTo: '<keys@example.com>', text: 'Friday would suit me.' });
+    await captureText(page, 'New message', 'new-reply');
 });
 
 test('spam reason', async ({ page }) => {

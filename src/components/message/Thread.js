@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
@@ -31,9 +31,11 @@ function listInitiallyHiddenIds(messages, collapsedIds) {
     return middleIds.length >= MIN_HIDDEN_COUNT ? middleIds : [];
 }
 
-/** Shows `messages`, oldest first. The latest message is always expanded. */
-export default function Thread({ messages, openedMailId, onMenuPress }) {
+/** Shows `messages`, oldest first. The latest message is always expanded. It scrolls to `scrollTargetId` when that is drawn. */
+export default function Thread({ messages, openedMailId, scrollTargetId, onMenuPress }) {
     const { t } = useTranslation('message');
+    const scrollViewRef = useRef(null);
+    const draggedFromIdRef = useRef(null);
     const [collapsedIds, setCollapsedIds] = useState(() => listInitiallyCollapsedIds(messages, openedMailId));
     const [hideableIds, setHideableIds] = useState(() => listInitiallyHiddenIds(messages, collapsedIds));
     // A deletion can make any message the first or the latest, and those two are always shown.
@@ -43,6 +45,13 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
     const hasSharedBadges = messages.every(
         ({ security, aliasId }) => security === firstMessage.security && aliasId === firstMessage.aliasId,
     );
+
+    // The body grows after its first layout, so each layout scrolls again until the user drags.
+    function scrollToTarget({ nativeEvent }) {
+        if (draggedFromIdRef.current !== scrollTargetId) {
+            scrollViewRef.current.scrollTo({ y: nativeEvent.layout.y });
+        }
+    }
 
     function renderSeparator(index) {
         if (index === 1 && hiddenMessages.length > 0) {
@@ -80,7 +89,7 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
     }
 
     return (
-        <ScrollView>
+        <ScrollView ref={scrollViewRef} onScrollBeginDrag={() => (draggedFromIdRef.current = scrollTargetId)}>
             <View style={styles.heading}>
                 <Text variant="title" role="heading" selectable>
                     {firstMessage.subject || t('mail:row.noSubject')}
@@ -90,10 +99,10 @@ export default function Thread({ messages, openedMailId, onMenuPress }) {
             {messages
                 .filter(message => !hiddenMessages.includes(message))
                 .map((message, index) => (
-                    <Fragment key={message.id}>
+                    <View key={message.id} onLayout={message.id === scrollTargetId ? scrollToTarget : undefined}>
                         {renderSeparator(index)}
                         {renderMessage(message)}
-                    </Fragment>
+                    </View>
                 ))}
         </ScrollView>
     );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Banner from '~/components/Banner';
 import ReplyDraftBanner from '~/components/compose/ReplyDraftBanner';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import EmptyState from '~/components/EmptyState';
@@ -12,14 +13,21 @@ import MessageSkeleton from '~/components/message/MessageSkeleton';
 import ReplyBar from '~/components/message/ReplyBar';
 import Thread from '~/components/message/Thread';
 import { useMarkAsRead } from '~/components/message/useMarkAsRead';
+import { useNewMessages } from '~/components/message/useNewMessages';
 import { useThreadActions } from '~/components/message/useThreadActions';
 import Screen from '~/components/Screen';
 import { findReplyTarget } from '~/global/message/replyOptions';
 import { useDisclosure } from '~/hooks/useDisclosure';
 import { useGetThreadQuery } from '~/store/queries/mail';
 
-function LoadedMessageScreen({ messages, openedMessage }) {
+function LoadedMessageScreen({ threadMessages, openedMessage }) {
     const { t } = useTranslation('mail');
+    const {
+        shownMessages: messages,
+        newMessages,
+        scrollTargetId,
+        showNewMessages,
+    } = useNewMessages(threadMessages, openedMessage);
     const threadActions = useThreadActions(messages, openedMessage);
     const menu = useDisclosure();
     // Null while the menu is for the whole thread.
@@ -48,11 +56,19 @@ function LoadedMessageScreen({ messages, openedMessage }) {
             <Header actions={headerActions} />
             <ConnectionBanner offlineMessage={t('offline')} />
             <Thread
-                key={openedMessage.threadId}
                 messages={messages}
                 openedMailId={openedMessage.id}
+                scrollTargetId={scrollTargetId}
                 onMenuPress={openMenu}
             />
+            {newMessages.length > 0 && (
+                <Banner
+                    icon="email-outline"
+                    message={t('message:newMessages', { count: newMessages.length })}
+                    actionLabel={t('message:showNewMessages')}
+                    onAction={showNewMessages}
+                />
+            )}
             <ReplyDraftBanner messages={messages} />
             {replyTarget && <ReplyBar message={replyTarget} />}
             <MessageMenu
@@ -72,7 +88,7 @@ export default function MessageScreen({ route, navigation }) {
     const openedMessage = messages?.find(message => message.id === route.params.mailId);
 
     if (openedMessage) {
-        return <LoadedMessageScreen messages={messages} openedMessage={openedMessage} />;
+        return <LoadedMessageScreen key={openedMessage.threadId} threadMessages={messages} openedMessage={openedMessage} />;
     }
     return (
         <Screen>
