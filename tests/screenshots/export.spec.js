@@ -23,6 +23,10 @@ test('export', async ({ page }) => {
     await expect(page.getByRole('button', { name: 'Retry Vault' })).toBeVisible();
     await captureScreen(page, 'error');
 
+    await page.getByRole('button', { name: 'Back' }).click();
+    await captureScreen(page, 'leave-unsaved');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
     await page.context().setOffline(true);
     await expect(page.getByText(/Attachments and vault files need a connection/)).toBeVisible();
     await captureScreen(page, 'offline');

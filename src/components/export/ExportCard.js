@@ -14,6 +14,7 @@ import { spacing } from '~/global/theme';
 
 import ExportedFileRow from './ExportedFileRow';
 import { useExport } from './useExport';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 const ICONS_BY_CATEGORY = {
     mail: 'email-outline',
@@ -34,6 +35,7 @@ export default function ExportCard({ category, startsOnMount = false, actionLabe
     const resultText = hasFiles ? t('saveReminder') : t('empty');
     const label = actionLabel ?? t(errorText ? 'actions.retry' : 'start');
 
+    useLeaveConfirmation(isRunning);
     useEffect(() => {
         if (startsOnMount) {
             start();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -10,20 +11,32 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
 
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+
 export default function ExportedFileRow({ file }) {
     const { t } = useTranslation('export');
     const { filePickers, sharing } = useServices();
     const showSnackbar = useSnackbar();
+    const [isSaved, setIsSaved] = useState(false);
     const { fileName } = file;
+
+    useLeaveConfirmation(!isSaved);
 
     async function saveFile() {
         if (await filePickers.saveFile(file)) {
+            setIsSaved(true);
             showSnackbar({ message: t('files:saved') });
         }
     }
 
+    // The share sheet does not report a cancellation, so opening it counts as saving.
+    async function shareFile() {
+        await sharing.shareFile(file);
+        setIsSaved(true);
+    }
+
     const saving = useAsyncAction(saveFile, { showsSnackbar: true });
-    const sharingAction = useAsyncAction(() => sharing.shareFile(file), { showsSnackbar: true });
+    const sharingAction = useAsyncAction(shareFile, { showsSnackbar: true });
 
     return (
         <View style={styles.row}>
