@@ -85,6 +85,16 @@ test('sliding cancels a voice message, and releasing sends one that plays', asyn
     expect(await playbackEnd).toBe(true);
 });
 
+test('sliding up keeps recording after the release', async ({ page }) => {
+    await openNewChat(page);
+    await holdRecordButton(page);
+
+    await page.mouse.move(360, 700, { steps: 5 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('button', { name: 'Stop and listen' })).toBeVisible();
+});
+
 test('dragging the waveform seeks', async ({ page }) => {
     const { peer, conversationId } = await openNewChat(page);
     await sendMedia(peer, conversationId, { kind: 'voice', files: [await createSampleVoice(peer.session, 10_000)] });

@@ -8,18 +8,22 @@ import { makeStyles, motion, radii, sizes } from '~/global/theme';
 import { useServices } from '~/hooks/useServices';
 
 const CANCEL_DISTANCE = 96;
+const LOCK_DISTANCE = 64;
 const PRESSED_SCALE = 1.15;
 // The button appears where Send was, so the second tap of a double tap on Send would start a recording.
 const ENABLE_DELAY_MS = 500;
 
-/** Each touch calls `onPress`, then one of `onRelease`, `onCancel` (a slide to the left) and `onInterrupt` (by the system). */
-export default function RecordButton({ isDenied, onPress, onRelease, onCancel, onInterrupt }) {
+/**
+ * Each touch calls `onPress`, then one of `onRelease`, `onLock` (a slide up), `onCancel` (a slide to the left) and
+ * `onInterrupt` (by the system).
+ */
+export default function RecordButton({ isDenied, onPress, onRelease, onLock, onCancel, onInterrupt }) {
     const { t } = useTranslation('media');
     const styles = useStyles();
     const { haptics } = useServices();
     const [isEnabled, setIsEnabled] = useState(false);
-    // Null between touches and after a cancellation.
-    const startXRef = useRef(null);
+    // Null between touches and after a slide has ended the touch.
+    const startPointRef = useRef(null);
     const offset = useSharedValue(0);
     const scale = useSharedValue(1);
     const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }, { scale: scale.get() }] }));
@@ -29,28 +33,32 @@ export default function RecordButton({ isDenied, onPress, onRelease, onCancel, o
         return () => clearTimeout(timer);
     }, []);
 
-    function startTouch(event) {
-        startXRef.current = event.nativeEvent.pageX;
+    function startTouch({ nativeEvent: { pageX, pageY } }) {
+        startPointRef.current = { pageX, pageY };
         scale.set(withTiming(PRESSED_SCALE, { duration: motion.fast }));
         haptics.playImpact();
         onPress();
     }
 
     function endTouch(onEnd) {
-        if (startXRef.current !== null) {
-            startXRef.current = null;
+        if (startPointRef.current !== null) {
+            startPointRef.current = null;
             offset.set(withTiming(0, { duration: motion.fast }));
             scale.set(withTiming(1, { duration: motion.fast }));
             onEnd();
         }
     }
 
-    function trackTouch(event) {
-        const distance = startXRef.current === null ? 0 : Math.max(startXRef.current - event.nativeEvent.pageX, 0);
-        offset.set(-distance);
-        if (distance >= CANCEL_DISTANCE) {
+    function trackTouch({ nativeEvent: { pageX, pageY } }) {
+        if (startPointRef.current === null) {
+            return;
+        }
+        const leftDistance = Math.max(startPointRef.current.pageX - pageX, 0);
+        const isCancelled = leftDistance >= CANCEL_DISTANCE;
+        offset.set(-leftDistance);
+        if (isCancelled || startPointRef.current.pageY - pageY >= LOCK_DISTANCE) {
             haptics.playImpact();
-            endTouch(onCancel);
+            endTouch(isCancelled ? onCancel : onLock);
         }
     }
 

@@ -75,6 +75,7 @@ export default function VoiceInputRow({ sendButton, recordButtonKey, onSend, chi
                 isDenied={isDenied}
                 onPress={startRecording}
                 onRelease={() => getRecorder().release()}
+                onLock={() => getRecorder().lock()}
                 onCancel={() => getRecorder().discard()}
                 onInterrupt={() => getRecorder().stop()}
             />

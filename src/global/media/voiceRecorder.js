@@ -133,11 +133,10 @@ export function createVoiceRecorder(session, { onChange, onSend, onError }) {
         }
     }
 
-    function release() {
-        const isTap = Date.now() - pressedAt < MAX_TAP_DURATION_MS;
+    function endHold({ shouldLock }) {
         return runTransition(async () => {
             if (state.status === 'holding') {
-                await (isTap ? setState({ status: 'locked' }) : sendRecording());
+                await (shouldLock ? setState({ status: 'locked' }) : sendRecording());
             }
         });
     }
@@ -146,7 +145,8 @@ export function createVoiceRecorder(session, { onChange, onSend, onError }) {
 
     return {
         press,
-        release,
+        release: () => endHold({ shouldLock: Date.now() - pressedAt < MAX_TAP_DURATION_MS }),
+        lock: () => endHold({ shouldLock: true }),
         stop: () => runTransition(enterPreview),
         send: () => runTransition(sendRecording),
         discard: () => runTransition(discardRecording),
