@@ -1,5 +1,8 @@
 import { findMetadataBoxes, listChildBoxes } from './mp4';
 
+/** A camera writes one extent per item. Items that repeat an id share its extents, so the file's size is no bound. */
+export const MAX_METADATA_EXTENT_COUNT = 100;
+
 // `mime` holds XMP. Rotation and colour are item properties, so decoding needs neither type.
 const METADATA_ITEM_TYPES = ['Exif', 'mime'];
 const MAX_META_BOX_BYTES = 4 * 2 ** 20;
@@ -120,9 +123,15 @@ async function findMetadataExtents(reader, metaBox) {
     const items = await parseItemInfo(readBytes, infoBox);
     const locations = parseItemLocations(readBytes, locationBox);
     const sources = { [OFFSET_IN_FILE]: { contentOffset: 0, endOffset: reader.sizeBytes }, [OFFSET_IN_IDAT]: dataBox };
-    return items
-        .filter(item => METADATA_ITEM_TYPES.includes(item.type))
-        .flatMap(item => locateExtents(item, locations.get(item.id), sources));
+    const extents = [];
+    for (const item of items.filter(({ type }) => METADATA_ITEM_TYPES.includes(type))) {
+        const itemExtents = locateExtents(item, locations.get(item.id), sources);
+        if (extents.length + itemExtents.length > MAX_METADATA_EXTENT_COUNT) {
+            throw new RangeError(`Extents of item ${item.id} exceed MAX_METADATA_EXTENT_COUNT`);
+        }
+        extents.push(...itemExtents);
+    }
+    return extents;
 }
 
 /**

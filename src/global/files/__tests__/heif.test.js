@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import fc from 'fast-check';
 
 import { buildBox, buildHeif, createReader, LOCATION } from '../../../../tests/support/mediaFormats';
-import { findHeifMetadata } from '../heif';
+import { findHeifMetadata, MAX_METADATA_EXTENT_COUNT } from '../heif';
 import { eraseBoxes } from '../mp4';
 
 const PROPERTY_OPTIONS = { seed: 23008, numRuns: 500 };
@@ -92,6 +92,7 @@ test('a photo that is truncated at any offset is incomplete', async () => {
 
 test.each([
     ['refers to another item', buildHeif([IMAGE_ITEM, EXIF_ITEM], { constructionMethod: 2 })],
+    ['has too many extents', buildHeif([{ type: 'Exif', extents: Array(MAX_METADATA_EXTENT_COUNT + 1).fill(LOCATION) }])],
     ['spans the whole file', buildHeif([IMAGE_ITEM, { type: 'Exif', extents: [Buffer.alloc(0)] }])],
 ])('a photo whose EXIF item %s is unchanged and incomplete', async (_, photo) => {
     expect(await eraseMetadata(Buffer.from(photo))).toEqual({ bytes: photo, isComplete: false });
