@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 
-import { deleteMessage } from '~/global/chat/deletion';
+import { deleteChat, deleteMessage } from '~/global/chat/deletion';
 import { getMessage } from '~/global/chat/messages';
 import { acceptChatRequest } from '~/global/chat/requests';
 import { LARGE_UPLOAD_BYTES, sendMessage } from '~/global/chat/sending';
@@ -284,6 +284,14 @@ test('a text is sent before a large upload in its chat ends', async () => {
     expect(await waitUntil(() => getMessage(recipient.session, messageId))).toMatchObject({
         text: 'The survey is on its way',
     });
+});
+
+test('Delete chat cancels a large upload', async () => {
+    const { messageId } = await startStalledUpload(Buffer.alloc(LARGE_UPLOAD_BYTES));
+
+    await deleteChat(sender.session, conversationId);
+
+    expect(sender.session.outbox.getEntry(messageId)).toBeNull();
 });
 
 test('a text stays behind a small upload in its chat', async () => {

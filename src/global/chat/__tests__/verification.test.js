@@ -1,5 +1,6 @@
 import { getMessage } from '~/global/chat/messages';
 import { searchChats } from '~/global/chat/search';
+import { getConversation } from '~/global/conversations/conversations';
 import { encryptFile } from '~/global/files/encryption';
 import { hasLocalFile } from '~/global/files/localFiles';
 import { createTemporaryFile } from '~/global/files/temporaryFiles';
@@ -82,15 +83,29 @@ describe('messages', () => {
         expect(await storeMessages(entity)).toMatchObject(UNREADABLE);
     });
 
-    test('the message of a peer who was deleted before the first sync is readable', async () => {
-        const peer = createPeer(chat.session, 'jonas@letterlock.test');
-        const conversation = buildDirectConversationEntity(chat.session, peer);
-        const members = conversation.members.filter(member => member.address !== peer.address);
-        await storeEntities(chat.session, 'conversation', [{ ...conversation, members }]);
+    describe('a direct chat whose peer was deleted before the first sync', () => {
+        let peer;
+        let conversation;
 
-        const { id } = await receiveMessage({ ...chat, peer, conversationId: conversation.id }, { text: 'Goodbye' });
+        beforeEach(async () => {
+            peer = createPeer(chat.session, 'jonas@letterlock.test');
+            conversation = buildDirectConversationEntity(chat.session, peer);
+            const members = conversation.members.filter(member => member.address !== peer.address);
+            await storeEntities(chat.session, 'conversation', [{ ...conversation, members }]);
+        });
 
-        expect(await getMessage(chat.session, id)).toMatchObject({ contentState: 'readable', text: 'Goodbye' });
+        test("shows the peer's message", async () => {
+            const { id } = await receiveMessage({ ...chat, peer, conversationId: conversation.id }, { text: 'Goodbye' });
+
+            expect(await getMessage(chat.session, id)).toMatchObject({ contentState: 'readable', text: 'Goodbye' });
+        });
+
+        // The chat shows any sender's messages, which would pass as those of a peer that it names.
+        test('names nobody when the server lists a peer later', async () => {
+            await storeEntities(chat.session, 'conversation', [conversation]);
+
+            expect(await getConversation(chat.session, conversation.id)).toMatchObject({ peer: null, title: null });
+        });
     });
 
     test('a message that arrives before its conversation is kept', async () => {
