@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
@@ -10,13 +10,24 @@ import { getDomain } from '~/global/addresses';
 import { formatDateTime } from '~/global/i18n/formatters';
 import { spacing, tones } from '~/global/theme';
 
+// Below this width, a label column makes addresses wrap in the middle of a word. They are selectable, so they take no
+// zero-width spaces.
+const LABEL_COLUMN_MIN_WIDTH = 360;
+
 function DetailRow({ label, children }) {
+    const { width, fontScale } = useWindowDimensions();
+    const hasLabelColumn = width / fontScale >= LABEL_COLUMN_MIN_WIDTH;
+
     return (
-        <View style={styles.row}>
-            <Text variant="secondary" color="onSurfaceVariant" style={styles.label}>
+        <View style={hasLabelColumn && styles.row}>
+            <Text
+                variant={hasLabelColumn ? 'secondary' : 'caption'}
+                color="onSurfaceVariant"
+                style={hasLabelColumn && styles.label}
+            >
                 {label}
             </Text>
-            <View style={styles.value}>{children}</View>
+            <View style={[styles.values, hasLabelColumn && styles.column]}>{children}</View>
         </View>
     );
 }
@@ -43,7 +54,7 @@ function SecurityNote({ icon, tone, text }) {
     return (
         <View style={styles.row}>
             <Icon name={icon} size={16} color={tones[tone].foreground} />
-            <Text variant="caption" color="onSurfaceVariant" style={styles.value}>
+            <Text variant="caption" color="onSurfaceVariant" style={styles.column}>
                 {text}
             </Text>
         </View>
@@ -89,6 +100,7 @@ const styles = StyleSheet.create({
     card: { gap: spacing.sm },
     row: { flexDirection: 'row', gap: spacing.sm },
     label: { width: '22%' },
-    value: { flex: 1, gap: spacing.xs },
+    column: { flex: 1 },
+    values: { gap: spacing.xs },
     divider: { marginVertical: spacing.xs },
 });
