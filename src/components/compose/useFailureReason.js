@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { canPlanSend, isPlanError } from '~/global/compose/sendChecks';
 import { getErrorText } from '~/global/i18n/errorText';
 import { usePlanStatus } from '~/hooks/usePlanStatus';
@@ -13,7 +14,8 @@ export function useFailureReason() {
     const planStatus = usePlanStatus();
 
     function describeRefusal({ name, address, status }) {
-        return t(`refusedRecipient.${status}`, { recipient: name ? `${name} (${address})` : address });
+        const wrappingAddress = formatWrappingAddress(address);
+        return t(`refusedRecipient.${status}`, { recipient: name ? `${name} (${wrappingAddress})` : wrappingAddress });
     }
 
     return function getFailureReason({ mail, error }) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { sendMail } from '~/global/compose/sending';
 import { saveContact } from '~/global/contacts/contacts';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
@@ -28,7 +29,9 @@ describe('a refused mail to a contact', () => {
     });
 
     test("has the contact's name and address in its failure reason", async () => {
-        expect(await screen.findByText(`Priya Raman (${address}) didn’t get it`, { exact: false })).toBeOnTheScreen();
+        const expectedText = `Priya Raman (${formatWrappingAddress(address)}) didn’t get it`;
+
+        expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen();
     });
 });
 
