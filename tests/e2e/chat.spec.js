@@ -64,6 +64,20 @@ test('a reaction from the long-press menu reaches the sender', async ({ page }) 
     await expect.poll(listPeerMessages).toMatchObject([{ reactions: [{ emoji: '👍' }] }]);
 });
 
+test('a double tap on Send forwards one copy', async ({ page }) => {
+    const { listPeerMessages } = await openChatWithQuestion(page);
+    await longPress(getMessageText(page, QUESTION));
+    await clickButton(page, 'Forward');
+    await page.getByRole('radio', { name: 'Mara Okafor' }).click();
+
+    await page.getByRole('button', { name: 'Send', exact: true }).dblclick({ delay: 60 });
+
+    // The queue keeps its order, so a second copy would arrive before this text.
+    await expect(page.getByText('Forward to')).toBeHidden();
+    await sendFromComposer(page, 'Done');
+    await expect.poll(listPeerMessages).toMatchObject([{ text: QUESTION }, { text: QUESTION }, { text: 'Done' }]);
+});
+
 test('a swipe to the right quotes the message in the reply', async ({ page }) => {
     const { listPeerMessages } = await openChatWithQuestion(page);
 

@@ -30,8 +30,11 @@ export default function ForwardMessageScreen({ navigation, route }) {
     const clearSearch = () => setSearchText('');
     const forwarding = useAsyncAction(
         async () => {
-            await dispatch(forwardMessage(messageId, target.id));
-            showChat(navigation, target.id);
+            // The second press of a double tap arrives while the screen is closing.
+            if (navigation.isFocused()) {
+                await dispatch(forwardMessage(messageId, target.id));
+                showChat(navigation, target.id);
+            }
         },
         { area: 'chat', showsSnackbar: true },
     );
