@@ -25,12 +25,14 @@ export function hasTruncatedNames(people) {
 }
 
 /** Returns the sentence for an entry of `getConversationEvents`. */
-export function getEventText(t, { type, people, groupName }, nameOptions) {
+export function getEventText(t, { type, people, groupName }, { isComplete, isFormerMember }) {
     const otherPeople = people.filter(person => !person.isSelf);
     const includesSelf = otherPeople.length < people.length;
     const namedPeople = includesSelf ? [{ displayName: t('contacts:you') }, ...otherPeople] : otherPeople;
+    const context = isFormerMember ? 'formerMember' : undefined;
     if (type === 'entered' && people.length === 0) {
-        return t('groups:events.enteredAlone');
+        return t('groups:events.enteredAlone', { context });
     }
-    return t(`groups:events.${type}`, { names: formatNames(t, namedPeople, nameOptions), count: people.length, groupName });
+    const names = formatNames(t, namedPeople, { isComplete });
+    return t(`groups:events.${type}`, { names, count: people.length, groupName, context });
 }
