@@ -144,6 +144,8 @@ test('a draft, typing and no connection in the list', async ({ page }) => {
     await reportTyping(mara.session, conversationId, true);
     await captureText(page, 'typing…', 'list-typing');
 
+    await reportTyping(mara.session, conversationId, false);
+    await expect(page.getByText('typing…')).toBeHidden();
     await page.context().setOffline(true);
     await captureText(page, /^Offline/, 'list-offline');
 });

@@ -51,5 +51,5 @@ export default function ChatFooter({ conversation, children }) {
 }
 
 const styles = StyleSheet.create({
-    notice: { marginBottom: spacing.md },
+    notice: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

@@ -35,7 +35,7 @@ export default function ChatPreview({ chat }) {
         <View style={styles.preview}>
             {deliveryState && <DeliveryMark deliveryState={deliveryState} />}
             {prefix && (
-                <Text variant="secondary" color={prefixColor} numberOfLines={1} style={styles.prefix}>
+                <Text variant="secondary" color={prefixColor} numberOfLines={1} ellipsizeMode="middle" style={styles.prefix}>
                     {prefix}
                 </Text>
             )}

@@ -1,8 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
 import LinkSheet from '~/components/message/LinkSheet';
 import { canRespondIn } from '~/global/chat/permissions';
+import { spacing } from '~/global/theme';
 
 import ChatFooter from './ChatFooter';
 import Composer from './Composer';
@@ -42,7 +44,7 @@ export default function ChatView({ conversation, initialStart }) {
                 onRestart={restartList}
             />
             {!conversation.peer?.isBlocked && (
-                <KeyChangeNotice addresses={conversation.members.map(member => member.address)} />
+                <KeyChangeNotice addresses={conversation.members.map(member => member.address)} style={styles.notice} />
             )}
             <ChatFooter conversation={conversation}>
                 {editedMessage ? (
@@ -67,3 +69,7 @@ export default function ChatView({ conversation, initialStart }) {
         </MessageActionsContext>
     );
 }
+
+const styles = StyleSheet.create({
+    notice: { marginHorizontal: spacing.md },
+});

@@ -69,7 +69,7 @@ export default function AlbumBody({ message, status, cornerStyle, pressableProps
                         <Touchable
                             label={`${t('download')}, ${status.timeLeftText}`}
                             onPress={download}
-                            style={[styles.scrim, styles.downloadButton]}
+                            style={styles.downloadButton}
                         >
                             <Icon name="tray-arrow-down" size={20} color="onMedia" />
                             <Text variant="secondary" weight="medium" color="onMedia">
@@ -97,6 +97,9 @@ const useStyles = makeStyles(({ colors }) => ({
         gap: spacing.sm,
         minHeight: sizes.touchTarget,
         paddingHorizontal: spacing.lg,
+        borderRadius: radii.full,
+        // Opaque, so that the gap between two tiles does not show behind the label.
+        backgroundColor: colors.mediaBackground,
     },
     meta: {
         position: 'absolute',
