@@ -4,11 +4,12 @@ import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { sendMail } from '~/global/compose/sending';
 import { saveContact } from '~/global/contacts/contacts';
 import { updatePrivacySettings } from '~/global/contacts/privacy';
+import { leaveGroup } from '~/global/groups/groups';
 import { lookUpKeys } from '~/global/trust/keyPins';
 
 import { createDirectChat, listSentTexts, sendText, signUpContacts } from '../../../../tests/support/chat';
 import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
-import { replaceServerKeys } from '../../../../tests/support/groups';
+import { createTestGroup, replaceServerKeys } from '../../../../tests/support/groups';
 import { pressButton, pressDrawerEntry } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
@@ -85,4 +86,20 @@ describe('a chat message that a key change holds', () => {
         await screen.findByText('Held until you accept the new safety number.');
         expect(screen.queryByText(/Mara|Is that you/, { includeHiddenElements: true })).toBeNull();
     });
+});
+
+test('Retry sends a held group message after the member with the changed key has left', async () => {
+    const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
+    const conversationId = await createTestGroup(robin, mara);
+    await replaceServerKeys(mara);
+    await lookUpKeys(robin.session, [mara.address]);
+    await sendText(robin, conversationId, 'Is that you?');
+    await leaveGroup(mara.session, conversationId);
+    await synchronizeDevices(robin);
+    const user = await renderApp(robin);
+    await pressDrawerEntry(user, 'Outbox');
+
+    await pressButton(user, 'Retry');
+
+    expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
 });
