@@ -37,7 +37,7 @@ function VaultResults({ searchText, filter, onClearSearch }) {
         return <ErrorState error={error} area="vault" onRetry={refetch} />;
     }
     if (!items) {
-        return <SkeletonRows />;
+        return <SkeletonRows hasTiles />;
     }
     if (items.length > 0) {
         return <VaultItemList items={items} searchText={searchText} />;

@@ -44,7 +44,7 @@ export default function AliasesScreen() {
             return <ErrorState error={error} onRetry={refetch} />;
         }
         if (!aliases || (aliases.length === 0 && syncProgress?.isInitialSync)) {
-            return <SkeletonRows rowCount={5} lineCount={3} avatarSize={0} />;
+            return <SkeletonRows rowCount={5} lineCount={3} avatarSize={0} hasCards />;
         }
         if (aliases.length === 0) {
             return <EmptyState icon="shield-account-outline" title={t('empty.title')} message={t('empty.message')} />;

@@ -29,10 +29,7 @@ export default function ContactsScreen({ navigation }) {
         if (error) {
             return <ErrorState error={error} onRetry={refetch} />;
         }
-        if (!contacts) {
-            return <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />;
-        }
-        if (contacts.length === 0) {
+        if (contacts?.length === 0) {
             return (
                 <EmptyState
                     icon="account-multiple-outline"
@@ -64,7 +61,7 @@ export default function ContactsScreen({ navigation }) {
 function ContactList({ contacts, onSelect }) {
     const { t } = useTranslation('contacts');
     const [searchText, setSearchText] = useState('');
-    const matches = filterPeople(contacts, searchText);
+    const matches = filterPeople(contacts ?? [], searchText);
     const clearSearch = () => setSearchText('');
     useBackHandler(searchText !== '', clearSearch);
 
@@ -76,7 +73,8 @@ function ContactList({ contacts, onSelect }) {
                 placeholder={t('list.search')}
                 style={styles.search}
             />
-            {matches.length === 0 ? (
+            {!contacts && <SkeletonRows avatarSize={PERSON_AVATAR_SIZE} />}
+            {contacts && matches.length === 0 && (
                 <EmptyState
                     icon="account-search-outline"
                     title={t('list.noMatchesTitle')}
@@ -84,7 +82,8 @@ function ContactList({ contacts, onSelect }) {
                     actionLabel={t('actions.clearSearch')}
                     onAction={clearSearch}
                 />
-            ) : (
+            )}
+            {matches.length > 0 && (
                 <FlashList
                     data={matches}
                     keyExtractor={person => person.address}

@@ -40,10 +40,10 @@ function DeviceList() {
         return (
             <View style={styles.content}>
                 <ListSection title={t('devices.current')}>
-                    <SkeletonRows rowCount={1} />
+                    <SkeletonRows rowCount={1} hasTiles />
                 </ListSection>
                 <ListSection title={t('devices.others')}>
-                    <SkeletonRows rowCount={2} />
+                    <SkeletonRows rowCount={2} hasTiles />
                 </ListSection>
             </View>
         );

@@ -40,7 +40,7 @@ export default function VaultScreen() {
                 <Screen isTab>
                     {header}
                     <ConnectionBanner />
-                    {error ? <ErrorState error={error} area="vault" onRetry={refetch} /> : <SkeletonRows />}
+                    {error ? <ErrorState error={error} area="vault" onRetry={refetch} /> : <SkeletonRows hasTiles />}
                 </Screen>
             );
     }
