@@ -43,7 +43,7 @@ export default function PlanChooser({ catalogue, status, subscription, onPurchas
 
     return (
         <>
-            <ConnectionRequiredBanner />
+            <ConnectionRequiredBanner gutter={spacing.lg} />
             <ScrollView contentContainerStyle={styles.content}>
                 <View style={styles.introduction}>
                     <PlanBadge status={status} style={styles.badge} />

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import Button from '~/components/Button';
 import { formatWrappingAddress } from '~/components/contacts/addressText';
 import EmptyState from '~/components/EmptyState';
+import { spacing } from '~/global/theme';
 import { useCopyText } from '~/hooks/useCopyText';
 import { selectAddress } from '~/store/reducers/session';
 
@@ -53,5 +54,5 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
 }
 
 const styles = StyleSheet.create({
-    address: { maxWidth: '100%' },
+    address: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -26,7 +26,7 @@ function RecordingPreview({ attachment }) {
         <View style={[styles.field, styles.previewField]}>
             <PlayButton isPlaying={track.isPlaying} bubbleColors={FIELD_COLORS} onPress={track.toggle} />
             <WaveformSlider track={track} bubbleColors={FIELD_COLORS} />
-            <Text variant="secondary" color="onSurfaceVariant" style={styles.time}>
+            <Text variant="secondary" color="onSurfaceVariant" style={[styles.time, styles.previewTime]}>
                 {formatDuration((attachment.durationMs * (1 - track.progress)) / 1000)}
             </Text>
         </View>
@@ -109,5 +109,6 @@ const useStyles = makeStyles(({ colors }) => ({
     recordingField: { paddingLeft: spacing.md },
     previewField: { paddingRight: spacing.md },
     time: { marginRight: 2, fontVariant: ['tabular-nums'] },
+    previewTime: { marginLeft: spacing.sm },
     hint: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 }));

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import ConnectionBanner from '~/components/ConnectionBanner';
 import { spacing } from '~/global/theme';
 
-/** The connection banner of a form whose request cannot be queued. */
-export default function ConnectionRequiredBanner() {
+/** The connection banner of a form whose request cannot be queued. `gutter` is the form's horizontal margin. */
+export default function ConnectionRequiredBanner({ gutter = spacing.xl }) {
     const { t } = useTranslation('settings');
 
-    return <ConnectionBanner offlineMessage={t('connectionRequired')} style={styles.banner} />;
+    return (
+        <ConnectionBanner offlineMessage={t('connectionRequired')} style={[styles.banner, { marginHorizontal: gutter }]} />
+    );
 }
 
 const styles = StyleSheet.create({
