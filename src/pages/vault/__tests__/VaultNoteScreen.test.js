@@ -1,11 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { synchronizeDevices } from '../../../../tests/support/devices';
 import { fillFields, pressButton, pressTab } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { signUpVaultDevice } from '../../../../tests/support/vault';
 
 let device;
 let user;
+
+/** Other queries keep working, because background work runs them at any moment. */
+function failItemQueries(database) {
+    const { query } = database;
+    return jest
+        .spyOn(database, 'query')
+        .mockImplementation((sql, parameters) =>
+            sql.includes('FROM vaultItems') ? Promise.reject(new Error('SQLITE_BUSY')) : query(sql, parameters),
+        );
+}
 
 beforeEach(async () => {
     device = await signUpVaultDevice();
@@ -36,7 +47,8 @@ test('Retry opens a note that failed to load', async () => {
     await fillFields(user, { Title: 'Door code' });
     await pressButton(user, 'Back');
     await screen.findByRole('button', { name: 'Door code' });
-    const querySpy = jest.spyOn(device.session.database, 'query').mockRejectedValue(new Error('SQLITE_BUSY'));
+    await synchronizeDevices(device);
+    const querySpy = failItemQueries(device.session.database);
     await pressButton(user, 'Door code');
     await screen.findByText('That didn’t load');
     querySpy.mockRestore();
