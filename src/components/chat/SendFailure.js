@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
+import { useUnacceptedAddresses } from '~/components/contacts/useUnacceptedAddresses';
 import Text from '~/components/Text';
 import { getErrorText } from '~/global/i18n/errorText';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { retryOutboxItem } from '~/store/actions/compose';
-import { useGetConversationQuery } from '~/store/queries/groups';
 
 import DeliveryMark from './DeliveryMark';
 
@@ -26,19 +26,16 @@ export default function SendFailure({ message }) {
 function KeyChangeFailure({ message: { id, conversationId, sendError } }) {
     const { t } = useTranslation('chat');
     const navigation = useNavigation();
-    const { currentData: conversation } = useGetConversationQuery(conversationId);
-    const changedMember = conversation?.members.find(
-        member => member.hasKeyChanged && sendError.details.addresses.includes(member.address),
-    );
+    const [unacceptedAddress] = useUnacceptedAddresses(sendError, conversationId);
 
-    if (!changedMember) {
+    if (!unacceptedAddress) {
         return <RetryableFailure messageId={id} reason={t('heldMessage.released')} />;
     }
     return (
         <FailureRow
             reason={getErrorText(sendError, 'chat')}
             label={t('heldMessage.review')}
-            onPress={() => navigation.navigate('SafetyNumber', { address: changedMember.address })}
+            onPress={() => navigation.navigate('SafetyNumber', { address: unacceptedAddress })}
         />
     );
 }

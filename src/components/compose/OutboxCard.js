@@ -8,28 +8,18 @@ import Banner from '~/components/Banner';
 import Button from '~/components/Button';
 import Card from '~/components/Card';
 import KeyChangeNotice from '~/components/contacts/KeyChangeNotice';
+import { useUnacceptedAddresses } from '~/components/contacts/useUnacceptedAddresses';
 import FileTransferProgress from '~/components/files/FileTransferProgress';
 import { useFileTransfer } from '~/components/files/useFileTransfer';
 import Text from '~/components/Text';
 import { formatListTime } from '~/global/i18n/formatters';
 import { spacing } from '~/global/theme';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
-import { useGetPeopleQuery } from '~/store/queries/contacts';
-import { useGetConversationQuery } from '~/store/queries/groups';
 
 import { getShownState, STATE_APPEARANCES } from './outboxState';
 import { useFailureReason } from './useFailureReason';
 import { useOutboxActions } from './useOutboxActions';
 import { useOutboxSummary } from './useOutboxSummary';
-
-/** Returns whether a remaining recipient has a key change that no device has accepted, so that a retry would fail again. */
-function useIsHeldByKeyChange({ error, conversationId }) {
-    const isKeyChange = error?.code === 'key_changed';
-    const { currentData: people } = useGetPeopleQuery(error?.details.addresses, { skip: !isKeyChange });
-    const { currentData: conversation } = useGetConversationQuery(conversationId, { skip: !isKeyChange || !conversationId });
-    const isRecipient = ({ address }) => !conversation || conversation.members.some(member => member.address === address);
-    return isKeyChange && (!people || people.some(person => person.hasKeyChanged && isRecipient(person)));
-}
 
 function OutboxCard({ item }) {
     const { t } = useTranslation('compose');
@@ -40,7 +30,7 @@ function OutboxCard({ item }) {
     const { mail, conversationId, error } = item;
     const state = getShownState(item, connectionStatus);
     const isPartlyDelivered = state === 'partlyDelivered';
-    const isHeld = useIsHeldByKeyChange(item);
+    const isHeld = useUnacceptedAddresses(error, conversationId).length > 0;
     const canRetry = (state === 'failed' && !isHeld) || (state === 'queued' && connectionStatus !== 'offline');
 
     return (
