@@ -7,6 +7,7 @@ import { drawSamplePhoto } from '../../dev/fakes/sampleMedia';
 import { expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { exchangeMail } from '../support/mailbox';
+import { holdRequests } from '../support/playwright/faults';
 import { clickButton } from '../support/playwright/forms';
 import { sendExternalMail } from '../support/server';
 
@@ -49,6 +50,28 @@ test('a photo inside the body opens in the viewer', async ({ page }) => {
     await clickButton(page, 'ridge.jpg');
 
     await expect(page.getByRole('img', { name: 'ridge.jpg' })).toBeVisible();
+});
+
+test('the attachments keep their position while a photo loads into the body', async ({ page }) => {
+    const content = Buffer.concat([await drawSamplePhoto(), Buffer.alloc(100_000)]);
+    const releaseDownloads = await holdRequests(page, /\/media\//);
+    await openThread(page, [
+        {
+            html: '<img src="cid:part1" alt="Ridge">',
+            attachments: [
+                { filename: 'ridge.jpg', cid: 'part1', content },
+                { filename: 'lease.pdf', content: 'Lease' },
+            ],
+        },
+    ]);
+    const row = page.getByRole('button', { name: 'lease.pdf', exact: true });
+    const expectedY = (await row.boundingBox()).y;
+
+    releaseDownloads();
+
+    const photo = page.frameLocator('iframe[title="Message body"]').getByRole('img', { name: 'Ridge' });
+    await expect(photo).toBeInViewport({ ratio: 0.9 });
+    expect((await row.boundingBox()).y).toBe(expectedY);
 });
 
 test('deleting the latest message of a thread expands the one before it', async ({ page }) => {

@@ -3,6 +3,7 @@ import { deleteMailPermanently, updateMail } from '~/global/mail/actions';
 import { setRecord } from '~/global/records/records';
 import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
+import { drawSamplePhoto } from '../../dev/fakes/sampleMedia';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
 import { createSender } from '../support/mailEntities';
@@ -49,6 +50,25 @@ test('newsletter', async ({ page }) => {
     await captureScreen(page, 'images-loaded');
     await page.getByRole('button', { name: 'Unsubscribe' }).click();
     await captureScreen(page, 'unsubscribe');
+});
+
+test('photos inside the body', async ({ page }) => {
+    const device = await signUpDevice();
+    // Bytes after the end of a JPEG are ignored; they give the drawing a photo's size.
+    const content = Buffer.concat([await drawSamplePhoto(), Buffer.alloc(100_000)]);
+    await sendExternalMail({
+        to: device.address,
+        subject: 'From the ridge',
+        html: '<p>Two from this morning.</p><p><img src="cid:ridge" alt="Ridge"></p><p><img src="cid:lake" alt="Lake"></p>',
+        attachments: ['ridge', 'lake'].map(name => ({ filename: `${name}.jpg`, cid: name, content })),
+    });
+    await openSignedInApp(page, device);
+    const releaseDownloads = await holdRequests(page, /\/media\//);
+    await openMail(page, 'From the ridge');
+    await captureScreen(page, 'inline-photos-loading');
+    releaseDownloads();
+    await expect(page.frameLocator('iframe[title="Message body"]').getByRole('img', { name: 'Ridge' })).toBeVisible();
+    await captureScreen(page, 'inline-photos');
 });
 
 test('end-to-end thread', async ({ page }) => {

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import Card from '~/components/Card';
 import IconButton from '~/components/IconButton';
 import IconTile from '~/components/IconTile';
+import ProgressBar from '~/components/ProgressBar';
 import Text from '~/components/Text';
 import Touchable from '~/components/Touchable';
 import { getSafeFileName } from '~/global/files/fileNames';
@@ -13,7 +14,7 @@ import { spacing } from '~/global/theme';
 import { cancelTransfer } from '~/store/actions/files';
 
 import { getFileIcon } from './fileIcons';
-import FileTransferProgress from './FileTransferProgress';
+import { getTransferText } from './transferText';
 import { useFileTransfer } from './useFileTransfer';
 
 /** A card for one file. `detail` replaces its size; a running transfer replaces both and offers Cancel. */
@@ -22,6 +23,7 @@ export default function FileRow({ file, detail, isBusy = false, onPress, onRemov
     const dispatch = useDispatch();
     const transfer = useFileTransfer(file.storageKey);
     const fileName = getSafeFileName(file);
+    const caption = transfer ? getTransferText(t, transfer) : (detail ?? formatBytes(file.sizeBytes));
 
     function getButtonProps() {
         if (onRemove) {
@@ -52,13 +54,10 @@ export default function FileRow({ file, detail, isBusy = false, onPress, onRemov
                 <Text variant="secondary" weight="semibold" numberOfLines={1} ellipsizeMode="middle">
                     {fileName}
                 </Text>
-                {transfer ? (
-                    <FileTransferProgress transfer={transfer} />
-                ) : (
-                    <Text variant="caption" color="onSurfaceVariant">
-                        {detail ?? formatBytes(file.sizeBytes)}
-                    </Text>
-                )}
+                <Text variant="caption" color="onSurfaceVariant">
+                    {caption}
+                </Text>
+                {transfer && <ProgressBar progress={transfer.progress} label={caption} style={styles.progress} />}
             </View>
         </>
     );
@@ -80,6 +79,8 @@ export default function FileRow({ file, detail, isBusy = false, onPress, onRemov
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center' },
     summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
-    texts: { flex: 1 },
+    // A press is lost if its target is the progress bar and the transfer ends.
+    texts: { flex: 1, pointerEvents: 'none' },
+    progress: { marginTop: 2 },
     button: { marginRight: spacing.xs },
 });

@@ -27,11 +27,40 @@ function KeyWarning({ address }) {
     return <Banner isInline tone="warning" icon="shield-alert-outline" message={t('security.keyChanged')} />;
 }
 
-function MessageContent({ message }) {
+function BodyWithAttachments({ message }) {
     const { t } = useTranslation('message');
     const { content } = message;
+    const { files, inlineImages } = splitAttachments(content);
+    // A photo increases the body's height when it loads, which would move a list below the body during a press.
+    const hasInlinePhoto = files.some(file => inlineImages.includes(file));
 
-    if (!content) {
+    if (!content.html && !content.text.trim()) {
+        return (
+            <>
+                <Text color="onSurfaceVariant">{t('body.empty')}</Text>
+                <AttachmentList files={files} />
+            </>
+        );
+    }
+    return (
+        <>
+            {hasInlinePhoto && <AttachmentList files={files} isHorizontal />}
+            <MailBody
+                content={content}
+                alias={getMailAlias(message)}
+                canLoadRemoteImages
+                isHistoryCollapsible={!isForward(message)}
+            >
+                {!hasInlinePhoto && <AttachmentList files={files} />}
+            </MailBody>
+        </>
+    );
+}
+
+function MessageContent({ message }) {
+    const { t } = useTranslation('message');
+
+    if (!message.content) {
         return (
             <Banner
                 isInline
@@ -45,17 +74,7 @@ function MessageContent({ message }) {
     return (
         <>
             <UnsubscribeNotice message={message} />
-            {content.html || content.text.trim() ? (
-                <MailBody
-                    content={content}
-                    alias={getMailAlias(message)}
-                    canLoadRemoteImages
-                    isHistoryCollapsible={!isForward(message)}
-                />
-            ) : (
-                <Text color="onSurfaceVariant">{t('body.empty')}</Text>
-            )}
-            <AttachmentList files={splitAttachments(content).files} />
+            <BodyWithAttachments message={message} />
         </>
     );
 }

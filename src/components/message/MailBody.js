@@ -23,9 +23,16 @@ const MAX_HEIGHT = 200000;
 
 /**
  * Shows the body of mail `content` (`{html, text, attachments}`) without running or loading anything that it refers to.
- * `alias` is the sender for its mailto links.
+ * `alias` is the sender for its mailto links. `children` follow the body once its height is known, so they do not move.
  */
-export default function MailBody({ content, alias, canLoadRemoteImages = false, isHistoryCollapsible = false, style }) {
+export default function MailBody({
+    content,
+    alias,
+    canLoadRemoteImages = false,
+    isHistoryCollapsible = false,
+    style,
+    children,
+}) {
     const { html, text, attachments } = content;
     const { t } = useTranslation('message');
     const styles = useStyles();
@@ -35,7 +42,7 @@ export default function MailBody({ content, alias, canLoadRemoteImages = false, 
     const { handleLinkPress, linkSheetProps } = useLinkPress(alias);
     const remoteLoader = useImageLoader(loadRemoteImages);
     const { images: inlineImages, load: loadAttachments, error: inlineError } = useImageLoader(loadInlineImages);
-    const [height, setHeight] = useState(INITIAL_HEIGHT);
+    const [height, setHeight] = useState(null);
     const [isHistoryShown, setIsHistoryShown] = useState(false);
 
     const fullHtml = useMemo(() => getContentHtml({ html, text }), [html, text]);
@@ -48,6 +55,7 @@ export default function MailBody({ content, alias, canLoadRemoteImages = false, 
         const appearance = { themeColors: colors, lightColors: LIGHT_COLORS, fontScale };
         return renderMailDocument(shownHtml, { appearance, remoteImages: remoteLoader.images, inlineImages });
     }, [shownHtml, colors, fontScale, remoteLoader.images, inlineImages]);
+    const isMeasured = height !== null;
     const blockedUrls = remoteImageUrls.filter(url => !remoteLoader.images.has(url));
 
     const inlineAttachments = useMemo(() => splitAttachments({ html, attachments }).inlineImages, [html, attachments]);
@@ -83,9 +91,9 @@ export default function MailBody({ content, alias, canLoadRemoteImages = false, 
                 accessibilityLabel={t('body.label')}
                 onHeightChange={setHeight}
                 onLinkPress={handleLinkPress}
-                style={[hasOwnColors && styles.lightCard, { height: Math.min(height, MAX_HEIGHT) }]}
+                style={[hasOwnColors && styles.lightCard, { height: Math.min(height ?? INITIAL_HEIGHT, MAX_HEIGHT) }]}
             />
-            {historyIndex !== null && (
+            {isMeasured && historyIndex !== null && (
                 <Chip
                     icon={isHistoryShown ? 'chevron-up' : 'dots-horizontal'}
                     label={isHistoryShown ? t('body.hideHistory') : t('body.showHistory')}
@@ -93,6 +101,7 @@ export default function MailBody({ content, alias, canLoadRemoteImages = false, 
                     style={styles.historyToggle}
                 />
             )}
+            {isMeasured && children}
             <LinkSheet {...linkSheetProps} />
         </View>
     );
