@@ -8,6 +8,7 @@ import Touchable from '~/components/Touchable';
 import { addRecipients, commitTypedText, editRecipient, removeRecipient, setTypedText } from '~/global/compose/draft';
 import { listAddresses } from '~/global/compose/recipients';
 import { radii, sizes, spacing } from '~/global/theme';
+import { useMailDomain } from '~/hooks/useMailDomain';
 import { useSuggestRecipientsQuery } from '~/store/queries/compose';
 
 import { useFieldStyles } from './fieldStyles';
@@ -31,6 +32,7 @@ function RecipientField({
 }) {
     const { t } = useTranslation('compose');
     const fieldStyles = useFieldStyles();
+    const mailDomain = useMailDomain();
     const inputRef = useRef(null);
     const suggestionQuery = useSuggestRecipientsQuery(
         { text, excludedAddresses: listAddresses(recipients) },
@@ -117,7 +119,11 @@ function RecipientField({
             </View>
             {firstErrorAddress !== undefined && (
                 <Text variant="caption" color="error" aria-live="polite" style={fieldStyles.error}>
-                    {t(`recipientError.${getRecipientStatus(firstErrorAddress)}`, { address: firstErrorAddress })}
+                    {t(`recipientError.${getRecipientStatus(firstErrorAddress)}`, {
+                        address: firstErrorAddress,
+                        mailDomain,
+                        context: firstErrorAddress.includes('@') ? undefined : 'noDomain',
+                    })}
                 </Text>
             )}
             {isActive && text !== '' && (

@@ -83,6 +83,20 @@ test('pressing an invalid chip turns it back into text', async () => {
     expect(screen.getByLabelText('To')).toHaveDisplayValue('nora.berg');
 });
 
+test.each([
+    [
+        'nora.berg',
+        '“nora.berg” is missing an ending such as @letterlock.test. Tap it to finish the address or pick a suggestion.',
+    ],
+    ['nora@example', '“nora@example” isn’t a mail address. Tap it to correct it.'],
+])('the error for the recipient %s names its cause', async (typedText, expectedError) => {
+    user = await renderApp(device);
+
+    await writeMail(user, { To: typedText, Subject: 'Lunch' });
+
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+});
+
 test('Return after part of a name takes the first suggestion', async () => {
     await saveContact(device.session, { name: 'Landlady', address: 'office@example.com' });
     user = await renderApp(device);
