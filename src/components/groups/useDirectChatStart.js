@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
-import { startDirectChat } from '~/store/actions/groups';
+import { openDirectChat } from '~/store/actions/chat';
 
 import { showChat } from './showChat';
 
@@ -11,7 +11,7 @@ export function useDirectChatStart() {
     const dispatch = useDispatch();
     const navigation = useNavigation();
 
-    return useAsyncAction(async address => showChat(navigation, await dispatch(startDirectChat(address))), {
+    return useAsyncAction(async address => showChat(navigation, await dispatch(openDirectChat(address))), {
         area: 'contacts',
         showsSnackbar: true,
     });

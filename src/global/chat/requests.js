@@ -1,23 +1,28 @@
 import { postRequestAcceptance } from '~/global/api/conversations';
 import { blockAddress } from '~/global/contacts/blocking';
 import { saveContact } from '~/global/contacts/contacts';
-import { getConversation } from '~/global/conversations/conversations';
+import { getConversation, startDirectChat } from '~/global/conversations/conversations';
 import { CONVERSATION_TOPIC } from '~/global/conversations/topics';
 import { leaveGroup } from '~/global/groups/groups';
 
 import { deleteChat } from './deletion';
 import { getConversationQueue } from './outboxQueue';
 import { repeatReadReceipts } from './receipts';
+import { getLastPosition } from './timeline';
 
-/** The sender of a direct request becomes a contact. The reads that the server withheld until now are repeated. */
-export async function acceptChatRequest(session, conversationId) {
-    const { peer } = await getConversation(session, conversationId);
-    await session.outbox.enqueue({
+function enqueueAcceptance(session, conversationId) {
+    return session.outbox.enqueue({
         type: 'conversation.accept',
         queue: getConversationQueue(conversationId),
         payload: { conversationId },
         entityIds: [conversationId],
     });
+}
+
+/** The sender of a direct request becomes a contact. The reads that the server withheld until now are repeated. */
+export async function acceptChatRequest(session, conversationId) {
+    const { peer } = await getConversation(session, conversationId);
+    await enqueueAcceptance(session, conversationId);
     if (peer && !peer.isContact) {
         await saveContact(session, { address: peer.address });
     }
@@ -34,6 +39,19 @@ export async function declineChatRequest(session, conversationId, { blocksReques
         await blockAddress(session, requester.address);
     }
     await deleteChat(session, conversationId);
+}
+
+/**
+ * Like `startDirectChat`, and also accepts a request from `address` that the user has deleted. A request that has messages
+ * stays pending, because accepting it reports the user's reads.
+ */
+export async function openDirectChat(session, address) {
+    const conversationId = await startDirectChat(session, address);
+    const { isRequest, clearedPosition } = await getConversation(session, conversationId);
+    if (isRequest && (await getLastPosition(session, conversationId)) <= clearedPosition) {
+        await enqueueAcceptance(session, conversationId);
+    }
+    return conversationId;
 }
 
 async function clearRequestFlag(transaction, conversationId) {

@@ -16,7 +16,7 @@ import { replaceIfFocused } from '~/global/focusedNavigation';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useBackHandler } from '~/hooks/useBackHandler';
-import { startDirectChat } from '~/store/actions/groups';
+import { openDirectChat } from '~/store/actions/chat';
 import { useListChatCandidatesQuery } from '~/store/queries/chat';
 
 export default function NewChatScreen({ navigation }) {
@@ -29,7 +29,7 @@ export default function NewChatScreen({ navigation }) {
     const chatStart = useAsyncAction(
         async ({ address }) => {
             setSelectedAddress(address);
-            replaceIfFocused(navigation, 'Chat', { conversationId: await dispatch(startDirectChat(address)) });
+            replaceIfFocused(navigation, 'Chat', { conversationId: await dispatch(openDirectChat(address)) });
         },
         { area: 'contacts' },
     );

@@ -19,6 +19,7 @@ export const deleteMessage = createSessionThunk(deletion.deleteMessage);
 export const setReaction = createSessionThunk(reactions.setReaction);
 export const markMessagesRead = createSessionThunk(receipts.markMessagesRead);
 
+export const openDirectChat = createSessionThunk(requests.openDirectChat);
 export const acceptChatRequest = createSessionThunk(requests.acceptChatRequest);
 export const declineChatRequest = createSessionThunk(requests.declineChatRequest);
 export const deleteChat = createSessionThunk(deletion.deleteChat);

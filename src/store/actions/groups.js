@@ -3,7 +3,6 @@ import * as groups from '~/global/groups/groups';
 import * as invites from '~/global/groups/invites';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
-export const startDirectChat = createSessionThunk(conversations.startDirectChat);
 export const setConversationMuted = createSessionThunk(conversations.setConversationMuted);
 
 export const createConversationId = createSessionThunk(session => session.cipher.createId());

@@ -1,6 +1,6 @@
 import { listChats } from '~/global/chat/chatList';
 import { markMessagesRead } from '~/global/chat/receipts';
-import { acceptChatRequest, declineChatRequest } from '~/global/chat/requests';
+import { acceptChatRequest, declineChatRequest, openDirectChat } from '~/global/chat/requests';
 import { getBlockedPeople, getPerson } from '~/global/contacts/people';
 import { addMembers, promoteMember, removeMember } from '~/global/groups/groups';
 
@@ -65,6 +65,28 @@ describe('a direct request', () => {
         await synchronizeChats(recipient);
 
         expect((await fetchConversation(await signInDevice(recipient), conversationId)).isRequest).toBe(false);
+    });
+
+    test('stays pending when the user opens a chat with its sender', async () => {
+        await openDirectChat(recipient.session, stranger.address);
+
+        expect((await listChats(recipient.session)).requests).toMatchObject([{ id: conversationId }]);
+    });
+
+    describe('that is deleted before the user opens a chat with its sender', () => {
+        beforeEach(async () => {
+            await declineChatRequest(recipient.session, conversationId);
+            await openDirectChat(recipient.session, stranger.address);
+            await synchronizeChats(recipient);
+        });
+
+        test('is accepted on other devices', async () => {
+            expect((await fetchConversation(await signInDevice(recipient), conversationId)).isRequest).toBe(false);
+        });
+
+        test('does not make its sender a contact', async () => {
+            expect((await getPerson(recipient.session, stranger.address)).isContact).toBe(false);
+        });
     });
 });
 

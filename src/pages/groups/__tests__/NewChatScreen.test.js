@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { declineChatRequest } from '~/global/chat/requests';
 import { saveContact } from '~/global/contacts/contacts';
 import { getConversations } from '~/global/conversations/conversations';
 
+import { createDirectChat } from '../../../../tests/support/chat';
 import { signUpDevice, synchronizeDevices } from '../../../../tests/support/devices';
 import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { pauseNextCall } from '../../../../tests/support/jest/pauseNextCall';
@@ -38,4 +40,17 @@ test('a chat that is created after Back does not replace the tabs', async () => 
     await act(() => synchronizeDevices(device));
 
     expect(screen.getByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('a chat with the sender of a deleted request opens with the composer', async () => {
+    const [device, peer] = await Promise.all([signUpDevice(), signUpDevice()]);
+    await declineChatRequest(device.session, await createDirectChat(peer, device));
+    const user = await renderApp(device);
+    await pressTab(user, 'Chats');
+    await pressButton(user, 'Start a chat');
+    await user.paste(await screen.findByLabelText('Name, username or address'), peer.address);
+
+    await pressButton(user, peer.username);
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
