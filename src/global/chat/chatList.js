@@ -2,7 +2,7 @@ import { getConversations } from '~/global/conversations/conversations';
 import { getRecord, getRecords, setRecord } from '~/global/records/records';
 
 import { getMessages } from './messages';
-import { CHAT_PIN_TOPIC } from './topics';
+import { CHAT_DELETION_TOPIC, CHAT_PIN_TOPIC } from './topics';
 
 /**
  * A Conversation with what its row in the chat list shows.
@@ -20,11 +20,17 @@ const SUMMARY_QUERY = `
         (SELECT id FROM chatMessages WHERE conversationId = chat.id ORDER BY position DESC LIMIT 1) AS lastMessageId,
         (SELECT COUNT(*) FROM chatMessages WHERE conversationId = chat.id AND isUnread = 1) AS unreadCount,
         chat.lastPosition > chat.clearedPosition
-            OR EXISTS (SELECT 1 FROM conversationEvents WHERE conversationId = chat.id) AS hasHistory,
+            OR EXISTS (SELECT 1 FROM conversationEvents WHERE conversationId = chat.id AND type != 'entered') AS hasHistory,
+        EXISTS (SELECT 1 FROM conversationEvents WHERE conversationId = chat.id AND type = 'entered') AS hasEnteredEvent,
         COALESCE(membership.joinedAt, chat.createdAt) AS joinedAt
     FROM conversations AS chat
     LEFT JOIN chatDrafts AS draft ON draft.conversationId = chat.id
     LEFT JOIN conversationMembers AS membership ON membership.conversationId = chat.id AND membership.address = ?`;
+
+/** Every device creates its own `entered` event, which must not list a group that was deleted during this membership. */
+function hasActivity({ hasHistory, hasEnteredEvent, joinedAt }, deletion) {
+    return hasHistory || (hasEnteredEvent && deletion?.joinedAt !== joinedAt);
+}
 
 function compareChats(first, second) {
     return Number(second.isPinned) - Number(first.isPinned) || second.activeAt - first.activeAt;
@@ -35,11 +41,13 @@ export async function getChats(session) {
     const conversations = await getConversations(session);
     const summaries = await session.database.query(SUMMARY_QUERY, [session.address]);
     const isPinnedById = await getRecords(session, CHAT_PIN_TOPIC);
+    const deletionsById = await getRecords(session, CHAT_DELETION_TOPIC);
     const lastMessages = await getMessages(session, summaries.map(summary => summary.lastMessageId).filter(Boolean));
     const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
     const lastMessagesByChatId = new Map(lastMessages.map(message => [message.conversationId, message]));
     const chats = conversations.map(conversation => {
-        const { draftText, draftUpdatedAt, unreadCount, hasHistory, joinedAt } = summariesById.get(conversation.id);
+        const summary = summariesById.get(conversation.id);
+        const { draftText, draftUpdatedAt, unreadCount, joinedAt } = summary;
         const lastMessage = lastMessagesByChatId.get(conversation.id) ?? null;
         return {
             ...conversation,
@@ -47,7 +55,10 @@ export async function getChats(session) {
             draftText: draftText ?? '',
             unreadCount,
             isPinned: isPinnedById[conversation.id] === true,
-            activeAt: lastMessage?.sentAt ?? draftUpdatedAt ?? (hasHistory ? joinedAt : null),
+            activeAt:
+                lastMessage?.sentAt ??
+                draftUpdatedAt ??
+                (hasActivity(summary, deletionsById[conversation.id]) ? joinedAt : null),
         };
     });
     return chats.sort(compareChats);

@@ -1,6 +1,8 @@
 import { emitDeletion, postConversationClearing } from '~/global/api/chat';
+import { getConversation } from '~/global/conversations/conversations';
 import { CONVERSATION_TOPIC } from '~/global/conversations/topics';
 import { AppError } from '~/global/errors';
+import { setRecord } from '~/global/records/records';
 
 import { setChatPinned } from './chatList';
 import { saveChatDraft } from './drafts';
@@ -9,6 +11,7 @@ import { getConversationQueue } from './outboxQueue';
 import { canDeleteForEveryone } from './permissions';
 import { deleteMessageRows, eraseMessageContent, findMessageRow, isUnsent, removeMessages } from './storage';
 import { getLastPosition } from './timeline';
+import { CHAT_DELETION_TOPIC } from './topics';
 
 function enqueueDeletion(session, conversationId, payload) {
     return session.outbox.enqueue({
@@ -44,6 +47,15 @@ export async function deleteMessage(session, messageId, scope) {
     await enqueueDeletion(session, message.conversationId, { messageId, scope });
 }
 
+/** `clearedPosition` covers only messages, so a record names the membership whose `entered` event is deleted. */
+async function saveGroupDeletion(session, conversationId) {
+    const { type, members } = await getConversation(session, conversationId);
+    const membership = members.find(member => member.isSelf);
+    if (type === 'group' && membership) {
+        await setRecord(session, CHAT_DELETION_TOPIC, conversationId, { joinedAt: membership.joinedAt });
+    }
+}
+
 /** Deletes the history on all of the account's devices. Membership is unchanged, so a new message lists the chat again. */
 export async function deleteChat(session, conversationId) {
     const { outbox } = session;
@@ -54,6 +66,7 @@ export async function deleteChat(session, conversationId) {
     }
     await saveChatDraft(session, conversationId, '');
     await setChatPinned(session, conversationId, false);
+    await saveGroupDeletion(session, conversationId);
     const lastPosition = await getLastPosition(session, conversationId);
     await outbox.enqueue({
         type: 'chat.clear',

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { startSavingFormerGroupNames } from '~/global/groups/formerNames';
 import { reportBackgroundError } from '~/global/logger';
 
 import { deletionOutboxHandlers } from './deletion';
@@ -26,6 +27,7 @@ function createChatState() {
 function startChat(session) {
     startChatAutoLock(session);
     startTypingListener(session);
+    startSavingFormerGroupNames(session);
     // The initial sync reports deliveries only at its end, when it knows which messages are already read.
     session.events.on('sync:completed', () => enqueueDeliveryReceipts(session).catch(reportBackgroundError));
     session.onClose(() => session.chat.receiptMutex.waitForUnlock());

@@ -4,7 +4,7 @@ import { AppError } from '~/global/errors';
 import { getRecords, setRecord } from '~/global/records/records';
 
 import { describeMembers, getMembers } from './members';
-import { MUTE_TOPIC } from './topics';
+import { FORMER_GROUP_NAME_TOPIC, MUTE_TOPIC } from './topics';
 
 /**
  * @typedef {object} Conversation
@@ -34,13 +34,14 @@ async function queryConversations(session, condition = '', parameters = []) {
     const people = await getPeople(session, rows.map(row => row.peerAddress ?? row.addedByAddress).filter(Boolean));
     const peopleByAddress = new Map(people.map(person => [person.address, person]));
     const isMutedById = await getRecords(session, MUTE_TOPIC);
+    const formerGroupsById = await getRecords(session, FORMER_GROUP_NAME_TOPIC);
     return rows.map(({ peerAddress, addedByAddress, groupName, ...row }) => {
         const peer = peopleByAddress.get(peerAddress) ?? null;
         const requester = peer ?? peopleByAddress.get(addedByAddress) ?? null;
         return {
             ...row,
             peer,
-            title: peer?.displayName ?? groupName,
+            title: peer?.displayName ?? groupName ?? formerGroupsById[row.id]?.groupName ?? null,
             isRequest: row.isRequest === 1,
             requester: row.isRequest === 1 ? requester : null,
             isMuted: isMutedById[row.id] === true,

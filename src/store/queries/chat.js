@@ -7,7 +7,14 @@ import { getMessage, getMessageRecipients } from '~/global/chat/messages';
 import { searchChats } from '~/global/chat/search';
 import { isUnsent } from '~/global/chat/storage';
 import { getTimeline, getTimelineStart } from '~/global/chat/timeline';
-import { CHAT_DRAFT_TOPIC, CHAT_LOCK_TOPIC, CHAT_PIN_TOPIC, CHAT_TOPIC, getTypingTopic } from '~/global/chat/topics';
+import {
+    CHAT_DELETION_TOPIC,
+    CHAT_DRAFT_TOPIC,
+    CHAT_LOCK_TOPIC,
+    CHAT_PIN_TOPIC,
+    CHAT_TOPIC,
+    getTypingTopic,
+} from '~/global/chat/topics';
 import { getTypingMembers } from '~/global/chat/typing';
 import { PRIVACY_TOPIC } from '~/global/contacts/privacy';
 import { CONVERSATION_TOPICS } from '~/global/conversations/topics';
@@ -15,7 +22,7 @@ import { CONVERSATION_TOPICS } from '~/global/conversations/topics';
 import { createTopicTags, defineSessionQuery, localQueries } from './baseQueries';
 
 const MESSAGE_TOPICS = [CHAT_TOPIC, ...CONVERSATION_TOPICS];
-const LIST_TOPICS = [...MESSAGE_TOPICS, CHAT_DRAFT_TOPIC, CHAT_PIN_TOPIC];
+const LIST_TOPICS = [...MESSAGE_TOPICS, CHAT_DELETION_TOPIC, CHAT_DRAFT_TOPIC, CHAT_PIN_TOPIC];
 const LOCK_TOPICS = [CHAT_LOCK_TOPIC, PRIVACY_TOPIC];
 const UNSENT_TOPICS = ['outbox', 'connection'];
 
