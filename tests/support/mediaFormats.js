@@ -1,8 +1,36 @@
+import { applyPatches } from '~/global/files/patches';
+
 export const LOCATION = Buffer.from('+46.5586+007.8353/');
+// TIFF data whose only tag is Orientation 6, a rotation by 90 degrees.
+export const ORIENTATION_TIFF = Buffer.from('4d4d002a00000008000101120003000000010006000000000000', 'hex');
 
 /** Returns a stand-in for the handle of `fileSystem.openReader`, with `readBytes` as a Jest mock. */
 export function createReader(bytes) {
     return { sizeBytes: bytes.length, readBytes: jest.fn((offset, length) => bytes.subarray(offset, offset + length)) };
+}
+
+/** Returns `isComplete` from `findPatches`, and a copy of `input` with its patches applied in slices of `sliceBytes`. */
+export async function patchFile(findPatches, input, sliceBytes = input.length) {
+    const bytes = Buffer.from(input);
+    const { patches, isComplete } = await findPatches(createReader(input));
+    for (let offset = 0; offset < bytes.length; offset += sliceBytes) {
+        applyPatches(patches, bytes.subarray(offset, offset + sliceBytes), offset);
+    }
+    return { bytes, isComplete };
+}
+
+/** Returns the lengths, from `minLength` upward, of the prefixes of `bytes` that `findPatches` reports as complete. */
+export async function listCompletePrefixLengths(findPatches, bytes, minLength = 0) {
+    const lengths = Array.from(bytes.keys()).slice(minLength);
+    const results = await Promise.all(lengths.map(length => findPatches(createReader(bytes.subarray(0, length)))));
+    return lengths.filter((_, index) => results[index].isComplete);
+}
+
+/** Returns a copy of `bytes` with `value` at `index`, which wraps around. */
+export function corruptByte(bytes, index, value) {
+    const corruptBytes = Buffer.from(bytes);
+    corruptBytes[index % bytes.length] = value;
+    return corruptBytes;
 }
 
 /** Builds an MP4 box. */

@@ -1,8 +1,11 @@
-// Offsets in a JPEG APP1 segment, which starts with its marker (2 bytes) and its length (2).
-const IDENTIFIER_OFFSET = 4;
-const TIFF_OFFSET = 10;
-const IDENTIFIER = Array.from('Exif\0\0', character => character.charCodeAt(0));
+import { createView, decodeAscii } from './patches';
 
+// It precedes the TIFF header in a JPEG, and in the output of some PNG and WebP writers.
+const IDENTIFIER = 'Exif\0\0';
+// The limit of a JPEG segment.
+const MAX_EXIF_BYTES = 2 ** 16;
+
+const TIFF_SIGNATURE = /^(II\*\0|MM\0\*)/;
 const TIFF_HEADER_BYTES = 8;
 const LITTLE_ENDIAN_MARK = 0x4949;
 const ENTRY_COUNT_BYTES = 2;
@@ -11,18 +14,17 @@ const ENTRY_BYTES = 12;
 const ENTRY_VALUE_OFFSET = 8;
 const ORIENTATION_TAG = 0x0112;
 
-/** Returns the Orientation tag of the APP1 `segment`, or null if it has none or is not EXIF. */
-export function readOrientation(segment) {
-    const isExif = IDENTIFIER.every((byte, index) => segment[IDENTIFIER_OFFSET + index] === byte);
-    if (!isExif || segment.length < TIFF_OFFSET + TIFF_HEADER_BYTES) {
+/** Returns the Orientation tag of `tiff`, or null if it has none or is not TIFF data. */
+function readOrientation(tiff) {
+    if (tiff.length < TIFF_HEADER_BYTES || !TIFF_SIGNATURE.test(decodeAscii(tiff.subarray(0, TIFF_HEADER_BYTES)))) {
         return null;
     }
-    const tiff = new DataView(segment.buffer, segment.byteOffset + TIFF_OFFSET, segment.length - TIFF_OFFSET);
-    const isLittleEndian = tiff.getUint16(0) === LITTLE_ENDIAN_MARK;
-    const readUint16 = offset => (offset + 2 <= tiff.byteLength ? tiff.getUint16(offset, isLittleEndian) : null);
+    const view = createView(tiff);
+    const isLittleEndian = view.getUint16(0) === LITTLE_ENDIAN_MARK;
+    const readUint16 = offset => (offset + 2 <= tiff.length ? view.getUint16(offset, isLittleEndian) : null);
 
-    const directoryOffset = tiff.getUint32(4, isLittleEndian);
-    const entryCount = Math.min(readUint16(directoryOffset) ?? 0, tiff.byteLength / ENTRY_BYTES);
+    const directoryOffset = view.getUint32(4, isLittleEndian);
+    const entryCount = Math.min(readUint16(directoryOffset) ?? 0, tiff.length / ENTRY_BYTES);
     for (let index = 0; index < entryCount; index += 1) {
         const entryOffset = directoryOffset + ENTRY_COUNT_BYTES + index * ENTRY_BYTES;
         if (readUint16(entryOffset) === ORIENTATION_TAG) {
@@ -32,13 +34,20 @@ export function readOrientation(segment) {
     return null;
 }
 
-/** Builds an APP1 segment whose only EXIF tag is `orientation`, from 1 to 8. */
-export function buildOrientationSegment(orientation) {
-    const bigEndianTiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, TIFF_HEADER_BYTES];
+/** Builds TIFF data whose only tag is `orientation`, from 1 to 8. */
+function buildOrientationTiff(orientation) {
+    const bigEndianHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, TIFF_HEADER_BYTES];
     const entryCount = [0, 1];
     // ORIENTATION_TAG, type SHORT, count 1, value.
     const entry = [0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0];
     const nextDirectoryOffset = [0, 0, 0, 0];
-    const content = [...IDENTIFIER, ...bigEndianTiffHeader, ...entryCount, ...entry, ...nextDirectoryOffset];
-    return Uint8Array.of(0xff, 0xe1, 0, content.length + 2, ...content);
+    return [...bigEndianHeader, ...entryCount, ...entry, ...nextDirectoryOffset];
+}
+
+/** Returns EXIF data with only the orientation of the EXIF from `contentOffset` to `endOffset`, or null if it has none. */
+export async function reduceExif(reader, { contentOffset, endOffset }) {
+    const bytes = await reader.readBytes(contentOffset, Math.min(endOffset - contentOffset, MAX_EXIF_BYTES));
+    const tiffOffset = decodeAscii(bytes.subarray(0, IDENTIFIER.length)) === IDENTIFIER ? IDENTIFIER.length : 0;
+    const orientation = readOrientation(bytes.subarray(tiffOffset));
+    return orientation ? Uint8Array.of(...bytes.subarray(0, tiffOffset), ...buildOrientationTiff(orientation)) : null;
 }

@@ -1,10 +1,13 @@
-import { findMetadataBoxes, listChildBoxes } from './mp4';
+import { buildTypePatch, findMetadataBoxes, getContentRange, listChildBoxes, listPaddingPatches } from './mp4';
+import { checkContainment, decodeAscii, listGaps } from './patches';
 
-/** A camera writes one extent per item. Items that repeat an id share its extents, so the file's size is no bound. */
-export const MAX_METADATA_EXTENT_COUNT = 100;
+/** A camera writes one extent per tile. Items that repeat an id share its extents, so the file's size is no bound. */
+export const MAX_EXTENT_COUNT = 5000;
 
 // `mime` holds XMP. Rotation and colour are item properties, so decoding needs neither type.
 const METADATA_ITEM_TYPES = ['Exif', 'mime'];
+// Coded and derived images, Apple's rendering parameters, and padding. A `jpeg` item can hold EXIF of its own.
+const KNOWN_ITEM_TYPES = [...METADATA_ITEM_TYPES, 'hvc1', 'av01', 'avc1', 'grid', 'iden', 'iovl', 'tmap', 'uri ', 'free'];
 const MAX_META_BOX_BYTES = 4 * 2 ** 20;
 // A version (1 byte) and flags (3) start the content of `meta`, `iinf`, `infe` and `iloc`.
 const VERSION_AND_FLAGS_BYTES = 4;
@@ -61,7 +64,7 @@ async function parseItemInfo(readBytes, infoBox) {
         // The protection index.
         entry.readField(2);
         const typeOffset = entry.getFileOffset();
-        return { id, typeOffset, type: String.fromCharCode(...entry.readField(ITEM_TYPE_BYTES)) };
+        return { id, typeOffset, type: decodeAscii(entry.readField(ITEM_TYPE_BYTES)) };
     });
 }
 
@@ -91,8 +94,12 @@ function parseItemLocations(readBytes, locationBox) {
     return locations;
 }
 
-/** Returns each extent of `item` in the form that `eraseBoxes` takes. `sources` holds a byte range by construction method. */
+/** Returns the Range of each extent of `item`. `sources` holds a box by construction method. */
 function locateExtents(item, location, sources) {
+    // A derived image such as `iden` has no data.
+    if (!location && item.type === 'iden') {
+        return [];
+    }
     const source = sources[location?.constructionMethod];
     if (!source) {
         throw new RangeError(`Item ${item.id} has no location in the file or in idat`);
@@ -103,12 +110,12 @@ function locateExtents(item, location, sources) {
         if (length === 0 || contentOffset + length > source.endOffset) {
             throw new RangeError(`Extent of item ${item.id} (offset ${offset}, length ${length}) is not within its source`);
         }
-        return { typeOffset: item.typeOffset, contentOffset, endOffset: contentOffset + length };
+        return { offset: contentOffset, endOffset: contentOffset + length };
     });
 }
 
-/** Lists the extents of the metadata items in `metaBox`. Rejects with a RangeError if it cannot locate them all. */
-async function findMetadataExtents(reader, metaBox) {
+/** Returns the `items` of `metaBox`, each with its `extents`, and its `dataBox`. Rejects with a RangeError if it is damaged. */
+async function parseMetaBox(reader, metaBox) {
     const metaBytes = metaBox.endOffset - metaBox.contentOffset;
     if (metaBytes > MAX_META_BOX_BYTES) {
         throw new RangeError(`meta box of ${metaBytes} bytes exceeds MAX_META_BOX_BYTES`);
@@ -123,35 +130,53 @@ async function findMetadataExtents(reader, metaBox) {
     const items = await parseItemInfo(readBytes, infoBox);
     const locations = parseItemLocations(readBytes, locationBox);
     const sources = { [OFFSET_IN_FILE]: { contentOffset: 0, endOffset: reader.sizeBytes }, [OFFSET_IN_IDAT]: dataBox };
-    const extents = [];
-    for (const item of items.filter(({ type }) => METADATA_ITEM_TYPES.includes(type))) {
-        const itemExtents = locateExtents(item, locations.get(item.id), sources);
-        if (extents.length + itemExtents.length > MAX_METADATA_EXTENT_COUNT) {
-            throw new RangeError(`Extents of item ${item.id} exceed MAX_METADATA_EXTENT_COUNT`);
+    let extentCount = 0;
+    for (const item of items) {
+        item.extents = locateExtents(item, locations.get(item.id), sources);
+        extentCount += item.extents.length;
+        if (extentCount > MAX_EXTENT_COUNT) {
+            throw new RangeError(`Extents of item ${item.id} exceed MAX_EXTENT_COUNT`);
         }
-        extents.push(...itemExtents);
     }
-    return extents;
+    return { items, dataBox };
 }
 
-/**
- * Like `findMetadataBoxes`, for a HEIC, HEIF or AVIF photo. There `meta` is the index of the images, so it stays, and its
- * EXIF and XMP items are listed instead. `eraseBoxes` also replaces their type, because a decoder rejects empty EXIF.
- */
-export async function findHeifMetadata(reader) {
+/** Returns the PatchList for the items of `metaBox`. Rejects with a RangeError if a metadata item overlaps other data. */
+async function findItemPatches(reader, metaBox, fileBoxes) {
+    const { items, dataBox } = await parseMetaBox(reader, metaBox);
+    const metadataItems = items.filter(({ type }) => METADATA_ITEM_TYPES.includes(type));
+    const metadataExtents = metadataItems.flatMap(item => item.extents);
+    const imageExtents = items.filter(({ type }) => !METADATA_ITEM_TYPES.includes(type)).flatMap(item => item.extents);
+    const dataBoxes = fileBoxes.filter(box => box.type !== 'ftyp' && box.type !== 'meta').concat(dataBox ?? []);
+    const gaps = dataBoxes.flatMap(box => listGaps(getContentRange(box), imageExtents));
+    metadataExtents.forEach(extent => checkContainment(gaps, extent));
+
+    // Erasing every gap removes the metadata even if its extents are wrong, but the gaps of a sequence hold its frames.
+    const isSequence = fileBoxes.some(box => box.type === 'moov');
+    const hasOnlyKnownItems = items.every(({ type }) => KNOWN_ITEM_TYPES.includes(type));
+    return {
+        // A decoder rejects empty EXIF, so the type is replaced too.
+        patches: [...metadataItems.map(buildTypePatch), ...(isSequence ? metadataExtents : gaps)],
+        isComplete: hasOnlyKnownItems && !isSequence,
+    };
+}
+
+/** Like `findMp4Patches`, for a HEIC, HEIF or AVIF photo. There the top-level `meta` box indexes the images, so it stays. */
+export async function findHeifPatches(reader) {
     const { metadataBoxes, isComplete } = await findMetadataBoxes(reader);
-    const metaBoxes = metadataBoxes.filter(box => box.type === 'meta');
-    const otherBoxes = metadataBoxes.filter(box => box.type !== 'meta');
+    const fileBoxes = await listChildBoxes(reader.readBytes, { contentOffset: 0, endOffset: reader.sizeBytes });
+    const metaBox = fileBoxes?.find(box => box.type === 'meta');
+    if (!metaBox) {
+        return { patches: [], isComplete: false };
+    }
+    const boxPatches = listPaddingPatches(metadataBoxes.filter(box => box.typeOffset !== metaBox.typeOffset));
     try {
-        const extents = [];
-        for (const metaBox of metaBoxes) {
-            extents.push(await findMetadataExtents(reader, metaBox));
-        }
-        return { metadataBoxes: [...otherBoxes, ...extents.flat()], isComplete: isComplete && metaBoxes.length > 0 };
+        const items = await findItemPatches(reader, metaBox, fileBoxes);
+        return { patches: [...boxPatches, ...items.patches], isComplete: isComplete && items.isComplete };
     } catch (error) {
         if (!(error instanceof RangeError)) {
             throw error;
         }
-        return { metadataBoxes: otherBoxes, isComplete: false };
+        return { patches: boxPatches, isComplete: false };
     }
 }

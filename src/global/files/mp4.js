@@ -1,3 +1,5 @@
+import { decodeAscii, encodeAscii } from './patches';
+
 /** Bounds the reads for one file. A fragmented video has two top-level boxes for each fragment. */
 export const MAX_BOX_COUNT = 10_000;
 
@@ -12,7 +14,7 @@ const CONTAINER_TYPES = ['moov', 'trak', 'mdia'];
 // Android writes the GPS position to `udta`, iOS to `meta`, and editors to XMP in `uuid`. A motion photo's video, which
 // has a position of its own, is in `mpvd` or `sefd`. Playback needs none of them.
 const METADATA_TYPES = ['udta', 'meta', 'uuid', 'mpvd', 'sefd'];
-const PADDING_TYPE = 'free';
+const PADDING_TYPE = encodeAscii('free');
 
 /** Returns the box that starts at `offset`, or null if none fits before `parentEndOffset`. */
 async function readBox(readBytes, offset, parentEndOffset) {
@@ -32,7 +34,7 @@ async function readBox(readBytes, offset, parentEndOffset) {
     if (sizeBytes < headerBytes || sizeBytes > remainingBytes) {
         return null;
     }
-    const type = String.fromCharCode(...header.subarray(TYPE_OFFSET, HEADER_BYTES));
+    const type = decodeAscii(header.subarray(TYPE_OFFSET, HEADER_BYTES));
     return { type, typeOffset: offset + TYPE_OFFSET, contentOffset: offset + headerBytes, endOffset: offset + sizeBytes };
 }
 
@@ -81,22 +83,22 @@ export async function findMetadataBoxes({ sizeBytes, readBytes }) {
     return { metadataBoxes, isComplete };
 }
 
-/**
- * Turns `boxes` into zero-filled padding where they overlap `chunk`, which starts at `chunkOffset` in the file, and returns
- * `chunk`. Removing them instead would invalidate the file offsets in the sample tables.
- */
-export function eraseBoxes(boxes, chunk, chunkOffset) {
-    function fillRange(value, startOffset, endOffset) {
-        if (endOffset > chunkOffset && startOffset < chunkOffset + chunk.length) {
-            chunk.fill(value, Math.max(startOffset - chunkOffset, 0), Math.min(endOffset - chunkOffset, chunk.length));
-        }
-    }
+/** Returns the Patch that turns the box or HEIF item whose type is at `typeOffset` into padding. */
+export function buildTypePatch({ typeOffset }) {
+    return { offset: typeOffset, endOffset: typeOffset + PADDING_TYPE.length, bytes: PADDING_TYPE };
+}
 
-    for (const { typeOffset, contentOffset, endOffset } of boxes) {
-        for (let index = 0; index < PADDING_TYPE.length; index += 1) {
-            fillRange(PADDING_TYPE.charCodeAt(index), typeOffset + index, typeOffset + index + 1);
-        }
-        fillRange(0, contentOffset, endOffset);
-    }
-    return chunk;
+export function getContentRange({ contentOffset, endOffset }) {
+    return { offset: contentOffset, endOffset };
+}
+
+/** Returns the patches that turn `boxes` into zero-filled padding. */
+export function listPaddingPatches(boxes) {
+    return boxes.flatMap(box => [buildTypePatch(box), getContentRange(box)]);
+}
+
+/** Returns the PatchList that erases the boxes that `findMetadataBoxes` lists. */
+export async function findMp4Patches(reader) {
+    const { metadataBoxes, isComplete } = await findMetadataBoxes(reader);
+    return { patches: listPaddingPatches(metadataBoxes), isComplete };
 }

@@ -20,12 +20,12 @@ async function encodePhoto(session, { path, fileName }, options) {
         throw new AppError('photo_unreadable', error.message, { fileName });
     });
     // The native encoder copies the source's EXIF, GPS position included, into its output, whose pixels are upright.
-    const bytes = removeJpegMetadata(encodedBytes, { keepsOrientation: false });
+    const bytes = await removeJpegMetadata(encodedBytes);
     if (!bytes) {
         throw new AppError('photo_unreadable', 'encodeJpeg returned an incomplete JPEG', { fileName });
     }
     const description = { fileName: `${splitFileName(fileName).stem}.jpg`, contentType: 'image/jpeg' };
-    return { ...(await createTemporaryFile(session, { ...description, bytes })), ...getJpegDimensions(bytes) };
+    return { ...(await createTemporaryFile(session, { ...description, bytes })), ...(await getJpegDimensions(bytes)) };
 }
 
 /** Replaces the temporary `file` with an upright, compressed JPEG without metadata, and adds its `width` and `height`. */
@@ -37,15 +37,12 @@ export async function preparePhoto(session, file) {
 
 /**
  * Replaces the temporary `file` with one that has the same pixels and no metadata, reading all of it into memory.
- * Resolves to null, and keeps `file`, unless it is a complete JPEG or PNG.
+ * Resolves to null, and keeps `file`, unless it is a complete PNG.
  */
-export async function removeMetadataLosslessly(session, file) {
+async function removeMetadataLosslessly(session, file) {
     const opening = session.services.fileSystem.openReader(file.path);
     const sourceBytes = await runWithHandle(opening, reader => reader.readBytes(0, reader.sizeBytes));
-    const bytes =
-        file.contentType === 'image/png'
-            ? removePngMetadata(sourceBytes)
-            : removeJpegMetadata(sourceBytes, { keepsOrientation: true });
+    const bytes = await removePngMetadata(sourceBytes);
     if (!bytes) {
         return null;
     }

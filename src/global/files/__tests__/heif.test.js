@@ -1,9 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import fc from 'fast-check';
 
-import { buildBox, buildHeif, createReader, LOCATION } from '../../../../tests/support/mediaFormats';
-import { findHeifMetadata, MAX_METADATA_EXTENT_COUNT } from '../heif';
-import { eraseBoxes } from '../mp4';
+import {
+    buildBox,
+    buildHeif,
+    corruptByte,
+    createReader,
+    listCompletePrefixLengths,
+    LOCATION,
+    patchFile,
+} from '../../../../tests/support/mediaFormats';
+import { findHeifPatches, MAX_EXTENT_COUNT } from '../heif';
 
 const PROPERTY_OPTIONS = { seed: 23008, numRuns: 500 };
 const IMAGE_ITEM = { type: 'hvc1', extents: [Buffer.from('pixels')] };
@@ -31,13 +38,7 @@ function buildErasedItem(item) {
     return isMetadata ? { type: 'free', extents: item.extents.map(extent => Buffer.alloc(extent.length)) } : item;
 }
 
-async function eraseMetadata(bytes, sliceBytes = bytes.length) {
-    const { metadataBoxes, isComplete } = await findHeifMetadata(createReader(bytes));
-    for (let offset = 0; offset < bytes.length; offset += sliceBytes) {
-        eraseBoxes(metadataBoxes, bytes.subarray(offset, offset + sliceBytes), offset);
-    }
-    return { bytes, isComplete };
-}
+const eraseMetadata = (bytes, sliceBytes) => patchFile(findHeifPatches, bytes, sliceBytes);
 
 test('erasing in slices of any size changes the EXIF and XMP items and nothing else', () =>
     fc.assert(
@@ -63,9 +64,9 @@ test('a corrupt byte never causes a rejection or a range outside the file', () =
             const bytes = buildHeif(items, layout);
             bytes[index % bytes.length] = value;
 
-            const { metadataBoxes } = await findHeifMetadata(createReader(bytes));
+            const { patches } = await findHeifPatches(createReader(bytes));
 
-            expect(metadataBoxes.filter(box => box.endOffset > bytes.length)).toEqual([]);
+            expect(patches.filter(patch => patch.endOffset > bytes.length)).toEqual([]);
         }),
         PROPERTY_OPTIONS,
     ));
@@ -74,7 +75,7 @@ test('a corrupt byte never causes a rejection or a range outside the file', () =
 test.each(['geotagged.heic', 'geotagged.avif'])('%s loses its location', async fileName => {
     const photo = await readFile(`tests/fixtures/${fileName}`);
 
-    const { bytes, isComplete } = await eraseMetadata(Buffer.from(photo));
+    const { bytes, isComplete } = await eraseMetadata(photo);
 
     expect([photo.includes(LOCATION), bytes.includes(LOCATION)]).toEqual([true, false]);
     expect(isComplete).toBe(true);
@@ -83,19 +84,63 @@ test.each(['geotagged.heic', 'geotagged.avif'])('%s loses its location', async f
 test('a photo that is truncated at any offset is incomplete', async () => {
     const photo = buildHeif([IMAGE_ITEM, EXIF_ITEM]);
 
-    const results = await Promise.all(
-        Array.from(photo.keys(), length => findHeifMetadata(createReader(photo.subarray(0, length)))),
-    );
+    expect(await listCompletePrefixLengths(findHeifPatches, photo)).toEqual([]);
+});
 
-    expect(results.filter(result => result.isComplete)).toEqual([]);
+test('no corrupt byte leaves the location in a complete photo', () =>
+    fc.assert(
+        fc.asyncProperty(arbitraryLayout, fc.nat(), fc.nat(255), async (layout, index, value) => {
+            const photo = corruptByte(buildHeif([IMAGE_ITEM, EXIF_ITEM], layout), index, value);
+
+            const { bytes, isComplete } = await eraseMetadata(photo);
+
+            expect(isComplete && bytes.includes(LOCATION)).toBe(false);
+        }),
+        { ...PROPERTY_OPTIONS, numRuns: 3000 },
+    ));
+
+describe('an EXIF extent that is corrupt', () => {
+    // The last extent's offset (4 bytes) and length (4) end the file.
+    const photo = buildHeif([IMAGE_ITEM, EXIF_ITEM]);
+
+    test.each([
+        ['the image', photo.indexOf('pixels')],
+        ['a box header', 0],
+    ])('and overlaps %s leaves the photo unchanged and incomplete', async (_, offset) => {
+        const corruptPhoto = corruptByte(photo, photo.length - 5, offset);
+
+        expect(await eraseMetadata(corruptPhoto)).toEqual({ bytes: corruptPhoto, isComplete: false });
+    });
+
+    test('and too short is erased to its real end', async () => {
+        const { bytes, isComplete } = await eraseMetadata(corruptByte(photo, photo.length - 1, 1));
+
+        expect([bytes.includes(LOCATION.subarray(1)), isComplete]).toEqual([false, true]);
+    });
+});
+
+test('a photo with an item of an unknown type is incomplete', async () => {
+    const photo = buildHeif([IMAGE_ITEM, { type: 'jpeg', extents: [LOCATION] }]);
+
+    expect(await eraseMetadata(photo)).toMatchObject({ isComplete: false });
+});
+
+test('a sequence keeps its frames and is incomplete', async () => {
+    const buildSequence = item =>
+        Buffer.concat([buildHeif([item]), buildBox('moov'), buildBox('mdat', Buffer.from('frames'))]);
+
+    expect(await eraseMetadata(buildSequence(EXIF_ITEM))).toEqual({
+        bytes: buildSequence(buildErasedItem(EXIF_ITEM)),
+        isComplete: false,
+    });
 });
 
 test.each([
     ['refers to another item', buildHeif([IMAGE_ITEM, EXIF_ITEM], { constructionMethod: 2 })],
-    ['has too many extents', buildHeif([{ type: 'Exif', extents: Array(MAX_METADATA_EXTENT_COUNT + 1).fill(LOCATION) }])],
+    ['has too many extents', buildHeif([{ type: 'Exif', extents: Array(MAX_EXTENT_COUNT + 1).fill(LOCATION) }])],
     ['spans the whole file', buildHeif([IMAGE_ITEM, { type: 'Exif', extents: [Buffer.alloc(0)] }])],
 ])('a photo whose EXIF item %s is unchanged and incomplete', async (_, photo) => {
-    expect(await eraseMetadata(Buffer.from(photo))).toEqual({ bytes: photo, isComplete: false });
+    expect(await eraseMetadata(photo)).toEqual({ bytes: photo, isComplete: false });
 });
 
 test.each(['mpvd', 'sefd'])("a motion photo's video in %s becomes padding", async type => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { buildBox, createReader, LOCATION } from '../../../../tests/support/mediaFormats';
-import { eraseBoxes, findMetadataBoxes, MAX_BOX_COUNT } from '../mp4';
+import { buildBox, createReader, LOCATION, patchFile } from '../../../../tests/support/mediaFormats';
+import { findMetadataBoxes, findMp4Patches, MAX_BOX_COUNT } from '../mp4';
 
 const PROPERTY_OPTIONS = { seed: 14496, numRuns: 300 };
 const PADDING_BOX = buildBox('free', Buffer.alloc(LOCATION.length));
@@ -26,14 +26,7 @@ function joinBoxes(boxes) {
 test('erasing in slices of any size changes the metadata boxes and nothing else', () =>
     fc.assert(
         fc.asyncProperty(arbitraryVideo, fc.integer({ min: 1, max: 64 }), async ({ input, expected }, sliceBytes) => {
-            const bytes = Buffer.from(input);
-            const { metadataBoxes } = await findMetadataBoxes(createReader(bytes));
-
-            for (let offset = 0; offset < bytes.length; offset += sliceBytes) {
-                eraseBoxes(metadataBoxes, bytes.subarray(offset, offset + sliceBytes), offset);
-            }
-
-            expect(bytes).toEqual(expected);
+            expect(await patchFile(findMp4Patches, input, sliceBytes)).toEqual({ bytes: expected, isComplete: true });
         }),
         PROPERTY_OPTIONS,
     ));

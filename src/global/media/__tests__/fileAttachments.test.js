@@ -1,10 +1,20 @@
-import { FILE_CHUNK_BYTES } from '~/global/crypto/files';
+import { readFile } from 'node:fs/promises';
+
+import { FILE_CHUNK_BYTES, FILE_SLICE_BYTES } from '~/global/crypto/files';
 import { removeTemporaryFiles } from '~/global/files/temporaryFiles';
 
 import { drawSamplePhoto } from '../../../../dev/fakes/sampleMedia';
 import { countTemporaryFiles, readPlaintext } from '../../../../tests/support/files';
 import { getStoredByteCount } from '../../../../tests/support/media';
-import { buildBox, buildExifSegment, buildHeif, insertSegment, LOCATION } from '../../../../tests/support/mediaFormats';
+import {
+    buildBox,
+    buildExifSegment,
+    buildHeif,
+    buildSegment,
+    createReader,
+    insertSegment,
+    LOCATION,
+} from '../../../../tests/support/mediaFormats';
 import { closeOfflineSessions, openOfflineSession } from '../../../../tests/support/offlineSession';
 import { createFileAttachment, pickChatFile } from '../fileAttachments';
 
@@ -37,10 +47,38 @@ async function getSentBytes(bytes, fileName = 'summit.mp4') {
     return readPlaintext(session, await createFileAttachment(session, file));
 }
 
-test('a JPEG that is picked as a file loses its EXIF location and keeps its image data', async () => {
-    const photo = Buffer.from(await drawSamplePhoto({ width: 16, height: 16 }));
+test.each(['summit.jpg', 'summit.png', 'summit.mp4', 'summit'])(
+    'a JPEG named %s loses its EXIF and keeps its image data',
+    async fileName => {
+        const photo = Buffer.from(await drawSamplePhoto({ width: 16, height: 16 }));
 
-    expect(await getSentBytes(insertSegment(photo, buildExifSegment(LOCATION)), 'summit.jpg')).toEqual(photo);
+        const sentBytes = await getSentBytes(insertSegment(photo, buildSegment(0xffe1, LOCATION)), fileName);
+
+        expect(sentBytes).toEqual(insertSegment(photo, buildSegment(0xffef, Buffer.alloc(LOCATION.length))));
+    },
+);
+
+test('a JPEG of 16 MB is searched in slices', async () => {
+    const scan = Buffer.concat([buildSegment(0xffda), Buffer.alloc(16 * 2 ** 20)]);
+    const { fileSystem } = session.services;
+    const reader = createReader(insertSegment(EMPTY_JPEG, Buffer.concat([scan, buildExifSegment(LOCATION)])));
+    jest.spyOn(fileSystem, 'openReader').mockResolvedValueOnce({ ...reader, close() {} });
+
+    const file = await pickFile({ fileName: 'summit.jpg', bytes: EMPTY_JPEG });
+
+    expect(file.locationTag).toBe('removed');
+    expect(Math.max(...reader.readBytes.mock.calls.map(([, length]) => length))).toBe(FILE_SLICE_BYTES);
+});
+
+// Pillow, tifffile and ExifTool wrote these files, with LOCATION in GPS, XMP and, in the DNG, the EXIF of its JPEG preview.
+test.each(['geotagged.png', 'geotagged.webp', 'geotagged.dng'])('%s loses its location', async fileName => {
+    const bytes = await readFile(`tests/fixtures/${fileName}`);
+    const file = await pickFile({ fileName, contentType: null, bytes });
+
+    const sentBytes = await readPlaintext(session, await createFileAttachment(session, file));
+
+    expect([bytes.includes(LOCATION), sentBytes.includes(LOCATION)]).toEqual([true, false]);
+    expect(file.locationTag).toBe('removed');
 });
 
 test('sending a JPEG leaves no plaintext', async () => {
@@ -92,16 +130,17 @@ test('a document that resembles a video is unchanged', async () => {
 
 test.each([
     ['a JPEG', 'removed', 'image/jpeg', EMPTY_JPEG],
-    ['a JPEG of 16 MB', 'kept', 'image/jpeg', Buffer.concat([EMPTY_JPEG], 16 * 2 ** 20)],
+    ['a JPEG of 16 MB', 'removed', 'image/jpeg', Buffer.concat([EMPTY_JPEG], 16 * 2 ** 20)],
     ['a damaged JPEG', 'kept', 'image/jpeg', LOCATION],
     ['a HEIC photo', 'removed', 'image/heic', buildHeif([{ type: 'Exif', extents: [LOCATION] }])],
     ['a damaged HEIC photo', 'kept', 'image/heic', LOCATION],
-    ['a WebP photo', 'kept', 'image/webp', Buffer.from('RIFF\0\0\0\0WEBP')],
-    ['a raw photo', 'kept', 'image/x-adobe-dng', LOCATION],
+    ['a damaged WebP photo', 'kept', 'image/webp', Buffer.from('RIFF\0\0\0\0WEBP')],
+    ['a raw photo in an unknown format', 'kept', 'image/x-adobe-dng', LOCATION],
     ['a QuickTime video', 'removed', 'video/quicktime', buildBox('moov', buildBox('udta', LOCATION))],
     ['a truncated MP4 video', 'kept', 'video/mp4', buildBox('moov', buildBox('udta', LOCATION)).subarray(0, -1)],
     ['an MP4 video with a trailer', 'kept', 'video/mp4', Buffer.concat([buildBox('moov'), LOCATION])],
     ['a WebM video that is labelled as MP4', 'kept', 'video/mp4', WEBM_HEADER],
+    ['an empty photo', 'kept', 'image/jpeg', Buffer.alloc(0)],
     ['a GIF', null, 'image/gif', LOCATION],
     ['a PDF', null, 'application/pdf', LOCATION],
 ])('the locationTag of %s is %s', async (_, locationTag, contentType, bytes) => {
