@@ -54,6 +54,7 @@ export default function ComposeForm({ editor }) {
     const { RichTextEditor } = useServices();
     const { draft, saveStatus } = useSyncExternalStore(editor.subscribe, editor.getState);
     const getRecipientStatus = useRecipientStatus(draft);
+    const toFieldRef = useRef(null);
     const subjectRef = useRef(null);
     const bodyRef = useRef(null);
     const [title] = useState(getTitle(t, draft, saveStatus));
@@ -62,6 +63,8 @@ export default function ComposeForm({ editor }) {
     const [activeFormats, setActiveFormats] = useState([]);
     const [isBccRequested, setIsBccRequested] = useState(false);
     const [hasInitialBcc] = useState(draft.bcc.length > 0 || draft.typedText.bcc !== '');
+    const [isRecipientRequired, setIsRecipientRequired] = useState(false);
+    const hasRecipientInput = RECIPIENT_FIELDS.some(field => draft[field].length > 0 || draft.typedText[field] !== '');
     const isBccShown = isBccRequested || hasInitialBcc;
     useSaveOnLeave(editor, saveStatus);
     // The navigator dismisses the keyboard only for a TextInput, which the rich text editor is not.
@@ -79,6 +82,10 @@ export default function ComposeForm({ editor }) {
     const focusSubject = useCallback(() => subjectRef.current.focus(), []);
     const focusBody = () => bodyRef.current.focus();
     const showBcc = useCallback(() => setIsBccRequested(true), []);
+    const requestRecipient = useCallback(() => {
+        setIsRecipientRequired(true);
+        toFieldRef.current.focus();
+    }, []);
 
     const getRecipientFieldProps = field => ({
         editor,
@@ -93,7 +100,13 @@ export default function ComposeForm({ editor }) {
 
     return (
         <Screen>
-            <ComposeHeader editor={editor} title={title} saveStatus={saveStatus} getRecipientStatus={getRecipientStatus} />
+            <ComposeHeader
+                editor={editor}
+                title={title}
+                saveStatus={saveStatus}
+                getRecipientStatus={getRecipientStatus}
+                onMissingRecipient={requestRecipient}
+            />
             <ConnectionBanner offlineMessage={t('offline')} />
             <KeyboardAwareScrollView
                 bottomOffset={CARET_CLEARANCE}
@@ -104,6 +117,8 @@ export default function ComposeForm({ editor }) {
                 <SenderField editor={editor} alias={draft.alias} />
                 <RecipientField
                     {...getRecipientFieldProps('to')}
+                    ref={toFieldRef}
+                    isMissing={isRecipientRequired && !hasRecipientInput}
                     autoFocus={initialField === 'to'}
                     onShowBcc={isBccShown ? undefined : showBcc}
                 />

@@ -25,12 +25,12 @@ function createRefusedFilesError([firstFile, ...otherFiles]) {
 }
 
 /** The actions of the Compose screen, and the banner that explains why the last one was refused. */
-function ComposeHeader({ editor, title, saveStatus, getRecipientStatus }) {
+function ComposeHeader({ editor, title, saveStatus, getRecipientStatus, onMissingRecipient }) {
     const { t } = useTranslation('compose');
     const navigation = useNavigation();
     const fileSheet = useDisclosure();
     const planStatus = usePlanStatus();
-    const sending = useSendAction(editor, getRecipientStatus);
+    const sending = useSendAction(editor, getRecipientStatus, onMissingRecipient);
     const attaching = useAsyncAction(attachFiles, { area: 'compose' });
     const needsPlan = Boolean(sending.error) && isPlanError(sending.error);
     const clearSendError = sending.clearError;

@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef } from 'react';
+import { memo, useCallback, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -19,11 +19,13 @@ const ERROR_STATUSES = ['invalid', 'unknown'];
 
 /** Edits the draft's `field` (`to`, `cc` or `bcc`): its `recipients` as chips, and the `text` typed after them. */
 function RecipientField({
+    ref,
     editor,
     field,
     recipients,
     text,
     isActive,
+    isMissing = false,
     autoFocus,
     getRecipientStatus,
     onFocus,
@@ -38,9 +40,11 @@ function RecipientField({
         { text, excludedAddresses: listAddresses(recipients) },
         { skip: !isActive },
     );
-    const firstErrorAddress = recipients.find(({ address }) =>
-        ERROR_STATUSES.includes(getRecipientStatus(address)),
-    )?.address;
+    const firstErrorAddresses = ERROR_STATUSES.flatMap(
+        status => recipients.find(({ address }) => getRecipientStatus(address) === status)?.address ?? [],
+    );
+    const errorTexts = isMissing ? [t('errors.no_recipients')] : firstErrorAddresses.map(getRecipientErrorText);
+    useImperativeHandle(ref, () => ({ focus: () => inputRef.current.focus() }), []);
 
     const handleRemove = useCallback(
         recipient => editor.updateDraft(draft => removeRecipient(draft, field, recipient)),
@@ -53,6 +57,11 @@ function RecipientField({
         },
         [editor, field],
     );
+
+    function getRecipientErrorText(address) {
+        const context = address.includes('@') ? undefined : 'noDomain';
+        return t(`recipientError.${getRecipientStatus(address)}`, { address, mailDomain, context });
+    }
 
     function addRecipient(recipient) {
         editor.updateDraft(draft => addRecipients(draft, field, [recipient]));
@@ -117,15 +126,11 @@ function RecipientField({
                     </Touchable>
                 )}
             </View>
-            {firstErrorAddress !== undefined && (
-                <Text variant="caption" color="error" aria-live="polite" style={fieldStyles.error}>
-                    {t(`recipientError.${getRecipientStatus(firstErrorAddress)}`, {
-                        address: firstErrorAddress,
-                        mailDomain,
-                        context: firstErrorAddress.includes('@') ? undefined : 'noDomain',
-                    })}
+            {errorTexts.map(errorText => (
+                <Text key={errorText} variant="caption" color="error" aria-live="polite" style={fieldStyles.error}>
+                    {errorText}
                 </Text>
-            )}
+            ))}
             {isActive && text !== '' && (
                 <RecipientSuggestions suggestions={suggestionQuery.data ?? []} onSelect={addRecipient} />
             )}

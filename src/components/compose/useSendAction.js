@@ -15,8 +15,11 @@ import { undoSend } from '~/store/actions/compose';
 import { useGetConnectionStatusQuery } from '~/store/queries/account';
 import { selectAddress } from '~/store/reducers/session';
 
-/** Returns the `useAsyncAction` that checks the draft, queues it, closes the screen and offers Undo. */
-export function useSendAction(editor, getRecipientStatus) {
+/**
+ * Returns the `useAsyncAction` that checks the draft, queues it, closes the screen and offers Undo. A draft without a
+ * recipient is reported to `onMissingRecipient` instead of the action's `error`.
+ */
+export function useSendAction(editor, getRecipientStatus, onMissingRecipient) {
     const { t } = useTranslation('compose');
     const dispatch = useDispatch();
     const navigation = useNavigation();
@@ -72,5 +75,12 @@ export function useSendAction(editor, getRecipientStatus) {
         });
     }
 
-    return useAsyncAction(sendDraft, { area: 'compose' });
+    function handleRefusal(error) {
+        if (error.code !== 'no_recipients') {
+            throw error;
+        }
+        onMissingRecipient();
+    }
+
+    return useAsyncAction(() => sendDraft().catch(handleRefusal), { area: 'compose' });
 }

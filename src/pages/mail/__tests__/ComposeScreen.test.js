@@ -53,6 +53,26 @@ test('invalid and unknown addresses are marked on their chips', async () => {
     expect(screen.getByLabelText('mara@example, Not a valid mail address')).toBeOnTheScreen();
 });
 
+test('each kind of recipient error is explained below the field', async () => {
+    user = await renderApp(device);
+
+    await writeMail(user, { To: 'no.such.user@letterlock.test; mara@example' });
+
+    expect(await screen.findByText('No one on Letterlock has the address no.such.user@letterlock.test.')).toBeOnTheScreen();
+    expect(screen.getByText(/“mara@example”/)).toBeOnTheScreen();
+});
+
+test('Send without a recipient asks for one until one is typed', async () => {
+    user = await renderApp(device);
+    await writeMail(user, { Subject: 'Lunch' });
+    await pressButton(user, 'Send');
+    await screen.findByText('Add at least one recipient.');
+
+    await user.paste(screen.getByLabelText('To'), 'mara');
+
+    expect(screen.queryByText('Add at least one recipient.')).not.toBeOnTheScreen();
+});
+
 test('Send is refused while a chip is marked as unknown', async () => {
     user = await renderApp(device);
     await writeMail(user, { To: `${device.address}, no.such.user@letterlock.test`, Subject: 'Lunch' });
