@@ -23,6 +23,12 @@ test('Back asks once before it removes unsaved files', async ({ page }) => {
     await expect(page.getByText('Exported files are not encrypted')).toBeHidden();
 });
 
+test('saving the file replaces the reminder', async ({ page }) => {
+    await Promise.all([page.waitForEvent('download'), clickButton(page, 'Save letterlock-contacts.vcf')]);
+
+    await expect(page.getByText('Saved or shared')).toBeVisible();
+});
+
 test('Back does not ask after the file is saved', async ({ page }) => {
     await Promise.all([page.waitForEvent('download'), clickButton(page, 'Save letterlock-contacts.vcf')]);
 

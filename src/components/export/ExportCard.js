@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -28,14 +28,17 @@ const ICONS_BY_CATEGORY = {
 export default function ExportCard({ category, startsOnMount = false, actionLabel, onAction }) {
     const { t } = useTranslation('export');
     const { start, cancel, isRunning, percent, result, errorText } = useExport(category);
+    const [savedPaths, setSavedPaths] = useState([]);
     const cardRef = useRef(null);
     const revealCard = useContext(RevealFieldContext);
     const title = t(`categories.${category}.title`);
     const hasFiles = result?.files.length > 0;
-    const resultText = hasFiles ? t('saveReminder') : t('empty');
+    const hasUnsavedFiles = hasFiles && result.files.some(file => !savedPaths.includes(file.path));
+    const filesText = t(hasUnsavedFiles ? 'saveReminder' : 'saved');
+    const resultText = hasFiles ? filesText : t('empty');
     const label = actionLabel ?? t(errorText ? 'actions.retry' : 'start');
 
-    useLeaveConfirmation(isRunning);
+    useLeaveConfirmation(isRunning || hasUnsavedFiles);
     useEffect(() => {
         if (startsOnMount) {
             start();
@@ -59,7 +62,7 @@ export default function ExportCard({ category, startsOnMount = false, actionLabe
                         {result ? resultText : t(`categories.${category}.description`)}
                     </Text>
                 </View>
-                {hasFiles && <Icon name="check-circle" color="primary" label={t('ready')} />}
+                {hasFiles && !hasUnsavedFiles && <Icon name="check-circle" color="primary" />}
                 {!result && !isRunning && (
                     <Button
                         size="small"
@@ -80,7 +83,7 @@ export default function ExportCard({ category, startsOnMount = false, actionLabe
             )}
             {errorText && <Banner isInline tone="error" icon="alert-circle-outline" message={errorText} />}
             {result?.files.map(file => (
-                <ExportedFileRow key={file.path} file={file} />
+                <ExportedFileRow key={file.path} file={file} onSaved={() => setSavedPaths(paths => [...paths, file.path])} />
             ))}
             {result?.skippedCount > 0 && (
                 <Banner

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -11,20 +10,15 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
 
-import { useLeaveConfirmation } from './useLeaveConfirmation';
-
-export default function ExportedFileRow({ file }) {
+export default function ExportedFileRow({ file, onSaved }) {
     const { t } = useTranslation('export');
     const { filePickers, sharing } = useServices();
     const showSnackbar = useSnackbar();
-    const [isSaved, setIsSaved] = useState(false);
     const { fileName } = file;
-
-    useLeaveConfirmation(!isSaved);
 
     async function saveFile() {
         if (await filePickers.saveFile(file)) {
-            setIsSaved(true);
+            onSaved();
             showSnackbar({ message: t('files:saved') });
         }
     }
@@ -32,7 +26,7 @@ export default function ExportedFileRow({ file }) {
     // The share sheet does not report a cancellation, so opening it counts as saving.
     async function shareFile() {
         await sharing.shareFile(file);
-        setIsSaved(true);
+        onSaved();
     }
 
     const saving = useAsyncAction(saveFile, { showsSnackbar: true });
