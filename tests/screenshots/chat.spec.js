@@ -11,11 +11,12 @@ import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '..
 import { signUpDevice } from '../support/devices';
 import { createTestGroup, replaceServerKeys, republishGroup, signUpDevices } from '../support/groups';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
-import { holdRequests, interceptDatabase } from '../support/playwright/faults';
+import { discardTimers, holdRequests, interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton, dismissSheet, getField } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
 import { queryServerDatabase } from '../support/server';
 
+const HIGHLIGHT_DURATION_MS = 1500;
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Oberwaldbach';
 const RIGHT_TO_LEFT_TEXT = 'نلتقي عند البوابة الشمالية في الساعة السابعة صباحًا، لا تتأخروا!';
 
@@ -34,6 +35,10 @@ test('seeded chats', async ({ page }) => {
     await dismissSheet(page);
     await clickButton(page, 'Back');
 
+    await openChat(page, 'Jonas Lind');
+    await captureText(page, 'North gate it is', 'direct');
+    await clickButton(page, 'Back');
+
     await clickButton(page, '1 message request');
     await captureText(page, 'Accept', 'request');
     await clickButton(page, 'Back');
@@ -45,8 +50,9 @@ test('seeded chats', async ({ page }) => {
     await captureText(page, 'Nothing found', 'search-empty');
     await page.getByPlaceholder('Search chats').fill('ridge');
     await captureText(page, 'Messages', 'search');
+    await discardTimers(page, HIGHLIGHT_DURATION_MS);
     await page.getByRole('button', { name: 'ridge-loop' }).click();
-    await captureText(page, 'North gate it is', 'direct');
+    await captureText(page, 'North gate it is', 'search-result');
 });
 
 test('states of a chat', async ({ page }) => {
@@ -228,7 +234,7 @@ test('long names, right-to-left text and a large unread count', async ({ page })
     await captureScreen(page, 'right-to-left');
     await longPress(getMessageText(page, RIGHT_TO_LEFT_TEXT));
     await clickButton(page, 'Delete for me');
-    await captureText(page, 'Delete for you?', 'delete-message');
+    await captureText(page, 'Delete this message?', 'delete-message');
     await clickButton(page, 'Cancel');
     await clickButton(page, 'View ليلى حداد 🌿');
     await expect(page.getByRole('button', { name: 'Report abuse' })).toBeVisible();

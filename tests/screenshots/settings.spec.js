@@ -53,8 +53,8 @@ test('preferences', async ({ page }) => {
     await fillFields(page, { 'Your signature': 'Robin Vale\nSent with Letterlock' });
     await captureScreen(page, 'signature');
     await clickButton(page, 'Save');
-    await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
-    await captureText(page, /^Robin Vale Sent/, 'settings-end');
+    await expect(page.getByText(/^Robin Vale Sent/)).toBeVisible();
+    await captureScreen(page, 'settings-end', { scrollTarget: page.getByText(/^Letterlock \d/) });
     await clickButton(page, 'What the server can see');
     await captureText(page, 'It can’t read', 'server-visibility');
 });

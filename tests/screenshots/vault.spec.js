@@ -92,7 +92,7 @@ test('note on a full phone', async ({ page }) => {
     await captureText(page, 'Leave without saving?', 'note-leave-dialog');
 });
 
-test('uploading, failed, unreadable and queued items', async ({ page }) => {
+test('uploading, failed and unreadable items', async ({ page }) => {
     const device = await signUpVaultDevice();
     const damagedItemId = await writeNote(device.session, { title: 'Damaged' });
     await writeNote(device.session, { title: 'أرقام وثائق التأمين 🔐' });
@@ -108,6 +108,15 @@ test('uploading, failed, unreadable and queued items', async ({ page }) => {
     await page.route('**/media', () => {});
     await addVaultFile(page, { name: 'house-survey.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(900_000) });
     await captureText(page, /^Uploading/, 'item-states');
+});
+
+test('offline', async ({ page }) => {
+    const device = await signUpVaultDevice();
+    await writeNote(device.session, { title: 'Door codes' });
+    await synchronizeDevices(device);
+    await openSignedInApp(page, device);
+    await openUnlockedVault(page, VAULT_PASSWORD);
+    await expect(page.getByText('Door codes')).toBeVisible();
 
     await page.context().setOffline(true);
     await addVaultFile(page, { name: 'inventory.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(184_000) });

@@ -40,14 +40,16 @@ async function saveStableScreenshot(page, filePath) {
 
 /**
  * Saves `screenshots/<spec file name>/<name>-<theme>-<width>.png` in both themes and sizes.
+ * The locator `scrollTarget` is scrolled into view at each size.
  * A control without an accessible role or name fails the test, but does not stop it.
  */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { scrollTarget } = {}) {
     expect.soft(await listInaccessibleControls(page), `Controls of ${name}`).toEqual([]);
     const directory = path.join(PROJECT_DIRECTORY, 'screenshots', path.basename(test.info().file, '.spec.js'));
     await clearHoverState(page);
     for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
+        await scrollTarget?.scrollIntoViewIfNeeded();
         for (const colorScheme of COLOR_SCHEMES) {
             await page.emulateMedia({ colorScheme });
             await saveStableScreenshot(page, path.join(directory, `${name}-${colorScheme}-${viewport.width}.png`));

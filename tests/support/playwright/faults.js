@@ -8,6 +8,14 @@ export async function holdRequests(page, urlPattern) {
     return releaseRequests;
 }
 
+/** Discards each later timer of exactly `delayMs`, so that a transient state lasts for every variant of a capture. */
+export function discardTimers(page, delayMs) {
+    return page.evaluate(discardedDelayMs => {
+        const { setTimeout } = window;
+        window.setTimeout = (callback, ms, ...args) => (ms === discardedDelayMs ? 0 : setTimeout(callback, ms, ...args));
+    }, delayMs);
+}
+
 /** Makes the next start of the camera fail, as it does while another app uses the camera. */
 export function failNextCameraStart(page) {
     return page.evaluate(() => {
