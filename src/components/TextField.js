@@ -91,7 +91,7 @@ const useStyles = makeStyles(({ colors }) => ({
         borderWidth: 1,
         borderColor: colors.outlineVariant,
         borderRadius: radii.field,
-        backgroundColor: colors.surface,
+        backgroundColor: colors.fieldFill,
     },
     focusedFrame: { padding: 0, borderWidth: 2, borderColor: colors.primary },
     invalidFrame: { borderColor: colors.error },

@@ -34,6 +34,7 @@ function PromptForm({
     area,
     allowsEmpty = false,
     isPassword = false,
+    isDestructive = false,
     ...fieldProps
 }) {
     const { t } = useTranslation();
@@ -73,7 +74,7 @@ function PromptForm({
                 <>
                     <Button variant="text" label={t('actions.cancel')} onPress={() => onClose()} />
                     <Button
-                        variant="text"
+                        variant={isDestructive ? 'dangerText' : 'text'}
                         label={submitLabel ?? t('actions.save')}
                         disabled={!canSubmit}
                         isBusy={submission.isBusy}

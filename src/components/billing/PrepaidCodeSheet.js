@@ -51,7 +51,7 @@ export default function PrepaidCodeSheet({ product, price, shopUrl }) {
             isVisible={request !== null}
             onClose={handleClose}
             title={t('code.title')}
-            description={t('code.description', { product: formatProduct(product), price })}
+            description={otherProduct ? undefined : t('code.description', { product: formatProduct(product), price })}
         >
             <SheetTextField
                 label={t('code.label')}

@@ -27,7 +27,7 @@ export default function ChatFooter({ conversation, children }) {
             <Banner
                 icon="account-off-outline"
                 message={t(`footer.${reason}`)}
-                actionLabel={t('actions.delete')}
+                actionLabel={t('menu.deleteChat')}
                 onAction={deletion.run}
                 style={styles.notice}
             />

@@ -83,7 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
     separatedRow: { paddingTop: 6 },
     line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 1 },
     outgoingLine: { justifyContent: 'flex-end' },
-    highlightedLine: { backgroundColor: colors.primaryContainer },
+    highlightedLine: { backgroundColor: colors.rowHighlight },
     avatarColumn: { width: AVATAR_SIZE },
     avatarButton: { borderRadius: radii.full },
     column: { alignItems: 'flex-start', width: '82%' },

@@ -26,7 +26,7 @@ export default function ContactActions({ person }) {
             label: t('details.mail'),
             onPress: () => navigation.navigate('Compose', { mailto: formatMailto(address) }),
         },
-        { icon: 'content-copy', label: t('details.copy'), onPress: () => copyText(address, t('drawer.addressCopied')) },
+        { icon: 'content-copy', label: t('actions.copy'), onPress: () => copyText(address, t('drawer.addressCopied')) },
     ];
 
     return <ActionTiles actions={actions} />;

@@ -44,7 +44,7 @@ export default function ContactSettings({ person, onAdd }) {
             <ListSection title={t('details.encryption')}>
                 {person.isInternal ? (
                     <ListRow
-                        icon="shield-check-outline"
+                        icon={person.isVerified ? 'shield-check-outline' : 'shield-outline'}
                         title={t('safetyNumber.title')}
                         value={t(person.isVerified ? 'verified' : 'notVerified')}
                         onPress={() => navigation.navigate('SafetyNumber', { address })}

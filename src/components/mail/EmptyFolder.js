@@ -5,8 +5,10 @@ import { useSelector } from 'react-redux';
 import Button from '~/components/Button';
 import { formatWrappingAddress } from '~/components/contacts/addressText';
 import EmptyState from '~/components/EmptyState';
+import { canPlanSend } from '~/global/compose/sendChecks';
 import { spacing } from '~/global/theme';
 import { useCopyText } from '~/hooks/useCopyText';
+import { usePlanStatus } from '~/hooks/usePlanStatus';
 import { selectAddress } from '~/store/reducers/session';
 
 import { FOLDER_ICONS } from './folderIcons';
@@ -16,6 +18,7 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
     const { t } = useTranslation('mail');
     const copyText = useCopyText();
     const address = useSelector(selectAddress);
+    const planStatus = usePlanStatus();
     const textKey = `empty.${alias ? 'alias' : folder}`;
     const stateProps = {
         title: t(`${textKey}.title`),
@@ -32,6 +35,10 @@ export default function EmptyFolder({ folder, alias, onShowInbox, onClearAlias }
                 onAction={onClearAlias}
             />
         );
+    }
+    // A plan that cannot send cannot receive either. The plan banner holds the action.
+    if (folder === 'inbox' && planStatus && !canPlanSend(planStatus)) {
+        return <EmptyState icon="email-open-outline" {...stateProps} message={t(`empty.inbox.${planStatus.warning}`)} />;
     }
     if (folder === 'inbox') {
         return (

@@ -3,6 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useDispatch } from 'react-redux';
 
 import { useFileErrorSnackbar } from '~/components/files/useFileErrorSnackbar';
+import { isTransientError } from '~/global/errors';
 import { deleteMessage } from '~/store/actions/chat';
 import { cancelMessageDownload, requestMessageMedia } from '~/store/actions/media';
 import { useGetMessageTransferQuery } from '~/store/queries/media';
@@ -34,8 +35,8 @@ export function useMediaTransfer(message, status) {
             await dispatch(requestMessageMedia(message.id));
             return true;
         } catch (error) {
-            // The bubble itself reports an expiry.
-            if (error.code !== 'media_expired') {
+            // The bubble itself reports an expiry, and a download that is queued for a retry.
+            if (error.code !== 'media_expired' && !isTransientError(error)) {
                 showError(error);
             }
             return false;

@@ -47,7 +47,7 @@ function VaultResults({ searchText, filter, onClearSearch }) {
         <EmptyState
             icon={searchText ? 'magnify' : EMPTY_ICONS_BY_FILTER[filter]}
             title={t(`empty.${stateName}.title`)}
-            message={t(`empty.${stateName}.message`, { searchText })}
+            message={t(`empty.${stateName}.message`, { searchText, context: filter })}
             actionLabel={searchText && t('empty.search.action')}
             onAction={onClearSearch}
         />

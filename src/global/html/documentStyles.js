@@ -27,7 +27,7 @@ export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, has
         .${PLACEHOLDER_CLASS} {
             display: inline-block;
             box-sizing: border-box;
-            padding: 8px;
+            padding: 8px 12px;
             overflow: hidden;
             border-radius: 14px;
             outline: 1px dashed ${colors.outline}80;
@@ -43,7 +43,7 @@ export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, has
             display: inline-block;
             width: 20px;
             height: 20px;
-            margin: 0 6px;
+            margin-inline-end: 6px;
             vertical-align: middle;
             background: currentColor;
             -webkit-mask: url("${PLACEHOLDER_ICON}") center / contain no-repeat;

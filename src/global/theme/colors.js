@@ -48,6 +48,9 @@ export function createColors(colorScheme, accentName) {
         ...neutral,
         ...accent,
         overlaySurface: colorScheme === 'dark' ? neutral.surface : neutral.background,
+        // Translucent in the dark scheme, where a sheet has the colour of `surface`.
+        fieldFill: colorScheme === 'dark' ? 'rgba(200, 215, 255, 0.06)' : neutral.surface,
+        rowHighlight: `${accent.primary}4D`,
         textSelection: `${accent.primary}55`,
         onPrimaryContainer: accent.primary,
         secondary: accent.primary,

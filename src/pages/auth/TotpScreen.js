@@ -56,7 +56,7 @@ export default function TotpScreen({ navigation }) {
         <FormScreen
             header={<Header />}
             title={t('totpStep.title')}
-            description={t('totpStep.description')}
+            description={isLocked ? undefined : t('totpStep.description')}
             footer={
                 <Button
                     label={t('actions.continue')}

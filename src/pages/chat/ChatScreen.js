@@ -54,5 +54,5 @@ export default function ChatScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-    banner: { marginTop: spacing.md },
+    banner: { marginTop: spacing.md, marginHorizontal: spacing.md },
 });

@@ -90,6 +90,7 @@ function EnabledView({ onClose }) {
                 message={t('twoFactor.disable.message')}
                 label={t('auth:fields.password')}
                 submitLabel={t('twoFactor.disable.confirm')}
+                isDestructive
                 onSubmit={submitPassword}
             />
         </Screen>

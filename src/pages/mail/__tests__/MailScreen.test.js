@@ -4,8 +4,9 @@ import { act, screen } from '@testing-library/react-native';
 import { createAlias } from '~/global/aliases/aliases';
 import { saveContact } from '~/global/contacts/contacts';
 
+import { fillStorage } from '../../../../tests/support/billing';
 import { editDraft } from '../../../../tests/support/compose';
-import { signUpDevice } from '../../../../tests/support/devices';
+import { signInDevice, signUpDevice } from '../../../../tests/support/devices';
 import { pressButton, pressTab } from '../../../../tests/support/interactions';
 import { storeMail } from '../../../../tests/support/mailEntities';
 import { renderApp } from '../../../../tests/support/renderApp';
@@ -25,6 +26,15 @@ test('pulling an empty folder syncs', async () => {
     await act(() => RefreshControl.latestRef.props.onRefresh());
 
     expect(refresh).toHaveBeenCalled();
+});
+
+test('an empty Inbox does not invite mail while storage is full', async () => {
+    await fillStorage(device);
+
+    await renderApp(await signInDevice(device));
+
+    expect(await screen.findByText(/^New mail can arrive once you free up space/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Share your address/)).not.toBeOnTheScreen();
 });
 
 test('the alias filter stays on in another folder', async () => {
