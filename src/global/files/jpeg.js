@@ -32,14 +32,14 @@ const PADDING_MARKER = Uint8Array.of(0xff, 0xef);
 
 /** Returns the offset of the marker after the entropy-coded data at `startOffset`, or `endOffset` if there is none. */
 async function findScanEnd(reader, startOffset, endOffset) {
-    // In a scan, 0x00 after MARKER_PREFIX is byte stuffing, and 0xd0 to 0xd7 are restart markers.
-    const continuesScan = code => code === 0 || (code >= 0xd0 && code <= 0xd7);
+    // In a scan, 0x00 after MARKER_PREFIX is byte stuffing, 0xff makes it a fill byte, and 0xd0 to 0xd7 are restart markers.
+    const continuesScan = code => code === 0 || code === MARKER_PREFIX || (code >= 0xd0 && code <= 0xd7);
     // Slices overlap by one byte, because a marker can span a boundary.
     for (let offset = startOffset; offset + MARKER_BYTES <= endOffset; offset += FILE_SLICE_BYTES - 1) {
         const slice = await reader.readBytes(offset, Math.min(FILE_SLICE_BYTES, endOffset - offset));
         let index = slice.indexOf(MARKER_PREFIX);
         while (index !== -1 && continuesScan(slice[index + 1])) {
-            index = slice.indexOf(MARKER_PREFIX, index + MARKER_BYTES);
+            index = slice.indexOf(MARKER_PREFIX, index + 1);
         }
         if (index !== -1 && index + MARKER_BYTES <= slice.length) {
             return offset + index;

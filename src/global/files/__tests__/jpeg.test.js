@@ -80,6 +80,13 @@ describe('findJpegPatches', () => {
         expect(bytes.equals(insertBeforeEnd(scan, PADDING_SEGMENT))).toBe(true);
     });
 
+    test.each([
+        ['5,000 fill bytes before EOI', Buffer.alloc(5000, 0xff)],
+        ['a fill byte before a restart marker', Buffer.from('ffffd0', 'hex')],
+    ])('a photo with %s is complete', async (_, scanBytes) => {
+        expect((await eraseMetadata(insertBeforeEnd(scanBytes))).isComplete).toBe(true);
+    });
+
     test('a photo that is truncated at any offset is incomplete', async () => {
         expect(await listCompletePrefixLengths(findJpegPatches, photo)).toEqual([]);
     });
