@@ -3,6 +3,8 @@ import { checkContainment, decodeAscii, listGaps } from './patches';
 
 /** A camera writes one extent per tile. Items that repeat an id share its extents, so the file's size is no bound. */
 export const MAX_EXTENT_COUNT = 5000;
+/** Each top-level box is compared with every extent. A camera writes fewer than ten. */
+export const MAX_DATA_BOX_COUNT = 100;
 
 // `mime` holds XMP. Rotation and colour are item properties, so decoding needs neither type.
 const METADATA_ITEM_TYPES = ['Exif', 'mime'];
@@ -148,6 +150,9 @@ async function findItemPatches(reader, metaBox, fileBoxes) {
     const metadataExtents = metadataItems.flatMap(item => item.extents);
     const imageExtents = items.filter(({ type }) => !METADATA_ITEM_TYPES.includes(type)).flatMap(item => item.extents);
     const dataBoxes = fileBoxes.filter(box => box.type !== 'ftyp' && box.type !== 'meta').concat(dataBox ?? []);
+    if (dataBoxes.length > MAX_DATA_BOX_COUNT) {
+        throw new RangeError(`${dataBoxes.length} data boxes exceed MAX_DATA_BOX_COUNT`);
+    }
     const gaps = dataBoxes.flatMap(box => listGaps(getContentRange(box), imageExtents));
     metadataExtents.forEach(extent => checkContainment(gaps, extent));
 

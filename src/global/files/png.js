@@ -11,6 +11,8 @@ const HEADER_BYTES = 8;
 const CRC_BYTES = 4;
 // Bounds the reads, and the argument count of `concat`. libpng writes 12,800 chunks for 100 MB.
 const MAX_CHUNK_COUNT = 20_000;
+/** Bounds the time of `computeCrc`, which blocks the JavaScript thread. */
+export const MAX_METADATA_BYTES = 4 * 2 ** 20;
 // Pixels, transparency, colour, pixel density and animation.
 const KEPT_CHUNK_TYPES = /^(CgBI|IHDR|PLTE|IDAT|IEND|tRNS|gAMA|cHRM|sRGB|iCCP|cICP|mDCV|cLLI|sBIT|pHYs|acTL|fcTL|fdAT)$/;
 const EXIF_TYPE = 'eXIf';
@@ -70,8 +72,12 @@ export async function findPngPatches(reader) {
     if (!chunks) {
         return { patches: [], isComplete: false };
     }
+    const metadataChunks = chunks.filter(({ type }) => !KEPT_CHUNK_TYPES.test(type));
+    if (metadataChunks.reduce((sum, { offset, endOffset }) => sum + endOffset - offset, 0) > MAX_METADATA_BYTES) {
+        return { patches: [], isComplete: false };
+    }
     const patches = [{ offset: chunks.at(-1).endOffset, endOffset: reader.sizeBytes }];
-    for (const chunk of chunks.filter(({ type }) => !KEPT_CHUNK_TYPES.test(type))) {
+    for (const chunk of metadataChunks) {
         patches.push(...(await listChunkPatches(reader, chunk)));
     }
     return { patches, isComplete: true };

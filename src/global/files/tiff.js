@@ -26,6 +26,10 @@ const VALUE_BYTES_BY_TYPE = [undefined, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 const MAX_DIRECTORY_COUNT = 100;
 // Android writes one strip for each row of a DNG.
 const MAX_STRIP_COUNT = 20_000;
+/** For all directories together, which can overlap. */
+export const MAX_ENTRY_COUNT = 5000;
+/** For all JPEG strips together. A tile takes about ten reads. */
+export const MAX_JPEG_READ_COUNT = 50_000;
 
 // None, CCITT, LZW, Deflate and PackBits, whose data has no metadata of its own.
 const PLAIN_COMPRESSIONS = [1, 2, 3, 4, 5, 8, 32773, 32946];
@@ -58,6 +62,10 @@ function parseEntry(tiff, bytes, entryOffset) {
 async function readDirectory(tiff, offset) {
     const countBytes = await readRange(tiff, createRange(tiff, offset, ENTRY_COUNT_BYTES));
     const entryCount = createView(countBytes).getUint16(0, tiff.isLittleEndian);
+    tiff.entryCount += entryCount;
+    if (tiff.entryCount > MAX_ENTRY_COUNT) {
+        throw new RangeError(`Entries of the directory at offset ${offset} exceed MAX_ENTRY_COUNT`);
+    }
     const range = createRange(tiff, offset, ENTRY_COUNT_BYTES + entryCount * ENTRY_BYTES + OFFSET_BYTES);
     const bytes = await readRange(tiff, range);
     const entries = Array.from({ length: entryCount }, (_, index) => {
@@ -89,7 +97,7 @@ async function listDirectories(tiff, firstOffset) {
     const directories = [];
     const pendingOffsets = [firstOffset];
     while (pendingOffsets.length > 0) {
-        if (directories.length === MAX_DIRECTORY_COUNT) {
+        if (directories.length + pendingOffsets.length > MAX_DIRECTORY_COUNT) {
             throw new RangeError('Directories form a cycle or exceed MAX_DIRECTORY_COUNT');
         }
         const directory = await readDirectory(tiff, pendingOffsets.shift());
@@ -160,11 +168,44 @@ function buildDirectoryPatch(tiff, { range, nextOffsetBytes }, entries) {
     return { ...range, bytes: concat(countBytes, ...entries.map(entry => entry.bytes), nextOffsetBytes) };
 }
 
+/** Returns `reader` with a `readBytes` that throws a RangeError after `maxReadCount` calls. */
+function limitReadCount({ sizeBytes, readBytes }, maxReadCount) {
+    let readCount = 0;
+
+    function readCountedBytes(offset, length) {
+        readCount += 1;
+        if (readCount > maxReadCount) {
+            throw new RangeError(`Read at offset ${offset} exceeds maxReadCount ${maxReadCount}`);
+        }
+        return readBytes(offset, length);
+    }
+
+    return { sizeBytes, readBytes: readCountedBytes };
+}
+
+async function listJpegStripPatches(reader, strips) {
+    // Overlapping strips would have the same bytes searched once for each strip.
+    const stripBytes = strips.reduce((sum, { offset, endOffset }) => sum + endOffset - offset, 0);
+    if (stripBytes > reader.sizeBytes) {
+        throw new RangeError(`JPEG strips of ${stripBytes} bytes exceed the file`);
+    }
+    const limitedReader = limitReadCount(reader, MAX_JPEG_READ_COUNT);
+    const patches = [];
+    for (const strip of strips) {
+        const jpeg = await findJpegPatches(limitedReader, strip);
+        if (!jpeg.isComplete) {
+            throw new RangeError(`Strip at offset ${strip.offset} is not a complete JPEG`);
+        }
+        patches.push(...jpeg.patches);
+    }
+    return patches;
+}
+
 /** Rejects with a RangeError if any part of the file cannot be accounted for. */
 async function listPatches(reader) {
     const headerRange = createRange({ reader }, 0, HEADER_BYTES);
     const header = createView(await readRange({ reader }, headerRange));
-    const tiff = { reader, isLittleEndian: header.getUint16(0) === LITTLE_ENDIAN_MARK };
+    const tiff = { reader, isLittleEndian: header.getUint16(0) === LITTLE_ENDIAN_MARK, entryCount: 0 };
     const directories = await listDirectories(tiff, header.getUint32(4, tiff.isLittleEndian));
     tiff.isDng = directories[0].entries.some(({ tag }) => tag === DNG_VERSION_TAG);
     const strips = await listStrips(tiff, directories);
@@ -183,14 +224,8 @@ async function listPatches(reader) {
     for (const directory of directories) {
         (await listErasedRanges(tiff, directory)).forEach(range => checkContainment(gaps, range));
     }
-    for (const strip of strips.filter(({ isJpeg }) => isJpeg)) {
-        const jpeg = await findJpegPatches(reader, strip);
-        if (!jpeg.isComplete) {
-            throw new RangeError(`Strip at offset ${strip.offset} is not a complete JPEG`);
-        }
-        patches.push(...jpeg.patches);
-    }
-    return [...patches, ...gaps];
+    const jpegStrips = strips.filter(({ isJpeg }) => isJpeg);
+    return [...patches, ...(await listJpegStripPatches(reader, jpegStrips)), ...gaps];
 }
 
 /**

@@ -35,13 +35,20 @@ const KEPT_TAG_RANGES = [
     // The interoperability directory
     [1, 2],
     [4096, 4098],
-    // DNG 1.7, without DNGPrivateData, OriginalRawFileData and ExtraCameraProfiles
+    // DNG 1.7, without DNGPrivateData, OriginalRawFileData and ExtraCameraProfiles. Other standards have tags between
+    // these ranges that can hold a position, such as RPC coefficients (50844) and a C2PA manifest (52545).
     [50706, 50739],
-    [50741, 50827],
-    [50829, 50932],
-    [50934, 51125],
+    [50741, 50741],
+    [50778, 50781],
+    [50827, 50827],
+    [50829, 50834],
+    [50879, 50879],
+    [50931, 50932],
+    [50934, 51114],
+    [51125, 51125],
     [51177, 51182],
-    [52525, 52555],
+    [52525, 52544],
+    [52547, 52555],
 ];
 
 export function isErasedTag(tag, isDng) {

@@ -10,7 +10,7 @@ import {
     LOCATION,
     patchFile,
 } from '../../../../tests/support/mediaFormats';
-import { findHeifPatches, MAX_EXTENT_COUNT } from '../heif';
+import { findHeifPatches, MAX_DATA_BOX_COUNT, MAX_EXTENT_COUNT } from '../heif';
 
 const PROPERTY_OPTIONS = { seed: 23008, numRuns: 500 };
 const IMAGE_ITEM = { type: 'hvc1', extents: [Buffer.from('pixels')] };
@@ -121,6 +121,12 @@ describe('an EXIF extent that is corrupt', () => {
 
 test('a photo with an item of an unknown type is incomplete', async () => {
     const photo = buildHeif([IMAGE_ITEM, { type: 'jpeg', extents: [LOCATION] }]);
+
+    expect(await eraseMetadata(photo)).toMatchObject({ isComplete: false });
+});
+
+test('a photo with more than MAX_DATA_BOX_COUNT data boxes is incomplete', async () => {
+    const photo = Buffer.concat([buildHeif([IMAGE_ITEM]), ...Array(MAX_DATA_BOX_COUNT).fill(buildBox('mdat'))]);
 
     expect(await eraseMetadata(photo)).toMatchObject({ isComplete: false });
 });

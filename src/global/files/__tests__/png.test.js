@@ -8,7 +8,7 @@ import {
     ORIENTATION_TIFF,
     patchFile,
 } from '../../../../tests/support/mediaFormats';
-import { findPngPatches, PNG_SIGNATURE } from '../png';
+import { findPngPatches, MAX_METADATA_BYTES, PNG_SIGNATURE } from '../png';
 
 const PROPERTY_OPTIONS = { seed: 30711, numRuns: 300 };
 const METADATA_TYPES = ['eXIf', 'iTXt', 'tEXt', 'zTXt', 'tIME', 'caBX'];
@@ -51,6 +51,12 @@ test('data after IEND is erased', async () => {
     const { bytes } = await patchFile(findPngPatches, Buffer.concat([buildPng([]), LOCATION]));
 
     expect(bytes).toEqual(Buffer.concat([buildPng([]), ERASED_LOCATION]));
+});
+
+test('a photo whose metadata chunks exceed MAX_METADATA_BYTES is incomplete', async () => {
+    const chunk = ['iTXt', Buffer.alloc(MAX_METADATA_BYTES / 2)];
+
+    expect((await patchFile(findPngPatches, buildPng([chunk, chunk]))).isComplete).toBe(false);
 });
 
 test('a photo that is truncated at any offset is incomplete', async () => {

@@ -2,13 +2,14 @@ import fc from 'fast-check';
 
 import {
     buildExifSegment,
+    buildSegment,
     corruptByte,
     insertSegment,
     listCompletePrefixLengths,
     LOCATION,
     patchFile,
 } from '../../../../tests/support/mediaFormats';
-import { findTiffPatches } from '../tiff';
+import { findTiffPatches, MAX_ENTRY_COUNT, MAX_JPEG_READ_COUNT } from '../tiff';
 
 const PROPERTY_OPTIONS = { seed: 12234, numRuns: 1000 };
 const PIXELS = Buffer.from('pixels');
@@ -17,6 +18,7 @@ const LONG_TYPE = 4;
 const UNDEFINED_TYPE = 7;
 const TAGS = {
     compression: 259,
+    description: 270,
     stripOffsets: 273,
     orientation: 274,
     stripByteCounts: 279,
@@ -30,12 +32,15 @@ const TAGS = {
     makerNote: 37500,
     dngVersion: 50706,
     dngPrivateData: 50740,
+    rpcCoefficients: 50844,
+    geoMetadata: 50909,
     extraCameraProfiles: 50933,
+    c2paManifest: 52545,
 };
 
 /**
- * Builds a TIFF file from a directory of values by name in TAGS. A value is an integer, a Buffer of over 4 bytes or another
- * directory. A Buffer in `stripOffsets` becomes the strip.
+ * Builds a TIFF file from a directory of values by name in TAGS. A value is an integer, an array of integers, a Buffer of
+ * over 4 bytes or another directory. A Buffer in `stripOffsets` becomes the strip.
  */
 function buildTiff(rootDirectory, { isLittleEndian = true } = {}) {
     const parts = [Buffer.from(isLittleEndian ? 'II*\0\0\0\0\0' : 'MM\0*\0\0\0\0')];
@@ -54,6 +59,9 @@ function buildTiff(rootDirectory, { isLittleEndian = true } = {}) {
     function appendValue(name, value) {
         if (typeof value === 'number') {
             return [LONG_TYPE, 1, value];
+        }
+        if (Array.isArray(value)) {
+            return [LONG_TYPE, value.length, appendBytes(Buffer.concat(value.map(integer => encodeUint(integer, 4))))];
         }
         if (!Buffer.isBuffer(value)) {
             return [LONG_TYPE, 1, appendDirectory(value)];
@@ -130,6 +138,9 @@ test.each([
 test.each([
     ['a maker note outside a DNG', { ...IMAGE, exif: { makerNote: LOCATION } }],
     ['a GeoTIFF tag', { ...IMAGE, geoTiePoints: LOCATION }],
+    ['the RPC coefficients of an aerial photo', { ...IMAGE, rpcCoefficients: LOCATION }],
+    ['geographic XML', { ...IMAGE, geoMetadata: LOCATION }],
+    ['a C2PA manifest', { ...DNG, c2paManifest: LOCATION }],
     ['offsets of extra camera profiles', { ...DNG, extraCameraProfiles: 8 }],
     ['JPEG XL data', { ...DNG, compression: 52546 }],
     ['a JPEG strip that is declared as uncompressed', describeImage(EMPTY_JPEG)],
@@ -147,6 +158,46 @@ test('a file whose directories form a cycle is incomplete', async () => {
     photo.writeUInt32LE(photo.readUInt32LE(4), photo.length - 4);
 
     expect(await patchFile(findTiffPatches, photo)).toMatchObject({ isComplete: false });
+});
+
+test('a file with more than MAX_ENTRY_COUNT entries is incomplete', async () => {
+    const photo = buildTiff(IMAGE);
+    const orientationEntry = photo.subarray(-16, -4);
+    const entries = Array(MAX_ENTRY_COUNT).fill(orientationEntry);
+    const largePhoto = Buffer.concat([photo.subarray(0, -4), ...entries, photo.subarray(-4)]);
+    largePhoto.writeUInt16LE(Object.keys(IMAGE).length + MAX_ENTRY_COUNT, photo.readUInt32LE(4));
+
+    expect((await patchFile(findTiffPatches, largePhoto)).isComplete).toBe(false);
+});
+
+describe('a file with several JPEG strips', () => {
+    const SEGMENT_COUNT = 1000;
+    const strip = insertSegment(EMPTY_JPEG, Buffer.concat(Array(SEGMENT_COUNT).fill(buildSegment(0xffdb))));
+
+    /** Stores `storedCount` strips after the 8-byte header, and refers to them by `stripIndexes`. */
+    function buildStripTiff(storedCount, stripIndexes) {
+        return buildTiff({
+            description: Buffer.concat(Array(storedCount).fill(strip)),
+            compression: 7,
+            stripOffsets: stripIndexes.map(index => 8 + index * strip.length),
+            stripByteCounts: stripIndexes.map(() => strip.length),
+        });
+    }
+
+    test('is complete', async () => {
+        expect((await patchFile(findTiffPatches, buildStripTiff(2, [0, 1]))).isComplete).toBe(true);
+    });
+
+    test('that together exceed its size is incomplete', async () => {
+        expect((await patchFile(findTiffPatches, buildStripTiff(1, [0, 0]))).isComplete).toBe(false);
+    });
+
+    test('that need more than MAX_JPEG_READ_COUNT reads is incomplete', async () => {
+        const stripCount = MAX_JPEG_READ_COUNT / SEGMENT_COUNT;
+        const photo = buildStripTiff(stripCount, [...Array(stripCount).keys()]);
+
+        expect((await patchFile(findTiffPatches, photo)).isComplete).toBe(false);
+    });
 });
 
 test('a file that is truncated at any offset is incomplete', async () => {
