@@ -26,7 +26,15 @@ test('Back asks once before it removes unsaved files', async ({ page }) => {
 test('saving the file replaces the reminder', async ({ page }) => {
     await Promise.all([page.waitForEvent('download'), clickButton(page, 'Save letterlock-contacts.vcf')]);
 
-    await expect(page.getByText('Saved or shared')).toBeVisible();
+    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+});
+
+test('Back still asks after Share, which may have been cancelled', async ({ page }) => {
+    await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share letterlock-contacts.vcf')]);
+
+    await clickButton(page, 'Back');
+
+    await expect(page.getByText('Leave without saving?')).toBeVisible();
 });
 
 test('Back does not ask after the file is saved', async ({ page }) => {

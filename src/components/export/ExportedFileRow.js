@@ -23,14 +23,9 @@ export default function ExportedFileRow({ file, onSaved }) {
         }
     }
 
-    // The share sheet does not report a cancellation, so opening it counts as saving.
-    async function shareFile() {
-        await sharing.shareFile(file);
-        onSaved();
-    }
-
     const saving = useAsyncAction(saveFile, { showsSnackbar: true });
-    const sharingAction = useAsyncAction(shareFile, { showsSnackbar: true });
+    // The share sheet does not report a cancellation, so sharing does not count as saving.
+    const sharingAction = useAsyncAction(() => sharing.shareFile(file), { showsSnackbar: true });
 
     return (
         <View style={styles.row}>
