@@ -40,9 +40,10 @@ function RecipientField({
         { text, excludedAddresses: listAddresses(recipients) },
         { skip: !isActive },
     );
-    const firstErrorAddresses = ERROR_STATUSES.flatMap(
-        status => recipients.find(({ address }) => getRecipientStatus(address) === status)?.address ?? [],
-    );
+    const statuses = recipients.map(({ address }) => getRecipientStatus(address));
+    const firstErrorAddresses = [...new Set(statuses)]
+        .filter(status => ERROR_STATUSES.includes(status))
+        .map(status => recipients[statuses.indexOf(status)].address);
     const errorTexts = isMissing ? [t('errors.no_recipients')] : firstErrorAddresses.map(getRecipientErrorText);
     useImperativeHandle(ref, () => ({ focus: () => inputRef.current.focus() }), []);
 
