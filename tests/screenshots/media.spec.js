@@ -205,7 +205,7 @@ test('encrypting a large file', async ({ page }) => {
     await openNewChat(page);
     await page.evaluate(() => {
         const readBytes = async (offset, length) => (offset < 2 ** 22 ? new Uint8Array(length) : new Promise(() => {}));
-        window.services.fileSystem.openReader = async () => ({ readBytes });
+        window.services.fileSystem.openReader = async () => ({ sizeBytes: 7_000_000, readBytes, close: async () => {} });
     });
     await attachFiles(page, 'File', {
         name: 'Trail survey.zip',
