@@ -40,6 +40,26 @@ test('opening a chat sends a read receipt', async ({ page }) => {
     await expect.poll(listPeerMessages).toMatchObject([{ deliveryState: 'read' }]);
 });
 
+test('a timed message is read once it is drawn', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page);
+
+    const messageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+
+    await waitUntilRead(peer, messageId);
+});
+
+test('a timed message stays unread while capture cannot be blocked', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page);
+    await page.evaluate(() => {
+        window.services.screenCapture.block = () => Promise.reject(new Error('No key window'));
+    });
+
+    const timedMessageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+    await waitUntilRead(peer, await sendText(peer, conversationId, 'See you there'));
+
+    expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
+});
+
 test('a history that fits the screen is drawn from its first message and read to its last', async ({ page }) => {
     const [robin, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
     const conversationId = await createDirectChat(robin, mara, QUESTION);

@@ -13,6 +13,7 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { getLastPosition } from '~/store/actions/chat';
 
 import JumpToLatestButton from './JumpToLatestButton';
+import { ReadTrackerContext } from './ReadTrackerContext';
 import TimelineRow from './TimelineRow';
 import { useMarkVisibleRead } from './useMarkVisibleRead';
 import { useScrollPosition } from './useScrollPosition';
@@ -33,7 +34,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
     const dispatch = useDispatch();
     const listRef = useRef(null);
     const { timeline, error, refetch, loadOlder, loadNewer } = useTimelinePages(conversation.id, start.anchorPosition);
-    const handleViewableItemsChanged = useMarkVisibleRead(conversation.id);
+    const readTracker = useMarkVisibleRead(conversation.id);
     const { isScrolledUp, jumpToIndex, handleScroll, handleLayout, handleContentSizeChange } = useScrollPosition(listRef, {
         startsAtEnd: !start.targetMessageId,
         hasNewer: timeline?.hasNewer,
@@ -80,40 +81,42 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
 
     return (
         <View style={styles.container}>
-            <FlashList
-                ref={listRef}
-                data={items}
-                keyExtractor={item => item.key}
-                getItemType={item => item.message?.kind ?? 'event'}
-                renderItem={({ item }) => (
-                    <TimelineRow
-                        item={item}
-                        isGroup={conversation.type === 'group'}
-                        canRespond={canRespond}
-                        unreadCount={item.key === unread?.messageId ? unread.count : 0}
-                        isHighlighted={item.key === highlightedId}
-                        onQuotePress={jumpToMessage}
-                    />
-                )}
-                ListHeaderComponent={EncryptionNote}
-                {...(targetIndex >= 0 && {
-                    initialScrollIndex: targetIndex,
-                    initialScrollIndexParams: INITIAL_SCROLL_PARAMS,
-                })}
-                maintainVisibleContentPosition={KEEP_POSITION}
-                onStartReached={loadOlder}
-                onStartReachedThreshold={1}
-                onEndReached={loadNewer}
-                onEndReachedThreshold={1}
-                onScroll={handleScroll}
-                onLayout={handleLayout}
-                onContentSizeChange={handleContentSizeChange}
-                viewabilityConfig={VIEWABILITY_CONFIG}
-                onViewableItemsChanged={handleViewableItemsChanged}
-                keyboardDismissMode="interactive"
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-            />
+            <ReadTrackerContext value={readTracker}>
+                <FlashList
+                    ref={listRef}
+                    data={items}
+                    keyExtractor={item => item.key}
+                    getItemType={item => item.message?.kind ?? 'event'}
+                    renderItem={({ item }) => (
+                        <TimelineRow
+                            item={item}
+                            isGroup={conversation.type === 'group'}
+                            canRespond={canRespond}
+                            unreadCount={item.key === unread?.messageId ? unread.count : 0}
+                            isHighlighted={item.key === highlightedId}
+                            onQuotePress={jumpToMessage}
+                        />
+                    )}
+                    ListHeaderComponent={EncryptionNote}
+                    {...(targetIndex >= 0 && {
+                        initialScrollIndex: targetIndex,
+                        initialScrollIndexParams: INITIAL_SCROLL_PARAMS,
+                    })}
+                    maintainVisibleContentPosition={KEEP_POSITION}
+                    onStartReached={loadOlder}
+                    onStartReachedThreshold={1}
+                    onEndReached={loadNewer}
+                    onEndReachedThreshold={1}
+                    onScroll={handleScroll}
+                    onLayout={handleLayout}
+                    onContentSizeChange={handleContentSizeChange}
+                    viewabilityConfig={VIEWABILITY_CONFIG}
+                    onViewableItemsChanged={readTracker.handleViewableItemsChanged}
+                    keyboardDismissMode="interactive"
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                />
+            </ReadTrackerContext>
             {(isScrolledUp || hasNewer) && <JumpToLatestButton conversationId={conversation.id} onPress={jumpToLatest} />}
         </View>
     );

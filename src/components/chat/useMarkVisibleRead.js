@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -7,30 +7,44 @@ import { reportBackgroundError } from '~/global/logger';
 import { useServices } from '~/hooks/useServices';
 import { markMessagesRead } from '~/store/actions/chat';
 
-/** Marks the messages on screen as read while the screen is focused. Returns the list's `onViewableItemsChanged`. */
+/**
+ * Marks the messages on screen as read while the screen is focused. Returns `{handleViewableItemsChanged, markRead,
+ * excludeMessage}`. `excludeMessage(id)` keeps a message unread until the function that it returns is called.
+ */
 export function useMarkVisibleRead(conversationId) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { appState } = useServices();
     const visiblePositionsRef = useRef([]);
+    const excludedIdsRef = useRef(new Set());
 
     const markRead = useCallback(() => {
         const positions = visiblePositionsRef.current;
         if (positions.length > 0 && navigation.isFocused()) {
             const range = { fromPosition: Math.min(...positions), throughPosition: Math.max(...positions) };
-            dispatch(markMessagesRead({ conversationId, ...range })).catch(reportBackgroundError);
+            const excludedIds = [...excludedIdsRef.current];
+            dispatch(markMessagesRead({ conversationId, excludedIds, ...range })).catch(reportBackgroundError);
         }
     }, [conversationId, dispatch, navigation]);
 
     useFocusEffect(markRead);
     useEffect(() => appState.subscribe(markRead), [appState, markRead]);
 
-    return useCallback(
-        ({ viewableItems }) => {
-            const messages = viewableItems.map(({ item }) => item?.message).filter(message => message && !isUnsent(message));
-            visiblePositionsRef.current = messages.map(message => message.position);
-            markRead();
-        },
+    return useMemo(
+        () => ({
+            markRead,
+            handleViewableItemsChanged({ viewableItems }) {
+                const messages = viewableItems
+                    .map(({ item }) => item?.message)
+                    .filter(message => message && !isUnsent(message));
+                visiblePositionsRef.current = messages.map(message => message.position);
+                markRead();
+            },
+            excludeMessage(messageId) {
+                excludedIdsRef.current.add(messageId);
+                return () => excludedIdsRef.current.delete(messageId);
+            },
+        }),
         [markRead],
     );
 }

@@ -1,5 +1,8 @@
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+
+import { ReadTrackerContext } from '~/components/chat/ReadTrackerContext';
 
 import BubbleLabel from './BubbleLabel';
 import { useIsConcealed } from './useIsConcealed';
@@ -10,6 +13,16 @@ export default function ProtectedContent({ message, children }) {
     const { t } = useTranslation('media');
     const protection = useMessageProtection(message);
     const isConcealed = useIsConcealed(message);
+    const readTracker = useContext(ReadTrackerContext);
+
+    // Reading starts the timer, so a message that is not drawn stays unread.
+    useEffect(() => {
+        if (protection !== 'on') {
+            return readTracker.excludeMessage(message.id);
+        }
+        readTracker.markRead();
+        return undefined;
+    }, [protection, message.id, readTracker]);
 
     if (protection === 'failed') {
         return <BubbleLabel message={message} icon="eye-off-outline" label={t('capture.failed')} />;

@@ -46,14 +46,17 @@ function enqueueReadReceipts(session, conversationId, condition, parameters) {
 /**
  * Marks the visible range of positions as read, unless the app is in the background or the messenger is locked.
  * Earlier messages count as read too, except timed ones: a timer starts only when its message has been on screen.
+ * The messages in `excludedIds` stay unread.
  */
 export async function markMessagesRead(
     session,
-    { conversationId, fromPosition = 0, throughPosition = Number.MAX_SAFE_INTEGER },
+    { conversationId, fromPosition = 0, throughPosition = Number.MAX_SAFE_INTEGER, excludedIds = [] },
 ) {
     if (session.services.appState.isForeground() && !(await isChatLocked(session))) {
-        const condition = 'isUnread = 1 AND position <= ? AND (position >= ? OR expiresAfterSec IS NULL)';
-        await enqueueReadReceipts(session, conversationId, condition, [throughPosition, fromPosition]);
+        const condition = `isUnread = 1 AND position <= ? AND (position >= ? OR expiresAfterSec IS NULL)
+            AND id NOT IN (SELECT value FROM json_each(?))`;
+        const parameters = [throughPosition, fromPosition, JSON.stringify(excludedIds)];
+        await enqueueReadReceipts(session, conversationId, condition, parameters);
     }
 }
 
