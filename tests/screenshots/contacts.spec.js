@@ -43,7 +43,7 @@ test('own code and scanner', async ({ page }) => {
     await captureText(page, /Someone who scans this/, 'my-code');
     await clickButton(page, 'Scan a code');
     await captureText(page, /Point at a group invite/, 'scan');
-    await clickButton(page, 'Enter a link instead');
+    await clickButton(page, 'Enter a link or address');
     await expect(page.getByLabel('Invite link')).toBeFocused();
     await page.getByLabel('Invite link').fill('https://example.org');
     await clickButton(page, 'Continue');

@@ -12,6 +12,7 @@ import { useCameraPermission } from '~/components/contacts/useCameraPermission';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
+import { isValidAddress } from '~/global/addresses';
 import { parseContactCode } from '~/global/contacts/codes';
 import { AppError } from '~/global/errors';
 import { replaceIfFocused } from '~/global/focusedNavigation';
@@ -23,7 +24,7 @@ import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { addContactFromCode } from '~/store/actions/contacts';
 
-/** Opens a group invite or a contact code, from the camera or from pasted text. */
+/** Opens a group invite, a contact code or an address, from the camera or from pasted text. */
 export default function ScanCodeScreen({ navigation }) {
     const { t } = useTranslation('contacts');
     const dispatch = useDispatch();
@@ -41,8 +42,10 @@ export default function ScanCodeScreen({ navigation }) {
             const address = await dispatch(addContactFromCode(text, { isScanned }));
             showSnackbar({ message: t(isScanned ? 'scan.addedAndVerified' : 'scan.added') });
             replaceIfFocused(navigation, 'Contact', { address });
+        } else if (isValidAddress(text.toLowerCase())) {
+            replaceIfFocused(navigation, 'Contact', { address: text.toLowerCase() });
         } else {
-            throw new AppError('unrecognized_code', 'text is neither an invite link nor a contact code');
+            throw new AppError('unrecognized_code', 'text is not an invite link, a contact code or an address');
         }
     }
 

@@ -45,16 +45,25 @@ test('a scanned contact code opens the verified contact', async () => {
 test('any other code is reported', async () => {
     await scanCode('https://example.org/menu');
 
-    expect(await screen.findByText('That isn’t a Letterlock invite or contact code.')).toBeOnTheScreen();
+    expect(await screen.findByText('That isn’t a Letterlock invite, contact code or address.')).toBeOnTheScreen();
 });
 
 test('a link can be entered when the camera is denied', async () => {
     const user = await openScanner('denied');
 
-    await user.paste(await screen.findByLabelText('Invite link'), link);
+    await user.paste(await screen.findByLabelText('Invite link or address'), link);
     await pressButton(user, 'Continue');
 
     expect(await screen.findByText(GROUP_NAME)).toBeOnTheScreen();
+});
+
+test('an entered address opens its contact screen', async () => {
+    const user = await openScanner('denied');
+
+    await user.paste(await screen.findByLabelText('Invite link or address'), mara.address.toUpperCase());
+    await pressButton(user, 'Continue');
+
+    expect(await screen.findByRole('button', { name: 'Safety number' })).toBeOnTheScreen();
 });
 
 test('the camera starts after the permission is granted in the system settings', async () => {
