@@ -58,7 +58,7 @@ test('sign-in and recovery', async ({ page }) => {
     await clickButton(page, 'Continue');
     await captureText(page, /looks misspelt/, 'recover-misspelt');
     await clickButton(page, 'Lost your recovery code?');
-    await captureText(page, 'Nothing can be recovered', 'lost-access');
+    await captureText(page, 'We can’t let you back in', 'lost-access');
     await clickButton(page, 'Back');
     await fillFields(page, { 'Recovery code': recoveryWords.join(' ') });
     await clickButton(page, 'Continue');

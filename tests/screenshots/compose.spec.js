@@ -245,9 +245,9 @@ test('unreadable draft', async ({ page }) => {
     await queryServerDatabase('UPDATE mail_messages SET enc_body = $1 WHERE id = $2', [Buffer.from([1, 2, 3]), draftId]);
     await openSignedInApp(page, device);
     await page.getByText('Drafts 1').click();
-    await captureText(page, /No subject/, 'unreadable-draft');
+    await captureText(page, /Damaged draft/, 'unreadable-draft');
 
-    await clickButton(page, /No subject/);
+    await clickButton(page, /Damaged draft/);
     await captureText(page, 'Can’t open this draft', 'cannot-open');
 });
 

@@ -27,10 +27,12 @@ test('export', async ({ page }) => {
     await captureScreen(page, 'leave-unsaved');
     await page.getByRole('button', { name: 'Cancel' }).click();
 
-    await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Save letterlock-mail' }).click()]);
-    await captureScreen(page, 'saved', { scrollTarget: page.getByText('Saved', { exact: true }) });
-
     await page.context().setOffline(true);
     await expect(page.getByText(/Attachments and vault files need a connection/)).toBeVisible();
     await captureScreen(page, 'offline');
+    await page.context().setOffline(false);
+    await expect(page.getByText(/Attachments and vault files need a connection/)).toBeHidden();
+
+    await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Save letterlock-mail' }).click()]);
+    await captureScreen(page, 'saved', { scrollTarget: page.getByText('Saved', { exact: true }) });
 });

@@ -26,11 +26,15 @@ function getTitle(t, { title, isOutgoing }) {
 }
 
 function getRowTexts(t, row, today) {
+    const time = formatListTime(row.time, today);
+    if (row.isDamagedDraft) {
+        return { ...t('row.damagedDraft', { returnObjects: true }), time };
+    }
     return {
         title: getTitle(t, row),
         subject: row.subject || t('row.noSubject'),
         preview: row.security === 'unreadable' ? t('row.unreadablePreview') : row.preview,
-        time: formatListTime(row.time, today),
+        time,
     };
 }
 

@@ -35,6 +35,7 @@ function buildDraftRow(summary, searchText) {
         time: summary.updatedAt,
         isOutgoing: true,
         hasAttachments: summary.hasAttachments,
+        isDamagedDraft: !summary.isReadable,
         security: summary.isReadable ? null : 'unreadable',
     };
 }

@@ -55,7 +55,7 @@ export default function TotpScreen({ navigation }) {
     return (
         <FormScreen
             header={<Header />}
-            title={t('totpStep.title')}
+            title={t(isLocked ? 'totpStep.lockedTitle' : 'totpStep.title')}
             description={isLocked ? undefined : t('totpStep.description')}
             footer={
                 <Button

@@ -25,8 +25,8 @@ describe('during a pending deletion', () => {
         expect(await screen.findByText('No mail yet')).toBeOnTheScreen();
     });
 
-    test('"Not now" leaves the deletion pending', async () => {
-        await pressButton(user, 'Not now');
+    test('"Don’t keep" leaves the deletion pending', async () => {
+        await pressButton(user, 'Don’t keep');
 
         await expect(signInDevice(device)).rejects.toMatchObject({ code: 'account_deletion_pending' });
     });

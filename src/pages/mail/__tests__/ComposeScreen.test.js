@@ -227,7 +227,7 @@ test('a draft that cannot be decrypted is deleted from its error state', async (
     await queryServerDatabase('UPDATE mail_messages SET enc_body = $1 WHERE id = $2', [Buffer.from([1, 2, 3]), draftId]);
     user = await renderApp(await signInDevice(device));
     await user.press(await screen.findByText('Drafts 1'));
-    await pressButton(user, /No subject/);
+    await pressButton(user, /Damaged draft/);
 
     await pressButton(user, 'Delete draft');
     await pressButton(user, 'Delete');
