@@ -42,9 +42,8 @@ export default function FormScrollView({ footerHeight, bottomInset, children }) 
         target?.view.measureLayout(contentRef.current, (left, top, width, height) => {
             const minOffset = top + height + bottomMargin - visibleHeight;
             const offset = Math.max(Math.min(scrollOffsetRef.current, top), minOffset);
-            if (offset !== scrollOffsetRef.current) {
-                scrollViewRef.current.scrollTo({ y: offset });
-            }
+            // An unchanged `offset` stops a running scroll to the previous target.
+            scrollViewRef.current.scrollTo({ y: offset });
         });
     }, [target, visibleHeight, contentHeight, bottomMargin]);
 

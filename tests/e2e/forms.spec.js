@@ -1,6 +1,7 @@
 import { expect, openApp, test } from '../support/browser';
 import { createUsername, TEST_PASSWORD } from '../support/devices';
-import { clickButton, fillFields } from '../support/playwright/forms';
+import { clickButton, fillFields, getField } from '../support/playwright/forms';
+import { getStableCenter } from '../support/playwright/gestures';
 
 // The area of a small phone that an open keyboard leaves.
 test.use({ viewport: { width: 320, height: 380 } });
@@ -25,4 +26,21 @@ test('submitting scrolls up to the first invalid field', async ({ page }) => {
 
     await expect(page.getByText('Username', { exact: true })).toBeInViewport({ ratio: 1 });
     await expect(page.getByText('Use 3 to 32 characters')).toBeInViewport({ ratio: 1 });
+});
+
+test('focusing a visible field stops the scroll to the previous one', async ({ page }) => {
+    const fields = [
+        await getField(page, 'Confirm password').elementHandle(),
+        await getField(page, 'Username').elementHandle(),
+    ];
+
+    await page.evaluate(async inputs => {
+        for (const input of inputs) {
+            input.focus({ preventScroll: true });
+            await new Promise(resolve => setTimeout(resolve));
+        }
+    }, fields);
+
+    await getStableCenter(page.getByRole('button', { name: 'Create account' }));
+    await expect(page.getByText('Username', { exact: true })).toBeInViewport({ ratio: 1 });
 });
