@@ -6,6 +6,7 @@ import { TIMELINE_PAGE_SIZE } from '~/global/chat/timeline';
 import { expect, openSignedInApp, test } from '../support/browser';
 import { createDirectChat, listSentMessages, sendText, signUpContacts, synchronizeChats } from '../support/chat';
 import { signUpDevice } from '../support/devices';
+import { pinOtherKeys } from '../support/keyPins';
 import { sendPhotos } from '../support/media';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
 import { interceptDatabase } from '../support/playwright/faults';
@@ -42,16 +43,34 @@ test('opening a chat sends a read receipt', async ({ page }) => {
 
 test('a timed message is read once it is drawn', async ({ page }) => {
     const { peer, conversationId } = await openNewChat(page);
+    await page.evaluate(() => {
+        window.blocking = Promise.withResolvers();
+        window.services.screenCapture.block = () => window.blocking.promise;
+    });
+    const timedMessageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+    await waitUntilRead(peer, await sendText(peer, conversationId, 'See you there'));
 
-    const messageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+    await page.evaluate(() => window.blocking.resolve());
 
-    await waitUntilRead(peer, messageId);
+    await waitUntilRead(peer, timedMessageId);
 });
 
 test('a timed message stays unread while capture cannot be blocked', async ({ page }) => {
     const { peer, conversationId } = await openNewChat(page);
     await page.evaluate(() => {
         window.services.screenCapture.block = () => Promise.reject(new Error('No key window'));
+    });
+
+    const timedMessageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+    await waitUntilRead(peer, await sendText(peer, conversationId, 'See you there'));
+
+    expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
+});
+
+test('a timed message stays unread while a key change hides it', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page, async chat => {
+        await pinOtherKeys(chat.owner, chat.peer.address);
+        await synchronizeChats(chat.owner);
     });
 
     const timedMessageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });

@@ -1,12 +1,10 @@
 import { sendMail } from '~/global/compose/sending';
 import { deleteMailPermanently, updateMail } from '~/global/mail/actions';
-import { setRecord } from '~/global/records/records';
-import { KEY_PIN_TOPIC } from '~/global/trust/keyPins';
 
 import { drawSamplePhoto } from '../../dev/fakes/sampleMedia';
 import { captureScreen, expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice, synchronizeDevices } from '../support/devices';
-import { createSender } from '../support/mailEntities';
+import { pinOtherKeys } from '../support/keyPins';
 import { holdRequests, holdStatements, interceptDatabase } from '../support/playwright/faults';
 import { captureLoading, captureText, clickButton, dismissSheet } from '../support/playwright/forms';
 import { receiveExternalMail } from '../support/receivedMail';
@@ -171,13 +169,7 @@ test('unreadable mail', async ({ page }) => {
 
 test('changed key', async ({ page }) => {
     const [device, sender] = [await signUpDevice(), await signUpDevice()];
-    const { publicKey, signingPublicKey } = createSender(device.session).identity;
-    await setRecord(device.session, KEY_PIN_TOPIC, sender.address, {
-        publicKey,
-        signingPublicKey,
-        previousSigningKeys: [],
-        isVerified: false,
-    });
+    await pinOtherKeys(device, sender.address);
     await synchronizeDevices(device);
     await sendMail(sender.session, {
         to: [{ address: device.address }],

@@ -15,6 +15,7 @@ import MessageBody from './MessageBody';
 import MessagePlaceholder from './MessagePlaceholder';
 import MessageQuote from './MessageQuote';
 import { getMessageSummary, isPlaceholder } from './messageSummary';
+import { useReadExclusion } from './useReadExclusion';
 
 const LONG_PRESS_DELAY_MS = 300;
 
@@ -42,6 +43,7 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
     const { openMenu, openLink, startReply } = useContext(MessageActionsContext);
     const { message } = item;
     const mediaStatus = useMediaStatus(message);
+    useReadExclusion(message, message.contentState === 'untrusted');
     const placeholder = getPlaceholder(t, message, mediaStatus);
     const bubbleColors = getBubbleColors(message.isOutgoing);
     const showMenu = () => openMenu(message);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { ReadTrackerContext } from '~/components/chat/ReadTrackerContext';
+import { useReadExclusion } from '~/components/chat/useReadExclusion';
 
 import BubbleLabel from './BubbleLabel';
 import { useIsConcealed } from './useIsConcealed';
@@ -15,14 +16,12 @@ export default function ProtectedContent({ message, children }) {
     const isConcealed = useIsConcealed(message);
     const readTracker = useContext(ReadTrackerContext);
 
-    // Reading starts the timer, so a message that is not drawn stays unread.
+    useReadExclusion(message, protection !== 'on');
     useEffect(() => {
-        if (protection !== 'on') {
-            return readTracker.excludeMessage(message.id);
+        if (protection === 'on') {
+            readTracker.markRead();
         }
-        readTracker.markRead();
-        return undefined;
-    }, [protection, message.id, readTracker]);
+    }, [protection, readTracker]);
 
     if (protection === 'failed') {
         return <BubbleLabel message={message} icon="eye-off-outline" label={t('capture.failed')} />;
