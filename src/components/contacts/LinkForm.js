@@ -9,7 +9,7 @@ import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useServices } from '~/hooks/useServices';
 
-/** Manual entry of what a QR code would contain. A rejection of `onSubmit(text)` shows beside the field. */
+/** Manual entry of what a QR code would contain, or of an address. A rejection of `onSubmit(text)` shows beside the field. */
 export default function LinkForm({ fieldRef, onSubmit }) {
     const { t } = useTranslation('contacts');
     const { clipboard } = useServices();
@@ -31,7 +31,7 @@ export default function LinkForm({ fieldRef, onSubmit }) {
                 value={text}
                 onChangeText={handleChangeText}
                 errorText={submission.errorText}
-                keyboardType="url"
+                keyboardType="email-address"
                 autoCapitalize="none"
                 autoComplete="off"
                 autoCorrect={false}

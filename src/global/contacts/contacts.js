@@ -61,17 +61,23 @@ async function isUnknownAddress(session, address) {
     }
 }
 
+/** Returns the address in `addressText`, or throws if it is the user's own or an internal one that does not exist. */
+export async function resolveTypedAddress(session, addressText) {
+    const address = requireOtherAddress(session, addressText);
+    if (await isUnknownAddress(session, address)) {
+        throw new AppError('unknown_address', 'No account has this address');
+    }
+    return address;
+}
+
 /**
  * Like `saveContact`, for an address that the user typed: refuses a duplicate, and an internal one that does not exist.
  * A blank `name` defaults to the one in `Name <address>`.
  */
 export async function addContact(session, { addressText, name }) {
-    const address = requireOtherAddress(session, addressText);
+    const address = await resolveTypedAddress(session, addressText);
     if (await session.database.queryOne('SELECT id FROM contacts WHERE address = ?', [address])) {
         throw new AppError('contact_exists', 'address is already a contact');
-    }
-    if (await isUnknownAddress(session, address)) {
-        throw new AppError('unknown_address', 'No account has this address');
     }
     const [recipient] = parseAddressList(addressText);
     await saveContact(session, { address, name: name?.trim() || recipient.name.slice(0, MAX_CONTACT_NAME_LENGTH) });

@@ -12,17 +12,18 @@ import { useCameraPermission } from '~/components/contacts/useCameraPermission';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
-import { isValidAddress } from '~/global/addresses';
 import { parseContactCode } from '~/global/contacts/codes';
+import { parseTypedAddress } from '~/global/contacts/typedAddress';
 import { AppError } from '~/global/errors';
 import { replaceIfFocused } from '~/global/focusedNavigation';
 import { isInviteLink } from '~/global/groups/inviteLink';
 import { spacing } from '~/global/theme';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useDisclosure } from '~/hooks/useDisclosure';
+import { useMailDomain } from '~/hooks/useMailDomain';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
-import { addContactFromCode } from '~/store/actions/contacts';
+import { addContactFromCode, resolveTypedAddress } from '~/store/actions/contacts';
 
 /** Opens a group invite, a contact code or an address, from the camera or from pasted text. */
 export default function ScanCodeScreen({ navigation }) {
@@ -30,20 +31,23 @@ export default function ScanCodeScreen({ navigation }) {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const { linking } = useServices();
+    const mailDomain = useMailDomain();
     const permission = useCameraPermission();
     const linkSheet = useDisclosure();
     const linkFieldRef = useRef(null);
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     async function openCode(text, { isScanned }) {
+        // Any short word in a QR code would parse as a username.
+        const canBeAddress = !isScanned || text.includes('@');
         if (isInviteLink(text)) {
             replaceIfFocused(navigation, 'JoinGroup', { link: text });
         } else if (parseContactCode(text)) {
             const address = await dispatch(addContactFromCode(text, { isScanned }));
             showSnackbar({ message: t(isScanned ? 'scan.addedAndVerified' : 'scan.added') });
             replaceIfFocused(navigation, 'Contact', { address });
-        } else if (isValidAddress(text.toLowerCase())) {
-            replaceIfFocused(navigation, 'Contact', { address: text.toLowerCase() });
+        } else if (canBeAddress && parseTypedAddress(text, mailDomain)) {
+            replaceIfFocused(navigation, 'Contact', { address: await dispatch(resolveTypedAddress(text)) });
         } else {
             throw new AppError('unrecognized_code', 'text is not an invite link, a contact code or an address');
         }

@@ -6,6 +6,7 @@ import * as keyPins from '~/global/trust/keyPins';
 import { createSessionThunk } from '~/store/createSessionThunk';
 
 export const addContact = createSessionThunk(contacts.addContact);
+export const resolveTypedAddress = createSessionThunk(contacts.resolveTypedAddress);
 export const saveContact = createSessionThunk(contacts.saveContact);
 export const removeContact = createSessionThunk(contacts.removeContact);
 

@@ -66,6 +66,15 @@ test('an entered address opens its contact screen', async () => {
     expect(await screen.findByRole('button', { name: 'Safety number' })).toBeOnTheScreen();
 });
 
+test('an entered address without an account is refused', async () => {
+    const user = await openScanner('denied');
+
+    await user.paste(await screen.findByLabelText('Invite link or address'), 'no.such.user');
+    await pressButton(user, 'Continue');
+
+    expect(await screen.findByText('No one on Letterlock has this address.')).toBeOnTheScreen();
+});
+
 test('the camera starts after the permission is granted in the system settings', async () => {
     await openScanner('denied');
     await screen.findByText('Camera access is off');
