@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 import sanitizeHtml from 'sanitize-html';
 
 import { sanitizeCss } from './css';
-import { buildBaseStyleSheet, LAYOUT_STYLE_SHEET, PLACEHOLDER_CLASS } from './documentStyles';
+import { buildBaseStyleSheet, INLINE_IMAGE_CLASS, LAYOUT_STYLE_SHEET, PLACEHOLDER_CLASS } from './documentStyles';
 import { isTrackingPixel, parseImageSource, readImageSize } from './images';
 import { sanitizeAttributes, SANITIZER_OPTIONS } from './sanitizer';
 
@@ -79,6 +79,7 @@ function buildImagePlaceholder(attributes, originalAttributes) {
         return { tagName: 'span', attribs: {} };
     }
     const { width, height } = readImageSize(attributes);
+    const isInline = parseImageSource(originalAttributes.src ?? '')?.kind === 'inline';
     const declarations = [
         width && (width > MAX_FIXED_PLACEHOLDER_WIDTH ? `width:100%;max-width:${width}px` : `width:${width}px`),
         height && (width ? `aspect-ratio:${width}/${height};padding:0` : `height:${height}px;padding:0`),
@@ -87,7 +88,7 @@ function buildImagePlaceholder(attributes, originalAttributes) {
     return {
         tagName: 'span',
         attribs: {
-            class: `${PLACEHOLDER_CLASS} ${attributes.class ?? ''}`.trim(),
+            class: [PLACEHOLDER_CLASS, isInline && INLINE_IMAGE_CLASS, attributes.class].filter(Boolean).join(' '),
             style: declarations.filter(Boolean).join(';'),
         },
         text: attributes.alt,

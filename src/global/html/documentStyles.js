@@ -1,9 +1,16 @@
 export const PLACEHOLDER_CLASS = 'letterlock-image-placeholder';
+export const INLINE_IMAGE_CLASS = 'letterlock-inline-image';
 
-// "image-off-outline" of Material Design Icons. The document cannot load the icon font.
-const PLACEHOLDER_ICON = `data:image/svg+xml,${encodeURIComponent(
-    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="M22 20.7L3.3 2L2 3.3L3 4.3V19C3 20.1 3.9 21 5 21H19.7L20.7 22L22 20.7M5 19V6.3L12.6 13.9L11.1 15.8L9 13.1L6 17H15.7L17.7 19H5M8.8 5L6.8 3H19C20.1 3 21 3.9 21 5V17.2L19 15.2V5H8.8Z"/></svg>',
-)}`;
+// "image-off-outline" and "image-outline" of Material Design Icons. The document cannot load the icon font.
+const BLOCKED_ICON_PATH =
+    'M22 20.7L3.3 2L2 3.3L3 4.3V19C3 20.1 3.9 21 5 21H19.7L20.7 22L22 20.7M5 19V6.3L12.6 13.9L11.1 15.8L9 13.1L6 17H15.7L17.7 19H5M8.8 5L6.8 3H19C20.1 3 21 3.9 21 5V17.2L19 15.2V5H8.8Z';
+const IMAGE_ICON_PATH =
+    'M19 19H5V5H19M19 3H5A2 2 0 0 0 3 5V19A2 2 0 0 0 5 21H19A2 2 0 0 0 21 19V5A2 2 0 0 0 19 3M13.96 12.29L11.21 15.83L9.25 13.47L6.5 17H17.5L13.96 12.29Z';
+
+function buildIconUrl(pathData) {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="${pathData}"/></svg>`;
+    return `url("data:image/svg+xml,${encodeURIComponent(svg)}")`;
+}
 
 /** Defaults that the mail's own styles may override. */
 export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, hasOwnColors) {
@@ -46,8 +53,9 @@ export function buildBaseStyleSheet({ themeColors, lightColors, fontScale }, has
             margin-inline-end: 6px;
             vertical-align: middle;
             background: currentColor;
-            -webkit-mask: url("${PLACEHOLDER_ICON}") center / contain no-repeat;
-        }`;
+            -webkit-mask: ${buildIconUrl(BLOCKED_ICON_PATH)} center / contain no-repeat;
+        }
+        .${INLINE_IMAGE_CLASS}::before { -webkit-mask-image: ${buildIconUrl(IMAGE_ICON_PATH)}; }`;
 }
 
 /** Rules that the mail must not override, because the view measures and scales the body. */
