@@ -84,9 +84,8 @@ export function formatCount(count) {
 /** Up to two initials of a name, or of an address's local part. */
 export function formatInitials(nameOrAddress) {
     const words = getLocalPart(nameOrAddress).match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? ['?'];
+    const initials = words.slice(0, 2).map(word => [...word][0].toUpperCase());
 
-    return words
-        .slice(0, 2)
-        .map(word => [...word][0].toUpperCase())
-        .join('');
+    // Adjacent Arabic letters are drawn as one word, unless a zero-width non-joiner separates them.
+    return initials.join(/[\u0600-\u06ff]/.test(initials[0]) ? '\u200C' : '');
 }

@@ -50,6 +50,7 @@ test.each([
     ["O'Brien", 'O'],
     ['🎉 émile', 'É'],
     ['王芳', '王'],
+    ['ليلى حداد', 'ل\u200Cح'],
     ['', '?'],
 ])('formatInitials formats "%s" as %s', (nameOrAddress, expected) => {
     expect(formatInitials(nameOrAddress)).toBe(expected);
