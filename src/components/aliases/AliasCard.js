@@ -55,7 +55,7 @@ export default function AliasCard({ alias, onMenuPress }) {
                 {alias.disablesAt && (
                     <Badge icon="timer-outline" label={t('card.timeLeft', { time: formatTimeLeft(alias.disablesAt) })} />
                 )}
-                {alias.isQueued && <Badge icon="clock-outline" tone="warning" label={t('states.queued')} />}
+                {alias.isQueued && <Badge icon="clock-outline" label={t('states.queued')} />}
                 <Text variant="caption" color="onSurfaceVariant">
                     {t('card.received', { count: alias.receivedCount })}
                 </Text>

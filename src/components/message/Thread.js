@@ -60,7 +60,7 @@ export default function Thread({ messages, openedMailId, scrollTargetId, onMenuP
                     <Divider style={styles.line} />
                     <Chip
                         icon="unfold-more-horizontal"
-                        label={t('earlierMessages', { count: hiddenMessages.length })}
+                        label={t('hiddenMessages', { count: hiddenMessages.length })}
                         onPress={() => setHideableIds([])}
                     />
                     <Divider style={styles.line} />
