@@ -67,16 +67,35 @@ test('a timed message stays unread while capture cannot be blocked', async ({ pa
     expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
 });
 
-test('a timed message stays unread while a key change hides it', async ({ page }) => {
-    const { peer, conversationId } = await openNewChat(page, async chat => {
-        await pinOtherKeys(chat.owner, chat.peer.address);
-        await synchronizeChats(chat.owner);
+test.describe('a timed message that a key change hides', () => {
+    let peer;
+    let timedMessageId;
+
+    test.beforeEach(async ({ page }) => {
+        const chat = await openNewChat(page, async ({ owner, peer: { address } }) => {
+            await pinOtherKeys(owner, address);
+            await synchronizeChats(owner);
+        });
+        peer = chat.peer;
+        timedMessageId = await sendText(peer, chat.conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
+        await waitUntilRead(peer, await sendText(peer, chat.conversationId, 'See you there'));
     });
 
-    const timedMessageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
-    await waitUntilRead(peer, await sendText(peer, conversationId, 'See you there'));
+    test('stays unread', async () => {
+        expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
+    });
 
-    expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
+    test('is read after the key is accepted on the screen that it opens', async ({ page }) => {
+        await page
+            .getByText(/Tap to review/)
+            .last()
+            .click();
+        await expect(page.getByRole('button', { name: 'Safety number', exact: true })).toBeVisible();
+        await clickButton(page, 'Accept');
+        await clickButton(page, 'Back');
+
+        await waitUntilRead(peer, timedMessageId);
+    });
 });
 
 test('a history that fits the screen is drawn from its first message and read to its last', async ({ page }) => {

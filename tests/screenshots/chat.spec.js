@@ -10,10 +10,12 @@ import { captureScreen, expect, openSignedInApp, test } from '../support/browser
 import { createDirectChat, sendText, signUpContacts, synchronizeChats } from '../support/chat';
 import { signUpDevice } from '../support/devices';
 import { createTestGroup, replaceServerKeys, republishGroup, signUpDevices } from '../support/groups';
+import { pinOtherKeys } from '../support/keyPins';
 import { getMessageText, openChat, openChatsTab, sendFromComposer } from '../support/playwright/chat';
 import { discardTimers, holdRequests, interceptDatabase } from '../support/playwright/faults';
 import { captureText, clickButton, dismissSheet, getField } from '../support/playwright/forms';
 import { longPress } from '../support/playwright/gestures';
+import { openNewChat } from '../support/playwright/media';
 import { queryServerDatabase } from '../support/server';
 
 const HIGHLIGHT_DURATION_MS = 1500;
@@ -300,4 +302,13 @@ test('failed chat queries', async ({ page }) => {
     await page.getByPlaceholder('Search chats').fill('dinner');
     await expect(page.getByText('That didn’t load')).toHaveCount(2);
     await captureScreen(page, 'search-error');
+});
+
+test('a message that a key change hides', async ({ page }) => {
+    const { peer, conversationId } = await openNewChat(page, async ({ owner, peer: { address } }) => {
+        await pinOtherKeys(owner, address);
+        await synchronizeChats(owner);
+    });
+    await sendText(peer, conversationId, 'I have a new phone');
+    await captureText(page, /Tap to review/, 'hidden-by-key-change');
 });

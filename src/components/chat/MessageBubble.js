@@ -15,7 +15,6 @@ import MessageBody from './MessageBody';
 import MessagePlaceholder from './MessagePlaceholder';
 import MessageQuote from './MessageQuote';
 import { getMessageSummary, isPlaceholder } from './messageSummary';
-import { useReadExclusion } from './useReadExclusion';
 
 const LONG_PRESS_DELAY_MS = 300;
 
@@ -40,10 +39,9 @@ function getPlaceholder(t, message, mediaStatus) {
 export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuotePress }) {
     const { t } = useTranslation('chat');
     const { colors, dark } = useTheme();
-    const { openMenu, openLink, startReply } = useContext(MessageActionsContext);
+    const { openMenu, openLink, openSender, startReply } = useContext(MessageActionsContext);
     const { message } = item;
     const mediaStatus = useMediaStatus(message);
-    useReadExclusion(message, message.contentState === 'untrusted');
     const placeholder = getPlaceholder(t, message, mediaStatus);
     const bubbleColors = getBubbleColors(message.isOutgoing);
     const showMenu = () => openMenu(message);
@@ -63,9 +61,19 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
     };
 
     if (placeholder) {
+        // The chat shows no key notice for a former member or a blocked peer; the sender's screen does.
+        const isReviewable = message.contentState === 'untrusted' && message.sender.hasKeyChanged;
         return (
-            <Pressable {...pressableProps} role="article" style={styles.container}>
-                <MessagePlaceholder icon={placeholder.icon} label={placeholder.text} />
+            <Pressable
+                {...pressableProps}
+                role="article"
+                onPress={isReviewable ? () => openSender(message) : undefined}
+                style={styles.container}
+            >
+                <MessagePlaceholder
+                    icon={placeholder.icon}
+                    label={isReviewable ? t('message.reviewKeyChange') : placeholder.text}
+                />
             </Pressable>
         );
     }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { ReadTrackerContext } from '~/components/chat/ReadTrackerContext';
-import { useReadExclusion } from '~/components/chat/useReadExclusion';
 
 import BubbleLabel from './BubbleLabel';
 import { useIsConcealed } from './useIsConcealed';
@@ -16,12 +15,14 @@ export default function ProtectedContent({ message, children }) {
     const isConcealed = useIsConcealed(message);
     const readTracker = useContext(ReadTrackerContext);
 
-    useReadExclusion(message, protection !== 'on');
+    // Reading starts the timer, so a message that is not drawn stays unread.
     useEffect(() => {
-        if (protection === 'on') {
-            readTracker.markRead();
+        if (protection !== 'on') {
+            return readTracker.excludeMessage(message.id);
         }
-    }, [protection, readTracker]);
+        readTracker.markRead();
+        return undefined;
+    }, [protection, message.id, readTracker]);
 
     if (protection === 'failed') {
         return <BubbleLabel message={message} icon="eye-off-outline" label={t('capture.failed')} />;

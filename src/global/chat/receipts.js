@@ -2,6 +2,7 @@ import { emitDeliveryReceipt, emitReadReceipt } from '~/global/api/chat';
 import { getPreferences } from '~/global/records/preferences';
 
 import { isChatLocked } from './lock';
+import { getMessages } from './messages';
 import { getConcurrentQueue } from './outboxQueue';
 import { hasTombstone, markRowsRead } from './storage';
 import { CHAT_TOPIC } from './topics';
@@ -43,19 +44,36 @@ function enqueueReadReceipts(session, conversationId, condition, parameters) {
     });
 }
 
+async function listUntrustedTimedIds(session, { conversationId, fromPosition, throughPosition }) {
+    const rows = await session.database.query(
+        `SELECT id FROM chatMessages
+        WHERE conversationId = ? AND isUnread = 1 AND expiresAfterSec IS NOT NULL AND position BETWEEN ? AND ?`,
+        [conversationId, fromPosition, throughPosition],
+    );
+    const messages =
+        rows.length > 0
+            ? await getMessages(
+                  session,
+                  rows.map(row => row.id),
+              )
+            : [];
+    return messages.filter(message => message.contentState === 'untrusted').map(message => message.id);
+}
+
 /**
  * Marks the visible range of positions as read, unless the app is in the background or the messenger is locked.
  * Earlier messages count as read too, except timed ones: a timer starts only when its message has been on screen.
- * The messages in `excludedIds` stay unread.
+ * The messages in `excludedIds` stay unread, as do timed ones that a key change hides.
  */
 export async function markMessagesRead(
     session,
     { conversationId, fromPosition = 0, throughPosition = Number.MAX_SAFE_INTEGER, excludedIds = [] },
 ) {
     if (session.services.appState.isForeground() && !(await isChatLocked(session))) {
+        const untrustedIds = await listUntrustedTimedIds(session, { conversationId, fromPosition, throughPosition });
         const condition = `isUnread = 1 AND position <= ? AND (position >= ? OR expiresAfterSec IS NULL)
             AND id NOT IN (SELECT value FROM json_each(?))`;
-        const parameters = [throughPosition, fromPosition, JSON.stringify(excludedIds)];
+        const parameters = [throughPosition, fromPosition, JSON.stringify([...excludedIds, ...untrustedIds])];
         await enqueueReadReceipts(session, conversationId, condition, parameters);
     }
 }
