@@ -42,8 +42,8 @@ export default function FormScrollView({ footerHeight, bottomInset, children }) 
         target?.view.measureLayout(contentRef.current, (left, top, width, height) => {
             const minOffset = top + height + bottomMargin - visibleHeight;
             const offset = Math.max(Math.min(scrollOffsetRef.current, top), minOffset);
-            // An unchanged `offset` stops a running scroll to the previous target.
-            scrollViewRef.current.scrollTo({ y: offset });
+            // An animation would continue to this target after the focus has moved to a field that is still visible.
+            scrollViewRef.current.scrollTo({ y: offset, animated: false });
         });
     }, [target, visibleHeight, contentHeight, bottomMargin]);
 

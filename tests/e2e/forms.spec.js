@@ -28,7 +28,7 @@ test('submitting scrolls up to the first invalid field', async ({ page }) => {
     await expect(page.getByText('Use 3 to 32 characters')).toBeInViewport({ ratio: 1 });
 });
 
-test('focusing a visible field stops the scroll to the previous one', async ({ page }) => {
+test('the last of two quickly focused fields is the visible one', async ({ page }) => {
     const fields = [
         await getField(page, 'Confirm password').elementHandle(),
         await getField(page, 'Username').elementHandle(),
