@@ -61,12 +61,16 @@ async function isUnknownAddress(session, address) {
     }
 }
 
-/** Returns the address in `addressText`, or throws if it is the user's own or an internal one that does not exist. */
-export async function resolveTypedAddress(session, addressText) {
-    const address = requireOtherAddress(session, addressText);
+async function validateAddressExists(session, address) {
     if (await isUnknownAddress(session, address)) {
         throw new AppError('unknown_address', 'No account has this address');
     }
+}
+
+/** Returns the address in `addressText`, or throws if it is the user's own or an internal one that does not exist. */
+export async function resolveTypedAddress(session, addressText) {
+    const address = requireOtherAddress(session, addressText);
+    await validateAddressExists(session, address);
     return address;
 }
 
@@ -75,10 +79,11 @@ export async function resolveTypedAddress(session, addressText) {
  * A blank `name` defaults to the one in `Name <address>`.
  */
 export async function addContact(session, { addressText, name }) {
-    const address = await resolveTypedAddress(session, addressText);
+    const address = requireOtherAddress(session, addressText);
     if (await session.database.queryOne('SELECT id FROM contacts WHERE address = ?', [address])) {
         throw new AppError('contact_exists', 'address is already a contact');
     }
+    await validateAddressExists(session, address);
     const [recipient] = parseAddressList(addressText);
     await saveContact(session, { address, name: name?.trim() || recipient.name.slice(0, MAX_CONTACT_NAME_LENGTH) });
 }

@@ -12,6 +12,7 @@ import { useCameraPermission } from '~/components/contacts/useCameraPermission';
 import FormScreen from '~/components/FormScreen';
 import Header from '~/components/Header';
 import Screen from '~/components/Screen';
+import { parseAddressList } from '~/global/compose/addressList';
 import { parseContactCode } from '~/global/contacts/codes';
 import { parseTypedAddress } from '~/global/contacts/typedAddress';
 import { AppError } from '~/global/errors';
@@ -38,8 +39,8 @@ export default function ScanCodeScreen({ navigation }) {
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     async function openCode(text, { isScanned }) {
-        // Any short word in a QR code would parse as a username.
-        const canBeAddress = !isScanned || text.includes('@');
+        // Any short word or `@handle` in a QR code would parse as a username.
+        const canBeAddress = !isScanned || /\S@/.test(text);
         if (isInviteLink(text)) {
             replaceIfFocused(navigation, 'JoinGroup', { link: text });
         } else if (parseContactCode(text)) {
@@ -47,7 +48,8 @@ export default function ScanCodeScreen({ navigation }) {
             showSnackbar({ message: t(isScanned ? 'scan.addedAndVerified' : 'scan.added') });
             replaceIfFocused(navigation, 'Contact', { address });
         } else if (canBeAddress && parseTypedAddress(text, mailDomain)) {
-            replaceIfFocused(navigation, 'Contact', { address: await dispatch(resolveTypedAddress(text)) });
+            const address = await dispatch(resolveTypedAddress(text));
+            replaceIfFocused(navigation, 'Contact', { address, suggestedName: parseAddressList(text)[0]?.name });
         } else {
             throw new AppError('unrecognized_code', 'text is not an invite link, a contact code or an address');
         }
