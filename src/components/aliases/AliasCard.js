@@ -56,7 +56,7 @@ export default function AliasCard({ alias, onMenuPress }) {
                     <Badge icon="timer-outline" label={t('card.timeLeft', { time: formatTimeLeft(alias.disablesAt) })} />
                 )}
                 {alias.isQueued && <Badge icon="clock-outline" label={t('states.queued')} />}
-                <Text variant="caption" color="onSurfaceVariant">
+                <Text variant="caption" color="onSurfaceVariant" style={styles.count}>
                     {t('card.received', { count: alias.receivedCount })}
                 </Text>
             </View>
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
         paddingRight: sizes.touchTarget,
         paddingBottom: 14,
     },
+    count: { paddingVertical: spacing.xs },
     menuButton: { position: 'absolute', right: 2, bottom: 2 },
 });

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { getErrorText } from '~/global/i18n/errorText';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useSnackbar } from '~/hooks/useSnackbar';
@@ -23,7 +24,7 @@ function createAliasActions({ t, dispatch, confirm, showSnackbar }) {
     async function deleteAfterConfirmation(alias) {
         const isConfirmed = await confirm({
             title: t('deleteDialog.title'),
-            message: t('deleteDialog.message', { address: alias.address }),
+            message: t('deleteDialog.message', { address: formatWrappingAddress(alias.address) }),
             confirmLabel: t('actions.delete'),
         });
         if (isConfirmed) {

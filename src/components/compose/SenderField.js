@@ -45,7 +45,7 @@ function SenderField({ editor, alias }) {
             .map(option => ({
                 value: option.address,
                 label: getAliasLabel(option),
-                description: option.address,
+                description: formatWrappingAddress(option.address),
                 icon: 'shield-account-outline',
             })),
     ];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAliasActions } from '~/components/aliases/useAliasActions';
+import { formatWrappingAddress } from '~/components/contacts/addressText';
 import { useBlockSenderAction } from '~/components/mail/useBlockSenderAction';
 import { useGetAliasesQuery } from '~/store/queries/aliases';
 
@@ -20,7 +21,7 @@ export function useSenderActions(message) {
         alias?.state === 'active' && {
             icon: 'shield-off-outline',
             label: t('commands.disableAlias'),
-            description: alias.address,
+            description: formatWrappingAddress(alias.address),
             onPress: () => aliasActions.setActive(alias, false),
         },
     ];
