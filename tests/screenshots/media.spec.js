@@ -104,6 +104,7 @@ test('album grids', async ({ page }) => {
             const lastTile = page.getByRole('button', { name: `Photo ${photoCount} of ${photoCount}` });
             await expect(lastTile.locator('img').first()).toBeVisible();
         }
+        await expect(page.getByRole('button', { name: 'Cancel download' })).toHaveCount(0);
         await captureScreen(page, `albums-of-${photoCounts.join('-and-')}`);
     }
 });

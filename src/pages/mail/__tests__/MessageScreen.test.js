@@ -139,7 +139,7 @@ test('mail signed with a changed key is not shown as end-to-end', async () => {
 
     await openMail(/Later/);
 
-    expect(await screen.findByRole('button', { name: 'Sender’s key changed' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Safety number changed' })).toBeOnTheScreen();
     expect(screen.queryByText('End-to-end')).not.toBeOnTheScreen();
 });
 
