@@ -182,7 +182,7 @@ test('moves through a long history without losing its position', async ({ page }
 
     await test.step('opens at the unread divider', async () => {
         await openChat(page, 'Mara Okafor');
-        await expect(page.getByText('33 unread messages')).toBeInViewport();
+        await expect(page.getByText('New messages')).toBeInViewport();
     });
 
     await test.step('follows a new message at the end', async () => {

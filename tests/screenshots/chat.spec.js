@@ -230,7 +230,7 @@ test('long names, right-to-left text and a large unread count', async ({ page })
     await openChatsTab(page, robin);
     await captureText(page, '99+', 'list-long-names');
     await openChat(page, 'Ridge walkers');
-    await captureText(page, '103 unread messages', 'unread');
+    await captureText(page, 'New messages', 'unread');
     await clickButton(page, 'Jump to latest');
     await expect(getMessageText(page, RIGHT_TO_LEFT_TEXT)).toBeInViewport();
     await captureScreen(page, 'right-to-left');

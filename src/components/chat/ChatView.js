@@ -20,7 +20,7 @@ export default function ChatView({ conversation, initialStart }) {
     const listRef = useRef(null);
     const selection = useMessageSelection();
     const [start, setStart] = useState({ ...initialStart, listKey: 0 });
-    const [unread, setUnread] = useState(initialStart.unread);
+    const [firstUnreadId, setFirstUnreadId] = useState(initialStart.firstUnreadId);
     const [editedMessage, setEditedMessage] = useState(null);
     const restartList = useCallback(nextStart => setStart(({ listKey }) => ({ ...nextStart, listKey: listKey + 1 })), []);
     const canRespond = canRespondIn(conversation);
@@ -28,7 +28,7 @@ export default function ChatView({ conversation, initialStart }) {
 
     function handleSent() {
         selection.cancelReply();
-        setUnread(null);
+        setFirstUnreadId(null);
         listRef.current?.jumpToLatest();
     }
 
@@ -40,7 +40,7 @@ export default function ChatView({ conversation, initialStart }) {
                 conversation={conversation}
                 canRespond={canRespond}
                 start={start}
-                unread={unread}
+                firstUnreadId={firstUnreadId}
                 onRestart={restartList}
             />
             {!conversation.peer?.isBlocked && (

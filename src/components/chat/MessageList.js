@@ -29,7 +29,7 @@ const KEEP_POSITION = { startRenderingFromBottom: true };
  * The scrolling history around `start`: `{anchorPosition, targetMessageId, highlightsTarget}`. To show a message that is
  * not loaded, it calls `onRestart(start)`, and the parent mounts a new list there. `ref` has `jumpToLatest()`.
  */
-export default function MessageList({ ref, conversation, canRespond, start, unread, onRestart }) {
+export default function MessageList({ ref, conversation, canRespond, start, firstUnreadId, onRestart }) {
     const { t } = useTranslation('chat');
     const dispatch = useDispatch();
     const listRef = useRef(null);
@@ -92,7 +92,7 @@ export default function MessageList({ ref, conversation, canRespond, start, unre
                             item={item}
                             isGroup={conversation.type === 'group'}
                             canRespond={canRespond}
-                            unreadCount={item.key === unread?.messageId ? unread.count : 0}
+                            hasUnreadDivider={item.key === firstUnreadId}
                             isHighlighted={item.key === highlightedId}
                             onQuotePress={jumpToMessage}
                         />

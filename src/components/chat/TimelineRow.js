@@ -20,8 +20,8 @@ import UnreadDivider from './UnreadDivider';
 
 const AVATAR_SIZE = 28;
 
-/** One timeline item. An `unreadCount` above zero draws the unread divider above it. */
-function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, onQuotePress }) {
+/** One timeline item: a message or an event. */
+function TimelineRow({ item, isGroup, canRespond, hasUnreadDivider, isHighlighted, onQuotePress }) {
     const { t } = useTranslation('chat');
     const styles = useStyles();
     const { startReply, openDetails, openSender } = useContext(MessageActionsContext);
@@ -39,7 +39,7 @@ function TimelineRow({ item, isGroup, canRespond, unreadCount, isHighlighted, on
     return (
         <View style={!item.joinsPrevious && styles.separatedRow}>
             {item.startsDay && <DaySeparator time={message.sentAt} />}
-            {unreadCount > 0 && <UnreadDivider unreadCount={unreadCount} />}
+            {hasUnreadDivider && <UnreadDivider />}
             <SwipeToReply
                 isOutgoing={isOutgoing}
                 isEnabled={isReplyEnabled}

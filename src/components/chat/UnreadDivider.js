@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Text from '~/components/Text';
 import { makeStyles, spacing } from '~/global/theme';
 
-export default function UnreadDivider({ unreadCount }) {
+/** It shows no count, because messages keep arriving below it while the chat is open. */
+export default function UnreadDivider() {
     const { t } = useTranslation('chat');
     const styles = useStyles();
 
@@ -12,7 +13,7 @@ export default function UnreadDivider({ unreadCount }) {
         <View style={styles.divider}>
             <View style={styles.line} />
             <Text variant="caption" weight="semibold" color="primary">
-                {t('timeline.unreadCount', { count: unreadCount })}
+                {t('timeline.newMessages')}
             </Text>
             <View style={styles.line} />
         </View>

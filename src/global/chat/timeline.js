@@ -12,21 +12,21 @@ export async function getLastPosition({ database }, conversationId) {
 }
 
 /**
- * Returns where a chat opens: at `messageId`, or else at the first unread message, or else at the end. `unread` is
- * `{messageId, count}` for the divider, or null.
+ * Returns where a chat opens: at `messageId`, or else at the first unread message, or else at the end. The
+ * unread divider goes above `firstUnreadId`, which is null if every message is read.
  */
 export async function getTimelineStart(session, { conversationId, messageId }) {
     const { database } = session;
     // With MIN, SQLite takes the other columns from the row that has the minimum.
     const firstUnread = await database.queryOne(
-        'SELECT id, MIN(position) AS position, COUNT(*) AS count FROM chatMessages WHERE conversationId = ? AND isUnread = 1',
+        'SELECT id, MIN(position) AS position FROM chatMessages WHERE conversationId = ? AND isUnread = 1',
         [conversationId],
     );
     const target = (messageId && (await findMessageRow(database, messageId))) || firstUnread;
     return {
         targetMessageId: target.id,
         anchorPosition: target.id && !isUnsent(target) ? target.position : await getLastPosition(session, conversationId),
-        unread: firstUnread.id && { messageId: firstUnread.id, count: firstUnread.count },
+        firstUnreadId: firstUnread.id,
     };
 }
 
