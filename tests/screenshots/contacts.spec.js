@@ -94,7 +94,7 @@ test('long names, a key change and blocks', async ({ page }) => {
     await clickButton(page, 'Safety number');
     await captureText(page, /This number is new/, 'safety-number-changed');
     await clickButton(page, 'Back');
-    await captureText(page, /Nothing is sent to them until you accept/, 'contact-key-changed');
+    await captureText(page, /Nothing you write is sent to them until you accept/, 'contact-key-changed');
     await clickButton(page, 'Edit name');
     await captureText(page, 'Only you see this name.', 'edit-name');
     await clickButton(page, 'Cancel');

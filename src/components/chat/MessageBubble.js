@@ -66,9 +66,9 @@ export default function MessageBubble({ item, showsSender, isReplyEnabled, onQuo
         return (
             <Pressable
                 {...pressableProps}
-                role="article"
+                role={isReviewable ? 'button' : 'article'}
                 onPress={isReviewable ? () => openSender(message) : undefined}
-                style={styles.container}
+                style={({ pressed }) => [styles.container, pressed && styles.pressed]}
             >
                 <MessagePlaceholder
                     icon={placeholder.icon}

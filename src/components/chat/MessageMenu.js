@@ -35,8 +35,9 @@ export default function MessageMenu({ message, canRespond, isVisible, onClose, o
 
     function createDeleteAction({ icon, scope, textKey = scope }) {
         const texts = t(`deleteMessage.${textKey}`, { returnObjects: true });
+        const confirmLabel = t(textKey === 'unsent' ? 'actions.discard' : 'actions.delete');
         async function confirmDeletion() {
-            if (await confirm({ title: texts.title, message: texts.message, confirmLabel: t('actions.delete') })) {
+            if (await confirm({ title: texts.title, message: texts.message, confirmLabel })) {
                 await update.run(deleteMessage(message.id, scope));
             }
         }

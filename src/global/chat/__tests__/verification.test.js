@@ -1,4 +1,5 @@
 import { getMessage } from '~/global/chat/messages';
+import { markMessagesRead } from '~/global/chat/receipts';
 import { searchChats } from '~/global/chat/search';
 import { getConversation } from '~/global/conversations/conversations';
 import { encryptFile } from '~/global/files/encryption';
@@ -61,6 +62,15 @@ describe('messages', () => {
         const entity = await buildMessageEntity(chat, { sender, content: { senderAddress: chat.peer.address } });
 
         expect(await storeMessages(entity)).toMatchObject(UNTRUSTED);
+    });
+
+    test('a hidden timed message stays unread', async () => {
+        const sender = createPeer(chat.session, chat.peer.address);
+        const { id } = await storeMessages(await buildMessageEntity(chat, { sender, expiresAfterSec: 30 }));
+
+        await markMessagesRead(chat.session, { conversationId: chat.conversationId });
+
+        expect(await getMessage(chat.session, id)).toMatchObject({ isUnread: true, expiresAt: null });
     });
 
     test('search does not reveal a hidden message', async () => {
