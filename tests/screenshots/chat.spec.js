@@ -172,6 +172,8 @@ test('a refused message', async ({ page }) => {
     await captureText(page, 'Retry', 'refused');
     await longPress(getMessageText(page, 'Is the bike still for sale?'));
     await captureText(page, 'Discard', 'refused-menu');
+    await clickButton(page, 'Discard');
+    await captureText(page, 'Discard this message?', 'discard-message');
 });
 
 test('a chat with a deleted account', async ({ page }) => {

@@ -44,7 +44,8 @@ describe('paging', () => {
 
         const start = await getTimelineStart(chat.session, { conversationId });
 
-        expect(start).toMatchObject({ anchorPosition: 5, firstUnreadId: start.targetMessageId });
+        const row = await chat.session.database.queryOne('SELECT id FROM chatMessages WHERE position = 5');
+        expect(start).toEqual({ anchorPosition: 5, targetMessageId: row.id, firstUnreadId: row.id });
     });
 
     test('a chat without unread messages opens at its end', async () => {
