@@ -2,7 +2,7 @@ import { getApiBaseUrl } from '../../dev/environment/settings';
 import { expect, openSignedInApp, test } from '../support/browser';
 import { signUpDevice } from '../support/devices';
 import { clickButton } from '../support/playwright/forms';
-import { longPress, swipeHorizontally } from '../support/playwright/gestures';
+import { getStableCenter, longPress, swipeHorizontally } from '../support/playwright/gestures';
 import { getMailRow } from '../support/playwright/mail';
 import { sendExternalMail } from '../support/server';
 
@@ -89,6 +89,31 @@ test('a list at its top follows a burst that arrives while a mail is open', asyn
     await clickButton(page, 'Back');
 
     await expect(getMailRow(page, 'End of the burst')).toBeInViewport({ ratio: 1 });
+});
+
+test('mail that arrives in a list at its top causes no scroll', async ({ page }) => {
+    const device = await openInbox(page, createSubjects(15));
+    await page.evaluate(() => {
+        window.scrollEventCount = 0;
+        document.addEventListener('scroll', () => (window.scrollEventCount += 1), { capture: true });
+    });
+
+    await sendBurst(device);
+
+    await expect(getMailRow(page, 'End of the burst')).toBeInViewport({ ratio: 1 });
+    expect(await page.evaluate(() => window.scrollEventCount)).toBe(0);
+});
+
+test('arriving mail keeps the rows of a scrolled list in position', async ({ page }) => {
+    const device = await openInbox(page, createSubjects(25));
+    await getMailRow(page, 'Mail 24').hover();
+    await scrollToRow(page, 'Mail 0', 1000);
+    const expectedCenter = await getStableCenter(getMailRow(page, 'Mail 2'));
+
+    await sendExternalMail({ to: device.address, subject: 'Just arrived', text: 'Body' });
+
+    await expect(page.getByRole('tab', { name: 'Inbox 26' })).toBeAttached();
+    await expect.poll(() => getStableCenter(getMailRow(page, 'Mail 2'))).toEqual(expectedCenter);
 });
 
 test('a double tap on Delete only moves the open mail to Trash', async ({ page }) => {

@@ -1,16 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
-
-import MailRefreshControl from '~/components/mail/MailRefreshControl';
-import { useStayAtTop } from '~/components/mail/useStayAtTop';
-import { sizes } from '~/global/theme';
+import NewestFirstList from '~/components/mail/NewestFirstList';
 
 import DraftRow from './DraftRow';
 
 export default function DraftList({ rows, selection }) {
-    const scrollProps = useStayAtTop(rows[0]?.id);
-
-    function renderRow({ item: row }) {
+    function renderRow(row) {
         return (
             <DraftRow
                 row={row}
@@ -22,18 +15,5 @@ export default function DraftList({ rows, selection }) {
         );
     }
 
-    return (
-        <FlashList
-            data={rows}
-            keyExtractor={row => row.id}
-            renderItem={renderRow}
-            refreshControl={<MailRefreshControl />}
-            contentContainerStyle={styles.content}
-            {...scrollProps}
-        />
-    );
+    return <NewestFirstList rows={rows} renderRow={renderRow} />;
 }
-
-const styles = StyleSheet.create({
-    content: { paddingBottom: sizes.fabClearance },
-});

@@ -1,18 +1,13 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 
 import SkeletonRows from '~/components/SkeletonRows';
-import { sizes } from '~/global/theme';
 
-import MailRefreshControl from './MailRefreshControl';
 import { MIN_ROW_HEIGHT } from './MailRow';
+import NewestFirstList from './NewestFirstList';
 import SwipeableMailRow from './SwipeableMailRow';
-import { useStayAtTop } from './useStayAtTop';
 
-// With FlashList's default of 250 ms, a fast scroll reports no row.
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const UNLOADED_ROW = {};
 
 /**
@@ -24,16 +19,13 @@ export default function MailList({ rows, offset, header, selection, searchText, 
     const navigation = useNavigation();
     const openMail = useCallback(row => navigation.navigate('Message', { mailId: row.id }), [navigation]);
     const items = useMemo(() => [...Array(offset).fill(UNLOADED_ROW), ...rows], [offset, rows]);
-    const scrollProps = useStayAtTop(items[0]?.id);
 
-    function handleViewableItemsChange({ viewableItems }) {
-        if (viewableItems.length > 0) {
-            // An unloaded row would leave the selection.
-            loadRowsAround(viewableItems[0].index, { keepsLoadedRows: selection.isActive });
-        }
+    function loadVisibleRows(firstRowIndex) {
+        // An unloaded row would leave the selection.
+        loadRowsAround(firstRowIndex, { keepsLoadedRows: selection.isActive });
     }
 
-    function renderRow({ item: row }) {
+    function renderRow(row) {
         if (row === UNLOADED_ROW) {
             return <SkeletonRows rowCount={1} lineCount={3} style={styles.unloadedRow} />;
         }
@@ -51,24 +43,9 @@ export default function MailList({ rows, offset, header, selection, searchText, 
         );
     }
 
-    return (
-        <FlashList
-            data={items}
-            keyExtractor={(row, index) => row.id ?? String(index)}
-            renderItem={renderRow}
-            ListHeaderComponent={header}
-            refreshControl={<MailRefreshControl />}
-            viewabilityConfig={VIEWABILITY_CONFIG}
-            onViewableItemsChanged={handleViewableItemsChange}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            {...scrollProps}
-        />
-    );
+    return <NewestFirstList rows={items} header={header} renderRow={renderRow} onFirstVisibleRowChange={loadVisibleRows} />;
 }
 
 const styles = StyleSheet.create({
-    content: { paddingBottom: sizes.fabClearance },
     unloadedRow: { height: MIN_ROW_HEIGHT },
 });
