@@ -31,8 +31,12 @@ async function openChatWithQuestion(page) {
     };
 }
 
+async function isRead(sender, messageId) {
+    return (await getMessage(sender.session, messageId)).deliveryState === 'read';
+}
+
 function waitUntilRead(sender, messageId) {
-    return expect.poll(() => getMessage(sender.session, messageId)).toMatchObject({ deliveryState: 'read' });
+    return expect.poll(() => isRead(sender, messageId)).toBe(true);
 }
 
 test('opening a chat sends a read receipt', async ({ page }) => {
@@ -96,6 +100,26 @@ test.describe('a timed message that a key change hides', () => {
 
         await waitUntilRead(peer, timedMessageId);
     });
+});
+
+test('accepting a key starts the timers of only the revealed messages that fit the screen', async ({ page }) => {
+    const timedMessageIds = [];
+    const { peer } = await openNewChat(page, async chat => {
+        await pinOtherKeys(chat.owner, chat.peer.address);
+        await synchronizeChats(chat.owner);
+        for (let index = 0; index < 5; index += 1) {
+            const text = `Note ${index}${'\nDetails'.repeat(20)}`;
+            timedMessageIds.push(await sendText(chat.peer, chat.conversationId, text, { expiresAfterSec: 3600 }));
+        }
+    });
+    await getStableCenter(page.getByText(/Tap to review/).last());
+
+    await clickButton(page, 'Accept');
+
+    await getStableCenter(page.getByRole('button', { name: 'Jump to latest' }));
+    await expect
+        .poll(() => Promise.all(timedMessageIds.map(id => isRead(peer, id))))
+        .toEqual([true, true, false, false, false]);
 });
 
 test('a history that fits the screen is drawn from its first message and read to its last', async ({ page }) => {

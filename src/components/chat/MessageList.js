@@ -16,6 +16,7 @@ import JumpToLatestButton from './JumpToLatestButton';
 import { ReadTrackerContext } from './ReadTrackerContext';
 import TimelineRow from './TimelineRow';
 import { useMarkVisibleRead } from './useMarkVisibleRead';
+import { useRestartOnReveal } from './useRestartOnReveal';
 import { useScrollPosition } from './useScrollPosition';
 import { useTimelinePages } from './useTimelinePages';
 
@@ -40,6 +41,7 @@ export default function MessageList({ ref, conversation, canRespond, start, firs
         hasNewer: timeline?.hasNewer,
     });
     const [highlightedId, setHighlightedId] = useState(start.highlightsTarget ? start.targetMessageId : null);
+    useRestartOnReveal(timeline, onRestart);
 
     useEffect(() => {
         const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_DURATION_MS);

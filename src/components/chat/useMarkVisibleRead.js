@@ -7,6 +7,8 @@ import { reportBackgroundError } from '~/global/logger';
 import { useServices } from '~/hooks/useServices';
 import { markMessagesRead } from '~/store/actions/chat';
 
+import { isHiddenTimedMessage } from './messageSummary';
+
 /**
  * Marks the messages on screen as read while the screen is focused. Returns `{handleViewableItemsChanged, markRead,
  * excludeMessage}`. `excludeMessage(id)` keeps a message unread until the function that it returns is called.
@@ -15,14 +17,17 @@ export function useMarkVisibleRead(conversationId) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { appState } = useServices();
-    const visiblePositionsRef = useRef([]);
+    const visibleMessagesRef = useRef([]);
     const excludedIdsRef = useRef(new Set());
 
     const markRead = useCallback(() => {
-        const positions = visiblePositionsRef.current;
-        if (positions.length > 0 && navigation.isFocused()) {
+        const messages = visibleMessagesRef.current;
+        if (messages.length > 0 && navigation.isFocused()) {
+            const positions = messages.map(message => message.position);
             const range = { fromPosition: Math.min(...positions), throughPosition: Math.max(...positions) };
-            const excludedIds = [...excludedIdsRef.current];
+            // The database trusts an accepted key before the list has replaced its placeholders.
+            const hiddenIds = messages.filter(isHiddenTimedMessage).map(message => message.id);
+            const excludedIds = [...excludedIdsRef.current, ...hiddenIds];
             dispatch(markMessagesRead({ conversationId, excludedIds, ...range })).catch(reportBackgroundError);
         }
     }, [conversationId, dispatch, navigation]);
@@ -34,10 +39,9 @@ export function useMarkVisibleRead(conversationId) {
         () => ({
             markRead,
             handleViewableItemsChanged({ viewableItems }) {
-                const messages = viewableItems
+                visibleMessagesRef.current = viewableItems
                     .map(({ item }) => item?.message)
                     .filter(message => message && !isUnsent(message));
-                visiblePositionsRef.current = messages.map(message => message.position);
                 markRead();
             },
             excludeMessage(messageId) {
