@@ -149,6 +149,21 @@ test('returning from a mail keeps the scroll offset', async ({ page }) => {
     await expect(getMailRow(page, 'Mail 2')).toBeInViewport();
 });
 
+test('a restart draws the rows at their final position below the trial banner', async ({ page }) => {
+    await openInbox(page, ['Invoice']);
+    await page.addInitScript(() => {
+        new MutationObserver(() => {
+            window.firstRowY ??= document.querySelector('[aria-label*="Invoice"]')?.getBoundingClientRect().y;
+        }).observe(document, { childList: true, subtree: true });
+    });
+
+    await page.reload();
+
+    await expect(page.getByText(/^Trial: /)).toBeVisible();
+    const { y } = await getMailRow(page, 'Invoice').boundingBox();
+    expect(await page.evaluate(() => window.firstRowY)).toBe(y);
+});
+
 test('a restart without a reachable server shows the saved mail under a banner', async ({ page }) => {
     await openInbox(page, ['Invoice']);
     await page.route(`${getApiBaseUrl()}/**`, route => route.abort());

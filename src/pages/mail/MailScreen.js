@@ -12,6 +12,7 @@ import FolderTabs from '~/components/mail/FolderTabs';
 import MailHeader from '~/components/mail/MailHeader';
 import MailList from '~/components/mail/MailList';
 import MailSelectionHeader from '~/components/mail/MailSelectionHeader';
+import { useAreBannersLoading } from '~/components/mail/useAreBannersLoading';
 import { usePagedSelection } from '~/components/mail/usePagedSelection';
 import { useRowRange } from '~/components/mail/useRowRange';
 import { useRowSelection } from '~/components/mail/useRowSelection';
@@ -28,6 +29,7 @@ export default function MailScreen({ navigation, route }) {
     const dispatch = useDispatch();
     const { data: aliases = [] } = useGetAliasesQuery();
     const { data: syncProgress } = useGetSyncProgressQuery();
+    const areBannersLoading = useAreBannersLoading();
     const alias = aliases.find(({ id }) => id === route.params?.aliasId);
     const aliasId = alias?.id;
     const folder = route.params?.folder ?? 'inbox';
@@ -69,7 +71,7 @@ export default function MailScreen({ navigation, route }) {
         if (error) {
             return <ErrorState error={error} onRetry={refetch} />;
         }
-        if (!rows || !syncProgress) {
+        if (!rows || !syncProgress || areBannersLoading) {
             return null;
         }
         if (rows.length === 0) {
