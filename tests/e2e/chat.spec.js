@@ -31,12 +31,12 @@ async function openChatWithQuestion(page) {
     };
 }
 
-async function isRead(sender, messageId) {
+async function isMessageRead(sender, messageId) {
     return (await getMessage(sender.session, messageId)).deliveryState === 'read';
 }
 
 function waitUntilRead(sender, messageId) {
-    return expect.poll(() => isRead(sender, messageId)).toBe(true);
+    return expect.poll(() => isMessageRead(sender, messageId)).toBe(true);
 }
 
 test('opening a chat sends a read receipt', async ({ page }) => {
@@ -102,24 +102,43 @@ test.describe('a timed message that a key change hides', () => {
     });
 });
 
-test('accepting a key starts the timers of only the revealed messages that fit the screen', async ({ page }) => {
-    const timedMessageIds = [];
-    const { peer } = await openNewChat(page, async chat => {
-        await pinOtherKeys(chat.owner, chat.peer.address);
-        await synchronizeChats(chat.owner);
+test.describe('five timed messages, of which two fit the screen', () => {
+    const messageIds = [];
+
+    async function sendTallMessages({ peer, conversationId }) {
         for (let index = 0; index < 5; index += 1) {
             const text = `Note ${index}${'\nDetails'.repeat(20)}`;
-            timedMessageIds.push(await sendText(chat.peer, chat.conversationId, text, { expiresAfterSec: 3600 }));
+            messageIds[index] = await sendText(peer, conversationId, text, { expiresAfterSec: 3600 });
         }
+    }
+
+    function waitForReadStates(sender, expectedStates) {
+        return expect.poll(() => Promise.all(messageIds.map(id => isMessageRead(sender, id)))).toEqual(expectedStates);
+    }
+
+    test('accepting the key that hid them reads only the first two', async ({ page }) => {
+        const { peer } = await openNewChat(page, async chat => {
+            await pinOtherKeys(chat.owner, chat.peer.address);
+            await synchronizeChats(chat.owner);
+            await sendTallMessages(chat);
+        });
+        await getStableCenter(page.getByText(/Tap to review/).last());
+
+        await clickButton(page, 'Accept');
+
+        await getStableCenter(page.getByRole('button', { name: 'Jump to latest' }));
+        await waitForReadStates(peer, [true, true, false, false, false]);
     });
-    await getStableCenter(page.getByText(/Tap to review/).last());
 
-    await clickButton(page, 'Accept');
+    test('the next two are read when the first two expire', async ({ page }) => {
+        await page.clock.install();
+        const { peer } = await openNewChat(page, sendTallMessages);
+        await waitForReadStates(peer, [true, true, false, false, false]);
 
-    await getStableCenter(page.getByRole('button', { name: 'Jump to latest' }));
-    await expect
-        .poll(() => Promise.all(timedMessageIds.map(id => isRead(peer, id))))
-        .toEqual([true, true, false, false, false]);
+        await page.clock.fastForward('01:00:30');
+
+        await waitForReadStates(peer, [true, true, true, true, false]);
+    });
 });
 
 test('a history that fits the screen is drawn from its first message and read to its last', async ({ page }) => {

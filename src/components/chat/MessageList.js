@@ -48,6 +48,11 @@ export default function MessageList({ ref, conversation, canRespond, start, firs
         return () => clearTimeout(timer);
     }, [highlightedId]);
 
+    // FlashList reports only changed indexes, so it omits a message that takes the index of an expired one.
+    useEffect(() => {
+        listRef.current?.recomputeViewableItems();
+    }, [timeline]);
+
     const jumpToMessage = useCallback(
         ({ id, position }) => {
             const index = listRef.current.props.data.findIndex(item => item.key === id);

@@ -7,11 +7,6 @@ export function isPlaceholder(message) {
     return message.contentState in PLACEHOLDER_ICONS;
 }
 
-/** Whether `message` is a placeholder whose timer will start once a key change is accepted and its content is drawn. */
-export function isHiddenTimedMessage(message) {
-    return message.contentState === 'untrusted' && message.isUnread && Boolean(message.expiresAfterSec);
-}
-
 export function getSenderName(t, { sender }) {
     return sender.isSelf ? t('chat:you') : sender.displayName;
 }

@@ -2,12 +2,11 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
+import { isHiddenTimedMessage } from '~/global/chat/receipts';
 import { isUnsent } from '~/global/chat/storage';
 import { reportBackgroundError } from '~/global/logger';
 import { useServices } from '~/hooks/useServices';
 import { markMessagesRead } from '~/store/actions/chat';
-
-import { isHiddenTimedMessage } from './messageSummary';
 
 /**
  * Marks the messages on screen as read while the screen is focused. Returns `{handleViewableItemsChanged, markRead,
@@ -25,7 +24,7 @@ export function useMarkVisibleRead(conversationId) {
         if (messages.length > 0 && navigation.isFocused()) {
             const positions = messages.map(message => message.position);
             const range = { fromPosition: Math.min(...positions), throughPosition: Math.max(...positions) };
-            // The database trusts an accepted key before the list has replaced its placeholders.
+            // After a key is accepted, `contentState` changes in the database before the list renders it.
             const hiddenIds = messages.filter(isHiddenTimedMessage).map(message => message.id);
             const excludedIds = [...excludedIdsRef.current, ...hiddenIds];
             dispatch(markMessagesRead({ conversationId, excludedIds, ...range })).catch(reportBackgroundError);

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 
-import { isHiddenTimedMessage } from './messageSummary';
+import { isHiddenTimedMessage } from '~/global/chat/receipts';
 
 /**
  * Calls `onRestart` with the first timed message of `timeline` that an accepted key reveals. The revealed rows grow, so a

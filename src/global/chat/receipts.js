@@ -44,7 +44,12 @@ function enqueueReadReceipts(session, conversationId, condition, parameters) {
     });
 }
 
-async function listUntrustedTimedIds(session, { conversationId, fromPosition, throughPosition }) {
+/** Whether `message` is a placeholder whose timer will start once a key change is accepted and its content is drawn. */
+export function isHiddenTimedMessage(message) {
+    return message.contentState === 'untrusted' && message.isUnread && Boolean(message.expiresAfterSec);
+}
+
+async function listHiddenTimedIds(session, { conversationId, fromPosition, throughPosition }) {
     const rows = await session.database.query(
         `SELECT id FROM chatMessages
         WHERE conversationId = ? AND isUnread = 1 AND expiresAfterSec IS NOT NULL AND position BETWEEN ? AND ?`,
@@ -57,7 +62,7 @@ async function listUntrustedTimedIds(session, { conversationId, fromPosition, th
                   rows.map(row => row.id),
               )
             : [];
-    return messages.filter(message => message.contentState === 'untrusted').map(message => message.id);
+    return messages.filter(isHiddenTimedMessage).map(message => message.id);
 }
 
 /**
@@ -70,10 +75,10 @@ export async function markMessagesRead(
     { conversationId, fromPosition = 0, throughPosition = Number.MAX_SAFE_INTEGER, excludedIds = [] },
 ) {
     if (session.services.appState.isForeground() && !(await isChatLocked(session))) {
-        const untrustedIds = await listUntrustedTimedIds(session, { conversationId, fromPosition, throughPosition });
+        const hiddenIds = await listHiddenTimedIds(session, { conversationId, fromPosition, throughPosition });
         const condition = `isUnread = 1 AND position <= ? AND (position >= ? OR expiresAfterSec IS NULL)
             AND id NOT IN (SELECT value FROM json_each(?))`;
-        const parameters = [throughPosition, fromPosition, JSON.stringify([...excludedIds, ...untrustedIds])];
+        const parameters = [throughPosition, fromPosition, JSON.stringify([...excludedIds, ...hiddenIds])];
         await enqueueReadReceipts(session, conversationId, condition, parameters);
     }
 }
