@@ -4,10 +4,16 @@ import { getPreviewUrl } from './dev/environment/settings';
 import { findChromium } from './tests/support/playwright/chromium';
 import { WAIT_TIMEOUT_MS } from './tests/support/waitUntil';
 
+/** Returns the zone in which it is about noon, so that no test crosses midnight. `Etc/GMT+1` is one hour behind UTC. */
+function getNoonTimeZone() {
+    const hoursAfterNoon = new Date().getUTCHours() - 12;
+    return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+}
+
 export default defineConfig({
     globalSetup: './tests/support/playwright/globalSetup.js',
     projects: [
-        { name: 'e2e', testDir: './tests/e2e', fullyParallel: true },
+        { name: 'e2e', testDir: './tests/e2e', fullyParallel: true, use: { timezoneId: getNoonTimeZone() } },
         { name: 'screenshots', testDir: './tests/screenshots', timeout: 600_000 },
     ],
     forbidOnly: Boolean(process.env.CI),

@@ -20,6 +20,7 @@ async function openThread(page, messages) {
     }
     await openSignedInApp(page, device);
     await page.getByText(SUBJECT).click();
+    await expect(page.getByRole('heading', { name: SUBJECT })).toBeVisible();
     return device;
 }
 
@@ -92,7 +93,6 @@ test('deleting the latest message of a thread expands the one before it', async 
 test.describe('a reply that arrives in an open thread', () => {
     test.beforeEach(async ({ page }) => {
         const device = await openThread(page, [{ messageId: '<first@example.com>', text: 'A long mail\n'.repeat(100) }]);
-        await expect(page.getByRole('heading', { name: SUBJECT })).toBeVisible();
         await sendExternalMail({
             to: device.address,
             subject: SUBJECT,

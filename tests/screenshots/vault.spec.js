@@ -64,6 +64,10 @@ test('unlocked vault', async ({ page }) => {
 
     await page.getByRole('searchbox').fill('passport');
     await captureText(page, 'Nothing found', 'search-empty');
+    await page.getByRole('tab', { name: 'Notes' }).click();
+    await captureText(page, 'No note contains “passport”.', 'search-empty-notes');
+    await page.getByRole('tab', { name: 'Files' }).click();
+    await captureText(page, 'No file name contains “passport”.', 'search-empty-files');
     await clickButton(page, 'Show everything');
 
     await clickButton(page, 'Options for tax-2025.zip');

@@ -10,9 +10,9 @@ export function openChat(page, title) {
     return page.getByRole('button', { name: title }).first().click();
 }
 
-/** Locates `text` in the open chat. The chat list below it has the same text as a preview, earlier in the document. */
+/** Locates `text` in a bubble. The covered chat list has the same text as a preview, which counts as in the viewport. */
 export function getMessageText(page, text) {
-    return page.getByText(text, { exact: true }).last();
+    return page.getByRole('article').getByText(text, { exact: true }).last();
 }
 
 export async function sendFromComposer(page, text) {

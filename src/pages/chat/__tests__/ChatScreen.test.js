@@ -41,9 +41,14 @@ describe('between contacts', () => {
         await synchronizeChats(robin, mara);
     });
 
+    // The test can start before midnight and reach the chat after it.
+    function waitForTimeline() {
+        return screen.findByRole('heading', { name: /^(Today|Yesterday)$/ });
+    }
+
     test('typing on either side renders no bubble again', async () => {
         const user = await openOnlyChat(robin, /Dinner/);
-        await screen.findByText('Today');
+        await waitForTimeline();
         MessageBubble.mockClear();
 
         await user.type(screen.getByLabelText('Message'), 'Yes');
@@ -57,7 +62,7 @@ describe('between contacts', () => {
         const messageId = await sendText(robin, conversationId, 'Friday works');
         await synchronizeChats(robin, mara);
         await openOnlyChat(robin, /Friday works/);
-        await screen.findByText('Today');
+        await waitForTimeline();
         MessageBubble.mockClear();
 
         await markMessagesRead(mara.session, { conversationId });
@@ -77,7 +82,7 @@ describe('between contacts', () => {
     });
 
     async function openMessageMenu(text) {
-        await screen.findByText('Today');
+        await waitForTimeline();
         await fireEvent((await screen.findAllByText(text)).at(-1), 'longPress');
         await screen.findByRole('button', { name: 'Details' });
     }
