@@ -23,7 +23,8 @@ import { useTimelinePages } from './useTimelinePages';
 const HIGHLIGHT_DURATION_MS = 1500;
 // Less than the height of `EncryptionNote`, so that the list scrolls even to its first row. `useScrollPosition` needs that event.
 const INITIAL_SCROLL_PARAMS = { viewOffset: -72 };
-const VIEWABILITY_CONFIG = { minimumViewTime: 100, viewAreaCoveragePercentThreshold: 5 };
+// `minimumViewTime` exceeds the 100 ms in which FlashList still moves to its initial offset.
+const VIEWABILITY_CONFIG = { minimumViewTime: 250, viewAreaCoveragePercentThreshold: 5 };
 const KEEP_POSITION = { startRenderingFromBottom: true };
 
 /**
@@ -35,7 +36,7 @@ export default function MessageList({ ref, conversation, canRespond, start, firs
     const dispatch = useDispatch();
     const listRef = useRef(null);
     const { timeline, error, refetch, loadOlder, loadNewer } = useTimelinePages(conversation.id, start.anchorPosition);
-    const readTracker = useMarkVisibleRead(conversation.id);
+    const readTracker = useMarkVisibleRead(conversation.id, listRef, timeline);
     const { isScrolledUp, jumpToIndex, handleScroll, handleLayout, handleContentSizeChange } = useScrollPosition(listRef, {
         startsAtEnd: !start.targetMessageId,
         hasNewer: timeline?.hasNewer,
@@ -47,11 +48,6 @@ export default function MessageList({ ref, conversation, canRespond, start, firs
         const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_DURATION_MS);
         return () => clearTimeout(timer);
     }, [highlightedId]);
-
-    // FlashList reports only changed indexes, so it omits a message that takes the index of an expired one.
-    useEffect(() => {
-        listRef.current?.recomputeViewableItems();
-    }, [timeline]);
 
     const jumpToMessage = useCallback(
         ({ id, position }) => {
@@ -114,6 +110,7 @@ export default function MessageList({ ref, conversation, canRespond, start, firs
                     onStartReachedThreshold={1}
                     onEndReached={loadNewer}
                     onEndReachedThreshold={1}
+                    onLoad={readTracker.handleLoad}
                     onScroll={handleScroll}
                     onLayout={handleLayout}
                     onContentSizeChange={handleContentSizeChange}

@@ -8,39 +8,62 @@ import { reportBackgroundError } from '~/global/logger';
 import { useServices } from '~/hooks/useServices';
 import { markMessagesRead } from '~/store/actions/chat';
 
+function getVisibleMessages(list, viewableItems) {
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    return viewableItems
+        .filter(({ index }) => index >= startIndex && index <= endIndex)
+        .map(({ item }) => item?.message)
+        .filter(message => message && !isUnsent(message));
+}
+
 /**
- * Marks the messages on screen as read while the screen is focused. Returns `{handleViewableItemsChanged, markRead,
- * excludeMessage}`. `excludeMessage(id)` keeps a message unread until the function that it returns is called.
+ * Marks the messages of `timeline` that the list in `listRef` shows as read while the screen is focused. Returns
+ * `{handleLoad, handleViewableItemsChanged, markRead, excludeMessage}`. `excludeMessage(id)` keeps a message unread until
+ * the function that it returns is called.
  */
-export function useMarkVisibleRead(conversationId) {
+export function useMarkVisibleRead(conversationId, listRef, timeline) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { appState } = useServices();
-    const visibleMessagesRef = useRef([]);
+    const isLoadedRef = useRef(false);
+    const viewableItemsRef = useRef([]);
     const excludedIdsRef = useRef(new Set());
 
     const markRead = useCallback(() => {
-        const messages = visibleMessagesRef.current;
-        if (messages.length > 0 && navigation.isFocused()) {
-            const positions = messages.map(message => message.position);
-            const range = { fromPosition: Math.min(...positions), throughPosition: Math.max(...positions) };
-            // After a key is accepted, `contentState` changes in the database before the list renders it.
-            const hiddenIds = messages.filter(isHiddenTimedMessage).map(message => message.id);
-            const excludedIds = [...excludedIdsRef.current, ...hiddenIds];
-            dispatch(markMessagesRead({ conversationId, excludedIds, ...range })).catch(reportBackgroundError);
-        }
-    }, [conversationId, dispatch, navigation]);
+        const viewableItems = viewableItemsRef.current;
+        // FlashList reports from an estimated offset until its next scroll event, which precedes the next frame.
+        requestAnimationFrame(() => {
+            const messages = listRef.current ? getVisibleMessages(listRef.current, viewableItems) : [];
+            if (messages.length > 0 && navigation.isFocused()) {
+                const positions = messages.map(message => message.position);
+                const range = { fromPosition: Math.min(...positions), throughPosition: Math.max(...positions) };
+                // After a key is accepted, `contentState` changes in the database before the list renders it.
+                const hiddenIds = messages.filter(isHiddenTimedMessage).map(message => message.id);
+                const excludedIds = [...excludedIdsRef.current, ...hiddenIds];
+                dispatch(markMessagesRead({ conversationId, excludedIds, ...range })).catch(reportBackgroundError);
+            }
+        });
+    }, [conversationId, dispatch, listRef, navigation]);
 
     useFocusEffect(markRead);
     useEffect(() => appState.subscribe(markRead), [appState, markRead]);
 
+    // FlashList reports only changed indexes, so it omits a message that takes the index of an expired one.
+    useEffect(() => {
+        // Before the list has loaded, its row heights are estimates.
+        if (isLoadedRef.current) {
+            listRef.current?.recomputeViewableItems();
+        }
+    }, [listRef, timeline]);
+
     return useMemo(
         () => ({
             markRead,
+            handleLoad() {
+                isLoadedRef.current = true;
+            },
             handleViewableItemsChanged({ viewableItems }) {
-                visibleMessagesRef.current = viewableItems
-                    .map(({ item }) => item?.message)
-                    .filter(message => message && !isUnsent(message));
+                viewableItemsRef.current = viewableItems;
                 markRead();
             },
             excludeMessage(messageId) {
