@@ -23,8 +23,6 @@ import { useTimelinePages } from './useTimelinePages';
 const HIGHLIGHT_DURATION_MS = 1500;
 // Less than the height of `EncryptionNote`, so that the list scrolls even to its first row. `useScrollPosition` needs that event.
 const INITIAL_SCROLL_PARAMS = { viewOffset: -72 };
-// `minimumViewTime` exceeds the 100 ms in which FlashList still moves to its initial offset.
-const VIEWABILITY_CONFIG = { minimumViewTime: 250, viewAreaCoveragePercentThreshold: 5 };
 const KEEP_POSITION = { startRenderingFromBottom: true };
 
 /**
@@ -114,8 +112,7 @@ export default function MessageList({ ref, conversation, canRespond, start, firs
                     onScroll={handleScroll}
                     onLayout={handleLayout}
                     onContentSizeChange={handleContentSizeChange}
-                    viewabilityConfig={VIEWABILITY_CONFIG}
-                    onViewableItemsChanged={readTracker.handleViewableItemsChanged}
+                    viewabilityConfigCallbackPairs={readTracker.viewabilityPairs}
                     keyboardDismissMode="interactive"
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.content}

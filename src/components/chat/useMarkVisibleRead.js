@@ -8,6 +8,11 @@ import { reportBackgroundError } from '~/global/logger';
 import { useServices } from '~/hooks/useServices';
 import { markMessagesRead } from '~/store/actions/chat';
 
+// Longer than the 100 ms in which FlashList still moves to its initial offset.
+const MINIMUM_VIEW_TIME_MS = 250;
+// A row counts if it meets either threshold. Its top edge alone does not, since that can be a day separator or a name.
+const VIEWABILITY_THRESHOLDS = [{ itemVisiblePercentThreshold: 90 }, { viewAreaCoveragePercentThreshold: 20 }];
+
 function getVisibleMessages(list, viewableItems) {
     const { startIndex, endIndex } = list.computeVisibleIndices();
     return viewableItems
@@ -18,7 +23,7 @@ function getVisibleMessages(list, viewableItems) {
 
 /**
  * Marks the messages of `timeline` that the list in `listRef` shows as read while the screen is focused. Returns
- * `{handleLoad, handleViewableItemsChanged, markRead, excludeMessage}`. `excludeMessage(id)` keeps a message unread until
+ * `{handleLoad, viewabilityPairs, markRead, excludeMessage}`. `excludeMessage(id)` keeps a message unread until
  * the function that it returns is called.
  */
 export function useMarkVisibleRead(conversationId, listRef, timeline) {
@@ -26,12 +31,12 @@ export function useMarkVisibleRead(conversationId, listRef, timeline) {
     const navigation = useNavigation();
     const { appState } = useServices();
     const isLoadedRef = useRef(false);
-    const viewableItemsRef = useRef([]);
+    const itemsByThresholdRef = useRef([]);
     const excludedIdsRef = useRef(new Set());
 
     const markRead = useCallback(() => {
-        const viewableItems = viewableItemsRef.current;
-        // FlashList reports from an estimated offset until its next scroll event, which precedes the next frame.
+        const viewableItems = itemsByThresholdRef.current.flat();
+        // After a long task, the report can precede a queued scroll event that corrects FlashList's offset.
         requestAnimationFrame(() => {
             const messages = listRef.current ? getVisibleMessages(listRef.current, viewableItems) : [];
             if (messages.length > 0 && navigation.isFocused()) {
@@ -62,10 +67,13 @@ export function useMarkVisibleRead(conversationId, listRef, timeline) {
             handleLoad() {
                 isLoadedRef.current = true;
             },
-            handleViewableItemsChanged({ viewableItems }) {
-                viewableItemsRef.current = viewableItems;
-                markRead();
-            },
+            viewabilityPairs: VIEWABILITY_THRESHOLDS.map((threshold, thresholdIndex) => ({
+                viewabilityConfig: { ...threshold, minimumViewTime: MINIMUM_VIEW_TIME_MS },
+                onViewableItemsChanged({ viewableItems }) {
+                    itemsByThresholdRef.current[thresholdIndex] = viewableItems;
+                    markRead();
+                },
+            })),
             excludeMessage(messageId) {
                 excludedIdsRef.current.add(messageId);
                 return () => excludedIdsRef.current.delete(messageId);

@@ -43,7 +43,7 @@ describe('between contacts', () => {
 
     // The test can start before midnight and reach the chat after it.
     function waitForTimeline() {
-        return screen.findByRole('heading', { name: /^(Today|Yesterday)$/ });
+        return screen.findAllByRole('heading', { name: /^(Today|Yesterday)$/ });
     }
 
     test('typing on either side renders no bubble again', async () => {
