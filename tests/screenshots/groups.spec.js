@@ -7,6 +7,7 @@ import { captureScreen, expect, openSignedInApp, test } from '../support/browser
 import { signUpContacts } from '../support/chat';
 import { synchronizeDevices } from '../support/devices';
 import { createTestGroup, fillGroup, GROUP_NAME, signUpDevices } from '../support/groups';
+import { pinOtherKeys } from '../support/keyPins';
 import { holdRequests, holdStatements, interceptDatabase, simulateBackgroundPeriod } from '../support/playwright/faults';
 import { captureLoading, captureText, clickButton } from '../support/playwright/forms';
 
@@ -145,6 +146,24 @@ test('group info for a member', async ({ page }) => {
     await captureText(page, 'Leave group', 'info-member');
     await removeMember(owner.session, groupId, member.accountId);
     await captureText(page, /You can still read earlier messages/, 'info-removed');
+});
+
+test("a member's key change", async ({ page }) => {
+    const [owner, ...members] = await signUpContacts(...NAMES);
+    await createTestGroup(owner, ...members);
+    await pinOtherKeys(owner, members[0].address);
+    await synchronizeDevices(owner);
+    await openSignedInApp(page, owner);
+    await openGroupInfo(page, GROUP_NAME);
+    await captureText(page, /Your safety number with Jonas Lind changed/, 'info-key-changed');
+    await clickButton(page, 'Back');
+    await captureText(page, /Your safety number with Jonas Lind changed/, 'chat-key-changed');
+    await clickButton(page, 'More options');
+    await clickButton(page, 'Group info');
+    await clickButton(page, 'Mara Okafor');
+    await clickButton(page, 'Remove from group');
+    await clickButton(page, 'Remove');
+    await captureText(page, /Accept it first/, 'remove-key-changed');
 });
 
 // The chat screen keeps the group cached, so Group info loads it only after the chat lock has unmounted both screens.
