@@ -1,4 +1,6 @@
-import { openSignedInApp } from '../browser';
+import { getMessage } from '~/global/chat/messages';
+
+import { expect, openSignedInApp } from '../browser';
 import { clickButton, getField } from './forms';
 
 export async function openChatsTab(page, credentials) {
@@ -18,4 +20,12 @@ export function getMessageText(page, text) {
 export async function sendFromComposer(page, text) {
     await getField(page, 'Message').fill(text);
     await clickButton(page, 'Send');
+}
+
+export async function isMessageRead(sender, messageId) {
+    return (await getMessage(sender.session, messageId)).deliveryState === 'read';
+}
+
+export function waitUntilRead(sender, messageId) {
+    return expect.poll(() => isMessageRead(sender, messageId)).toBe(true);
 }
