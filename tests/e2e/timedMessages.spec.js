@@ -1,5 +1,3 @@
-import { getMessage } from '~/global/chat/messages';
-
 import { expect, test } from '../support/browser';
 import { sendText, synchronizeChats } from '../support/chat';
 import { pinOtherKeys } from '../support/keyPins';
@@ -7,6 +5,11 @@ import { isMessageRead, waitUntilRead } from '../support/playwright/chat';
 import { clickButton } from '../support/playwright/forms';
 import { getStableCenter } from '../support/playwright/gestures';
 import { openNewChat } from '../support/playwright/media';
+
+async function simulateKeyChange({ owner, peer }) {
+    await pinOtherKeys(owner, peer.address);
+    await synchronizeChats(owner);
+}
 
 test('a timed message is read once it is drawn', async ({ page }) => {
     const { peer, conversationId } = await openNewChat(page);
@@ -31,7 +34,7 @@ test('a timed message stays unread while capture cannot be blocked', async ({ pa
     const timedMessageId = await sendText(peer, conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
     await waitUntilRead(peer, await sendText(peer, conversationId, 'See you there'));
 
-    expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
+    expect(await isMessageRead(peer, timedMessageId)).toBe(false);
 });
 
 test.describe('a timed message that a key change hides', () => {
@@ -39,17 +42,14 @@ test.describe('a timed message that a key change hides', () => {
     let timedMessageId;
 
     test.beforeEach(async ({ page }) => {
-        const chat = await openNewChat(page, async ({ owner, peer: { address } }) => {
-            await pinOtherKeys(owner, address);
-            await synchronizeChats(owner);
-        });
+        const chat = await openNewChat(page, simulateKeyChange);
         peer = chat.peer;
         timedMessageId = await sendText(peer, chat.conversationId, 'Gate code 4821', { expiresAfterSec: 3600 });
         await waitUntilRead(peer, await sendText(peer, chat.conversationId, 'See you there'));
     });
 
     test('stays unread', async () => {
-        expect((await getMessage(peer.session, timedMessageId)).deliveryState).not.toBe('read');
+        expect(await isMessageRead(peer, timedMessageId)).toBe(false);
     });
 
     test('is read after the key is accepted on the screen that it opens', async ({ page }) => {
@@ -81,8 +81,7 @@ test.describe('five timed messages, of which two fit the screen', () => {
 
     test('accepting the key that hid them reads only the first two', async ({ page }) => {
         const { peer } = await openNewChat(page, async chat => {
-            await pinOtherKeys(chat.owner, chat.peer.address);
-            await synchronizeChats(chat.owner);
+            await simulateKeyChange(chat);
             await sendTallMessages(chat);
         });
         await getStableCenter(page.getByText(/Tap to review/).last());

@@ -166,6 +166,19 @@ test("a member's key change", async ({ page }) => {
     await captureText(page, /Accept it first/, 'remove-key-changed');
 });
 
+test('a new group with a person whose key changed', async ({ page }) => {
+    const [owner, jonas] = await signUpContacts(...NAMES);
+    await pinOtherKeys(owner, jonas.address);
+    await synchronizeDevices(owner);
+    await openSignedInApp(page, owner);
+    await openNewChatScreen(page);
+    await clickButton(page, 'New group');
+    await page.getByLabel('Group name').fill(GROUP_NAME);
+    await page.getByRole('checkbox', { name: 'Jonas Lind' }).click();
+    await clickButton(page, 'Create group');
+    await captureText(page, /Open their contact to accept it/, 'new-group-key-changed');
+});
+
 // The chat screen keeps the group cached, so Group info loads it only after the chat lock has unmounted both screens.
 test('group info after unlocking', async ({ page }) => {
     const [owner, mara] = await signUpContacts('Robin Vale', 'Mara Okafor');
